@@ -1,0 +1,3 @@
+export interface AccountRoutes {
+  Settings: undefined;
+}

@@ -1,0 +1,3 @@
+export interface AddressesRoutes {
+  AddressBook: undefined;
+}

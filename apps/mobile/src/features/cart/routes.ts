@@ -1,0 +1,3 @@
+export interface CartRoutes {
+  Cart: undefined;
+}

@@ -1,0 +1,5 @@
+export interface CatalogueRoutes {
+  Home: undefined;
+  Product: { productId: string };
+  Search: undefined;
+}

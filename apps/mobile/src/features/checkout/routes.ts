@@ -1,0 +1,3 @@
+export interface CheckoutRoutes {
+  Pay: { checkoutId: string };
+}

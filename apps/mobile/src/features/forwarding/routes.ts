@@ -1,0 +1,3 @@
+export interface ForwardingRoutes {
+  Forward: { productIds: string[] };
+}

@@ -1,0 +1,5 @@
+export interface GroupsRoutes {
+  GroupMall: undefined;
+  StartGroup: { productId: string };
+  Group: { groupId: string };
+}

@@ -1,0 +1,3 @@
+export interface InboxRoutes {
+  Inbox: undefined;
+}

@@ -1,0 +1,4 @@
+export interface ListingRoutes {
+  MerchantProducts: undefined;
+  ShopSettings: undefined;
+}

@@ -1,0 +1,4 @@
+export interface LiveRoutes {
+  LiveList: undefined;
+  GoLive: undefined;
+}

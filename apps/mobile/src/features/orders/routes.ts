@@ -1,0 +1,4 @@
+export interface OrdersRoutes {
+  Orders: undefined;
+  Order: { orderId: string };
+}

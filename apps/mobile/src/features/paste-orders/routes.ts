@@ -1,0 +1,3 @@
+export interface PasteOrdersRoutes {
+  PasteOrders: { productId?: string };
+}

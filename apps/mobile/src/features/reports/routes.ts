@@ -1,0 +1,4 @@
+export interface ReportsRoutes {
+  Earnings: undefined;
+  Statement: undefined;
+}

@@ -1,0 +1,5 @@
+export interface ReturnsRoutes {
+  ReturnsInbox: undefined;
+  RequestReturn: { orderId: string };
+  Return: { returnId: string };
+}

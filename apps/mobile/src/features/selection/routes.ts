@@ -1,0 +1,3 @@
+export interface SelectionRoutes {
+  Selection: undefined;
+}

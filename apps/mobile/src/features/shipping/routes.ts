@@ -1,0 +1,4 @@
+export interface ShippingRoutes {
+  MerchantOrders: undefined;
+  MerchantOrder: { orderId: string };
+}

@@ -1,0 +1,35 @@
+import { accountScreens } from '../features/account/screens';
+import { addressesScreens } from '../features/addresses/screens';
+import { cartScreens } from '../features/cart/screens';
+import { catalogueScreens } from '../features/catalogue/screens';
+import { checkoutScreens } from '../features/checkout/screens';
+import { forwardingScreens } from '../features/forwarding/screens';
+import { groupsScreens } from '../features/groups/screens';
+import { inboxScreens } from '../features/inbox/screens';
+import { listingScreens } from '../features/listing/screens';
+import { liveScreens } from '../features/live/screens';
+import { ordersScreens } from '../features/orders/screens';
+import { pasteOrdersScreens } from '../features/paste-orders/screens';
+import { reportsScreens } from '../features/reports/screens';
+import { returnsScreens } from '../features/returns/screens';
+import { selectionScreens } from '../features/selection/screens';
+import { shippingScreens } from '../features/shipping/screens';
+
+export const screens = {
+  ...accountScreens,
+  ...addressesScreens,
+  ...cartScreens,
+  ...catalogueScreens,
+  ...checkoutScreens,
+  ...forwardingScreens,
+  ...groupsScreens,
+  ...inboxScreens,
+  ...listingScreens,
+  ...liveScreens,
+  ...ordersScreens,
+  ...pasteOrdersScreens,
+  ...reportsScreens,
+  ...returnsScreens,
+  ...selectionScreens,
+  ...shippingScreens,
+};

@@ -1,0 +1,5 @@
+import type { Feature } from '../kernel/feature';
+
+export const live = {
+  handlers: {},
+} satisfies Feature;
