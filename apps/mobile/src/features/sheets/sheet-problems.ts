@@ -1,0 +1,49 @@
+import { MAX_SHEET_MEGABYTES, MAX_SHEET_ROWS, type SheetProblem } from '@huoyuan/contract/sheets';
+import type { Language } from '../../i18n/language';
+import { defineStrings } from '../../i18n/strings';
+
+type MissingColumn = { name: string; header: string };
+
+const strings = defineStrings({
+  en: {
+    sheetTooLarge: `This spreadsheet is too large (the limit is ${MAX_SHEET_MEGABYTES} MB). Copy just the rows you need into a new file.`,
+    sheetTooLong: `This spreadsheet has more than ${MAX_SHEET_ROWS} rows. Split it and import each part.`,
+    sheetLegacy:
+      'This is an old .xls file, or it has a password. Save it as .xlsx without a password and try again.',
+    sheetUnreadable:
+      'This cannot be read as a spreadsheet. Open it in Excel or WPS and save it as .xlsx.',
+    sheetEmpty: 'This spreadsheet has no rows to import.',
+    sheetLacksColumns: (columns: MissingColumn[]) =>
+      `There is ${columns.map(({ name, header }) => `no ${name} column (${header})`).join(' and ')}. Check the header row and try again.`,
+    sheetRepeatsColumn: (header: string) =>
+      `Two columns are headed “${header}”. Rename or delete the one that should not be read.`,
+    sheetAmbiguous: (sheets: string[]) =>
+      `Several sheets have rows to import: ${sheets.join(', ')}. Save each as a file of its own.`,
+  },
+  zh: {
+    sheetTooLarge: `表格过大（上限 ${MAX_SHEET_MEGABYTES} MB），请只把需要的行复制到新文件。`,
+    sheetTooLong: `表格超过 ${MAX_SHEET_ROWS} 行，请拆分后分批导入。`,
+    sheetLegacy: '这是旧版 .xls 文件或设有密码，请另存为不带密码的 .xlsx 后重试。',
+    sheetUnreadable: '无法读取该表格，请用 Excel 或 WPS 打开并另存为 .xlsx。',
+    sheetEmpty: '表格里没有可导入的行。',
+    sheetLacksColumns: (columns) =>
+      `缺少${columns.map(({ header }) => `“${header}”`).join('、')}列，请检查表头后重试。`,
+    sheetRepeatsColumn: (header) => `有两列都叫“${header}”，请把不需要的一列改名或删除。`,
+    sheetAmbiguous: (sheets) => `多个工作表都有数据：${sheets.join('、')}。请分别另存后导入。`,
+  },
+});
+
+/** Says why a whole spreadsheet was refused, and what to do about it. */
+export function describeSheetProblem(problem: SheetProblem, language: Language): string {
+  const t = strings[language];
+  switch (problem.code) {
+    case 'sheetLacksColumns':
+      return t.sheetLacksColumns(problem.details.columns);
+    case 'sheetRepeatsColumn':
+      return t.sheetRepeatsColumn(problem.details.header);
+    case 'sheetAmbiguous':
+      return t.sheetAmbiguous(problem.details.sheets);
+    default:
+      return t[problem.code];
+  }
+}

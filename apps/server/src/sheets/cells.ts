@@ -1,0 +1,44 @@
+/** A sheet as text. `line` is the row's number as the spreadsheet shows it. */
+export interface Grid {
+  name: string;
+  rows: GridRow[];
+}
+
+export interface GridRow {
+  line: number;
+  cells: string[];
+}
+
+/** Control characters but for white space, zero-width and direction marks, and broken surrogates. */
+const INVISIBLE = /[^\P{Cc}\s]|[\u200b\u200e\u200f\u202a-\u202e\ufeff\p{Surrogate}]/gu;
+
+/** Exporters keep long numbers as text by writing `="123"`, `'123` or `` `123 ``. */
+const KEPT_AS_TEXT = /^="(.*)"$|^['`]([\w-]+)$/;
+
+function cleanCell(cell: string): string {
+  return cell.replace(INVISIBLE, '').trim().replace(KEPT_AS_TEXT, '$1$2');
+}
+
+/** Numbers the rows, cleans their cells and drops the empty ones. */
+export function toGrid(name: string, rows: string[][]): Grid {
+  return {
+    name,
+    rows: rows
+      .map((cells, index) => ({ line: index + 1, cells: cells.map(cleanCell) }))
+      .filter(({ cells }) => cells.some(Boolean)),
+  };
+}
+
+const DESTROYED_NUMBERS = [
+  // As a narrow column shows it, and as CSV then stores it: 4.33123E+14.
+  /^\d([.,]\d+)?e\+\d+$/i,
+  // The same after it was opened and saved again: six digits, and zeros for the rest.
+  /^\d{6}0{6,}$/,
+  // A spreadsheet keeps 15 digits. One or two zeros after them are too likely to be real.
+  /^\d{15}0{3,}$/,
+];
+
+/** Whether a spreadsheet has rounded this number, so that its real digits cannot be known. */
+export function isDestroyedNumber(cell: string): boolean {
+  return DESTROYED_NUMBERS.some((pattern) => pattern.test(cell));
+}

@@ -1,0 +1,108 @@
+import type { Grid, GridRow } from './cells';
+import { SheetError } from './sheet-error';
+
+export interface SheetLayout<Column extends string> {
+  /** Each column's headers. Where a sheet has two of them, the earlier one in this list is read. */
+  headers: Record<Column, readonly string[]>;
+  required: readonly NoInfer<Column>[];
+  /** Tells a column by the look of a cell, for rows that come without their header. */
+  recognise?: (cell: string) => NoInfer<Column> | undefined;
+}
+
+/** Where the columns of a layout stand in a sheet. */
+export interface Table<Column extends string> {
+  name: string;
+  header: string[];
+  /** The places at which each column may stand, the likeliest first. */
+  places: Map<Column, number[]>;
+  body: GridRow[];
+}
+
+/** How many rows of title and instructions may come before the header. */
+const HEADER_DEPTH = 30;
+
+/** "*订单号（勿删）：" reads as "订单号", and "Tracking No." as "trackingno". */
+function headerKey(header: string): string {
+  return header
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/(?<=.)[([【][^)\]】]{0,60}[)\]】]|[^\p{L}\p{N}]/gu, '');
+}
+
+export function columnsOf<Column extends string>(layout: SheetLayout<Column>): Column[] {
+  return Object.keys(layout.headers) as Column[];
+}
+
+function placesOf<Value>(values: Value[], wanted: Value): number[] {
+  return values.flatMap((value, place) => (value === wanted ? [place] : []));
+}
+
+function placeColumns<Column extends string>(
+  layout: SheetLayout<Column>,
+  find: (column: Column) => number[],
+): Map<Column, number[]> {
+  const found = columnsOf(layout).map((column) => [column, find(column)] as const);
+  return new Map(found.filter(([, places]) => places.length > 0));
+}
+
+export function missingColumns<Column extends string>(
+  table: Table<Column>,
+  layout: SheetLayout<Column>,
+): Column[] {
+  return layout.required.filter((column) => !table.places.has(column));
+}
+
+/** The first of the tables that have the most columns. */
+export function fullest<Column extends string>(tables: Table<Column>[]): Table<Column> {
+  const none: Table<Column> = { name: '', header: [], places: new Map(), body: [] };
+  return tables.reduce((best, next) => (next.places.size > best.places.size ? next : best), none);
+}
+
+/** Reads a sheet under the row that names the most columns or, with no such row, by its cells' look. */
+export function findTable<Column extends string>(
+  { name, rows }: Grid,
+  layout: SheetLayout<Column>,
+): Table<Column> {
+  const top = rows.slice(0, HEADER_DEPTH);
+  const headed = fullest(
+    top.map(({ cells }, index) => {
+      const keys = cells.map(headerKey);
+      const places = placeColumns(layout, (column) =>
+        layout.headers[column].flatMap((header) => placesOf(keys, headerKey(header))),
+      );
+      return { name, header: cells, places, body: rows.slice(index + 1) };
+    }),
+  );
+  const { recognise } = layout;
+  if (headed.places.size > 0 || !recognise) return headed;
+
+  return fullest(
+    top.map(({ cells }) => {
+      const looks = cells.map(recognise);
+      const places = placeColumns(layout, (column) => placesOf(looks, column));
+      // With no header, nothing says which of two like columns is meant.
+      const certain = new Map([...places].filter(([, found]) => found.length === 1));
+      return { name, header: [], places: certain, body: rows };
+    }),
+  );
+}
+
+/** The likeliest place that holds anything: people paste a filled column beside the empty one. */
+export function choosePlace<Column extends string>(
+  { header, places, body }: Table<Column>,
+  column: Column,
+): number | undefined {
+  const [chosen, ...others] = (places.get(column) ?? []).filter((place) =>
+    body.some(({ cells }) => cells[place]),
+  );
+  if (chosen === undefined) return undefined;
+
+  const title = header[chosen] ?? '';
+  const hasRival = others.some(
+    (place) =>
+      headerKey(header[place] ?? '') === headerKey(title) &&
+      body.some(({ cells }) => cells[place] !== cells[chosen]),
+  );
+  if (hasRival) throw new SheetError({ code: 'sheetRepeatsColumn', details: { header: title } });
+  return chosen;
+}

@@ -1,0 +1,121 @@
+import {
+  MAX_SHEET_BYTES,
+  MAX_SHEET_ROWS,
+  type SheetProblem,
+  type SheetSource,
+} from '@huoyuan/contract/sheets';
+import type { Grid } from './cells';
+import {
+  choosePlace,
+  columnsOf,
+  findTable,
+  fullest,
+  missingColumns,
+  type SheetLayout,
+  type Table,
+} from './find-columns';
+import { readDelimited } from './read-delimited';
+import { SheetError } from './sheet-error';
+
+export interface SheetRow<Column extends string> {
+  /** The row's number as the spreadsheet shows it. */
+  line: number;
+  /** Trimmed text, empty where the cell or its whole column is missing. */
+  cells: Record<Column, string>;
+}
+
+type SheetResult<Column extends string> =
+  { ok: true; rows: SheetRow<Column>[] } | { ok: false; problem: SheetProblem };
+
+const ZIP_SIGNATURE = '504b0304';
+/** The container of .xls, and of any workbook with a password. */
+const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
+
+/** Excel's "CSV UTF-8", its plain CSV on Chinese Windows (GBK), and its "Unicode text". */
+const ENCODINGS = ['utf-8', 'gb18030', 'utf-16'];
+
+const INSTRUCTIONS = /说明|示例|样例|须知|instruction|example|sample|readme/i;
+
+async function readGrids<Column extends string>(
+  source: SheetSource,
+  layout: SheetLayout<Column>,
+): Promise<Grid[]> {
+  const isPaste = 'pasted' in source;
+  const bytes = isPaste ? Buffer.from(source.pasted) : Buffer.from(source.base64, 'base64');
+  if (bytes.length > MAX_SHEET_BYTES) throw new SheetError({ code: 'sheetTooLarge' });
+  if (isPaste) return [readDelimited(source.pasted, layout)];
+
+  const signature = bytes.toString('hex', 0, 4);
+  if (signature === COMPOUND_FILE_SIGNATURE) throw new SheetError({ code: 'sheetLegacy' });
+  if (signature === ZIP_SIGNATURE) return (await import('./read-workbook')).readWorkbook(bytes);
+
+  const { detect } = await import('jschardet');
+  const { encoding } = detect(bytes, { detectEncodings: ENCODINGS });
+  if (!encoding) throw new SheetError({ code: 'sheetUnreadable' });
+  return [readDelimited(new TextDecoder(encoding).decode(bytes), layout)];
+}
+
+/** The one sheet that has the needed columns and rows under them. */
+function chooseTable<Column extends string>(
+  grids: Grid[],
+  layout: SheetLayout<Column>,
+): Table<Column> {
+  const tables = grids.filter(({ rows }) => rows.length > 0).map((grid) => findTable(grid, layout));
+  if (tables.length === 0) throw new SheetError({ code: 'sheetEmpty' });
+
+  const complete = tables.filter((table) => missingColumns(table, layout).length === 0);
+  if (complete.length === 0) {
+    const columns = missingColumns(fullest(tables), layout).map((name) => ({
+      name,
+      header: layout.headers[name][0] ?? name,
+    }));
+    throw new SheetError({ code: 'sheetLacksColumns', details: { columns } });
+  }
+
+  // A sheet of instructions often repeats the header above an example.
+  const meant = complete.filter(({ name }) => complete.length === 1 || !INSTRUCTIONS.test(name));
+  const [table, ...rivals] = meant.filter(({ body }) => body.length > 0);
+  if (!table) throw new SheetError({ code: 'sheetEmpty' });
+  if (rivals.length > 0) {
+    const sheets = [table, ...rivals].map(({ name }) => name);
+    throw new SheetError({ code: 'sheetAmbiguous', details: { sheets } });
+  }
+  return table;
+}
+
+function readRows<Column extends string>(
+  table: Table<Column>,
+  layout: SheetLayout<Column>,
+): SheetRow<Column>[] {
+  // Two exports pasted one under the other bring the header again.
+  const header = table.header.join();
+  const body = table.body.filter(({ cells }) => cells.join() !== header);
+  if (body.length > MAX_SHEET_ROWS) throw new SheetError({ code: 'sheetTooLong' });
+
+  const places = columnsOf(layout).map(
+    (column) => [column, choosePlace({ ...table, body }, column)] as const,
+  );
+  return body.map(({ line, cells }) => ({
+    line,
+    cells: Object.fromEntries(
+      places.map(([column, place]) => [column, place === undefined ? '' : (cells[place] ?? '')]),
+    ) as Record<Column, string>,
+  }));
+}
+
+/**
+ * Reads an xlsx file, a CSV file or pasted columns as rows of text. Check each cell that should
+ * hold a long number with `isDestroyedNumber`.
+ */
+export async function readSheet<Column extends string>(
+  source: SheetSource,
+  layout: SheetLayout<Column>,
+): Promise<SheetResult<Column>> {
+  try {
+    const grids = await readGrids(source, layout);
+    return { ok: true, rows: readRows(chooseTable(grids, layout), layout) };
+  } catch (error) {
+    if (error instanceof SheetError) return { ok: false, problem: error.problem };
+    throw error;
+  }
+}

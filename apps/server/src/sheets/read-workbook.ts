@@ -1,0 +1,77 @@
+import { unzipSync, type Unzipped, zipSync } from 'fflate';
+import readXlsxFile from 'read-excel-file/universal';
+import { type Grid, toGrid } from './cells';
+import { SheetError } from './sheet-error';
+
+/** 5,000 rows of a shop's 60-column export inflate to about 15 MB. */
+const MAX_INFLATED_BYTES = 32 * 1024 * 1024;
+
+/** The reader fills every sheet out to a rectangle, so one far-off cell can cost gigabytes. */
+const MAX_CELLS = 1_000_000;
+
+/** A spreadsheet keeps 15 significant digits of a number. */
+const KEPT_DIGITS = 15;
+
+/** Each part inflates into a buffer of its declared size, so a false size gains nothing. */
+function inflateXmlParts(bytes: Uint8Array): Unzipped {
+  let inflated = 0;
+  return unzipSync(bytes, {
+    filter: ({ name, size, originalSize }) => {
+      if (!/\.(xml|rels)$/.test(name)) return false;
+      inflated += Math.max(size, originalSize);
+      if (inflated > MAX_INFLATED_BYTES) throw new SheetError({ code: 'sheetTooLarge' });
+      return true;
+    },
+  });
+}
+
+/** The address of a row or cell, and whether its tag closes at once and so holds nothing. */
+const ADDRESS = /\sr\s*=\s*["']([A-Z]*)(\d+)["'][^<>]{0,300}?(\/?)>/g;
+
+function columnNumber(letters: string): number {
+  return [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0);
+}
+
+function rectangleSize(part: Uint8Array): number {
+  let [rows, columns] = [0, 1];
+  for (const [, letters = '', digits, isEmpty] of new TextDecoder()
+    .decode(part)
+    .matchAll(ADDRESS)) {
+    rows = Math.max(rows, Number(digits));
+    if (!isEmpty) columns = Math.max(columns, columnNumber(letters));
+  }
+  return rows * columns;
+}
+
+/** A number too long to be intact stays in exponent form, where it is seen to be destroyed. */
+function numberAsText(stored: string): string {
+  const value = Number(stored);
+  return Math.abs(value) < 10 ** KEPT_DIGITS
+    ? String(Number(value.toPrecision(KEPT_DIGITS)))
+    : value.toExponential();
+}
+
+function cellAsText(cell: unknown): string {
+  if (cell instanceof Date) return cell.toJSON()?.slice(0, 'YYYY-MM-DD'.length) ?? '';
+  return typeof cell === 'string' || typeof cell === 'boolean' ? String(cell) : '';
+}
+
+/** Every sheet of an xlsx file. */
+export async function readWorkbook(bytes: Uint8Array): Promise<Grid[]> {
+  try {
+    const parts = inflateXmlParts(bytes);
+    const cells = Object.values(parts).reduce((sum, part) => sum + rectangleSize(part), 0);
+    if (cells > MAX_CELLS) throw new SheetError({ code: 'sheetTooLarge' });
+
+    // Packed again without compression, so the reader sees only what was measured.
+    const sheets = await readXlsxFile(zipSync(parts, { level: 0 }), { parseNumber: numberAsText });
+    return sheets.map(({ sheet, data }) =>
+      toGrid(
+        sheet,
+        data.map((row) => row.map(cellAsText)),
+      ),
+    );
+  } catch (error) {
+    throw error instanceof SheetError ? error : new SheetError({ code: 'sheetUnreadable' });
+  }
+}

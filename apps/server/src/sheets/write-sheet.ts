@@ -1,0 +1,35 @@
+import type { EncodedFile } from '@huoyuan/contract/fields';
+import { XLSX_MEDIA_TYPE } from '@huoyuan/contract/sheets';
+import type { Cell } from 'write-excel-file/node';
+
+/** A column's width is in Latin characters. Its kind is told by the function that it has. */
+export type SheetColumn<Item> = { header: string; width: number } & (
+  | { text: (item: Item) => string }
+  | { count: (item: Item) => number }
+  | { cents: (item: Item) => number }
+);
+
+/** Under this format a spreadsheet neither rounds a long number nor runs "=1+1", even on editing. */
+const TEXT_FORMAT = '@';
+
+function cellOf<Item>(column: SheetColumn<Item>, item: Item): Cell {
+  if ('text' in column) return { type: String, value: column.text(item), format: TEXT_FORMAT };
+  if ('count' in column) return { type: Number, value: column.count(item) };
+  return { type: Number, value: column.cents(item) / 100, format: '0.00' };
+}
+
+/** An xlsx file of one sheet: a frozen header, then a row for each item. `name` has no extension. */
+export async function writeSheet<Item>(
+  name: string,
+  columns: SheetColumn<Item>[],
+  items: Item[],
+): Promise<EncodedFile> {
+  const { default: writeXlsxFile } = await import('write-excel-file/node');
+  const header = columns.map(({ header }): Cell => ({ value: header, fontWeight: 'bold' }));
+  const rows = items.map((item) => columns.map((column) => cellOf(column, item)));
+  const bytes = await writeXlsxFile([header, ...rows], {
+    columns: columns.map(({ width }) => ({ width })),
+    stickyRowsCount: 1,
+  }).toBuffer();
+  return { name: `${name}.xlsx`, mediaType: XLSX_MEDIA_TYPE, base64: bytes.toString('base64') };
+}
