@@ -56,3 +56,6 @@ export const typography = {
   caption: { fontSize: 13, lineHeight: 18 },
   micro: { fontSize: 11, lineHeight: 15 },
 } as const satisfies Record<string, TextStyle>;
+
+/** How a control that cannot be used is drawn. */
+export const dimmed = { opacity: 0.4 } as const;

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type Glyph, Icon } from './icon';
+import { Text } from './text';
+import { colors, radius, space, type Tone, tones } from './theme';
+
+interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  icon?: Glyph;
+  /** The small, quiet tags under a card's title. */
+  small?: boolean;
+}
+
+/** A state or a fact, not to be tapped. */
+export function Badge({ label, tone = 'neutral', icon, small = false }: BadgeProps): ReactNode {
+  const { ink, ground } = tones[tone];
+  return (
+    <View style={styles.hug}>
+      <View style={[styles.badge, small && styles.small, { backgroundColor: colors[ground] }]}>
+        {icon && <Icon icon={icon} size={small ? 11 : 13} color={ink} />}
+        <Text variant={small ? 'micro' : 'caption'} color={ink} bold={!small} numberOfLines={1}>
+          {label}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+interface CountBadgeProps {
+  count: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Its owner says the count to screen readers, as part of its own name. */
+export function CountBadge({ count, style }: CountBadgeProps): ReactNode {
+  if (count <= 0) return null;
+  return (
+    <View aria-hidden style={[styles.count, style]}>
+      <Text variant="micro" color="white" bold allowFontScaling={false}>
+        {count > 99 ? '99+' : count}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Keeps the badge as wide as its text in a column, and leaves its place in a row to the row.
+  hug: { flexDirection: 'row', maxWidth: '100%' },
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    gap: 3,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: radius.sm,
+  },
+  small: { paddingHorizontal: space.xs, paddingVertical: 1, borderRadius: space.xs },
+  count: {
+    minWidth: 17,
+    height: 17,
+    paddingHorizontal: space.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.red,
+  },
+});

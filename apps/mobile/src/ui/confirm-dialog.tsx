@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import { useStrings } from '../i18n/strings';
+import { Button } from './button';
+import { Row } from './layout';
+import { kitStrings } from './strings';
+import { Text } from './text';
+import { colors, radius, space } from './theme';
+
+export interface Question {
+  title: string;
+  message?: string;
+  /** Names the act: "Cancel order", never "OK". */
+  confirmLabel: string;
+  cancelLabel?: string;
+}
+
+interface ConfirmDialogProps extends Question {
+  onAnswer: (confirmed: boolean) => void;
+}
+
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  onAnswer,
+}: ConfirmDialogProps): ReactNode {
+  const t = useStrings(kitStrings);
+  const decline = (): void => onAnswer(false);
+  return (
+    <Modal
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={decline}
+    >
+      <View style={styles.scrim}>
+        <View style={styles.dialog}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          {message ? <Text color="muted">{message}</Text> : null}
+          <Row wrap style={styles.answers}>
+            <Button grow variant="neutral" label={cancelLabel ?? t.cancel} onPress={decline} />
+            <Button grow label={confirmLabel} onPress={() => onAnswer(true)} />
+          </Row>
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.xl,
+    backgroundColor: colors.scrim,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 360,
+    gap: space.sm,
+    padding: space.lg + space.xs,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  answers: { marginTop: space.md },
+});

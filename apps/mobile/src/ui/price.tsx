@@ -1,0 +1,64 @@
+import { type Cents, formatAmount, formatYuan } from '@huoyuan/domain/money';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStrings } from '../i18n/strings';
+import { Badge } from './badge';
+import { kitStrings } from './strings';
+import { Text } from './text';
+import type { Color } from './theme';
+
+const sizes = {
+  small: { figure: 'heading', sign: 'micro' },
+  medium: { figure: 'title', sign: 'caption' },
+  large: { figure: 'display', sign: 'heading' },
+} as const;
+
+interface PriceProps {
+  amount: Cents;
+  size?: keyof typeof sizes;
+  /** The lowest of several prices. */
+  from?: boolean;
+  color?: Color;
+}
+
+/** A price as shops set it: a small sign before a large figure. */
+export function Price({ amount, size = 'medium', from, color = 'red' }: PriceProps): ReactNode {
+  const { priceFrom } = useStrings(kitStrings);
+  const { figure, sign } = sizes[size];
+  const note = (words: string): ReactNode =>
+    from &&
+    words !== '' && (
+      <Text variant="micro" color={color}>
+        {words}
+      </Text>
+    );
+  return (
+    <Text variant={figure} color={color} style={styles.price}>
+      {note(priceFrom.before)}
+      <Text variant={sign} color={color} bold>
+        {amount < 0 ? '-¥' : '¥'}
+      </Text>
+      {formatAmount(Math.abs(amount))}
+      {note(priceFrom.after)}
+    </Text>
+  );
+}
+
+export function OriginalPrice({ amount }: { amount: Cents }): ReactNode {
+  return (
+    <Text variant="caption" color="muted" style={styles.struck}>
+      {formatYuan(amount)}
+    </Text>
+  );
+}
+
+/** What the reseller earns. */
+export function Earn({ amount }: { amount: Cents }): ReactNode {
+  const t = useStrings(kitStrings);
+  return <Badge tone="green" label={t.earn(formatYuan(amount))} />;
+}
+
+const styles = StyleSheet.create({
+  price: { flexShrink: 0 },
+  struck: { textDecorationLine: 'line-through' },
+});

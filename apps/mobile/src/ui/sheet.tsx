@@ -1,0 +1,92 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStrings } from '../i18n/strings';
+import { IconButton } from './icon-button';
+import { OverlayOutlet } from './overlays';
+import { kitStrings } from './strings';
+import { Text } from './text';
+import { colors, radius, space } from './theme';
+import type { Press } from './touchable';
+
+interface SheetProps {
+  title: string;
+  onClose: Press;
+  /** Leave it out where the sheet is rendered only while open. */
+  visible?: boolean;
+  footer?: ReactNode;
+  /** False where the content scrolls by itself. The sheet is then tall, and gives no padding. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+/** A short task over the present screen. */
+export function Sheet({
+  title,
+  onClose,
+  visible = true,
+  footer,
+  scroll = true,
+  children,
+}: SheetProps): ReactNode {
+  const t = useStrings(kitStrings);
+  const insets = useSafeAreaInsets();
+  const close = (): void => void onClose();
+  if (!visible) return null;
+
+  return (
+    <Modal
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={close}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: insets.top + space.xxl }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
+        <View style={[styles.sheet, !scroll && styles.tall, { paddingBottom: insets.bottom }]}>
+          <View style={styles.header}>
+            <Text role="heading" variant="title" grow numberOfLines={2}>
+              {title}
+            </Text>
+            <IconButton icon={X} label={t.close} onPress={close} />
+          </View>
+          {scroll ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={styles.tall}>{children}</View>
+          )}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+      <OverlayOutlet />
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  tall: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: space.sm,
+    paddingLeft: space.lg,
+    paddingRight: 6,
+  },
+  content: { gap: space.md, padding: space.lg, paddingTop: space.sm },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: 10 },
+});

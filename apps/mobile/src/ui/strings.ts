@@ -1,0 +1,36 @@
+import { defineStrings } from '../i18n/strings';
+
+export const kitStrings = defineStrings({
+  en: {
+    back: 'Back',
+    close: 'Close',
+    cancel: 'Cancel',
+    clear: 'Clear',
+    retry: 'Retry',
+    undo: 'Undo',
+    loading: 'Loading',
+    priceFrom: { before: 'from ', after: '' },
+    earn: (amount: string) => `Earn ${amount}`,
+    fewer: (label: string) => `Decrease ${label}`,
+    more: (label: string) => `Increase ${label}`,
+    required: 'Fill this in',
+    tooLong: 'This is too long',
+    invalid: 'Check this field',
+  },
+  zh: {
+    back: '返回',
+    close: '关闭',
+    cancel: '取消',
+    clear: '清除',
+    retry: '重试',
+    undo: '撤销',
+    loading: '加载中',
+    priceFrom: { before: '', after: ' 起' },
+    earn: (amount) => `赚 ${amount}`,
+    fewer: (label) => `减少${label}`,
+    more: (label) => `增加${label}`,
+    required: '请填写此项',
+    tooLong: '内容过长',
+    invalid: '请检查此项',
+  },
+});

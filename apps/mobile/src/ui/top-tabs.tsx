@@ -1,0 +1,124 @@
+import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { TabView } from 'react-native-tab-view';
+import { CountBadge } from './badge';
+import { Text } from './text';
+import { colors, space, TOUCH } from './theme';
+import { Touchable } from './touchable';
+
+interface TabStripProps<Key> {
+  tabs: readonly { key: Key; label: string; badge?: number }[];
+  value: Key;
+  onChange: (key: NoInfer<Key>) => void;
+}
+
+interface TopTabsProps<Key> extends TabStripProps<Key> {
+  /** A tab's page is rendered when it is first shown, and then kept. */
+  renderTab: (key: Key) => ReactNode;
+}
+
+/** Longer than the pager takes to settle. */
+const SLIDE_MS = 500;
+
+/** Pages side by side, changed by a tap on the strip or by a swipe. */
+export function TopTabs<Key extends string>({ renderTab, ...strip }: TopTabsProps<Key>): ReactNode {
+  const { tabs, value, onChange } = strip;
+  const { width } = useWindowDimensions();
+  const [swiping, setSwiping] = useState(false);
+  const [settledOn, setSettledOn] = useState<Key | null>(value);
+
+  useEffect(() => {
+    if (swiping) return;
+    const timer = setTimeout(() => setSettledOn(value), SLIDE_MS);
+    return () => clearTimeout(timer);
+  }, [swiping, value]);
+
+  return (
+    <TabView
+      lazy
+      initialLayout={{ width }}
+      navigationState={{ index: tabs.findIndex((tab) => tab.key === value), routes: [...tabs] }}
+      onIndexChange={(index) => onChange(tabs[index]?.key ?? value)}
+      onSwipeStart={() => {
+        setSwiping(true);
+        setSettledOn(null);
+      }}
+      onSwipeEnd={() => setSwiping(false)}
+      renderTabBar={() => <TabStrip {...strip} />}
+      renderScene={({ route }) => (
+        <View
+          role="tabpanel"
+          aria-label={route.label}
+          style={[styles.page, route.key !== value && settledOn === value && outOfReach]}
+        >
+          {renderTab(route.key)}
+        </View>
+      )}
+    />
+  );
+}
+
+/** Keeps a keyboard's focus out of a page that is off screen, and keeps its scroll position. */
+const outOfReach: object = { visibility: 'hidden' };
+
+function TabStrip<Key extends string>({ tabs, value, onChange }: TabStripProps<Key>): ReactNode {
+  const strip = useRef<ComponentRef<typeof ScrollView>>(null);
+  const middles = useRef(new Map<Key, number>());
+  const { width } = useWindowDimensions();
+
+  useEffect(() => {
+    strip.current?.scrollTo({ x: Math.max(0, (middles.current.get(value) ?? 0) - width / 2) });
+  }, [value, width]);
+
+  return (
+    <View style={styles.strip}>
+      <ScrollView
+        ref={strip}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.stretch}
+      >
+        <View role="tablist" style={[styles.stretch, styles.tabs]}>
+          {tabs.map(({ key, label, badge = 0 }) => (
+            <Touchable
+              key={key}
+              role="tab"
+              aria-label={badge > 0 ? `${label}, ${badge}` : label}
+              aria-selected={key === value}
+              onPress={() => onChange(key)}
+              onLayout={({ nativeEvent: { layout } }) => {
+                middles.current.set(key, layout.x + layout.width / 2);
+              }}
+              style={styles.tab}
+            >
+              <View style={[styles.face, key === value && styles.underlined]}>
+                <Text bold={key === value} color={key === value ? 'text' : 'muted'}>
+                  {label}
+                </Text>
+                <CountBadge count={badge} />
+              </View>
+            </Touchable>
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  strip: { backgroundColor: colors.card },
+  stretch: { flexGrow: 1 },
+  tabs: { flexDirection: 'row', paddingHorizontal: space.xs },
+  tab: { flexGrow: 1, minWidth: TOUCH, alignItems: 'center', paddingHorizontal: 10 },
+  face: {
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 2,
+    borderBottomWidth: 3,
+    borderBottomColor: 'transparent',
+  },
+  underlined: { borderBottomColor: colors.red },
+});
