@@ -1,4 +1,4 @@
-import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ComponentRef, type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TabView } from 'react-native-tab-view';
 import { CountBadge } from './badge';
@@ -17,39 +17,24 @@ interface TopTabsProps<Key> extends TabStripProps<Key> {
   renderTab: (key: Key) => ReactNode;
 }
 
-/** Longer than the pager takes to settle. */
-const SLIDE_MS = 500;
-
 /** Pages side by side, changed by a tap on the strip or by a swipe. */
 export function TopTabs<Key extends string>({ renderTab, ...strip }: TopTabsProps<Key>): ReactNode {
   const { tabs, value, onChange } = strip;
   const { width } = useWindowDimensions();
-  const [swiping, setSwiping] = useState(false);
-  const [settledOn, setSettledOn] = useState<Key | null>(value);
-
-  useEffect(() => {
-    if (swiping) return;
-    const timer = setTimeout(() => setSettledOn(value), SLIDE_MS);
-    return () => clearTimeout(timer);
-  }, [swiping, value]);
-
   return (
     <TabView
       lazy
       initialLayout={{ width }}
       navigationState={{ index: tabs.findIndex((tab) => tab.key === value), routes: [...tabs] }}
       onIndexChange={(index) => onChange(tabs[index]?.key ?? value)}
-      onSwipeStart={() => {
-        setSwiping(true);
-        setSettledOn(null);
-      }}
-      onSwipeEnd={() => setSwiping(false)}
       renderTabBar={() => <TabStrip {...strip} />}
       renderScene={({ route }) => (
         <View
           role="tabpanel"
           aria-label={route.label}
-          style={[styles.page, route.key !== value && settledOn === value && outOfReach]}
+          // Keeps a browser's keyboard focus out of a page that is off screen.
+          {...{ inert: route.key !== value }}
+          style={styles.page}
         >
           {renderTab(route.key)}
         </View>
@@ -57,9 +42,6 @@ export function TopTabs<Key extends string>({ renderTab, ...strip }: TopTabsProp
     />
   );
 }
-
-/** Keeps a keyboard's focus out of a page that is off screen, and keeps its scroll position. */
-const outOfReach: object = { visibility: 'hidden' };
 
 function TabStrip<Key extends string>({ tabs, value, onChange }: TabStripProps<Key>): ReactNode {
   const strip = useRef<ComponentRef<typeof ScrollView>>(null);
