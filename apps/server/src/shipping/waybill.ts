@@ -1,0 +1,36 @@
+import { CARRIERS } from '@huoyuan/domain/carriers';
+import { z } from 'zod';
+
+/**
+ * All that may be printed on a parcel, which the reseller's customer will hold. There is no place
+ * for a shop, a price or an item code, nor for the buyer's note, which is written to the merchant.
+ * The brand makes parsing the only way to get one, and parsing drops every other field.
+ */
+export const waybillSchema = z
+  .object({
+    number: z.string(),
+    recipient: z.object({
+      name: z.string(),
+      phone: z.string(),
+      province: z.string(),
+      city: z.string(),
+      district: z.string(),
+      detail: z.string(),
+    }),
+    sender: z.object({ name: z.string(), phone: z.string() }),
+    items: z.array(z.object({ title: z.string(), variant: z.string(), qty: z.int() })),
+    carrier: z.enum(CARRIERS).nullable(),
+    trackingNo: z.string().nullable(),
+  })
+  .brand<'Waybill'>();
+
+export type Waybill = z.output<typeof waybillSchema>;
+
+/** A municipality is its own city, and is named once. */
+export function regionOf({ province, city, district }: Waybill['recipient']): string {
+  return [...new Set([province, city, district])].filter(Boolean).join(' ');
+}
+
+export function unitCount({ items }: Waybill): number {
+  return items.reduce((sum, { qty }) => sum + qty, 0);
+}
