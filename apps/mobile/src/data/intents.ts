@@ -1,0 +1,41 @@
+import hash from '@emotion/hash';
+import { type Call, type Input, isUndecided, type Result } from '@huoyuan/contract/calls';
+import type { EndpointName } from '@huoyuan/contract/endpoints';
+import { hashKey } from '@tanstack/react-query';
+import { z } from 'zod';
+import type { UserStorage } from './user-storage';
+
+const intentSchema = z.object({ digest: z.string(), key: z.string() });
+
+type SendCommand = <Name extends EndpointName>(
+  name: Name,
+  input: Input<Name>,
+  subject?: string,
+) => Promise<Result<Name>>;
+
+/**
+ * Sends commands under idempotency keys that belong to the user's intent. A key is stored before
+ * its command leaves and kept until there is a definite answer, so the same command goes out under
+ * the same key after a second tap, a failure or a restart.
+ */
+export function createCommandSender(
+  call: Call,
+  storage: UserStorage,
+  randomId: () => string,
+): SendCommand {
+  return async (name, input, subject) => {
+    const digest = hash(hashKey([input]));
+    const slot = `intent/${name}/${subject ?? digest}`;
+    const open = storage.read(slot, intentSchema);
+    const key = open?.digest === digest ? open.key : randomId();
+    await storage.write(slot, { digest, key });
+
+    const result = await call(name, input, { key });
+
+    // A rate limit turns a retry away unread, so it says nothing of the try before it.
+    const stillOpen =
+      !result.ok && (isUndecided(result.problem) || result.problem.code === 'rateLimited');
+    if (!stillOpen && storage.read(slot, intentSchema)?.key === key) await storage.remove(slot);
+    return result;
+  };
+}

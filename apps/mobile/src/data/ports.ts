@@ -1,0 +1,14 @@
+import { createContext } from 'react';
+import type { DevicePorts } from '../ports/device-ports';
+import type { BackendPort } from './backend';
+import { useProvided } from './use-provided';
+
+export interface Ports extends DevicePorts {
+  backend: BackendPort;
+}
+
+export const PortsContext = createContext<Ports | null>(null);
+
+export function usePorts(): Ports {
+  return useProvided(PortsContext);
+}

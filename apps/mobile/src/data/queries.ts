@@ -1,0 +1,68 @@
+import type { Output, Problem, Result } from '@huoyuan/contract/calls';
+import type { EndpointName } from '@huoyuan/contract/endpoints';
+import type { PushEvent } from '@huoyuan/contract/socket';
+import { type Query, QueryClient } from '@tanstack/react-query';
+
+/** How a query is kept fresh, besides being fetched whenever its screen comes into view. */
+export type Upkeep = {
+  /** Keeps the reply on the phone, to be shown after a start without a connection. */
+  offline?: boolean;
+  /** For a feed that must not move under her finger: it is fetched again only when asked to. */
+  steady?: boolean;
+  /** The push events that outdate it. */
+  refreshOn?: readonly PushEvent['type'][];
+};
+
+export type QueryKey = readonly [name: EndpointName, shape: 'resource' | 'list', input: unknown];
+
+/** TanStack Query takes failures as exceptions, so a problem travels inside one. */
+export class ProblemError extends Error {
+  readonly problem: Problem<EndpointName>;
+
+  constructor(problem: Problem<EndpointName>) {
+    super(problem.message);
+    this.problem = problem;
+  }
+}
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    defaultError: ProblemError;
+    queryKey: QueryKey;
+    queryMeta: Upkeep;
+  }
+}
+
+export function valueOf<Name extends EndpointName>(result: Result<Name>): Output<Name> {
+  if (result.ok) return result.value;
+  throw new ProblemError(result.problem as Problem<EndpointName>);
+}
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        // The contract's client has already retried.
+        retry: false,
+        // Offline, a query fails and offers Retry. A paused one would show its skeleton for ever.
+        networkMode: 'always',
+        refetchOnReconnect: true,
+      },
+    },
+  });
+}
+
+/** Outdates the named queries, or else all but the steady ones. Those in view fetch at once. */
+export function refreshQueries(queries: QueryClient, names?: readonly EndpointName[]): void {
+  outdate(queries, ({ queryKey: [name], meta }) => names?.includes(name) ?? !meta?.steady);
+}
+
+/** Events are lost while the socket is down, so `ready` counts as every one of them. */
+export function refreshOnPush(queries: QueryClient, { type }: PushEvent): void {
+  outdate(queries, ({ meta }) => !!meta?.refreshOn?.some((on) => type === on || type === 'ready'));
+}
+
+function outdate(queries: QueryClient, predicate: (query: Query) => boolean): void {
+  // A first load that is under way may have read the old state, and invalidating leaves it running.
+  void queries.cancelQueries({ predicate }).then(() => queries.invalidateQueries({ predicate }));
+}

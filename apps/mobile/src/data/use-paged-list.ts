@@ -1,0 +1,63 @@
+import type { Input, Output, Problem } from '@huoyuan/contract/calls';
+import type { EndpointName } from '@huoyuan/contract/endpoints';
+import { infiniteQueryOptions, noop, useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { valueOf } from './queries';
+import { type LoadOptions, useQueryOptions } from './use-query-options';
+import { useUserScope } from './user-scope';
+
+interface Page<Item = unknown> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+type PagedName = { [Name in EndpointName]: Output<Name> extends Page ? Name : never }[EndpointName];
+type ItemOf<Name extends PagedName> = Output<Name> extends Page<infer Item> ? Item : never;
+
+export interface Paged<Item, Failure, First = unknown> {
+  /** Of every page so far. `undefined` until the first has come. */
+  items: Item[] | undefined;
+  /** For what a reply holds besides its items, such as a total. */
+  firstPage: First | undefined;
+  /** Why the latest fetch failed. */
+  problem: Failure | undefined;
+  fetching: boolean;
+  hasMore: boolean;
+  loadMore: () => void;
+  /** Starts again from the first page. */
+  refresh: () => Promise<unknown>;
+}
+
+/** The pages of a list, kept fresh while its screen is in view. `<PagedList>` draws it. */
+export function usePagedList<Name extends PagedName>(
+  name: Name,
+  input: Omit<Input<Name>, 'cursor'>,
+  options: LoadOptions = {},
+): Paged<ItemOf<Name>, Problem<Name>, Output<Name>> {
+  const { api, queries } = useUserScope();
+  const pages = infiniteQueryOptions({
+    ...useQueryOptions(options),
+    queryKey: [name, 'list', input],
+    queryFn: async ({ pageParam }) => {
+      const reply = await api(name, { ...input, cursor: pageParam ?? undefined } as Input<Name>);
+      return valueOf(reply) as Page<ItemOf<Name>>;
+    },
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+  const { data, error, isFetching, hasNextPage, fetchNextPage } = useInfiniteQuery(pages);
+
+  return {
+    items: useMemo(() => data?.pages.flatMap((page) => page.items), [data]),
+    firstPage: data?.pages[0] as Output<Name> | undefined,
+    problem: error?.problem as Problem<Name> | undefined,
+    fetching: isFetching,
+    hasMore: hasNextPage,
+    loadMore: () => void fetchNextPage({ cancelRefetch: false }),
+    async refresh() {
+      await queries.cancelQueries({ queryKey: pages.queryKey, exact: true });
+      // A failure reaches the screen as `problem`, and leaves the pages as they were.
+      await queries.infiniteQuery({ ...pages, pages: 1, staleTime: 0 }).catch(noop);
+    },
+  };
+}

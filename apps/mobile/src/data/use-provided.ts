@@ -1,0 +1,8 @@
+import { type Context, use } from 'react';
+
+/** Reads a context that has no sensible default. */
+export function useProvided<Value>(context: Context<Value | null>): Value {
+  const value = use(context);
+  if (value === null) throw new Error('A hook was used outside its provider');
+  return value;
+}
