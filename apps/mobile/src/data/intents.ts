@@ -1,7 +1,6 @@
 import hash from '@emotion/hash';
 import { type Call, type Input, isUndecided, type Result } from '@huoyuan/contract/calls';
 import type { EndpointName } from '@huoyuan/contract/endpoints';
-import { hashKey } from '@tanstack/react-query';
 import { z } from 'zod';
 import type { UserStorage } from './user-storage';
 
@@ -24,7 +23,7 @@ export function createCommandSender(
   randomId: () => string,
 ): SendCommand {
   return async (name, input, subject) => {
-    const digest = hash(hashKey([input]));
+    const digest = digestOf(input);
     const slot = `intent/${name}/${subject ?? digest}`;
     const open = storage.read(slot, intentSchema);
     const key = open?.digest === digest ? open.key : randomId();
@@ -38,4 +37,9 @@ export function createCommandSender(
     if (!stillOpen && storage.read(slot, intentSchema)?.key === key) await storage.remove(slot);
     return result;
   };
+}
+
+/** Equal for equal inputs, and short, so that neither a file nor an address is stored with a key. */
+export function digestOf(input: unknown): string {
+  return hash(JSON.stringify([input]));
 }

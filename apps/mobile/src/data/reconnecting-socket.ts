@@ -46,7 +46,7 @@ export function openReconnectingSocket(dial: () => WebSocket, handlers: SocketHa
   }
 
   function send(message: unknown): boolean {
-    if (!current || current.readyState !== current.OPEN) return false;
+    if (current?.readyState !== WebSocket.OPEN) return false;
     current.send(JSON.stringify(message));
     return true;
   }

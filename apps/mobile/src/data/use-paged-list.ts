@@ -24,6 +24,8 @@ export interface Paged<Item, Failure, First = unknown> {
   fetching: boolean;
   hasMore: boolean;
   loadMore: () => void;
+  /** Repeats the fetch that failed. */
+  retry: () => Promise<unknown>;
   /** Starts again from the first page. */
   refresh: () => Promise<unknown>;
 }
@@ -45,15 +47,23 @@ export function usePagedList<Name extends PagedName>(
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
   });
-  const { data, error, isFetching, hasNextPage, fetchNextPage } = useInfiniteQuery(pages);
+  const query = useInfiniteQuery(pages);
+  const { data } = query;
+
+  async function loadMore(): Promise<void> {
+    // While the pages so far are being fetched again, the first call only waits for that.
+    if (query.isRefetching) await query.fetchNextPage({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
 
   return {
     items: useMemo(() => data?.pages.flatMap((page) => page.items), [data]),
     firstPage: data?.pages[0] as Output<Name> | undefined,
-    problem: error?.problem as Problem<Name> | undefined,
-    fetching: isFetching,
-    hasMore: hasNextPage,
-    loadMore: () => void fetchNextPage({ cancelRefetch: false }),
+    problem: query.error?.problem as Problem<Name> | undefined,
+    fetching: query.isFetching,
+    hasMore: query.hasNextPage,
+    loadMore: () => void (query.hasNextPage && loadMore()),
+    retry: () => (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch()),
     async refresh() {
       await queries.cancelQueries({ queryKey: pages.queryKey, exact: true });
       // A failure reaches the screen as `problem`, and leaves the pages as they were.

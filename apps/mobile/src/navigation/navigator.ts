@@ -1,4 +1,4 @@
-import { compareStructural, makeAutoObservable, observableRef } from 'mobx';
+import { action, compareStructural, makeObservable, observableRef } from 'mobx';
 import type { Routes } from './routes';
 
 export type RouteName = keyof Routes;
@@ -22,24 +22,28 @@ export class Navigator {
   tabs: readonly Entry[] = [];
   activeTab: RouteName;
   stack: readonly Entry[] = [];
-  /** A move that would lose typed text, and waits for the user's answer. */
-  heldMove: (() => void) | null = null;
 
   private readonly tabNames: readonly [RouteName, ...RouteName[]];
+  private readonly askToDiscard: () => Promise<boolean>;
   private readonly guards = new Set<{ key: number }>();
   private nextKey = 0;
 
-  constructor(tabNames: readonly [RouteName, ...RouteName[]]) {
+  constructor(
+    tabNames: readonly [RouteName, ...RouteName[]],
+    askToDiscard: () => Promise<boolean>,
+  ) {
     this.tabNames = tabNames;
+    this.askToDiscard = askToDiscard;
     this.activeTab = tabNames[0];
     this.showTab(this.activeTab, undefined);
-    makeAutoObservable<this, 'tabNames' | 'guards' | 'nextKey'>(this, {
+    makeObservable<this, 'showTab'>(this, {
       tabs: observableRef,
+      activeTab: observableRef,
       stack: observableRef,
-      heldMove: observableRef,
-      tabNames: false,
-      guards: false,
-      nextKey: false,
+      navigate: action,
+      goBack: action,
+      close: action,
+      showTab: action,
     });
   }
 
@@ -73,14 +77,9 @@ export class Navigator {
     return () => this.guards.delete(guard);
   }
 
-  answerHeldMove(go: boolean): void {
-    if (go) this.heldMove?.();
-    this.heldMove = null;
-  }
-
   private leave(entries: readonly Entry[], move: () => void): void {
     const guarded = [...this.guards].some(({ key }) => entries.some((entry) => entry.key === key));
-    if (guarded) this.heldMove = move;
+    if (guarded) void this.askToDiscard().then((discard) => discard && move());
     else move();
   }
 

@@ -1,3 +1,4 @@
+import type { ComponentType } from 'react';
 import { accountScreens } from '../features/account/screens';
 import { addressesScreens } from '../features/addresses/screens';
 import { cartScreens } from '../features/cart/screens';
@@ -14,8 +15,16 @@ import { reportsScreens } from '../features/reports/screens';
 import { returnsScreens } from '../features/returns/screens';
 import { selectionScreens } from '../features/selection/screens';
 import { shippingScreens } from '../features/shipping/screens';
+import type { Routes } from '../navigation/routes';
 
-export const screens = {
+/** A screen's props are its route's parameters. */
+type Screens = {
+  [Name in keyof Routes]: Routes[Name] extends undefined
+    ? ComponentType
+    : ComponentType<NonNullable<Routes[Name]>>;
+};
+
+export const screens: Partial<Screens> = {
   ...accountScreens,
   ...addressesScreens,
   ...cartScreens,

@@ -1,0 +1,87 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useStrings } from '../i18n/strings';
+import { Banner } from '../ui/banner';
+import { ErrorState } from '../ui/empty-state';
+import { Skeleton } from '../ui/skeleton';
+import { colors, space } from '../ui/theme';
+import { type AnyProblem, useProblemText } from './problem-text';
+import { dataStrings } from './strings';
+import { useOnline } from './use-online';
+import type { Paged } from './use-paged-list';
+
+interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
+  list: Paged<Item, AnyProblem>;
+  /** An EmptyState that says what to do next. */
+  empty: ReactElement;
+  skeleton?: ReactElement;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+/** A list of cards with its skeleton, empty and error states, pull to refresh and paging. */
+export function PagedList<Item>({
+  list,
+  empty,
+  skeleton = <Skeleton />,
+  ...flashList
+}: PagedListProps<Item>): ReactNode {
+  const t = useStrings(dataStrings);
+  const online = useOnline();
+  const textOf = useProblemText();
+  const [pulled, setPulled] = useState(false);
+  const error = list.problem && textOf(list.problem);
+
+  function pull(): void {
+    setPulled(true);
+    void list.refresh().finally(() => setPulled(false));
+  }
+
+  function placeholder(): ReactElement {
+    if (list.items) return empty;
+    return error ? <ErrorState message={error} onRetry={list.retry} /> : skeleton;
+  }
+
+  return (
+    <View style={styles.fill}>
+      {/* Offline, the screen's own banner already says why the list may be behind. */}
+      {error && list.items && online ? (
+        <Banner flush message={error} action={{ label: t.retry, onPress: list.retry }} />
+      ) : null}
+      <FlashList
+        data={list.items}
+        refreshing={pulled}
+        onRefresh={pull}
+        onEndReached={list.loadMore}
+        onEndReachedThreshold={1}
+        keyboardShouldPersistTaps="handled"
+        // Otherwise a new first row is put above the top edge, out of sight.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        ItemSeparatorComponent={Gap}
+        ListEmptyComponent={placeholder()}
+        ListFooterComponent={
+          list.hasMore && !error ? (
+            <ActivityIndicator
+              aria-label={t.loadingMore}
+              color={colors.muted}
+              style={styles.more}
+            />
+          ) : null
+        }
+        {...flashList}
+      />
+    </View>
+  );
+}
+
+function Gap(): ReactNode {
+  return <View style={styles.gap} />;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { padding: space.md },
+  gap: { height: 10 },
+  more: { padding: space.lg },
+});
