@@ -1,0 +1,82 @@
+import { allRegions, isTown, type RegionNode } from '../data/region-table';
+import { addTo } from '../text/multimap';
+import { once } from '../text/once';
+import { anyOf, HAN, matchAt } from '../text/patterns';
+import type { Mention } from './mention';
+
+/** Regions by the first two characters of each of their names. */
+const index = once(() => {
+  const regions = new Map<number, RegionNode[]>();
+  const add = (name: string, region: RegionNode): void => {
+    const key = keyAt(name, 0);
+    if (regions.get(key)?.at(-1) !== region) addTo(regions, key, region);
+  };
+  allRegions().forEach((region) => {
+    add(region.name, region);
+    region.formerNames.forEach((name) => add(name, region));
+    region.nicknames.forEach((name) => add(name, region));
+  });
+  return regions;
+});
+
+const keyAt = (text: string, position: number): number =>
+  (text.charCodeAt(position) << 14) ^ text.charCodeAt(position + 1);
+
+const PEOPLES = `(?:(?:(?![省市区县州])[${HAN}]){0,12}?自治|[${HAN}]{1,3}族)?`;
+/** The ranks that people give to a province, a city and a district. 市场 is a market. */
+const RANKS = [
+  new RegExp(`省|市(?!场)|特区|${PEOPLES}区`, 'y'),
+  new RegExp(`市(?!场)|地区|盟|${PEOPLES}州`, 'y'),
+  new RegExp(`市(?!场)|新区|${PEOPLES}[区县旗]`, 'y'),
+];
+const TOWN_RANK = /街道(?:办事处)?|[镇区]/y;
+
+const NAMESAKE = new RegExp(
+  anyOf(`
+    [东西南北中]?[一二三四五六七八九十]?(?:路|街|大道|大街|公路|胡同) [东西南北中]?道 [巷弄镇乡村湾苑] 门[内外]
+    新村 社区 小区 花园 花苑 家园 公寓 大厦 大楼 广场 公园 大?[酒饭]店 宾馆 银行 书店 校区 分校 医院`),
+  'y',
+);
+const LANDMARK = new RegExp(
+  anyOf(`
+    (?:国际)?机场 (?:火车|高铁|汽车)?[东西南北]?站 (?:师范|理工|工业|科技|交通|农业|医科|财经|工商)?(?:大学(?!城)|学院)
+    中学 [一二三]中`),
+  'y',
+);
+
+function whatFollows(text: string, end: number): Mention['leadsInto'] {
+  if (matchAt(NAMESAKE, text, end)) return 'namesake';
+  return matchAt(LANDMARK, text, end) ? 'landmark' : null;
+}
+
+function mentionsOf(region: RegionNode, text: string, start: number): Mention[] {
+  const found: Mention[] = [];
+  const add = (name: string, form: Mention['form']): void => {
+    const end = start + name.length;
+    if (!text.startsWith(name, start) || found.some((mention) => mention.end === end)) return;
+    const leadsInto = form === 'short' ? whatFollows(text, end) : null;
+    found.push({ start, end, region, form, leadsInto });
+  };
+  const addShort = (name: string): void => {
+    const ranks = isTown(region) ? TOWN_RANK : RANKS[region.level];
+    const rank = ranks && matchAt(ranks, text, start + name.length);
+    if (rank) add(name + rank, 'reranked');
+    add(name, 'short');
+  };
+
+  add(region.name, 'full');
+  for (const name of region.formerNames) add(name, 'former');
+  if (region.shortName !== region.name) addShort(region.shortName);
+  for (const name of region.formerNames) if (name.length > 2) add(name.slice(0, -1), 'short');
+  for (const name of region.nicknames) {
+    if (/[市区旗盟]$/.test(name)) add(name, 'reranked');
+    else addShort(name);
+  }
+  return found;
+}
+
+/** Every region whose Chinese name, in any of its forms, starts at this position. */
+export function chineseMentionsAt(text: string, start: number): Mention[] {
+  const regions = index().get(keyAt(text, start)) ?? [];
+  return regions.flatMap((region) => mentionsOf(region, text, start));
+}
