@@ -79,7 +79,13 @@ export function createLabelCanvas(document: PDFKit.PDFDocument): LabelCanvas {
     document.fontSize(size);
     lines.forEach((line, index) => {
       const x = box.x + (box.width - line.ems * size) * ALIGNMENT[align];
-      document.text(line.text, x, box.y + index * size * LINE_HEIGHT, { lineBreak: false });
+      // pdfkit keeps every word that it has shaped, unless features are given. Lines with numbers
+      // seldom recur, and keeping them costs 100 MB over 5,000 labels.
+      const features = /\d\d/.test(line.text) ? [] : undefined;
+      document.text(line.text, x, box.y + index * size * LINE_HEIGHT, {
+        lineBreak: false,
+        features,
+      });
     });
   }
 

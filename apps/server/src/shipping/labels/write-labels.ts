@@ -16,7 +16,7 @@ const PAGE_SIZE = [LABEL_MM.width * POINTS_PER_MM, LABEL_MM.height * POINTS_PER_
 
 /** One PDF with a page for each waybill. Its libraries are heavy, so import this file lazily. */
 export async function writeLabels(name: string, waybills: Waybill[]): Promise<EncodedFile> {
-  const document = new PDFDocument({ autoFirstPage: false, font: FONT, fontLayoutCache: false });
+  const document = new PDFDocument({ autoFirstPage: false, font: FONT });
   const bytes = buffer(document);
   const canvas = createLabelCanvas(document);
 
