@@ -21,6 +21,10 @@ import { selection } from './selection/feature';
 import { shipping } from './shipping/feature';
 import { storefront } from './storefront/feature';
 import type { Feature } from './kernel/feature';
+import type { Handlers } from './kernel/handler';
+import { expireReplies } from './kernel/idempotency';
+import type { Job } from './kernel/jobs';
+import { clearRateLimits } from './kernel/rate-limit';
 
 export const features: Feature[] = [
   accounts,
@@ -48,7 +52,7 @@ export const features: Feature[] = [
 ];
 
 /** An endpoint without a handler stops this from compiling. */
-export const handlers = {
+export const handlers: Handlers = {
   ...accounts.handlers,
   ...addresses.handlers,
   ...cart.handlers,
@@ -70,4 +74,10 @@ export const handlers = {
   ...selection.handlers,
   ...shipping.handlers,
   ...storefront.handlers,
+};
+
+export const jobs: Record<string, Job> = {
+  clearRateLimits,
+  expireReplies,
+  ...Object.fromEntries(features.flatMap((feature) => Object.entries(feature.jobs ?? {}))),
 };

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 /** Who may call: anyone, any session (also before a role is picked), either role, or one role. */
 export type Access = 'public' | 'session' | 'member' | 'reseller' | 'merchant';
@@ -37,6 +37,11 @@ export interface Endpoint extends EndpointSpec {
 export const MAX_BODY_BYTES = 256 * 1024;
 
 export const IDEMPOTENCY_HEADER = 'idempotency-key';
+
+export const idempotencyKey = z
+  .string()
+  .regex(/^[\w-]{8,64}$/)
+  .describe('A command needs this header, of 8 to 64 letters, digits, - or _');
 
 function endpointOfKind<K extends Kind>(
   kind: K,

@@ -1,0 +1,50 @@
+import DataLoader from 'dataloader';
+import { LRUCache } from 'lru-cache';
+import { anyOf } from '../database/rows';
+import type { Caller } from '../kernel/handler';
+import { type Refusal, refuse } from '../kernel/refusal';
+import type { Services } from '../kernel/services';
+import { sessionToken } from './sessions';
+
+export type Authenticate = (
+  token: string,
+) => Promise<Caller | Refusal<'signedOut' | 'suspended', undefined>>;
+
+type Session = Caller & { suspendedAt: Date | null };
+
+const REMEMBERED_SIGNATURES = 20_000;
+
+/**
+ * A signature is checked once and remembered. The session's row is read for every request, so that
+ * sign-out and suspension take effect at once in every process; requests that arrive together
+ * share that one read.
+ */
+export function createAuthenticate({ db, clock, tokens }: Services): Authenticate {
+  const sessionIds = new LRUCache<string, string>({
+    max: REMEMBERED_SIGNATURES,
+    ignoreFetchAbort: true,
+    fetchMethod: async (token) => (await tokens.verify(sessionToken, token))?.sessionId,
+  });
+
+  async function loadSessions(ids: readonly string[]): Promise<(Session | undefined)[]> {
+    const rows = await db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .leftJoin('merchants', 'merchants.userId', 'users.id')
+      .select(['sessions.id as sessionId', 'sessions.userId', 'merchants.id as merchantId'])
+      .select(['users.role', 'users.suspendedAt'])
+      .where('sessions.id', '=', anyOf([...new Set(ids)]))
+      .where('sessions.expiresAt', '>', clock.now())
+      .execute();
+    const byId = new Map(rows.map((row) => [row.sessionId, row]));
+    return ids.map((id) => byId.get(id));
+  }
+  const sessions = new DataLoader(loadSessions, { cache: false, batchScheduleFn: setImmediate });
+
+  return async (token) => {
+    const sessionId = await sessionIds.fetch(token);
+    const session = sessionId && (await sessions.load(sessionId));
+    if (!session) return refuse('signedOut');
+    return session.suspendedAt ? refuse('suspended') : session;
+  };
+}

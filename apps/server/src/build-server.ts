@@ -1,0 +1,28 @@
+import websocket from '@fastify/websocket';
+import { fastify, type FastifyInstance } from 'fastify';
+import { createAuthenticate } from './accounts/authenticate';
+import { features, handlers } from './features';
+import { answerErrors } from './http/refusals';
+import { serveApi } from './http/serve-api';
+import { serveSocket } from './http/serve-socket';
+import { MAX_MESSAGE_BYTES } from './http/sockets';
+import type { Services } from './kernel/services';
+
+/** Builds the HTTP server. The entry point makes it listen, and starts the scheduler. */
+export async function buildServer(services: Services): Promise<FastifyInstance> {
+  const app = fastify({
+    trustProxy: services.settings.trustedProxies,
+    // Signed tokens travel as path parameters.
+    routerOptions: { maxParamLength: 1024 },
+  });
+  const authenticate = createAuthenticate(services);
+
+  answerErrors(app, services.report);
+  await app.register(websocket, { options: { maxPayload: MAX_MESSAGE_BYTES } });
+  serveApi(app, { services, handlers, authenticate });
+  serveSocket(app, services, authenticate);
+  for (const { routes } of features) {
+    if (routes) await app.register(async (scope) => routes(scope, services));
+  }
+  return app;
+}

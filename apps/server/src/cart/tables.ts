@@ -1,0 +1,5 @@
+import type { CartLine } from '@huoyuan/domain/cart';
+
+export interface CartTables {
+  cartLines: CartLine & { userId: string };
+}

@@ -1,0 +1,42 @@
+import { type Migration, type MigrationProvider, Migrator, sql } from 'kysely';
+import type { Db } from './database';
+import { kernel } from './migrations/0001-kernel';
+import { accounts } from './migrations/0002-accounts';
+import { listing } from './migrations/0004-listing';
+import { addresses } from './migrations/0006-addresses';
+import { selection } from './migrations/0007-selection';
+import { checkout } from './migrations/0008-checkout';
+import { orders } from './migrations/0009-orders';
+import { payments } from './migrations/0010-payments';
+import { inbox } from './migrations/0011-inbox';
+
+/** Run in the order of their names. A released script never changes: add another. */
+const scripts: Record<string, string> = {
+  '0001-kernel': kernel,
+  '0002-accounts': accounts,
+  '0004-listing': listing,
+  '0006-addresses': addresses,
+  '0007-selection': selection,
+  '0008-checkout': checkout,
+  '0009-orders': orders,
+  '0010-payments': payments,
+  '0011-inbox': inbox,
+};
+
+function toMigration(script: string): Migration {
+  return {
+    async up(db) {
+      await sql.raw(script).execute(db);
+    },
+  };
+}
+
+/** Brings the database up to date, in one transaction, under a lock that other processes wait for. */
+export async function migrate(db: Db): Promise<void> {
+  const migrations = Object.fromEntries(
+    Object.entries(scripts).map(([name, script]) => [name, toMigration(script)]),
+  );
+  const provider = { getMigrations: () => Promise.resolve(migrations) } satisfies MigrationProvider;
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw new Error('The database could not be migrated', { cause: error });
+}

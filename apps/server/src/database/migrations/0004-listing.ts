@@ -1,0 +1,36 @@
+export const listing = `
+  create table products (
+    id uuid primary key,
+    merchant_id uuid not null references merchants,
+    title text not null,
+    description text not null,
+    item_code text not null,
+    category text not null,
+    image_keys text[] not null check (cardinality(image_keys) <= 9),
+    video_key text,
+    original_price integer not null,
+    suggested_price integer not null,
+    section text not null check (section in ('new', 'deal', 'brand', 'factory')),
+    free_ship_excluded_regions text[] not null,
+    returns_allowed boolean not null,
+    dispatch_hours integer not null check (dispatch_hours > 0),
+    forward_allowed boolean not null,
+    status text not null check (status in ('draft', 'published', 'unpublished')),
+    published_at timestamptz
+  );
+  create index products_by_merchant on products (merchant_id, id);
+
+  create table skus (
+    id uuid primary key,
+    product_id uuid not null references products,
+    position integer not null,
+    -- json, unlike jsonb, keeps the order of the attributes.
+    attrs json not null,
+    variant text not null,
+    price integer not null check (price > 0),
+    stock integer not null default 0 check (stock >= 0),
+    reserved integer not null default 0 check (reserved >= 0),
+    archived_at timestamptz
+  );
+  create index skus_by_product on skus (product_id);
+`;

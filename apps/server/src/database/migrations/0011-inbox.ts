@@ -1,0 +1,13 @@
+export const inbox = `
+  create table notices (
+    id uuid primary key,
+    user_id uuid not null references users,
+    kind text not null,
+    subject_id uuid not null,
+    count integer not null check (count > 0),
+    created_at timestamptz not null,
+    read_at timestamptz
+  );
+  create index notices_by_user on notices (user_id, id);
+  create index notices_unread on notices (user_id) where read_at is null;
+`;

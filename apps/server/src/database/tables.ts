@@ -1,0 +1,27 @@
+import type { AccountsTables } from '../accounts/tables';
+import type { AddressesTables } from '../addresses/tables';
+import type { CartTables } from '../cart/tables';
+import type { CheckoutTables } from '../checkout/tables';
+import type { InboxTables } from '../inbox/tables';
+import type { KernelTables } from '../kernel/tables';
+import type { ListingTables } from '../listing/tables';
+import type { OrderTables } from '../order-state/tables';
+import type { PaymentsTables } from '../payments/tables';
+import type { RefundsTables } from '../refunds/tables';
+import type { SelectionTables } from '../selection/tables';
+import type { StockTables } from '../stock/tables';
+
+export interface Tables
+  extends
+    AccountsTables,
+    AddressesTables,
+    CartTables,
+    CheckoutTables,
+    InboxTables,
+    KernelTables,
+    ListingTables,
+    OrderTables,
+    PaymentsTables,
+    RefundsTables,
+    SelectionTables,
+    StockTables {}

@@ -1,0 +1,43 @@
+import type { Job } from './jobs';
+import type { Services } from './services';
+import { jobWanted } from './topics';
+
+const JOBS_AT_ONCE = 3;
+
+/**
+ * Runs each job on its schedule, and sooner when it is wanted. graphile-worker gives each run to
+ * one of the processes that share the database. Returns the function that stops it.
+ */
+export async function startScheduler(
+  services: Services,
+  jobs: Record<string, Job>,
+): Promise<() => Promise<void>> {
+  const { Logger, parseCronItems, run } = await import('graphile-worker');
+  const reportAs = (source: string) => (error: unknown) => services.report(error, { source });
+  const entries = Object.entries(jobs);
+
+  const runner = await run({
+    pgPool: services.pool,
+    concurrency: JOBS_AT_ONCE,
+    noHandleSignals: true,
+    // Its messages quote errors whole, and ours are logged from an allow-list.
+    logger: new Logger(() => () => {}),
+    // A failed run is not queued again: its rows are still due at the next one.
+    taskList: Object.fromEntries(
+      entries.map(([name, job]) => [name, () => job.run(services).catch(reportAs(name))]),
+    ),
+    parsedCronItems: parseCronItems(
+      entries.map(([task, job]) => ({ task, match: job.schedule, options: { jobKey: task } })),
+    ),
+  });
+  runner.promise.catch(reportAs('scheduler'));
+
+  const unsubscribe = services.events.subscribe(jobWanted, (name) => {
+    runner.addJob(name, {}, { jobKey: name }).catch(reportAs('scheduler'));
+  });
+
+  return async () => {
+    unsubscribe();
+    await runner.stop();
+  };
+}

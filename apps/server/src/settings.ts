@@ -1,0 +1,12 @@
+/** What a deployment chooses. An entry point reads and validates it. */
+export interface Settings {
+  databaseUrl: string;
+  /** Signs every token, and keys the hashes of sign-in codes. */
+  secret: string;
+  /** Where phones and customers reach this server, without a trailing slash. */
+  publicUrl: string;
+  /** The media volume, which all processes share. */
+  mediaDir: string;
+  /** The addresses or ranges of the proxies whose `X-Forwarded-For` is believed. */
+  trustedProxies: string[];
+}
