@@ -1,0 +1,45 @@
+import { connect } from '@huoyuan/server/database/database';
+import pg from 'pg';
+
+const DUPLICATE_DATABASE = '42P04';
+const UNKNOWN_DATABASE = '3D000';
+
+/** The development database. Tests and benchmarks make their own on the same server. */
+export const devDatabaseUrl = process.env.DATABASE_URL ?? 'postgres://localhost/huoyuan_dev';
+
+/** The address of another database on the same server. */
+export function siblingDatabaseUrl(name: string, databaseUrl = devDatabaseUrl): string {
+  const url = new URL(databaseUrl);
+  url.pathname = name;
+  return url.href;
+}
+
+/** Creates the database unless it is there. */
+export async function ensureDatabase(databaseUrl: string): Promise<void> {
+  try {
+    await (await connect(databaseUrl)).end();
+  } catch (error) {
+    if (!hasCode(error, UNKNOWN_DATABASE)) throw error;
+    await administer(databaseUrl, (name) => `create database ${name}`).catch((raced: unknown) => {
+      if (!hasCode(raced, DUPLICATE_DATABASE)) throw raced;
+    });
+  }
+}
+
+export function dropDatabase(databaseUrl: string): Promise<void> {
+  return administer(databaseUrl, (name) => `drop database if exists ${name} with (force)`);
+}
+
+function hasCode(error: unknown, code: string): boolean {
+  return error instanceof pg.DatabaseError && error.code === code;
+}
+
+async function administer(databaseUrl: string, statement: (name: string) => string): Promise<void> {
+  const name = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+  const client = await connect(siblingDatabaseUrl('postgres', databaseUrl));
+  try {
+    await client.query(statement(pg.escapeIdentifier(name)));
+  } finally {
+    await client.end();
+  }
+}

@@ -1,0 +1,58 @@
+import { formatYuan } from '@huoyuan/domain/money';
+import { DAY } from '@huoyuan/domain/time';
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+import { signInDemoUser } from '../demo/demo-users';
+import { type BuyerBehaviour, buyerBehaviours } from './cashier';
+import type { DevServer } from './dev-server';
+import type { SentCode } from './outbox';
+
+export interface DevState {
+  now: string;
+  buyer: BuyerBehaviour;
+  codes: SentCode[];
+}
+
+const CODES_SHOWN = 5;
+
+const signInBody = z.object({ role: z.enum(['reseller', 'merchant']) });
+const buyerBody = z.object({ buyer: z.enum(buyerBehaviours) });
+const clockBody = z.object({
+  advanceMs: z
+    .int()
+    .min(0)
+    .max(365 * DAY),
+});
+
+/** What the dev panel reads and changes. */
+export function serveDevRoutes(app: FastifyInstance, server: DevServer): void {
+  const { cashier, clock, outbox } = server;
+  const state = (): DevState => ({
+    now: clock.now().toISOString(),
+    buyer: cashier.buyer,
+    codes: outbox.codes.slice(-CODES_SHOWN).reverse(),
+  });
+
+  app.get('/dev/state', state);
+
+  app.post('/dev/sign-in', async ({ body }) => {
+    const { token, account } = await signInDemoUser(server, signInBody.parse(body).role);
+    return { token, account };
+  });
+
+  app.post('/dev/buyer', ({ body }) => {
+    cashier.buyer = buyerBody.parse(body).buyer;
+    return state();
+  });
+
+  app.post('/dev/clock', async ({ body }) => {
+    clock.advance(clockBody.parse(body).advanceMs);
+    await server.runJobs();
+    return state();
+  });
+
+  app.get<{ Params: { reference: string } }>('/dev/cashier/:reference', ({ params }, reply) => {
+    const trade = cashier.trades.get(params.reference);
+    return trade ? `${formatYuan(trade.amount)}: ${trade.status}` : reply.callNotFound();
+  });
+}

@@ -1,0 +1,17 @@
+import { once } from 'node:events';
+import { type PushEvent, SOCKET_PATH } from '@huoyuan/contract/socket';
+import { WebSocket } from 'ws';
+import type { Actor } from '../../dev/server/actor';
+
+/** Connects to the push socket as an actor, and gathers what arrives after `ready`. */
+export async function listenAs({ serverUrl, token }: Actor) {
+  const socket = new WebSocket(serverUrl.replace('http', 'ws') + SOCKET_PATH);
+  const closed = once(socket, 'close').then(([code]) => code as number);
+  await once(socket, 'open');
+  socket.send(JSON.stringify({ type: 'hello', token }));
+  await once(socket, 'message');
+
+  const events: PushEvent[] = [];
+  socket.on('message', (data) => events.push(JSON.parse(String(data))));
+  return { events, closed, close: () => socket.close() };
+}
