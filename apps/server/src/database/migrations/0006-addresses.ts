@@ -12,6 +12,12 @@ export const addresses = `
     detail text not null,
     is_remote boolean not null,
     is_own boolean not null,
-    in_book boolean not null
+    in_book boolean not null,
+    saved_at timestamptz not null,
+    search_text text not null generated always as (
+      lower(replace(name || '|' || phone || '|' || province || city || district || detail, ' ', ''))
+    ) stored
   );
+  create index addresses_by_phone on addresses (user_id, phone);
+  create index addresses_in_book on addresses (user_id, is_own, saved_at, id) where in_book;
 `;
