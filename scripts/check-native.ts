@@ -25,7 +25,9 @@ const hermesc = path.join(
   HERMESC[process.platform] ?? 'linux64-bin/hermesc',
 );
 
-const sourceMapSchema = z.object({ sources: z.array(z.string()) });
+const sourceMapSchema = z.object({
+  sections: z.array(z.object({ map: z.object({ sources: z.array(z.string()) }) })),
+});
 const autolinkingSchema = z.object({
   dependencies: z.record(
     z.string(),
@@ -58,8 +60,8 @@ async function makeBundle(platform: Platform, bundle: string): Promise<string[]>
     `--bundle-output=${bundle}`,
     `--sourcemap-output=${bundle}.map`,
   ]);
-  const { sources } = sourceMapSchema.parse(JSON.parse(readFileSync(`${bundle}.map`, 'utf8')));
-  return sources.map(fromRoot);
+  const { sections } = sourceMapSchema.parse(JSON.parse(readFileSync(`${bundle}.map`, 'utf8')));
+  return sections.flatMap(({ map }) => map.sources).map(fromRoot);
 }
 
 function hasNativeCode(folder: string, platform: Platform): boolean {

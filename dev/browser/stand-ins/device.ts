@@ -22,7 +22,7 @@ export interface DeviceControls {
 interface BrowserDevice {
   ports: DevicePorts;
   controls: DeviceControls;
-  /** The system's sheets. Render it inside the positioned element that is the phone's screen. */
+  /** The system's sheets, which cover the page. Render it beside the app. */
   Sheets: FunctionComponent;
 }
 

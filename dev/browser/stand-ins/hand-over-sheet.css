@@ -1,20 +1,12 @@
 /* Blue and grey, so that nobody takes the system's sheet for a screen of the app. */
 
-.hand-over-anchor {
-  anchor-name: --phone-screen;
-  position: absolute;
-  inset: 0;
-  pointer-events: none;
-}
-
 .hand-over[open] {
   --accent: #0b5cd5;
   --muted: #5b616b;
   position: fixed;
-  position-anchor: --phone-screen;
-  inset: anchor(top) auto auto anchor(left);
-  width: anchor-size(width);
-  height: anchor-size(height);
+  inset: 0;
+  width: 100%;
+  height: 100%;
   max-width: none;
   max-height: none;
   display: flex;
@@ -22,7 +14,6 @@
   margin: 0;
   padding: 0;
   border: 0;
-  border-radius: inherit;
   overflow: hidden;
   background: rgb(0 0 0 / 45%);
   color: #16181d;

@@ -43,38 +43,35 @@ function showModal(dialog: HTMLDialogElement | null): void {
   dialog?.showModal();
 }
 
-/** Shows exactly what a phone would hand over. It covers its nearest positioned ancestor. */
+/** Shows exactly what a phone would hand over. */
 export function HandOverSheet({ handOver }: { handOver: OpenHandOver }): ReactElement {
   const { target, images, text, file, close } = handOver;
   const { title, note, done } = words.targets[target];
   return (
-    <>
-      <div className="hand-over-anchor" />
-      <dialog
-        className="hand-over"
-        aria-label={title}
-        ref={showModal}
-        onClose={({ currentTarget }) => close(currentTarget.returnValue === 'done')}
-      >
-        <form method="dialog">
-          <div className="hand-over-heading">
-            <h2>{title}</h2>
-            <span>{words.standIn}</span>
-            <p>{note}</p>
+    <dialog
+      className="hand-over"
+      aria-label={title}
+      ref={showModal}
+      onClose={({ currentTarget }) => close(currentTarget.returnValue === 'done')}
+    >
+      <form method="dialog">
+        <div className="hand-over-heading">
+          <h2>{title}</h2>
+          <span>{words.standIn}</span>
+          <p>{note}</p>
+        </div>
+        {(images ?? text ?? file) && (
+          <div className="hand-over-content" tabIndex={0}>
+            {images && <Images images={images} />}
+            {text && <blockquote>{text}</blockquote>}
+            {file && <FileRow file={file} />}
           </div>
-          {(images ?? text ?? file) && (
-            <div className="hand-over-content" tabIndex={0}>
-              {images && <Images images={images} />}
-              {text && <blockquote>{text}</blockquote>}
-              {file && <FileRow file={file} />}
-            </div>
-          )}
-          <div className="hand-over-buttons">
-            {target !== 'weChat' && <button value="cancel">{words.cancel}</button>}
-            <button value="done">{done}</button>
-          </div>
-        </form>
-      </dialog>
-    </>
+        )}
+        <div className="hand-over-buttons">
+          {target !== 'weChat' && <button value="cancel">{words.cancel}</button>}
+          <button value="done">{done}</button>
+        </div>
+      </form>
+    </dialog>
   );
 }

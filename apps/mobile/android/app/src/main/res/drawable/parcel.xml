@@ -7,7 +7,7 @@
     <path
         android:fillColor="#FFFFFF"
         android:fillType="evenOdd"
-        android:pathData="M54,29 L75,40.5 L67.5,44.6 L46.5,33.1 Z M40.5,36.4 L61.5,47.9 L54,52 L33,40.5 Z" />
+        android:pathData="M54,29 L75,40.5 L54,52 L33,40.5 Z" />
     <path
         android:fillColor="#FFC94D"
         android:fillType="evenOdd"
