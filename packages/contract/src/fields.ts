@@ -51,3 +51,10 @@ export function pageOf<Item extends z.ZodType>(
 
 /** The language in which the server writes a message or a file. */
 export const language = z.enum(['zh', 'en']);
+
+/** Whether the caller may take an action now: "allowed", or the reason why not. */
+export function allowedUnless<const Reason extends string>(
+  reasons: readonly Reason[],
+): z.ZodLiteral<'allowed' | Reason> {
+  return z.literal(['allowed', ...reasons]);
+}

@@ -1,5 +1,5 @@
 import type { Cents } from './money';
-import { MINUTE } from './time';
+import { after, DAY, MINUTE } from './time';
 
 export const MAX_ORDERS_PER_CHECKOUT = 50;
 export const MAX_UNPAID_CHECKOUTS = 5;
@@ -11,7 +11,7 @@ export const MAX_CHECKOUT_TOTAL: Cents = 1_000_000_000;
 export const PAYMENT_WINDOW = 30 * MINUTE;
 
 export const paymentStates = ['pending', 'paid', 'failed', 'refunded'] as const;
-export type PaymentState = (typeof paymentStates)[number];
+type PaymentState = (typeof paymentStates)[number];
 
 /** `expiring`: the time is up, and the provider is about to be asked one last time. */
 export const checkoutStages = ['payable', 'expiring', 'paid', 'cancelled'] as const;
@@ -32,4 +32,56 @@ export function checkoutStage(checkout: CheckoutTimes, now: Date): CheckoutStage
   if (checkout.paidAt) return 'paid';
   if (checkout.cancelledAt) return 'cancelled';
   return now < checkout.expiresAt ? 'payable' : 'expiring';
+}
+
+interface PaymentFacts {
+  stage: CheckoutStage;
+  /** Whether payment was tried, and no try is still open. */
+  isDeclined: boolean;
+  captured: Cents;
+  refunded: Cents;
+}
+
+/** Reads `refunded` only when every cent that was taken is back. */
+export function paymentStateOf({
+  stage,
+  isDeclined,
+  captured,
+  refunded,
+}: PaymentFacts): PaymentState {
+  const isAllBack = captured > 0 && refunded === captured;
+  if (stage === 'paid') return isAllBack ? 'refunded' : 'paid';
+  if (stage === 'cancelled') return isAllBack ? 'refunded' : 'failed';
+  return isDeclined ? 'failed' : 'pending';
+}
+
+/**
+ * When to ask the provider about an undecided payment again: each minute until its checkout
+ * expires, then at doubling intervals for a day, in case money comes late.
+ */
+export function nextPaymentCheck(expiresAt: Date, now: Date): Date | null {
+  const overdue = now.getTime() - expiresAt.getTime();
+  return overdue < DAY ? after(now, Math.max(MINUTE, overdue)) : null;
+}
+
+interface CheckoutActions {
+  pay: 'allowed' | 'expiring' | 'paid' | 'cancelled';
+  cancel: 'allowed' | 'paid' | 'cancelled';
+  putBack: 'allowed' | 'notCancelled' | 'alreadyPutBack';
+}
+
+const actionsByStage: Record<CheckoutStage, CheckoutActions> = {
+  payable: { pay: 'allowed', cancel: 'allowed', putBack: 'notCancelled' },
+  expiring: { pay: 'expiring', cancel: 'allowed', putBack: 'notCancelled' },
+  paid: { pay: 'paid', cancel: 'paid', putBack: 'notCancelled' },
+  cancelled: { pay: 'cancelled', cancel: 'cancelled', putBack: 'allowed' },
+};
+
+/** What the buyer may do with a checkout now, and the reason for each thing that she may not. */
+export function checkoutActions(
+  checkout: CheckoutTimes & { putBackAt: Date | null },
+  now: Date,
+): CheckoutActions {
+  const actions = actionsByStage[checkoutStage(checkout, now)];
+  return checkout.putBackAt ? { ...actions, putBack: 'alreadyPutBack' } : actions;
 }

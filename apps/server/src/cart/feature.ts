@@ -1,5 +1,9 @@
 import type { Feature } from '../kernel/feature';
+import { addCartLines } from './add-lines';
+import { changeCartLine } from './change-line';
+import { getCart } from './get-cart';
+import { removeCartLines } from './remove-lines';
 
 export const cart = {
-  handlers: {},
+  handlers: { getCart, addCartLines, changeCartLine, removeCartLines },
 } satisfies Feature;

@@ -1,12 +1,10 @@
-import type { PaymentState } from '@huoyuan/domain/checkout';
 import type { Cents } from '@huoyuan/domain/money';
 
+/** Its `paymentState` and `providerRef` follow from its attempts and refunds, and are not stored. */
 export interface CheckoutRow {
   id: string;
   userId: string;
   total: Cents;
-  paymentState: PaymentState;
-  providerRef: string | null;
   createdAt: Date;
   expiresAt: Date;
   paidAt: Date | null;

@@ -13,8 +13,6 @@ export const checkout = `
     id uuid primary key,
     user_id uuid not null references users,
     total bigint not null check (total > 0),
-    payment_state text not null check (payment_state in ('pending', 'paid', 'failed', 'refunded')),
-    provider_ref text,
     created_at timestamptz not null,
     expires_at timestamptz not null,
     paid_at timestamptz,

@@ -10,8 +10,8 @@ export const payments = `
     check ((captured is not null) = (state in ('paid', 'stray')))
   );
   create index payment_attempts_by_checkout on payment_attempts (checkout_id);
-  create unique index one_open_or_paying_attempt on payment_attempts (checkout_id, state)
-    where state in ('open', 'paid');
+  create unique index one_open_attempt on payment_attempts (checkout_id) where state = 'open';
+  create unique index one_paid_attempt on payment_attempts (checkout_id) where state = 'paid';
   create index payment_attempts_to_check on payment_attempts (next_check_at)
     where next_check_at is not null;
 

@@ -1,0 +1,21 @@
+import { type LockedUser, lockUser } from '../accounts/lock-user';
+import type { Tx } from '../database/database';
+import { anyOf } from '../database/rows';
+import type { Handler } from '../kernel/handler';
+import { refuse } from '../kernel/refusal';
+
+export const removeCartLines: Handler<'removeCartLines'> = async ({ db, caller }, { lineIds }) => {
+  const user = await lockUser(db, caller.userId);
+  const removed = await removeLines(db, user, lineIds);
+  return removed === new Set(lineIds).size ? {} : refuse('notFound');
+};
+
+/** Returns how many of the lines were hers to remove. */
+export async function removeLines(db: Tx, user: LockedUser, lineIds: string[]): Promise<number> {
+  const { numDeletedRows } = await db
+    .deleteFrom('cartLines')
+    .where('id', '=', anyOf(lineIds))
+    .where('userId', '=', user.id)
+    .executeTakeFirstOrThrow();
+  return Number(numDeletedRows);
+}

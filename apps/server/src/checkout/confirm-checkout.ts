@@ -1,0 +1,36 @@
+import { idsOf } from '@huoyuan/domain/collections';
+import { lockUser } from '../accounts/lock-user';
+import { removeLines } from '../cart/remove-lines';
+import { newId } from '../database/rows';
+import type { Handler } from '../kernel/handler';
+import { isRefusal, refuse } from '../kernel/refusal';
+import { type NewOrder, placeOrders } from '../order-state/place-orders';
+import { type MovedUnits, reserveStock } from '../stock/move-stock';
+import { openCheckout } from './open-checkout';
+import { quoteLines } from './quote-checkout';
+
+/** Takes the same statements for fifty orders as for one. A refusal at any step undoes them all. */
+export const confirmCheckout: Handler<'confirmCheckout'> = async (work, input) => {
+  const buyer = await lockUser(work.db, work.caller.userId);
+
+  const quote = await quoteLines(work.db, buyer.id, input.lineIds);
+  if (isRefusal(quote)) return quote;
+  if (quote.fingerprint !== input.fingerprint) return refuse('quoteChanged', { quote });
+
+  const purchase = await openCheckout(work, buyer, quote.total);
+  if (isRefusal(purchase)) return purchase;
+
+  const orders = quote.orders.map((order) => ({ ...order, id: newId() }));
+  await placeOrders(work, purchase, orders);
+  await removeLines(work.db, buyer, input.lineIds);
+
+  // Last, because other buyers wait for these SKUs from here until the commit.
+  const shortage = await reserveStock(work, orders.flatMap(unitsWanted));
+  return (
+    shortage ?? { checkoutId: purchase.checkoutId, orderIds: idsOf(orders), total: quote.total }
+  );
+};
+
+function unitsWanted(order: NewOrder): MovedUnits[] {
+  return order.lines.map(({ sku, qty }) => ({ skuId: sku.id, qty, causeId: order.id }));
+}

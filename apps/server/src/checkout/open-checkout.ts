@@ -1,0 +1,40 @@
+import { MAX_CHECKOUT_TOTAL, MAX_UNPAID_CHECKOUTS, PAYMENT_WINDOW } from '@huoyuan/domain/checkout';
+import type { Cents } from '@huoyuan/domain/money';
+import { after } from '@huoyuan/domain/time';
+import type { LockedUser } from '../accounts/lock-user';
+import { newId } from '../database/rows';
+import { type Refusal, refuse } from '../kernel/refusal';
+import type { Work } from '../kernel/work';
+import type { Purchase } from '../order-state/place-orders';
+
+/** Starts the 30 minutes in which the buyer may pay this total. */
+export async function openCheckout(
+  { db, now }: Work,
+  { id: userId, senderName, senderPhone }: LockedUser,
+  total: Cents,
+): Promise<Purchase | Refusal<'senderPhoneMissing' | 'totalTooHigh' | 'tooManyUnpaid', undefined>> {
+  if (senderPhone === null) return refuse('senderPhoneMissing');
+  if (total > MAX_CHECKOUT_TOTAL) return refuse('totalTooHigh');
+
+  const unpaid = await db
+    .selectFrom('checkouts')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('paidAt', 'is', null)
+    .where('cancelledAt', 'is', null)
+    .execute();
+  if (unpaid.length >= MAX_UNPAID_CHECKOUTS) return refuse('tooManyUnpaid');
+
+  const checkoutId = newId();
+  await db
+    .insertInto('checkouts')
+    .values({
+      id: checkoutId,
+      userId,
+      total,
+      createdAt: now,
+      expiresAt: after(now, PAYMENT_WINDOW),
+    })
+    .execute();
+  return { checkoutId, userId, senderName, senderPhone };
+}

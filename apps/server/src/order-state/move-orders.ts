@@ -1,0 +1,47 @@
+import { canMove, type OrderActor, type OrderState } from '@huoyuan/domain/order-states';
+import { insertRows, updateRows } from '../database/rows';
+import { phonesOf } from '../kernel/topics';
+import type { Work } from '../kernel/work';
+import type { LockedOrder } from './lock-orders';
+
+type Changes = Partial<Omit<LockedOrder, 'id' | 'state' | 'merchantUserId'>>;
+
+interface Move<Order> {
+  to: OrderState;
+  by: OrderActor;
+  /** The columns that change along with the state. */
+  changes?: (order: Order) => Changes;
+}
+
+/**
+ * The one place where an order's state changes. Callers refuse what may not happen, so an illegal
+ * move here is a bug. Returns the orders as they now are.
+ */
+export async function moveOrders<Order extends LockedOrder>(
+  work: Work,
+  orders: Order[],
+  { to, by, changes }: Move<Order>,
+): Promise<Order[]> {
+  const stuck = orders.find((order) => !canMove(order.state, to));
+  if (stuck) throw new Error(`Order ${stuck.id} cannot move from ${stuck.state} to ${to}`);
+
+  const updates = orders.map((order) => ({ id: order.id, state: to, ...changes?.(order) }));
+  await updateRows(work.db, 'orders', updates);
+  await writeHistory(work, updates, by);
+
+  const moved = orders.map((order, index) => ({ ...order, ...updates[index] }));
+  for (const { userId, merchantUserId, paidAt } of moved) {
+    work.publish(phonesOf(userId), { type: 'ordersChanged' });
+    if (paidAt) work.publish(phonesOf(merchantUserId), { type: 'ordersChanged' });
+  }
+  return moved;
+}
+
+export function writeHistory(
+  { db, now }: Work,
+  orders: { id: string; state: OrderState }[],
+  actor: OrderActor,
+): Promise<void> {
+  const entries = orders.map(({ id, state }) => ({ orderId: id, state, actor, createdAt: now }));
+  return insertRows(db, 'orderHistory', entries);
+}

@@ -1,0 +1,50 @@
+import type { Services } from '../kernel/services';
+import { transact } from '../kernel/work';
+import type { PaymentOutcome, PaymentProvider } from '../ports/payments';
+import { referenceOf } from './references';
+import { type Attempt, settleAttempt } from './settle-attempt';
+
+/** `silent` is no answer at all, which is never taken for a failure. */
+type Answer = PaymentOutcome['status'] | 'silent';
+
+/**
+ * Asks the provider what became of an attempt, and books a final answer. The phone's
+ * `confirmPayment`, the provider's notification and the scheduled checks all end here.
+ */
+export async function checkAttempt(services: Services, attempt: Attempt): Promise<Answer> {
+  if (!services.payments) return 'silent';
+  const outcome = await lookUp(services.payments, attempt).catch((error: unknown) =>
+    services.report(error, { source: 'payments.lookUp' }),
+  );
+  if (!outcome) return 'silent';
+
+  if (outcome.status !== 'pending') {
+    await transact(services, (work) => settleAttempt(work, attempt, outcome));
+  }
+  return outcome.status;
+}
+
+/** Checks the open attempt of this buyer's checkout. Null where there is none. */
+export async function checkOpenAttempt(
+  services: Services,
+  userId: string,
+  checkoutId: string,
+): Promise<Answer | null> {
+  const attempt = await services.db
+    .selectFrom('paymentAttempts')
+    .innerJoin('checkouts', 'checkouts.id', 'checkoutId')
+    .select(['paymentAttempts.id', 'checkoutId'])
+    .where((row) => row.and({ checkoutId, userId, state: 'open' }))
+    .executeTakeFirst();
+  return attempt ? checkAttempt(services, attempt) : null;
+}
+
+async function lookUp(payments: PaymentProvider, attempt: Attempt): Promise<PaymentOutcome> {
+  const reference = referenceOf(attempt.id);
+  const outcome = await payments.lookUp(reference);
+  const isAboutAnother =
+    outcome.status === 'paid' &&
+    (outcome.reference !== reference || outcome.checkoutId !== attempt.checkoutId);
+  if (isAboutAnother) throw new Error(`Asked about ${reference}, the provider described another`);
+  return outcome;
+}

@@ -1,0 +1,57 @@
+import { checkoutActions, nextPaymentCheck } from '@huoyuan/domain/checkout';
+import { sql } from 'kysely';
+import { lockCheckout } from '../checkout/lock-checkout';
+import { newId } from '../database/rows';
+import type { Handler, RefusalOf } from '../kernel/handler';
+import { isRefusal, refuse } from '../kernel/refusal';
+import { transact, type Work } from '../kernel/work';
+import type { PaymentRequest } from '../ports/payments';
+import { checkOpenAttempt } from './check-attempt';
+import { NOTIFICATION_PATH } from './receive-notifications';
+import { referenceOf } from './references';
+
+/** The attempt is committed before the provider hears of it, so no money can come unexpected. */
+export const startPayment: Handler<'startPayment'> = async (context, { checkoutId }) => {
+  const { payments, caller } = context;
+  if (!payments) return refuse('paymentsUnavailable');
+
+  // An earlier try may have been paid or declined since the phone last asked.
+  await checkOpenAttempt(context, caller.userId, checkoutId);
+  const request = await transact(context, (work) => openAttempt(work, caller.userId, checkoutId));
+  if (isRefusal(request)) return request;
+
+  try {
+    return await payments.start(request);
+  } catch (error) {
+    context.report(error, { source: 'payments.start', userId: caller.userId });
+    return refuse('providerSilent');
+  }
+};
+
+/** Resumes the checkout's open attempt, or begins one. */
+async function openAttempt(
+  { db, now, settings }: Work,
+  userId: string,
+  checkoutId: string,
+): Promise<PaymentRequest | RefusalOf<'startPayment'>> {
+  const checkout = await lockCheckout(db, checkoutId);
+  if (checkout?.userId !== userId) return refuse('notFound');
+  if (checkoutActions(checkout, now).pay !== 'allowed') return refuse('notPayable');
+
+  const { total: amount, expiresAt } = checkout;
+  const nextCheckAt = nextPaymentCheck(expiresAt, now);
+  const attempt = await db
+    .insertInto('paymentAttempts')
+    .values({ id: newId(), checkoutId, state: 'open', createdAt: now, nextCheckAt })
+    .onConflict((conflict) =>
+      conflict
+        .column('checkoutId')
+        .where('state', '=', sql.lit('open'))
+        .doUpdateSet({ nextCheckAt }),
+    )
+    .returning('id')
+    .executeTakeFirstOrThrow();
+
+  const notifyUrl = settings.publicUrl + NOTIFICATION_PATH;
+  return { reference: referenceOf(attempt.id), checkoutId, amount, expiresAt, notifyUrl };
+}

@@ -1,0 +1,86 @@
+import { after, HOUR, MINUTE } from '@huoyuan/domain/time';
+import type { Selectable } from 'kysely';
+import { addNotices } from '../inbox/add-notices';
+import { EVERY_MINUTE, forEachDue, type Job } from '../kernel/jobs';
+import type { Services } from '../kernel/services';
+import { phonesOf } from '../kernel/topics';
+import { transact, type Work } from '../kernel/work';
+import { referenceOf } from '../payments/references';
+import type { PaymentProvider } from '../ports/payments';
+import type { RefundsTables } from './tables';
+
+type Refund = Selectable<RefundsTables['refunds']>;
+
+const RETRY_PAUSE = MINUTE;
+const LONGEST_PAUSE = HOUR;
+
+/** Sends each owed refund, always under the same reference, until the provider confirms it. */
+export const sendRefunds: Job = {
+  schedule: EVERY_MINUTE,
+  async run(services) {
+    const { payments } = services;
+    if (!payments) return;
+    const due = await claimDueRefunds(services);
+    await forEachDue(services, 'sendRefunds', due, (refund) => send(services, payments, refund));
+  },
+};
+
+/** Sets the next try before this one is made, so that a crash or a "later" needs no further step. */
+function claimDueRefunds({ db, clock }: Services): Promise<Refund[]> {
+  const now = clock.now();
+  const due = db
+    .selectFrom('refunds')
+    .select('id')
+    .where('confirmedAt', 'is', null)
+    .where('nextTryAt', '<=', now)
+    .forNoKeyUpdate()
+    .skipLocked();
+  return db
+    .updateTable('refunds')
+    .set((row) => ({ tries: row('tries', '+', 1), nextTryAt: after(now, RETRY_PAUSE) }))
+    .where('id', 'in', due)
+    .returningAll()
+    .execute();
+}
+
+async function send(services: Services, payments: PaymentProvider, refund: Refund): Promise<void> {
+  try {
+    const answer = await payments.refund({
+      reference: referenceOf(refund.attemptId),
+      refundReference: referenceOf(refund.id),
+      amount: refund.amount,
+    });
+    if (answer === 'refunded') await transact(services, (work) => confirm(work, refund));
+  } catch (error) {
+    await backOff(services, refund);
+    throw error;
+  }
+}
+
+async function backOff({ db, clock }: Services, { id, tries }: Refund): Promise<void> {
+  const pause = Math.min(RETRY_PAUSE * 2 ** (tries - 1), LONGEST_PAUSE);
+  await db
+    .updateTable('refunds')
+    .set({ nextTryAt: after(clock.now(), pause) })
+    .where('id', '=', id)
+    .execute();
+}
+
+async function confirm(work: Work, { id, checkoutId, orderId }: Refund): Promise<void> {
+  const confirmed = await work.db
+    .updateTable('refunds')
+    .from('checkouts')
+    .set({ confirmedAt: work.now })
+    .where('refunds.id', '=', id)
+    .where('confirmedAt', 'is', null)
+    .where('checkouts.id', '=', checkoutId)
+    .returning('checkouts.userId')
+    .executeTakeFirst();
+  if (!confirmed) return;
+
+  const { userId } = confirmed;
+  const kind = orderId ? 'order_refunded' : 'payment_refunded';
+  await addNotices(work, kind, [{ userId, subjectId: orderId ?? checkoutId }]);
+  work.publish(phonesOf(userId), { type: 'checkoutChanged', checkoutId });
+  work.publish(phonesOf(userId), { type: 'ordersChanged' });
+}
