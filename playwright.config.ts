@@ -1,0 +1,16 @@
+import { availableParallelism } from 'node:os';
+import { defineConfig } from '@playwright/test';
+import { launchOptions } from './test/browser/support/chromium';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  globalSetup: './test/browser/support/build-host.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  // Each worker runs a server with its database pools, and PostgreSQL allows 100 connections.
+  workers: Math.min(availableParallelism(), 4),
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: { launchOptions: launchOptions(), actionTimeout: 15_000, screenshot: 'only-on-failure' },
+});
