@@ -1,3 +1,7 @@
+import type { Input } from '@huoyuan/contract/calls';
+
 export interface AccountRoutes {
   Settings: undefined;
+  EditAccount: { field: keyof Input<'updateAccount'> };
+  SetPassword: undefined;
 }

@@ -1,0 +1,43 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { type ReactNode, useEffect, useState } from 'react';
+import { StatusBar } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { type Ports, PortsContext } from './data/ports';
+import { LanguageSetting } from './features/account/language-setting';
+import { SessionStore } from './features/account/session-store';
+import { SessionContext } from './features/account/use-account';
+import { IncomingLinks } from './navigation/links';
+import { ErrorBoundary } from './shell/error-boundary';
+import { SessionGate } from './shell/session-gate';
+
+/** The whole app. An entry point makes the ports once and hands them in. */
+export function App({ ports }: { ports: Ports }): ReactNode {
+  const [session] = useState(() => new SessionStore(ports));
+  const [links] = useState(() => new IncomingLinks());
+
+  useEffect(() => void session.restore().then(() => session.catchUp()), [session]);
+  useEffect(() => links.listenTo(ports.links), [links, ports]);
+  useEffect(() => ports.foreground.subscribe((active) => focusManager.setFocused(active)), [ports]);
+  useEffect(() => {
+    onlineManager.setOnline(ports.network.isOnline());
+    return ports.network.subscribe((online) => {
+      onlineManager.setOnline(online);
+      if (online) void session.catchUp();
+    });
+  }, [ports, session]);
+
+  return (
+    <PortsContext value={ports}>
+      <SessionContext value={session}>
+        <SafeAreaProvider>
+          <StatusBar barStyle="dark-content" />
+          <LanguageSetting>
+            <ErrorBoundary>
+              <SessionGate links={links} />
+            </ErrorBoundary>
+          </LanguageSetting>
+        </SafeAreaProvider>
+      </SessionContext>
+    </PortsContext>
+  );
+}
