@@ -1,0 +1,80 @@
+import { test as base, type BrowserContext, expect, type Page } from '@playwright/test';
+import type { Actor } from '../../../dev/server/actor';
+import { serveDevRoutes } from '../../../dev/server/dev-routes';
+import type { ScratchOptions } from '../../../dev/server/scratch-server';
+import { startWorld, type World } from '../../support/world';
+import { ConsoleErrors } from './console-errors';
+import { serveHost } from './serve-host';
+
+interface PhoneOptions {
+  language?: 'en' | 'zh';
+  width?: number;
+  height?: number;
+  /** A `huoyuan://` link that starts the app. */
+  link?: string;
+}
+
+interface Fixtures {
+  /** Set it with `test.use`. */
+  worldOptions: ScratchOptions;
+  /** This test's own server and database. */
+  world: World;
+  /** Opens the app on a new phone, signed in as the actor if there is one. */
+  open: (actor: Actor | null, options?: PhoneOptions) => Promise<Page>;
+  /** Any console error that was not allowed fails the test. */
+  consoleErrors: ConsoleErrors;
+}
+
+export const test = base.extend<Fixtures>({
+  worldOptions: [{}, { option: true }],
+
+  world: async ({ worldOptions }, use) => {
+    const world = await startWorld({ extend: serveDevRoutes, ...worldOptions });
+    await use(world);
+    await world.close();
+  },
+
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  consoleErrors: async ({}, use) => {
+    const errors = new ConsoleErrors();
+    await use(errors);
+    expect(errors.unexpected(), 'errors on the console').toEqual([]);
+  },
+
+  open: async ({ browser, world, consoleErrors }, use) => {
+    const host = await serveHost(world.url);
+    const phones: BrowserContext[] = [];
+
+    await use(async (actor, { language = 'en', width = 390, height = 800, link } = {}) => {
+      const locale = language === 'zh' ? 'zh-CN' : 'en-US';
+      const permissions = ['clipboard-read', 'clipboard-write'];
+      const phone = await browser.newContext({ locale, permissions, viewport: { width, height } });
+      phones.push(phone);
+      consoleErrors.watch(phone);
+
+      const page = findingOnlyWhatIsVisible(await phone.newPage());
+      if (actor) await page.addInitScript(storeToken, actor.token);
+      await page.goto(link ? `${host.url}?${new URLSearchParams({ link })}` : host.url);
+      await page.getByRole('tab').or(page.getByRole('button')).first().waitFor();
+      return page;
+    });
+
+    await Promise.all(phones.map((phone) => phone.close()));
+    await host.close();
+  },
+});
+
+/** Only at the first load, so that a reload is a restart of the app, also after a sign-out. */
+function storeToken(token: string) {
+  if (!sessionStorage.installed)
+    Object.assign(sessionStorage, { 'secure:token': token, installed: true });
+}
+
+/** Covered screens stay in the page. `getByRole` skips them, and this makes the others do so. */
+function findingOnlyWhatIsVisible(page: Page) {
+  for (const method of ['getByText', 'getByLabel', 'getByPlaceholder'] as const) {
+    const find = page[method].bind(page);
+    page[method] = (text, options) => find(text, options).filter({ visible: true });
+  }
+  return page;
+}

@@ -1,0 +1,15 @@
+import type { Locator, Page } from '@playwright/test';
+
+/** Taps the button of exactly this name, or whose name matches the pattern. */
+export function tap(within: Page | Locator, name: string | RegExp) {
+  return within.getByRole('button', { name, exact: true }).click();
+}
+
+export function field(within: Page | Locator, label: string) {
+  return within.getByRole('textbox', { name: label, exact: true });
+}
+
+/** Opens a bottom or top tab, whatever its badge says. */
+export function openTab(page: Page, label: string) {
+  return page.getByRole('tab', { name: new RegExp(`^${label}(, \\d+)?$`) }).click();
+}
