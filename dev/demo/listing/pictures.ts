@@ -1,0 +1,40 @@
+import { icons } from '@iconify-json/noto';
+import sharp from 'sharp';
+
+const PIXELS = 720;
+
+/** The illustrations are drawn on a square of this many units. */
+const UNITS = 128;
+
+const GROUNDS = ['#E2F0F1', '#FBEBDD', '#E7E9F7', '#EDF3E0', '#FCE7EC', '#F5EFDA'];
+
+/** The cover first, then close-ups and other poses, as a stall would photograph an item. */
+const SHOTS = [
+  { zoom: 0.68, x: 0, y: 0, turn: 0 },
+  { zoom: 1.25, x: 6, y: 10, turn: 0 },
+  { zoom: 0.58, x: 0, y: 0, turn: -12 },
+  { zoom: 1.7, x: -14, y: -12, turn: 0 },
+  { zoom: 0.78, x: 0, y: 0, turn: 8 },
+  { zoom: 0.95, x: 0, y: 2, turn: 0 },
+  { zoom: 0.5, x: 0, y: 4, turn: 0 },
+  { zoom: 1.5, x: 12, y: -26, turn: -6 },
+  { zoom: 0.72, x: 0, y: 0, turn: 18 },
+];
+
+/** The first `count` shots of a Noto Emoji illustration, as JPEG. `seed` varies the grounds. */
+export function drawPictures(illustration: string, count: number, seed: number): Promise<Buffer[]> {
+  const body = icons.icons[illustration]?.body;
+  if (!body) throw new Error(`Noto Emoji has no illustration named ${illustration}`);
+  const middle = UNITS / 2;
+  return Promise.all(
+    SHOTS.slice(0, count).map(({ zoom, x, y, turn }, index) => {
+      const placed = `translate(${middle + x} ${middle + y}) rotate(${turn}) scale(${zoom})`;
+      const svg = `
+        <svg xmlns="http://www.w3.org/2000/svg" width="${PIXELS}" height="${PIXELS}" viewBox="0 0 ${UNITS} ${UNITS}">
+          <rect width="100%" height="100%" fill="${GROUNDS[(seed + index) % GROUNDS.length]}"/>
+          <g transform="${placed} translate(${-middle} ${-middle})">${body}</g>
+        </svg>`;
+      return sharp(Buffer.from(svg)).jpeg({ quality: 95, optimiseCoding: false }).toBuffer();
+    }),
+  );
+}
