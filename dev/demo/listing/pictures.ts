@@ -1,4 +1,5 @@
-import { icons } from '@iconify-json/noto';
+import { readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
 import sharp from 'sharp';
 
 const PIXELS = 720;
@@ -21,10 +22,22 @@ const SHOTS = [
   { zoom: 0.72, x: 0, y: 0, turn: 18 },
 ];
 
-/** The first `count` shots of a Noto Emoji illustration, as JPEG. `seed` varies the grounds. */
-export function drawPictures(illustration: string, count: number, seed: number): Promise<Buffer[]> {
-  const body = icons.icons[illustration]?.body;
-  if (!body) throw new Error(`Noto Emoji has no illustration named ${illustration}`);
+/** Gives the SVG body of a Noto Emoji illustration (Apache-2.0) by its name. */
+export async function loadIllustrations(): Promise<(name: string) => string> {
+  // Read and not imported: tsx spends two seconds turning a file of this size into a module.
+  const path = createRequire(import.meta.url).resolve('@iconify-json/noto/icons.json');
+  const { icons } = JSON.parse(await readFile(path, 'utf8')) as {
+    icons: Record<string, { body: string }>;
+  };
+  return (name) => {
+    const icon = icons[name];
+    if (!icon) throw new Error(`Noto Emoji has no illustration named ${name}`);
+    return icon.body;
+  };
+}
+
+/** The first `count` shots of an illustration, as JPEG. `seed` varies the grounds. */
+export function drawPictures(body: string, count: number, seed: number): Promise<Buffer[]> {
   const middle = UNITS / 2;
   return Promise.all(
     SHOTS.slice(0, count).map(({ zoom, x, y, turn }, index) => {
