@@ -1,5 +1,20 @@
 import type { Feature } from '../kernel/feature';
+import { createProduct } from './create-product';
+import { getMerchantProduct } from './get-merchant-product';
+import { listMerchantProducts } from './list-merchant-products';
+import { publishProduct, unpublishProduct } from './publish-product';
+import { saveProduct } from './save-product';
+import { getShop, updateShop } from './shop';
 
 export const listing = {
-  handlers: {},
+  handlers: {
+    listMerchantProducts,
+    getMerchantProduct,
+    createProduct,
+    saveProduct,
+    publishProduct,
+    unpublishProduct,
+    getShop,
+    updateShop,
+  },
 } satisfies Feature;

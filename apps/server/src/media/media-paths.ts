@@ -1,3 +1,17 @@
+import { basename, join } from 'node:path';
+import type { Settings } from '../settings';
+
+/** The one folder of the media volume that anybody may read. */
+export const PUBLIC_FOLDER = 'products';
+
+export function productFolder(productId: string): string {
+  return `${PUBLIC_FOLDER}/${productId}`;
+}
+
+export function thumbnailKey(imageKey: string): string {
+  return imageKey.replace(/\.jpg$/, '.thumb.jpg');
+}
+
 /** Where a public image or video is served, relative to the server's address. */
 export function mediaPath(key: string): string {
   return `/media/${key}`;
@@ -5,5 +19,21 @@ export function mediaPath(key: string): string {
 
 /** Where the small copy of an image is served. */
 export function thumbnailPath(imageKey: string): string {
-  return mediaPath(imageKey.replace(/\.jpg$/, '.thumb.jpg'));
+  return mediaPath(thumbnailKey(imageKey));
+}
+
+export interface UploadFiles {
+  /** The bytes as they were sent, until they are processed. It is never served. */
+  incoming: string;
+  stored: string;
+  thumbnail: string;
+}
+
+/** Every file that an upload can leave on the media volume. */
+export function filesOf({ mediaDir }: Settings, key: string): UploadFiles {
+  return {
+    incoming: join(mediaDir, 'incoming', basename(key)),
+    stored: join(mediaDir, key),
+    thumbnail: join(mediaDir, thumbnailKey(key)),
+  };
 }

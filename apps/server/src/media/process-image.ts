@@ -1,8 +1,4 @@
-import {
-  type ImageType,
-  MAX_IMAGE_PIXELS,
-  type UploadRefusal,
-} from '@huoyuan/contract/endpoints/media';
+import { MAX_IMAGE_PIXELS, type UploadRefusal } from '@huoyuan/contract/endpoints/media';
 
 /** Tall, so that a size chart or a strip of details stays readable. */
 const FULL_SIZE = { width: 1600, height: 4800 };
@@ -21,7 +17,7 @@ interface ProcessedImage {
  */
 export async function processImage(
   path: string,
-  claimedType: ImageType,
+  claimedType: string,
 ): Promise<ProcessedImage | UploadRefusal> {
   const { default: sharp } = await import('sharp');
   try {

@@ -10,15 +10,20 @@ export const listing = `
     video_key text,
     original_price integer not null,
     suggested_price integer not null,
-    section text not null check (section in ('new', 'deal', 'brand', 'factory')),
+    section text not null check (section in ('new', 'factory')),
+    is_brand boolean not null default false,
+    deal_days text[] not null default '{}',
     free_ship_excluded_regions text[] not null,
     returns_allowed boolean not null,
     dispatch_hours integer not null check (dispatch_hours > 0),
     forward_allowed boolean not null,
     status text not null check (status in ('draft', 'published', 'unpublished')),
-    published_at timestamptz
+    published_at timestamptz,
+    taken_down_at timestamptz,
+    check (status <> 'published' or (published_at is not null and taken_down_at is null))
   );
   create index products_by_merchant on products (merchant_id, id);
+  create index products_by_deal_day on products using gin (deal_days) with (fastupdate = off);
 
   create table skus (
     id uuid primary key,
@@ -30,7 +35,11 @@ export const listing = `
     price integer not null check (price > 0),
     stock integer not null default 0 check (stock >= 0),
     reserved integer not null default 0 check (reserved >= 0),
-    archived_at timestamptz
+    group_price integer,
+    group_size integer,
+    group_hours integer,
+    archived_at timestamptz,
+    unique (product_id, variant),
+    check (num_nulls(group_price, group_size, group_hours) in (0, 3))
   );
-  create index skus_by_product on skus (product_id);
 `;

@@ -1,0 +1,29 @@
+import type { Shop } from '@huoyuan/contract/endpoints/listing';
+import type { Selectable } from 'kysely';
+import type { AccountsTables } from '../accounts/tables';
+import type { Tx } from '../database/database';
+import type { Handler } from '../kernel/handler';
+
+function toShop(merchant: Selectable<AccountsTables['merchants']>): Shop {
+  return { ...merchant, isSuspended: merchant.suspendedAt !== null };
+}
+
+/** Taken before a product's lock, so that nothing goes on sale while its shop is being suspended. */
+export async function holdShop(db: Tx, merchantId: string): Promise<Shop> {
+  const held = db.selectFrom('merchants').selectAll().where('id', '=', merchantId).forShare();
+  return toShop(await held.executeTakeFirstOrThrow());
+}
+
+export const getShop: Handler<'getShop'> = async ({ db, caller }) => {
+  const own = db.selectFrom('merchants').selectAll().where('id', '=', caller.merchantId);
+  return toShop(await own.executeTakeFirstOrThrow());
+};
+
+/** Neither setting can be emptied again, because published products depend on them. */
+export const updateShop: Handler<'updateShop'> = async (context, changes) => {
+  const { db, caller } = context;
+  if (Object.keys(changes).length > 0) {
+    await db.updateTable('merchants').set(changes).where('id', '=', caller.merchantId).execute();
+  }
+  return getShop(context, {});
+};

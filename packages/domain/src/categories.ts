@@ -1,0 +1,14 @@
+export const categories = [
+  'women',
+  'men',
+  'kids',
+  'shoes',
+  'bags',
+  'accessories',
+  'beauty',
+  'home',
+  'food',
+  'digital',
+  'other',
+] as const;
+export type Category = (typeof categories)[number];
