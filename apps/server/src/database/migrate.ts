@@ -2,6 +2,7 @@ import { type Migration, type MigrationProvider, Migrator, sql } from 'kysely';
 import type { Db } from './database';
 import { kernel } from './migrations/0001-kernel';
 import { accounts } from './migrations/0002-accounts';
+import { media } from './migrations/0003-media';
 import { listing } from './migrations/0004-listing';
 import { addresses } from './migrations/0006-addresses';
 import { selection } from './migrations/0007-selection';
@@ -14,6 +15,7 @@ import { inbox } from './migrations/0011-inbox';
 const scripts: Record<string, string> = {
   '0001-kernel': kernel,
   '0002-accounts': accounts,
+  '0003-media': media,
   '0004-listing': listing,
   '0006-addresses': addresses,
   '0007-selection': selection,

@@ -5,6 +5,7 @@ import type { CheckoutTables } from '../checkout/tables';
 import type { InboxTables } from '../inbox/tables';
 import type { KernelTables } from '../kernel/tables';
 import type { ListingTables } from '../listing/tables';
+import type { MediaTables } from '../media/tables';
 import type { OrderTables } from '../order-state/tables';
 import type { PaymentsTables } from '../payments/tables';
 import type { RefundsTables } from '../refunds/tables';
@@ -20,6 +21,7 @@ export interface Tables
     InboxTables,
     KernelTables,
     ListingTables,
+    MediaTables,
     OrderTables,
     PaymentsTables,
     RefundsTables,
