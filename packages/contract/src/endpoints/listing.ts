@@ -1,4 +1,4 @@
-import { checkRegion, listProvinces } from '@huoyuan/address/regions';
+import { listProvinces } from '@huoyuan/address/regions';
 import { categories } from '@huoyuan/domain/categories';
 import { MAX_PRICE } from '@huoyuan/domain/money';
 import { listedSections } from '@huoyuan/domain/sections';
@@ -7,8 +7,9 @@ import { variantOf } from '@huoyuan/domain/variants';
 import { z } from 'zod';
 import { postalAddressSchema } from '../address';
 import { command, query } from '../endpoint';
-import { cents, id, mobilePhone, nothing, pageOf, price, text, timestamp } from '../fields';
+import { cents, id, nothing, pageOf, price, text, timestamp } from '../fields';
 import { notFound } from '../problems';
+import { addressInput } from './addresses';
 import { imageKey, uploadsMissing, videoKey } from './media';
 
 export const MAX_TITLE_LENGTH = 60;
@@ -151,21 +152,6 @@ export type Shop = z.output<typeof shopSchema>;
 
 export const remoteFee = z.int().min(0).max(MAX_PRICE);
 
-const postalAddressInput = z
-  .object({
-    name: text(20).min(2),
-    phone: mobilePhone,
-    province: text(30),
-    city: text(30),
-    district: text(30),
-    detail: text(200).min(1),
-  })
-  .transform((address) => ({
-    ...address,
-    phoneExtension: '',
-    provinceCode: checkRegion(address)?.provinceCode ?? '',
-  }));
-
 const oneProduct = z.object({ productId: id });
 
 export const listingEndpoints = {
@@ -230,7 +216,7 @@ export const listingEndpoints = {
   updateShop: command({
     summary: 'Sets the remote fee, the return address, or both',
     access: 'merchant',
-    input: z.object({ remoteFee, returnAddress: postalAddressInput }).partial(),
+    input: z.object({ remoteFee, returnAddress: addressInput }).partial(),
     output: shopSchema,
   }),
 };
