@@ -24,7 +24,7 @@ iframe {
 aside {
   display: grid;
   gap: 10px;
-  width: 290px;
+  width: 310px;
   max-height: 100vh;
   overflow-y: auto;
 }

@@ -13,3 +13,11 @@ export function field(within: Page | Locator, label: string) {
 export function openTab(page: Page, label: string) {
   return page.getByRole('tab', { name: new RegExp(`^${label}(, \\d+)?$`) }).click();
 }
+
+/** The dev panel's Offline switch. Unlike the browser's own, it lets the app restart meanwhile. */
+export function setAirplaneMode(page: Page, on: boolean) {
+  return page.evaluate((value) => {
+    sessionStorage.setItem('switch:offline', value);
+    window.dispatchEvent(new Event('storage'));
+  }, String(on));
+}

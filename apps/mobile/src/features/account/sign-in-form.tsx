@@ -83,14 +83,17 @@ export function SignInForm(): ReactNode {
           autoComplete="one-time-code"
           onSubmitEditing={submit}
           suffix={
-            <Button
-              variant="text"
-              small
-              label={sent?.secondsLeft ? t.resendIn(sent.secondsLeft) : t.sendCode}
-              disabled={Boolean(sent?.secondsLeft)}
-              busy={sender.busy}
-              onPress={sendCode}
-            />
+            sent?.secondsLeft ? (
+              t.resendIn(sent.secondsLeft)
+            ) : (
+              <Button
+                variant="text"
+                small
+                label={t.sendCode}
+                busy={sender.busy}
+                onPress={sendCode}
+              />
+            )
           }
         />
       )}
