@@ -1,0 +1,53 @@
+import type { Spellings } from '../text/normalise';
+import { GAPS, isLabel, type Token, type TokenOf } from '../tokens/token';
+import { isChatter } from '../words/likeness';
+
+/** Whether a word carries on the address that the token before it is part of. */
+function carriesOn(word: TokenOf<'word'>, text: string, opensDetail: boolean): boolean {
+  if (word.gap === GAPS.none && !opensDetail) return true;
+  if (word.asDetail < 2 && isChatter(text)) return false;
+  if (opensDetail) return true;
+  // A small number in a column or on a line of its own counts goods.
+  if (word.gap >= GAPS.stop) return word.asDetail > 0 && !/^\d\d?$/.test(text);
+  return word.asName < 3;
+}
+
+/** The tokens of the detail: what follows the region, and whatever else can only be an address. */
+export function chooseDetail(
+  tokens: readonly Token[],
+  places: readonly Token[],
+  name: Token | null,
+  folded: string,
+): Token[] {
+  const detail: Token[] = [];
+  let isInAddress = false;
+  tokens.forEach((token, index) => {
+    if (places.includes(token) || isLabel(token, 'address')) {
+      isInAddress = true;
+      return;
+    }
+    if (token.kind === 'word' && token !== name) {
+      const text = folded.slice(token.start, token.end);
+      const opensDetail = detail.length === 0 || isLabel(tokens[index - 1], 'address');
+      const isPartOfOther = token.gap === GAPS.none && tokens[index - 1]?.kind === 'place';
+      isInAddress = isInAddress
+        ? carriesOn(token, text, opensDetail)
+        : token.asDetail === 2 && !isPartOfOther && !isChatter(text);
+    } else isInAddress &&= token.kind === 'place' && token.gap < GAPS.line;
+    if (isInAddress) detail.push(token);
+  });
+  return detail;
+}
+
+/** The tokens' text. Marks between neighbours are kept where they belong to it, as in English. */
+export function joinTokens(tokens: readonly Token[], { plain }: Spellings): string {
+  let joined = '';
+  tokens.forEach(({ start, end }, index) => {
+    const between = plain.slice(tokens[index - 1]?.end ?? start, start);
+    const isOwnMark = /^(?:[-/、+.()[\]_~#]{0,2}|\.?, )$/.test(between);
+    joined += (isOwnMark ? between : ' ') + plain.slice(start, end);
+    const closesBracket = isOwnMark && /[([]$/.test(between) && /[)\]]/.test(plain.charAt(end));
+    if (closesBracket && tokens[index + 1]?.start !== end + 1) joined += plain.charAt(end);
+  });
+  return joined.trim();
+}

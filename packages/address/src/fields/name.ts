@@ -1,0 +1,80 @@
+import type { Span, Spellings } from '../text/normalise';
+import { GAPS, isLabel, isPhoneLike, type Token, type TokenOf } from '../tokens/token';
+import { RECEIVES } from '../words/attached-names';
+import { NAME_LENGTH, nameLikeness } from '../words/likeness';
+
+export interface ChosenName {
+  name: string;
+  token: Token | null;
+  candidates: string[];
+}
+
+/** What a word's position adds to its likeness to a name. */
+const EVIDENCE = {
+  labelled: 6,
+  addressed: 1.5,
+  beforePhone: 0.9,
+  afterPhone: 0.5,
+  opensDetail: -1.4,
+  amidDetail: -1.2,
+};
+const ENOUGH = 1.3;
+/** Two words closer than this are equally likely, and the reseller is asked. */
+const CLEAR_LEAD = 0.45;
+
+function scoreWord(word: TokenOf<'word'>, tokens: readonly Token[], text: string): number {
+  const label = tokens[tokens.indexOf(word) - 1];
+  if (isLabel(label, 'name')) return EVIDENCE.labelled + word.asName;
+  if (word.asName === 0) return 0;
+
+  const fields = tokens.filter(({ kind }) => kind !== 'label' && kind !== 'extension');
+  const before = fields[fields.indexOf(word) - 1];
+  const after = fields[fields.indexOf(word) + 1];
+  // A name cut from the end of the address has had its position weighed already.
+  if (word.gap === GAPS.none && label?.kind === 'word') return word.asName;
+  if (word.gap === GAPS.none && label?.kind === 'place') {
+    return word.asName === 3 && isPhoneLike(after) ? ENOUGH : 0;
+  }
+
+  let score = word.asName;
+  if (isLabel(label, 'addressee') || RECEIVES.test(text)) score += EVIDENCE.addressed;
+  if (isPhoneLike(after)) score += EVIDENCE.beforePhone;
+  else if (isPhoneLike(before)) score += EVIDENCE.afterPhone;
+  const isDetail = (token: Token | undefined): boolean =>
+    token?.kind === 'word' && token.asDetail === 2;
+  const followsRegion =
+    before?.kind === 'place' && !fields.slice(0, fields.indexOf(word)).some(isDetail);
+  if (followsRegion || isLabel(label, 'address')) score += EVIDENCE.opensDetail;
+  if ((followsRegion || isDetail(before)) && isDetail(after)) score += EVIDENCE.amidDetail;
+  return score;
+}
+
+/** In "张三:138…" the speaker is the recipient, but a chat's nickname is only offered. */
+function scoreSpeaker({ isTimed }: TokenOf<'speaker'>, text: string): number {
+  const likeness = nameLikeness(text);
+  return likeness >= 2.5 && !isTimed ? ENOUGH : Math.min(likeness, 0.5);
+}
+
+export function chooseName(tokens: readonly Token[], { plain, folded }: Spellings): ChosenName {
+  const options: { token: Token; name: string; score: number }[] = [];
+  for (const token of tokens) {
+    if (token.kind !== 'word' && token.kind !== 'speaker') continue;
+    const { start, end }: Span = token.kind === 'word' ? token : token.speaker;
+    const text = folded.slice(start, end);
+    const score =
+      token.kind === 'word' ? scoreWord(token, tokens, text) : scoreSpeaker(token, text);
+    const name = plain
+      .slice(start, end)
+      .replace(RECEIVES, '')
+      .replace(/(?<=[^ -~]) +/g, '');
+    const fits = name.length >= NAME_LENGTH.min && name.length <= NAME_LENGTH.max;
+    if (score > 0 && fits) options.push({ token, name, score });
+  }
+
+  const [best] = options.sort((a, b) => b.score - a.score);
+  const rival = options.find(({ name, score }) => name !== best?.name && score >= 2);
+  if (best && best.score >= ENOUGH && best.score - (rival?.score ?? 0) >= CLEAR_LEAD) {
+    return { name: best.name, token: best.token, candidates: [] };
+  }
+  return { name: '', token: null, candidates: [...new Set(options.map(({ name }) => name))] };
+}

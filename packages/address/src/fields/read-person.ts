@@ -1,0 +1,93 @@
+import type { Recipient, RecipientField } from '../recipient';
+import type { Spellings } from '../text/normalise';
+import { isLabel, isPhoneLike, ofKind, type Token } from '../tokens/token';
+import { isChatter } from '../words/likeness';
+import { chooseDetail, joinTokens } from './detail';
+import { chooseName } from './name';
+import { choosePlace } from './place';
+import { readRegion } from './region';
+
+export interface Person {
+  recipient: Recipient;
+  /** The tokens of `recipient.leftover`. */
+  leftover: Token[];
+}
+
+const FIELDS: readonly RecipientField[] = [
+  'name',
+  'phone',
+  'province',
+  'city',
+  'district',
+  'detail',
+];
+const TEXT_KINDS: readonly Token['kind'][] = ['word', 'place', 'goods', 'remark'];
+
+/** Whether there is anyone to ship to: "杭州市包邮吗" names a place, but is only talk. */
+function isAboutSomeone(tokens: readonly Token[], hasName: boolean, folded: string): boolean {
+  if (tokens.some(({ kind }) => kind === 'phone')) return true;
+  if (hasName && tokens.some((token) => isPhoneLike(token) || isLabel(token, 'name'))) return true;
+  const words = ofKind(tokens, 'word');
+  const talk = words.filter(({ start, end }) => isChatter(folded.slice(start, end)));
+  const details = words.filter((word) => word.asDetail === 2 && !talk.includes(word));
+  if (tokens.some(({ kind }) => kind === 'place')) return details.length > 0 || talk.length === 0;
+  return details.some(({ start, end }) => hasName || /\d/.test(folded.slice(start, end)));
+}
+
+/** Fills one person's fields from a group of tokens; null if the group is about no one. */
+export function readPerson(
+  group: readonly Token[],
+  text: Spellings,
+  source: string,
+): Person | null {
+  const { tokens, places, readings } = choosePlace(group);
+  const named = chooseName(tokens, text);
+  if (!isAboutSomeone(tokens, named.name !== '', text.folded)) return null;
+
+  const detailTokens = chooseDetail(tokens, places, named.token, text.folded);
+  const detail = joinTokens(detailTokens, text);
+  const region = readRegion(readings, detail);
+
+  // Whoever gives two numbers gives the main one first.
+  const phones = ofKind(tokens, 'phone');
+  const phone = phones[0]?.phone ?? '';
+  const dialled = [
+    ...phones.filter((each) => each.phone === phone),
+    ...ofKind(tokens, 'extension'),
+  ];
+  const extension = dialled.find((each) => each.extension)?.extension ?? '';
+
+  const used = new Set([...places, ...detailTokens, named.token]);
+  for (const token of dialled)
+    if (!token.extension || token.extension === extension) used.add(token);
+  const unused = tokens.filter(
+    (token) => !used.has(token) && token.kind !== 'label' && token.kind !== 'bullet',
+  );
+  const leftover = unused.filter(({ kind }) => TEXT_KINDS.includes(kind));
+  const fields = { name: named.name, phone, ...region.names, detail };
+  const recipient: Recipient = {
+    ...fields,
+    extension,
+    missing: FIELDS.filter(
+      (field) => !fields[field] && (field !== 'district' || region.needsDistrict),
+    ),
+    candidates: {
+      name: named.candidates,
+      phone: phone ? [] : phoneCandidates(unused, text.folded),
+      region: region.candidates,
+    },
+    source,
+    leftover: joinTokens(leftover, text),
+    ignored: unused
+      .filter((token) => !leftover.includes(token))
+      .map(({ start, end }) => text.plain.slice(start, end).trim()),
+  };
+  return { recipient, leftover };
+}
+
+/** Mobile numbers that were given as something else, such as a WeChat id. */
+function phoneCandidates(tokens: readonly Token[], folded: string): string[] {
+  return tokens.flatMap(
+    ({ start, end }) => folded.slice(start, end).match(/(?<!\d)1[3-9]\d{9}(?!\d)/g) ?? [],
+  );
+}

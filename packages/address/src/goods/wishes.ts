@@ -1,0 +1,75 @@
+// Sorts one person's terms into the separate things that they ask for.
+import type { Choice, IndexedProduct } from './product-index';
+import type { Term } from './terms';
+
+export interface Wish {
+  /** The products that the words fit; null when none is named. */
+  products: IndexedProduct[] | null;
+  choices: Choice[];
+  /** Undefined when none is written, and null when it is unclear. */
+  quantity?: number | null;
+}
+
+const hasDimension = ({ choices }: Wish, { dimension }: Choice): boolean =>
+  choices.some((choice) => choice.dimension === dimension);
+
+/** Adds a term to a wish, or gives the next wish when this one already says such a thing. */
+function take(wish: Wish, term: Term): Wish {
+  if (term.kind === 'product') {
+    const narrowed = wish.products?.filter((product) => term.products.includes(product));
+    if (narrowed?.length === 0) return { products: term.products, choices: [] };
+    wish.products = narrowed ?? term.products;
+  } else if (term.kind === 'choice') {
+    const repeated = wish.choices.findIndex(({ dimension }) => dimension === term.dimension);
+    // In "红色 M 2件 L 1件", what stands before the first size holds for the second too.
+    if (repeated >= 0)
+      return { products: null, choices: [...wish.choices.slice(0, repeated), term] };
+    wish.choices.push(term);
+  } else {
+    if (wish.quantity !== undefined) return { products: null, choices: [], quantity: term.count };
+    wish.quantity = term.count;
+  }
+  return wish;
+}
+
+/** "红色 蓝色 M 各一件": the wishes that lead up to 各 share the last one's size and count. */
+function shareBackwards(wishes: readonly Wish[], last: Wish): void {
+  for (let at = wishes.length - 2; at >= 0; at--) {
+    const wish = wishes[at];
+    if (!wish || wish.quantity !== undefined) return;
+    wish.quantity = last.quantity;
+    wish.choices.push(...last.choices.filter((choice) => !hasDimension(wish, choice)));
+  }
+}
+
+/** Whether the counts leave it open how many of each are wanted. */
+function isUnclear(wishes: readonly Wish[], total: number | undefined): boolean {
+  if (total !== undefined)
+    return total !== wishes.reduce((sum, wish) => sum + (wish.quantity ?? 1), 0);
+  // "红色M 蓝色L 2件" may be two in all, two of each, or two of the last.
+  const counted = wishes.filter(({ quantity }) => quantity !== undefined);
+  return wishes.length > 1 && counted[0] === wishes.at(-1) && counted[0]?.quantity !== 1;
+}
+
+export function sortIntoWishes(terms: readonly Term[]): Wish[] {
+  let wish: Wish = { products: null, choices: [] };
+  const wishes = [wish];
+  let total: number | undefined;
+  for (const term of terms) {
+    if (term.kind === 'quantity' && term.scope === 'total') {
+      total = term.count;
+      continue;
+    }
+    const taker = take(wish, term);
+    if (taker !== wish) wishes.push((wish = taker));
+    if (term.kind === 'quantity' && term.scope === 'each') shareBackwards(wishes, wish);
+  }
+
+  if (wishes.length === 1) wish.quantity ??= total;
+  const unclear = isUnclear(wishes, total);
+  wishes.forEach((each, at) => {
+    each.products ??= wishes[at - 1]?.products ?? null;
+    if (unclear || each.quantity === 0) each.quantity = null;
+  });
+  return wishes;
+}

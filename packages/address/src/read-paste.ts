@@ -1,0 +1,41 @@
+import { type Person, readPerson } from './fields/read-person';
+import type { ProductIndex } from './goods/product-index';
+import { groupByPerson } from './group';
+import { normalise, type Spellings } from './text/normalise';
+import { tokenise } from './tokens/tokenise';
+
+/** In characters: about 4,000 recipients. */
+export const MAX_PASTE_LENGTH = 200_000;
+
+export interface ReadPaste {
+  text: Spellings;
+  people: Person[];
+  /** The unread text that comes before the first person. */
+  title: string;
+  unread: string;
+  tooLong: boolean;
+}
+
+/** The stages in order: normalise, cut into tokens, group them by person, and fill the fields. */
+export function readPaste(paste: string, products: ProductIndex | null): ReadPaste {
+  const tooLong = paste.length > MAX_PASTE_LENGTH;
+  const text = normalise(tooLong ? '' : paste);
+  const groups = groupByPerson(tokenise(text.folded, products), text.folded);
+  // A bracket that opens a group's first token goes with that group.
+  const starts = groups.map(([first], index) => {
+    const start = first && index > 0 ? first.start : 0;
+    return /[[(#"]/.test(text.plain.charAt(start - 1)) ? start - 1 : start;
+  });
+
+  const people: Person[] = [];
+  const unread: string[] = [];
+  let title = '';
+  groups.forEach((group, index) => {
+    const source = text.source.slice(starts[index], starts[index + 1]).trim();
+    const person = readPerson(group, text, source);
+    if (person) people.push(person);
+    else unread.push(source);
+    if (people.length === 0) title += `${source}\n`;
+  });
+  return { text, people, title, unread: unread.join('\n'), tooLong };
+}

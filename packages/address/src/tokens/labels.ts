@@ -1,0 +1,89 @@
+import { anyOf, CLAIMED, HAN } from '../text/patterns';
+import type { Scanner } from './scanner';
+import type { LabelField } from './token';
+
+const CLOSE = ' ?\\d? ?[\\]"]? ?[:=]|\\]';
+const WORD_START = `(?<![a-z${HAN}])`;
+
+/**
+ * `sure` words are labels wherever they stand. `common` ones also occur in addresses (手机店), so
+ * they need a colon after them, a number, or space on both sides.
+ */
+function label(sure: string, common: string): RegExp {
+  return new RegExp(
+    `${anyOf(sure)}(?:${CLOSE}|[是为](?![省市县])|写)?|` +
+      `(?<![a-z])${anyOf(common)}(?:${CLOSE}|[是为.]?(?=${CLAIMED}))|` +
+      `${WORD_START}${anyOf(common)}[是为.]?(?=\\s|$)`,
+    'g',
+  );
+}
+
+const RECEIVING = '(?:收[货件]人?|联系人?|买家|客户|顾客)';
+const PHONE = '(?:手机号?码?|电话号?码?|方式|号码)';
+
+const LABELS: readonly [LabelField, RegExp][] = [
+  [
+    'sender',
+    label(
+      `(?:[寄发]件|发货)(?:[人方](?:姓名|地址|${PHONE}|信息)?|${PHONE}) [寄发]件地址 退货地址`,
+      'sender',
+    ),
+  ],
+  [
+    'phone',
+    label(
+      `(?:${RECEIVING}|备用|虚拟|隐私)${PHONE} 手机号码? 电话号码`,
+      '(?:移动|固定)?电话 手机 座机 固话 号码 虚拟号 (?:mobile|cell|tele)?\\s?phone(?:\\s(?:number|no))? mobile tel mob',
+    ),
+  ],
+  [
+    'address',
+    label(
+      `(?:${RECEIVING}|详细|具体|邮寄|快递|送货|配送|家庭|发货|收获|我家?的?|新的?(?<![${HAN}].))?(?:详细)?地址 所在地区? 省市区县?(?=[ :])`,
+      '住址 (?:shipping\\s|delivery\\s)?address addr',
+    ),
+  ],
+  [
+    'name',
+    label(
+      `${RECEIVING}?(?:姓名|名字叫?) (?:收[货件获]|联系|签收|取件)人(?:名称)?(?!信息)`,
+      '(?:full\\s)?name recipient receiver consignee contact attn',
+    ),
+  ],
+  [
+    'addressee',
+    label(
+      '收[货件]人?信息 [寄发送邮]给 我叫',
+      '收[货件]方? 客户 买家 (?:ship|send|deliver)\\sto to(?=:)',
+    ),
+  ],
+  ['note', label('(?:买家|卖家|订单|团员|客户)?(?:备注|留言)', 'notes? remarks? ps')],
+  [
+    'goods',
+    label(
+      '(?:商品|产品|规格)(?:名称|信息|编码) 颜色分类',
+      '商品 产品 货号 款号 款式 规格 颜色 尺码 尺寸 码数 型号 数量 件数 size colou?r qty quantity item',
+    ),
+  ],
+];
+
+/** Facts that a shop's order page lists beside the address, each with its value. */
+const OTHER_FACT = new RegExp(
+  anyOf(`
+    (?:买家|微信|用户)?昵称 微信名? 旺旺号? 会员名 (?:下单|付款|支付|创建|成交|发货)时间 订单状态 (?:支付|配送)方式
+    (?:订单|实付|商品)?(?:金额|总价) 实付款? 单价 运费 店铺(?:名称)? 邮箱 e-?mail 国家 country 邮编 邮政编码`) +
+    ` ?: {0,3}[^\\s,;。${CLAIMED}]{0,40}(?: \\d\\d:[\\d:]{2,5})?`,
+  'g',
+);
+
+/** The parts of an address form. A place runs on through them. */
+const PART_LABEL = new RegExp(
+  `${WORD_START}(?:所在)?${anyOf('省份? 城?市 区/?县 县/?区 地区 区域? 县 街道 乡镇 详情 门牌号? province city district street')}"? ?:`,
+  'g',
+);
+
+export function claimLabels(scanner: Scanner): void {
+  scanner.claim(OTHER_FACT, { kind: 'aside' });
+  for (const [field, pattern] of LABELS) scanner.claim(pattern, { kind: 'label', field });
+  scanner.claim(PART_LABEL, { kind: 'label', field: 'address' });
+}

@@ -1,0 +1,71 @@
+// What chats, lists and tables put around the addresses.
+import { anyOf, CLAIMED, HAN } from '../text/patterns';
+import type { Scanner } from './scanner';
+import type { Meaning } from './token';
+
+const DATE =
+  '(?:(?:20)?\\d\\d[-/.年]\\d\\d?[-/.月]\\d\\d?日?|\\d\\d?[-/月]\\d\\d?日?|[昨今前]天|(?:星期|周).)';
+const TIME = '(?:[上下中]午|晚上|凌晨)? ?[0-2]?\\d:[0-5]\\d(?::\\d\\d)?(?!\\d)(?: ?[ap]m)?';
+const STAMP = `[[(]?(?:${DATE},? {0,3})?${TIME}[\\])]?`;
+const NICKNAME = '(?![^\\n]{0,24}1[3-9]\\d{9})[^\\n:]{1,24}?';
+
+const HEADERS = [
+  new RegExp(`^${STAMP} {1,3}(${NICKNAME})(?::|$)`, 'gm'),
+  new RegExp(`(?<=^|\\n\\n)(${NICKNAME})\\n${STAMP} {0,3}(?=\\n)`, 'g'),
+  new RegExp(`^ {0,9}()${STAMP} {0,3}$`, 'gm'),
+  new RegExp(`^(${NICKNAME})(?:[ \\t]{1,4}|(?=[[(]))${STAMP}(?::|(?=\\s|$))`, 'gm'),
+];
+const RULE =
+  /^ {0,9}(?:[-=_*~]{3,80}[ \d/.年月日]{0,24}(?:-[\d ]{1,4}){0,2}[-=_*~]{0,80}|20\d\d[-/.年]\d\d?[-/.月]\d\d?日?) {0,9}$/gm;
+const ATTACHMENT = new RegExp(
+  `\\[${anyOf('图片 语音 视频 表情 动画表情 文件 链接 红包 转账 位置 玫瑰 微笑 呲牙 愉快 抱拳 握手 爱心 捂脸 强 ok photo image')}\\]`,
+  'g',
+);
+/** WeChat opens a 接龙 with a sample entry. */
+const SAMPLE_ENTRY = /^(?:例如?|示例|格式)[ :].{0,200}$/gm;
+const COLUMN =
+  `${anyOf('收[货件]人? 联系 详细 完整 商品 订单?')}?` +
+  anyOf(
+    '[序编单货]号 姓名 名字 人 电话 手机号?码? 方式 省份? 城?市 区县? 地址 商品 名称 规格 颜色 尺码 数量 备注 邮编 name phone address',
+  );
+const TABLE_HEADER = new RegExp(`^[ |]{0,4}(?:${COLUMN}(?:[ \\t,|]{1,9}|$)){3,20}$`, 'gm');
+
+const NUMERAL = '(?:\\d{1,4}|[一二三四五六七八九十]{1,3})';
+const NOT_A_UNIT = '(?![号栋幢楼室层弄组件个套双条]|单元)';
+const LINE_START = '(?<=^[ \\t]{0,8})';
+const BULLET = new RegExp(
+  [
+    '(?<![^\\s,;。\\ufffc])①|①(?![号栋幢楼座单区])',
+    `(?<![^\\s,;。])(?:第${NUMERAL}[单个位份](?:地址)?|订单 ?${NUMERAL}(?!\\d))(?::|(?=[\\s,、]))`,
+    `${LINE_START}(?:[[(#]${NUMERAL}[\\]) ]|${NUMERAL} ?[.、):。](?!\\d))`,
+    `${LINE_START}\\d{1,3}(?=[ \\t,]{1,4}${NOT_A_UNIT}[${HAN}${CLAIMED}])`,
+    `(?<=[ ;。:])(?:\\(\\d{1,3}\\)|\\d{1,3}[.、)])(?= ?${NOT_A_UNIT}[${HAN}${CLAIMED}])`,
+  ].join('|'),
+  'gm',
+);
+const SPEAKER = new RegExp(`^([^\\n:,。${CLAIMED}]{1,16}):`, 'gm');
+
+function speakerIn(match: RegExpExecArray, isTimed: boolean): Meaning {
+  const nickname = (match[1] ?? '').trim();
+  const start = match.index + match[0].indexOf(nickname);
+  return { kind: 'speaker', speaker: { start, end: start + nickname.length }, isTimed };
+}
+
+export function claimHeaders(scanner: Scanner): void {
+  scanner.claim(ATTACHMENT, { kind: 'aside' });
+  if (/\d:\d\d/.test(scanner.rest)) {
+    for (const header of HEADERS) scanner.claim(header, (match) => speakerIn(match, true));
+  }
+  if (!scanner.rest.includes('\n')) return;
+  scanner.claim(RULE, { kind: 'bullet' });
+  scanner.claim(SAMPLE_ENTRY, { kind: 'aside' });
+  scanner.claim(TABLE_HEADER, { kind: 'aside' });
+}
+
+/** Runs after the labels are claimed, so that whatever else ends in a colon is someone speaking. */
+export function claimLineOpenings(scanner: Scanner): void {
+  scanner.claim(BULLET, { kind: 'bullet' });
+  scanner.claim(SPEAKER, (match) =>
+    /..[省市区县路街]|\d[号栋室]/.test(match[0]) ? null : speakerIn(match, false),
+  );
+}
