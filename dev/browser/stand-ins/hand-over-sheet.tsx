@@ -41,6 +41,7 @@ function FileRow({ file: { uri, name, size } }: { file: LocalFile }): ReactEleme
 
 function showModal(dialog: HTMLDialogElement | null): void {
   dialog?.showModal();
+  dialog?.querySelector<HTMLElement>('button[value=done]')?.focus();
 }
 
 /** Shows exactly what a phone would hand over. */
