@@ -1,0 +1,47 @@
+import type { Services } from '../kernel/services';
+import { transact } from '../kernel/work';
+import { type Command, OperatorError } from './command';
+import { flagBrand, flagDeal, unflagBrand, unflagDeal } from './flags';
+import { listDeals, listProducts, listUsers } from './look-ups';
+import { restoreProduct, takeDown } from './products';
+import { restoreShop, restoreUser, suspendShop, suspendUser } from './suspensions';
+
+const commands = new Map<string, Command>([
+  ['products', listProducts],
+  ['deals', listDeals],
+  ['users', listUsers],
+  ['flag-deal', flagDeal],
+  ['unflag-deal', unflagDeal],
+  ['flag-brand', flagBrand],
+  ['unflag-brand', unflagBrand],
+  ['take-down', takeDown],
+  ['restore-product', restoreProduct],
+  ['suspend-shop', suspendShop],
+  ['restore-shop', restoreShop],
+  ['suspend-user', suspendUser],
+  ['restore-user', restoreUser],
+]);
+
+const USAGE_WIDTH = 30;
+
+export const help = [
+  'Usage: npm run operator COMMAND [ARGUMENT...]',
+  '',
+  ...[...commands].map(
+    ([name, { usage, summary }]) => `  ${`${name} ${usage}`.padEnd(USAGE_WIDTH)}${summary}`,
+  ),
+  '',
+  'PRODUCT is an id. USER is an id, a phone number or an e-mail address.',
+  'DAY is a calendar day in Beijing, such as 2027-01-08. DATABASE_URL names the database.',
+].join('\n');
+
+/** Runs one command line of the operator's, and returns what to print. */
+export async function operate(
+  services: Services,
+  name: string,
+  ...args: string[]
+): Promise<string> {
+  const command = commands.get(name);
+  if (!command) throw new OperatorError(`There is no command "${name}".\n\n${help}`);
+  return transact(services, (work) => command.run(work, args));
+}
