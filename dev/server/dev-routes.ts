@@ -3,6 +3,7 @@ import { DAY } from '@huoyuan/domain/time';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { signInDemoUser } from '../demo/demo-users';
+import { flagDemoDeals } from '../demo/listing/deals';
 import { type BuyerBehaviour, buyerBehaviours } from './cashier';
 import type { DevServer } from './dev-server';
 import type { SentCode } from './outbox';
@@ -48,6 +49,7 @@ export function serveDevRoutes(app: FastifyInstance, server: DevServer): void {
   app.post('/dev/clock', async ({ body }) => {
     clock.advance(clockBody.parse(body).advanceMs);
     await server.runJobs();
+    await flagDemoDeals.run(server.services);
     return state();
   });
 
