@@ -1,28 +1,31 @@
 import type { LinksPort } from '../../../apps/mobile/src/ports/links';
 import type { HandOvers } from './hand-overs';
 
+/** The window whose URL is in the address bar, also when the phone is a frame inside it. */
+const tab = window.top ?? window;
+
 /** Takes `?link=` or `#link=` off the page's URL, so that a reload does not open it again. */
 function takeLink(part: 'search' | 'hash'): string | null {
-  const page = new URL(location.href);
+  const page = new URL(tab.location.href);
   const params = new URLSearchParams(page[part].slice(1));
   const link = params.get('link');
   if (link === null) return null;
 
   params.delete('link');
   page[part] = params.toString();
-  history.replaceState(history.state, '', page);
+  tab.history.replaceState(tab.history.state, '', page);
   return link;
 }
 
 /** Sends a link to the running app, as if it had been tapped in another app. */
 export function openLink(link: string): void {
-  location.hash = new URLSearchParams({ link }).toString();
+  tab.location.hash = new URLSearchParams({ link }).toString();
 }
 
 export function createLinks(handOvers: HandOvers): LinksPort {
   const initial = takeLink('search') ?? takeLink('hash');
   const listeners = new Set<(url: string) => void>();
-  window.addEventListener('hashchange', () => {
+  tab.addEventListener('hashchange', () => {
     const link = takeLink('hash');
     if (link) listeners.forEach((listener) => listener(link));
   });
