@@ -13,9 +13,12 @@ export type Kind = 'query' | 'command' | 'action';
 /** An expected "no". The message is for API users; the app translates the code. */
 export interface RefusalSpec {
   message: string;
-  /** 409 unless given. */
   status?: number;
   details?: z.ZodType;
+}
+
+export function statusOf(refusal: RefusalSpec): number {
+  return refusal.status ?? 409;
 }
 
 interface EndpointSpec {

@@ -1,4 +1,4 @@
-import type { RefusalSpec } from '@huoyuan/contract/endpoint';
+import { type RefusalSpec, statusOf } from '@huoyuan/contract/endpoint';
 import { commonRefusals } from '@huoyuan/contract/problems';
 import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
 import { type Refusal, refuse } from '../kernel/refusal';
@@ -20,7 +20,7 @@ export function sendRefusal(
   const spec = specs[code];
   if (!spec) throw new Error(`The refusal ${code} is not declared`);
   return reply
-    .code(spec.status ?? 409)
+    .code(statusOf(spec))
     .send({ code, message: spec.message, details: spec.details?.parse(details) });
 }
 

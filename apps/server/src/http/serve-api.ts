@@ -6,6 +6,7 @@ import {
   MAX_BODY_BYTES,
 } from '@huoyuan/contract/endpoint';
 import { type EndpointName, endpointNames, endpoints } from '@huoyuan/contract/endpoints';
+import { describeApi } from '@huoyuan/contract/openapi';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ZodError } from 'zod';
 import type { Authenticate } from '../accounts/authenticate';
@@ -29,6 +30,12 @@ const MAX_ISSUES_NAMED = 20;
 
 /** Serves every endpoint of the contract at `POST /api/<name>`. */
 export function serveApi(app: FastifyInstance, api: Api): void {
+  let document: string | undefined;
+  app.get('/api/openapi.json', (_request, reply) => {
+    document ??= JSON.stringify(describeApi());
+    return reply.type('application/json').send(document);
+  });
+
   for (const name of endpointNames) {
     const { maxBodyBytes = MAX_BODY_BYTES, refusals }: Endpoint = endpoints[name];
     app.post(`/api/${name}`, { bodyLimit: maxBodyBytes }, async (request, reply) => {
