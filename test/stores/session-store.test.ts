@@ -24,7 +24,7 @@ test('an unreadable stored account is fetched again, and costs no token meanwhil
   phone.disk.set('account', '{"id":');
   phone.backend.connection = 'down';
   await phone.restart();
-  expect(phone.session.state.status).toBe('unreachable');
+  expect(phone.session.state.status).toBe('undecided');
 
   phone.backend.connection = 'up';
   await phone.session.restore();

@@ -54,15 +54,33 @@ export function createQueryClient(): QueryClient {
 
 /** Outdates the named queries, or else all but the steady ones. Those in view fetch at once. */
 export function refreshQueries(queries: QueryClient, names?: readonly EndpointName[]): void {
-  outdate(queries, ({ queryKey: [name], meta }) => names?.includes(name) ?? !meta?.steady);
+  void outdate(queries, ({ queryKey: [name], meta }) => names?.includes(name) ?? !meta?.steady);
 }
 
-/** Events are lost while the socket is down, so `ready` counts as every one of them. */
-export function refreshOnPush(queries: QueryClient, { type }: PushEvent): void {
-  outdate(queries, ({ meta }) => !!meta?.refreshOn?.some((on) => type === on || type === 'ready'));
+/**
+ * Gives the push listener that refreshes queries. Events that come during a refresh share the next
+ * one: if each restarted the fetch, a busy shop's list would never arrive.
+ */
+export function refresherOnPush(queries: QueryClient): (event: PushEvent) => void {
+  const due = new Set<PushEvent['type']>();
+  let lastRefresh = Promise.resolve();
+
+  function refreshDue(): Promise<void> {
+    const types = new Set(due);
+    due.clear();
+    // Events are lost while the socket is down, so `ready` counts as every one of them.
+    const happened = (type: PushEvent['type']): boolean => types.has(type) || types.has('ready');
+    return outdate(queries, ({ meta }) => meta?.refreshOn?.some(happened) ?? false);
+  }
+
+  return ({ type }) => {
+    if (due.size === 0) lastRefresh = lastRefresh.then(refreshDue);
+    due.add(type);
+  };
 }
 
-function outdate(queries: QueryClient, predicate: (query: Query) => boolean): void {
+async function outdate(queries: QueryClient, predicate: (query: Query) => boolean): Promise<void> {
   // A first load that is under way may have read the old state, and invalidating leaves it running.
-  void queries.cancelQueries({ predicate }).then(() => queries.invalidateQueries({ predicate }));
+  await queries.cancelQueries({ predicate });
+  await queries.invalidateQueries({ predicate });
 }

@@ -1,7 +1,7 @@
 import type { Input, Output, Problem } from '@huoyuan/contract/calls';
 import type { EndpointName } from '@huoyuan/contract/endpoints';
 import { infiniteQueryOptions, noop, useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { valueOf } from './queries';
 import { type LoadOptions, useQueryOptions } from './use-query-options';
 import { useUserScope } from './user-scope';
@@ -48,13 +48,16 @@ export function usePagedList<Name extends PagedName>(
     getNextPageParam: (page) => page.nextCursor,
   });
   const query = useInfiniteQuery(pages);
-  const { data } = query;
+  const { data, fetchNextPage } = query;
 
-  async function loadMore(): Promise<void> {
-    // While the pages so far are being fetched again, the first call only waits for that.
-    if (query.isRefetching) await query.fetchNextPage({ cancelRefetch: false });
-    await query.fetchNextPage({ cancelRefetch: false });
-  }
+  // The wish for a page is remembered, because it must wait for any refresh that comes between.
+  const [wantedCursor, setWantedCursor] = useState<string | null>();
+  const nextCursor = data?.pages.at(-1)?.nextCursor;
+  const isDue =
+    query.hasNextPage && nextCursor === wantedCursor && !query.isFetching && !query.isError;
+  useEffect(() => {
+    if (isDue) void fetchNextPage();
+  }, [isDue, wantedCursor, query.dataUpdatedAt, fetchNextPage]);
 
   return {
     items: useMemo(() => data?.pages.flatMap((page) => page.items), [data]),
@@ -62,8 +65,8 @@ export function usePagedList<Name extends PagedName>(
     problem: query.error?.problem as Problem<Name> | undefined,
     fetching: query.isFetching,
     hasMore: query.hasNextPage,
-    loadMore: () => void (query.hasNextPage && loadMore()),
-    retry: () => (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch()),
+    loadMore: () => setWantedCursor(nextCursor),
+    retry: () => (query.isFetchNextPageError ? fetchNextPage() : query.refetch()),
     async refresh() {
       await queries.cancelQueries({ queryKey: pages.queryKey, exact: true });
       // A failure reaches the screen as `problem`, and leaves the pages as they were.

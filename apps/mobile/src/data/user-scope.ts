@@ -5,7 +5,7 @@ import { type Api, createApi } from './api';
 import { keepOfflineReplies } from './offline-replies';
 import type { Ports } from './ports';
 import { openPush, type Push } from './push';
-import { createQueryClient, refreshOnPush } from './queries';
+import { createQueryClient, refresherOnPush } from './queries';
 import { useProvided } from './use-provided';
 import { openUserStorage, type UserStorage } from './user-storage';
 
@@ -38,7 +38,7 @@ export async function openUserScope(
   );
   const queries = createQueryClient();
   const push = openPush(ports, token, onSignedOut);
-  push.subscribe((event) => refreshOnPush(queries, event));
+  push.subscribe(refresherOnPush(queries));
   const cleanUps = [
     keepOfflineReplies(queries, storage),
     () => push.close(),

@@ -6,6 +6,7 @@ import { useStrings } from '../i18n/strings';
 import { Layer } from '../navigation/layer';
 import type { IncomingLinks } from '../navigation/links';
 import { Navigator } from '../navigation/navigator';
+import { SwipeBack } from '../navigation/swipe-back';
 import { Column } from '../ui/layout';
 import { useConfirm, useToast } from '../ui/overlays';
 import { TabBar } from '../ui/tab-bar';
@@ -42,7 +43,9 @@ export const Main = observer(function Main({ role, links }: MainProps): ReactNod
       </Layer>
       {stack.map((entry) => (
         <Layer key={entry.key} shown={entry === stack.at(-1)}>
-          <RouteScreen navigator={navigator} entry={entry} />
+          <SwipeBack navigator={navigator}>
+            <RouteScreen navigator={navigator} entry={entry} />
+          </SwipeBack>
         </Layer>
       ))}
     </>

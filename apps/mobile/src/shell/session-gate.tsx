@@ -1,7 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { dataStrings } from '../data/strings';
 import { UserScopeContext } from '../data/user-scope';
 import { ChooseRoleScreen } from '../features/account/choose-role-screen';
 import { SignInScreen } from '../features/account/sign-in-screen';
@@ -12,6 +11,7 @@ import { ErrorState } from '../ui/empty-state';
 import { Overlays } from '../ui/overlays';
 import { Screen } from '../ui/screen';
 import { Main } from './main';
+import { shellStrings } from './strings';
 
 /** Shows what fits the session: sign-in, the choice of a role, or the app itself. */
 export const SessionGate = observer(function SessionGate({
@@ -19,17 +19,17 @@ export const SessionGate = observer(function SessionGate({
 }: {
   links: IncomingLinks;
 }): ReactNode {
-  const t = useStrings(dataStrings);
+  const t = useStrings(shellStrings);
   const session = useSession();
   const { state } = session;
 
   switch (state.status) {
     case 'busy':
       return <Screen />;
-    case 'unreachable':
+    case 'undecided':
       return (
         <Screen>
-          <ErrorState message={t.problems.unreachable} onRetry={() => session.restore()} />
+          <ErrorState message={t.notStarted} onRetry={() => session.restore()} />
         </Screen>
       );
     case 'signedOut':

@@ -11,8 +11,8 @@ import { ACCOUNT_KEY, TOKEN_KEY } from './storage-keys';
 
 type SessionState =
   | { status: 'busy' | 'signedOut' }
-  /** There is a token, but neither the phone nor the server can say whose it is. */
-  | { status: 'unreachable' }
+  /** For now, neither the phone nor the server can say who is signed in. */
+  | { status: 'undecided' }
   | { status: 'signedIn'; token: string; account: Account; scope: UserScope };
 
 /** Who is signed in. Only the user, or the server's own refusal of her token, ends a session. */
@@ -27,17 +27,12 @@ export class SessionStore {
 
   /** Resumes the session kept on the phone. It needs no connection. */
   async restore(): Promise<void> {
-    const { backend, secureStorage, storage } = this.ports;
-    const token = await secureStorage.get(TOKEN_KEY);
-    if (!token) return this.forgetUser();
-
-    const kept = endpoints.getAccount.output.safeParse(parseJson(await storage.get(ACCOUNT_KEY)));
-    if (kept.success) return this.begin(token, kept.data);
-
-    const fetched = await backend.call('getAccount', {}, { token });
-    if (fetched.ok) return this.begin(token, fetched.value);
-    if (isUndecided(fetched.problem)) return this.setState({ status: 'unreachable' });
-    return this.forgetUser();
+    try {
+      await this.resume();
+    } catch (error) {
+      this.ports.monitoring.report(error);
+      if (this.state.status === 'busy') this.setState({ status: 'undecided' });
+    }
   }
 
   /** Does what had to wait for a connection. */
@@ -73,6 +68,21 @@ export class SessionStore {
     if (this.state.status !== 'signedIn' || this.state.account.id !== account.id) return;
     this.setState({ ...this.state, account });
     await this.ports.storage.set(ACCOUNT_KEY, JSON.stringify(account));
+  }
+
+  private async resume(): Promise<void> {
+    this.setState({ status: 'busy' });
+    const { backend, secureStorage, storage } = this.ports;
+    const token = await secureStorage.get(TOKEN_KEY);
+    if (!token) return this.forgetUser();
+
+    const kept = endpoints.getAccount.output.safeParse(parseJson(await storage.get(ACCOUNT_KEY)));
+    if (kept.success) return this.begin(token, kept.data);
+
+    const fetched = await backend.call('getAccount', {}, { token });
+    if (fetched.ok) return this.begin(token, fetched.value);
+    if (isUndecided(fetched.problem)) return this.setState({ status: 'undecided' });
+    return this.forgetUser();
   }
 
   private async begin(token: string, account: Account): Promise<void> {
