@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { jobs } from '@huoyuan/server/features';
 import { startScheduler } from '@huoyuan/server/kernel/scheduler';
 import { createServer } from 'vite';
+import { flagDemoDeals } from './demo/listing/deals';
 import { hostConfig, proxyTo } from './host-config';
 import { devDatabaseUrl, ensureDatabase } from './server/databases';
 import { serveDevRoutes } from './server/dev-routes';
@@ -47,7 +48,8 @@ if (!(await server.services.db.selectFrom('users').select('id').limit(1).execute
   const { loadDemo } = await import('./demo/load-demo');
   await loadDemo(server);
 }
-const stopScheduler = await startScheduler(server.services, jobs);
+await flagDemoDeals.run(server.services);
+const stopScheduler = await startScheduler(server.services, { ...jobs, flagDemoDeals });
 
 console.log(`Huoyuan is running at ${publicUrl}`);
 
