@@ -1,4 +1,6 @@
 import { type Carrier, isTrackingNumber } from './carriers';
+import { groupBy } from './collections';
+import type { ShippingStage } from './shipping-stages';
 
 /** What becomes of one tracking number given for one order. */
 export const SHIPMENT_OUTCOMES = [
@@ -22,7 +24,7 @@ export type ShipmentOutcome = (typeof SHIPMENT_OUTCOMES)[number];
 
 export interface Parcel {
   id: string;
-  stage: 'toShip' | 'shipped' | 'delivered' | 'cancelled';
+  stage: ShippingStage;
   /** Equal for parcels that may travel as one. */
   recipientKey: string;
   carrier: Carrier | null;
@@ -74,18 +76,14 @@ export function judgeShipments<Row extends Shipment>(
   const conflicted = contestedKeys(claims.map((row) => [row.parcel?.id, row.trackingNo]));
   const shared = contestedKeys(claims.map((row) => [row.trackingNo, row.parcel?.recipientKey]));
   const going = new Map<string | undefined, (typeof judged)[number]>();
-  const claimants = new Map<string | null, typeof judged>();
   for (const row of changes) {
     if (conflicted.has(row.parcel?.id)) row.outcome = 'conflictingNumbers';
     else if (shared.has(row.trackingNo)) row.outcome = 'sharedNumber';
     else if (going.has(row.parcel?.id)) row.outcome = 'unchanged';
-    else {
-      going.set(row.parcel?.id, row);
-      if (!claimants.has(row.trackingNo)) claimants.set(row.trackingNo, []);
-      claimants.get(row.trackingNo)?.push(row);
-    }
+    else going.set(row.parcel?.id, row);
   }
 
+  const claimants = groupBy(going.values(), (row): string | null => row.trackingNo);
   // A parcel that is refused a number keeps its old one, which may refuse another in turn.
   const keepers = holders.filter(({ id }) => !(replacing && going.has(id)));
   for (const keeper of keepers) {
