@@ -47,17 +47,3 @@ export const sheetRefusals = {
     details: z.object({ sheets: z.array(z.string()) }),
   },
 } satisfies Record<string, RefusalSpec>;
-
-type SheetRefusals = typeof sheetRefusals;
-
-export type SheetProblem = {
-  [Code in keyof SheetRefusals]: SheetRefusals[Code] extends { details: infer Schema }
-    ? { code: Code; details: z.output<Schema> }
-    : { code: Code; details?: undefined };
-}[keyof SheetRefusals];
-
-export function isSheetProblem<Problem extends { code: string }>(
-  problem: Problem,
-): problem is Problem & SheetProblem {
-  return problem.code in sheetRefusals;
-}

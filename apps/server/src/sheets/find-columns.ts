@@ -1,3 +1,4 @@
+import { refuse } from '../kernel/refusal';
 import type { Grid, GridRow } from './cells';
 import { SheetError } from './sheet-error';
 
@@ -103,6 +104,6 @@ export function choosePlace<Column extends string>(
       headerKey(header[place] ?? '') === headerKey(title) &&
       body.some(({ cells }) => cells[place] !== cells[chosen]),
   );
-  if (hasRival) throw new SheetError({ code: 'sheetRepeatsColumn', details: { header: title } });
+  if (hasRival) throw new SheetError(refuse('sheetRepeatsColumn', { header: title }));
   return chosen;
 }

@@ -1,5 +1,6 @@
 import { MAX_SHEET_ROWS } from '@huoyuan/contract/sheets';
 import { parse } from 'csv-parse/sync';
+import { refuse } from '../kernel/refusal';
 import { type Grid, toGrid } from './cells';
 import { findTable, type SheetLayout } from './find-columns';
 import { SheetError } from './sheet-error';
@@ -46,7 +47,7 @@ export function readDelimited<Column extends string>(
     .reduce((best, next) => (next.score > best.score ? next : best));
 
   const rows = split(text, delimiter, MAX_LINES + 1);
-  if (!rows) throw new SheetError({ code: 'sheetUnreadable' });
-  if (rows.length > MAX_LINES) throw new SheetError({ code: 'sheetTooLong' });
+  if (!rows) throw new SheetError(refuse('sheetUnreadable'));
+  if (rows.length > MAX_LINES) throw new SheetError(refuse('sheetTooLong'));
   return toGrid('', rows);
 }

@@ -1,9 +1,5 @@
-import {
-  MAX_SHEET_BYTES,
-  MAX_SHEET_ROWS,
-  type SheetProblem,
-  type SheetSource,
-} from '@huoyuan/contract/sheets';
+import { MAX_SHEET_BYTES, MAX_SHEET_ROWS, type SheetSource } from '@huoyuan/contract/sheets';
+import { refuse } from '../kernel/refusal';
 import type { Grid } from './cells';
 import {
   choosePlace,
@@ -15,7 +11,7 @@ import {
   type Table,
 } from './find-columns';
 import { readDelimited } from './read-delimited';
-import { SheetError } from './sheet-error';
+import { SheetError, type SheetRefusal } from './sheet-error';
 
 export interface SheetRow<Column extends string> {
   /** The row's number as the spreadsheet shows it. */
@@ -23,9 +19,6 @@ export interface SheetRow<Column extends string> {
   /** Trimmed text, empty where the cell or its whole column is missing. */
   cells: Record<Column, string>;
 }
-
-type SheetResult<Column extends string> =
-  { ok: true; rows: SheetRow<Column>[] } | { ok: false; problem: SheetProblem };
 
 const ZIP_SIGNATURE = '504b0304';
 /** The container of .xls, and of any workbook with a password. */
@@ -42,16 +35,16 @@ async function readGrids<Column extends string>(
 ): Promise<Grid[]> {
   const isPaste = 'pasted' in source;
   const bytes = isPaste ? Buffer.from(source.pasted) : Buffer.from(source.base64, 'base64');
-  if (bytes.length > MAX_SHEET_BYTES) throw new SheetError({ code: 'sheetTooLarge' });
+  if (bytes.length > MAX_SHEET_BYTES) throw new SheetError(refuse('sheetTooLarge'));
   if (isPaste) return [readDelimited(source.pasted, layout)];
 
   const signature = bytes.toString('hex', 0, 4);
-  if (signature === COMPOUND_FILE_SIGNATURE) throw new SheetError({ code: 'sheetLegacy' });
+  if (signature === COMPOUND_FILE_SIGNATURE) throw new SheetError(refuse('sheetLegacy'));
   if (signature === ZIP_SIGNATURE) return (await import('./read-workbook')).readWorkbook(bytes);
 
   const { detect } = await import('jschardet');
   const { encoding } = detect(bytes, { detectEncodings: ENCODINGS });
-  if (!encoding) throw new SheetError({ code: 'sheetUnreadable' });
+  if (!encoding) throw new SheetError(refuse('sheetUnreadable'));
   return [readDelimited(new TextDecoder(encoding).decode(bytes), layout)];
 }
 
@@ -61,7 +54,7 @@ function chooseTable<Column extends string>(
   layout: SheetLayout<Column>,
 ): Table<Column> {
   const tables = grids.filter(({ rows }) => rows.length > 0).map((grid) => findTable(grid, layout));
-  if (tables.length === 0) throw new SheetError({ code: 'sheetEmpty' });
+  if (tables.length === 0) throw new SheetError(refuse('sheetEmpty'));
 
   const complete = tables.filter((table) => missingColumns(table, layout).length === 0);
   if (complete.length === 0) {
@@ -69,16 +62,16 @@ function chooseTable<Column extends string>(
       name,
       header: layout.headers[name][0] ?? name,
     }));
-    throw new SheetError({ code: 'sheetLacksColumns', details: { columns } });
+    throw new SheetError(refuse('sheetLacksColumns', { columns }));
   }
 
   // A sheet of instructions often repeats the header above an example.
   const meant = complete.filter(({ name }) => complete.length === 1 || !INSTRUCTIONS.test(name));
   const [table, ...rivals] = meant.filter(({ body }) => body.length > 0);
-  if (!table) throw new SheetError({ code: 'sheetEmpty' });
+  if (!table) throw new SheetError(refuse('sheetEmpty'));
   if (rivals.length > 0) {
     const sheets = [table, ...rivals].map(({ name }) => name);
-    throw new SheetError({ code: 'sheetAmbiguous', details: { sheets } });
+    throw new SheetError(refuse('sheetAmbiguous', { sheets }));
   }
   return table;
 }
@@ -90,7 +83,7 @@ function readRows<Column extends string>(
   // Two exports pasted one under the other bring the header again.
   const header = table.header.join();
   const body = table.body.filter(({ cells }) => cells.join() !== header);
-  if (body.length > MAX_SHEET_ROWS) throw new SheetError({ code: 'sheetTooLong' });
+  if (body.length > MAX_SHEET_ROWS) throw new SheetError(refuse('sheetTooLong'));
 
   const places = columnsOf(layout).map(
     (column) => [column, choosePlace({ ...table, body }, column)] as const,
@@ -110,12 +103,12 @@ function readRows<Column extends string>(
 export async function readSheet<Column extends string>(
   source: SheetSource,
   layout: SheetLayout<Column>,
-): Promise<SheetResult<Column>> {
+): Promise<SheetRow<Column>[] | SheetRefusal> {
   try {
     const grids = await readGrids(source, layout);
-    return { ok: true, rows: readRows(chooseTable(grids, layout), layout) };
+    return readRows(chooseTable(grids, layout), layout);
   } catch (error) {
-    if (error instanceof SheetError) return { ok: false, problem: error.problem };
+    if (error instanceof SheetError) return error.refusal;
     throw error;
   }
 }

@@ -1,5 +1,6 @@
 import { unzipSync, type Unzipped, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
+import { refuse } from '../kernel/refusal';
 import { type Grid, toGrid } from './cells';
 import { SheetError } from './sheet-error';
 
@@ -19,7 +20,7 @@ function inflateXmlParts(bytes: Uint8Array): Unzipped {
     filter: ({ name, size, originalSize }) => {
       if (!/\.(xml|rels)$/.test(name)) return false;
       inflated += Math.max(size, originalSize);
-      if (inflated > MAX_INFLATED_BYTES) throw new SheetError({ code: 'sheetTooLarge' });
+      if (inflated > MAX_INFLATED_BYTES) throw new SheetError(refuse('sheetTooLarge'));
       return true;
     },
   });
@@ -61,7 +62,7 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Grid[]> {
   try {
     const parts = inflateXmlParts(bytes);
     const cells = Object.values(parts).reduce((sum, part) => sum + rectangleSize(part), 0);
-    if (cells > MAX_CELLS) throw new SheetError({ code: 'sheetTooLarge' });
+    if (cells > MAX_CELLS) throw new SheetError(refuse('sheetTooLarge'));
 
     // Packed again without compression, so the reader sees only what was measured.
     const sheets = await readXlsxFile(zipSync(parts, { level: 0 }), { parseNumber: numberAsText });
@@ -72,6 +73,6 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Grid[]> {
       ),
     );
   } catch (error) {
-    throw error instanceof SheetError ? error : new SheetError({ code: 'sheetUnreadable' });
+    throw error instanceof SheetError ? error : new SheetError(refuse('sheetUnreadable'));
   }
 }

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
+import { isRefusal } from '../kernel/refusal';
 import { isDestroyedNumber } from './cells';
 import { readSheet } from './read-sheet';
 import { writeSheet } from './write-sheet';
@@ -35,7 +36,7 @@ async function workbookWithXml(rows) {
 
 async function read(source) {
   const result = await readSheet(source, layout);
-  return result.ok ? result.rows.map(({ cells }) => cells) : result.problem;
+  return isRefusal(result) ? result : result.map(({ cells }) => cells);
 }
 
 describe('text', () => {
@@ -64,7 +65,7 @@ describe('text', () => {
   });
 
   test('numbers rows as the spreadsheet does', async () => {
-    const { rows } = await readSheet({ pasted: `标题\n${HEADER}\n\nH1,"Y\nT"\nH2,YT2` }, layout);
+    const rows = await readSheet({ pasted: `标题\n${HEADER}\n\nH1,"Y\nT"\nH2,YT2` }, layout);
     expect(rows.map(({ line }) => line)).toEqual([4, 5]);
   });
 });

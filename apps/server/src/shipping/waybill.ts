@@ -1,4 +1,5 @@
 import { CARRIERS } from '@huoyuan/domain/carriers';
+import { sumBy } from '@huoyuan/domain/collections';
 import { z } from 'zod';
 
 /**
@@ -12,6 +13,7 @@ export const waybillSchema = z
     recipient: z.object({
       name: z.string(),
       phone: z.string(),
+      phoneExtension: z.string(),
       province: z.string(),
       city: z.string(),
       district: z.string(),
@@ -26,11 +28,6 @@ export const waybillSchema = z
 
 export type Waybill = z.output<typeof waybillSchema>;
 
-/** A municipality is its own city, and is named once. */
-export function regionOf({ province, city, district }: Waybill['recipient']): string {
-  return [...new Set([province, city, district])].filter(Boolean).join(' ');
-}
-
 export function unitCount({ items }: Waybill): number {
-  return items.reduce((sum, { qty }) => sum + qty, 0);
+  return sumBy(items, ({ qty }) => qty);
 }

@@ -1,10 +1,10 @@
-import { MAX_SHEET_MEGABYTES, MAX_SHEET_ROWS, type SheetProblem } from '@huoyuan/contract/sheets';
-import type { Language } from '../../i18n/language';
+import { MAX_SHEET_MEGABYTES, MAX_SHEET_ROWS } from '@huoyuan/contract/sheets';
 import { defineStrings } from '../../i18n/strings';
 
 type MissingColumn = { name: string; header: string };
 
-const strings = defineStrings({
+/** Why a whole spreadsheet was refused, and what to do about it. Pass it to an action as `refusals`. */
+export const sheetRefusalStrings = defineStrings({
   en: {
     sheetTooLarge: `This spreadsheet is too large (the limit is ${MAX_SHEET_MEGABYTES} MB). Copy just the rows you need into a new file.`,
     sheetTooLong: `This spreadsheet has more than ${MAX_SHEET_ROWS} rows. Split it and import each part.`,
@@ -13,11 +13,11 @@ const strings = defineStrings({
     sheetUnreadable:
       'This cannot be read as a spreadsheet. Open it in Excel or WPS and save it as .xlsx.',
     sheetEmpty: 'This spreadsheet has no rows to import.',
-    sheetLacksColumns: (columns: MissingColumn[]) =>
+    sheetLacksColumns: ({ columns }: { columns: MissingColumn[] }) =>
       `There is ${columns.map(({ name, header }) => `no ${name} column (${header})`).join(' and ')}. Check the header row and try again.`,
-    sheetRepeatsColumn: (header: string) =>
+    sheetRepeatsColumn: ({ header }: { header: string }) =>
       `Two columns are headed “${header}”. Rename or delete the one that should not be read.`,
-    sheetAmbiguous: (sheets: string[]) =>
+    sheetAmbiguous: ({ sheets }: { sheets: string[] }) =>
       `Several sheets have rows to import: ${sheets.join(', ')}. Save each as a file of its own.`,
   },
   zh: {
@@ -26,24 +26,9 @@ const strings = defineStrings({
     sheetLegacy: '这是旧版 .xls 文件或设有密码，请另存为不带密码的 .xlsx 后重试。',
     sheetUnreadable: '无法读取该表格，请用 Excel 或 WPS 打开并另存为 .xlsx。',
     sheetEmpty: '表格里没有可导入的行。',
-    sheetLacksColumns: (columns) =>
+    sheetLacksColumns: ({ columns }) =>
       `缺少${columns.map(({ header }) => `“${header}”`).join('、')}列，请检查表头后重试。`,
-    sheetRepeatsColumn: (header) => `有两列都叫“${header}”，请把不需要的一列改名或删除。`,
-    sheetAmbiguous: (sheets) => `多个工作表都有数据：${sheets.join('、')}。请分别另存后导入。`,
+    sheetRepeatsColumn: ({ header }) => `有两列都叫“${header}”，请把不需要的一列改名或删除。`,
+    sheetAmbiguous: ({ sheets }) => `多个工作表都有数据：${sheets.join('、')}。请分别另存后导入。`,
   },
 });
-
-/** Says why a whole spreadsheet was refused, and what to do about it. */
-export function describeSheetProblem(problem: SheetProblem, language: Language): string {
-  const t = strings[language];
-  switch (problem.code) {
-    case 'sheetLacksColumns':
-      return t.sheetLacksColumns(problem.details.columns);
-    case 'sheetRepeatsColumn':
-      return t.sheetRepeatsColumn(problem.details.header);
-    case 'sheetAmbiguous':
-      return t.sheetAmbiguous(problem.details.sheets);
-    default:
-      return t[problem.code];
-  }
-}

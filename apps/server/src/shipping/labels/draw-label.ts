@@ -1,5 +1,6 @@
 import { CARRIER_NAMES } from '@huoyuan/domain/carriers';
-import { regionOf, unitCount, type Waybill } from '../waybill';
+import { formatAddress, formatRegions } from '@huoyuan/domain/postal-address';
+import { unitCount, type Waybill } from '../waybill';
 import type { Box, LabelCanvas } from './label-canvas';
 
 export const LABEL_MM = { width: 76, height: 130 };
@@ -16,8 +17,9 @@ function band(y: number, height: number, indent = 0): Box {
 }
 
 /** "138****1234", or "184****5678 转 0421": a privacy number reaches nobody without its extension. */
-function maskPhone(phone: string): string {
-  return phone.replace(/^(\d{3})\d{4}(\d{4})/, '$1****$2').replace(/-(\d+)$/, ' 转 $1');
+function maskPhone({ phone, phoneExtension }: Waybill['recipient']): string {
+  const masked = `${phone.slice(0, 3)}****${phone.slice(-4)}`;
+  return phoneExtension ? `${masked} 转 ${phoneExtension}` : masked;
 }
 
 function drawHead(canvas: LabelCanvas, { carrier, trackingNo, number }: Waybill): void {
@@ -28,11 +30,11 @@ function drawHead(canvas: LabelCanvas, { carrier, trackingNo, number }: Waybill)
 }
 
 function drawParties(canvas: LabelCanvas, { recipient, sender }: Waybill): void {
-  canvas.text(regionOf(recipient), band(36.3, 7), { size: 5, align: 'center' });
+  canvas.text(formatRegions(recipient), band(36.3, 7), { size: 5, align: 'center' });
   canvas.text('收', band(46, 8), { size: 6 });
   canvas.text(recipient.name, band(46.5, 6, INDENT), { size: 4.6 });
-  canvas.text(maskPhone(recipient.phone), band(52.3, 6, INDENT), { size: 4.6 });
-  canvas.text(`${regionOf(recipient)} ${recipient.detail}`, band(59, 18, INDENT), { size: 4 });
+  canvas.text(maskPhone(recipient), band(52.3, 6, INDENT), { size: 4.6 });
+  canvas.text(formatAddress(recipient), band(59, 18, INDENT), { size: 4 });
   canvas.text('寄', band(79, 7), { size: 5 });
   canvas.text(`${sender.name} ${sender.phone}`, band(80.2, 6.5, INDENT), { size: 3.5 });
 }

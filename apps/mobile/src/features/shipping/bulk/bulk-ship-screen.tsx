@@ -1,0 +1,19 @@
+import { type ReactNode, useState } from 'react';
+import { useLeaveGuard } from '../../../navigation/use-navigation';
+import { PreviewStep } from './preview-step';
+import { type Receipt, ReceiptStep } from './receipt-step';
+import { SourceStep } from './source-step';
+import type { Preview } from './use-preview';
+
+/** From the carrier's spreadsheet to shipped orders: choose it, check it, see what was done. */
+export function BulkShipScreen(): ReactNode {
+  const [pasted, setPasted] = useState('');
+  const [preview, setPreview] = useState<Preview>();
+  const [receipt, setReceipt] = useState<Receipt>();
+  useLeaveGuard(pasted.trim() !== '' && !receipt);
+
+  if (receipt) return <ReceiptStep {...receipt} />;
+  if (preview)
+    return <PreviewStep preview={preview} onPreview={setPreview} onShipped={setReceipt} />;
+  return <SourceStep pasted={pasted} onPaste={setPasted} onPreview={setPreview} />;
+}

@@ -1,0 +1,76 @@
+import type { ShipmentRow } from '@huoyuan/contract/endpoints/shipping';
+import PackageCheck from 'lucide-react-native/icons/package-check';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStrings } from '../../../i18n/strings';
+import { useNavigation } from '../../../navigation/use-navigation';
+import { Button } from '../../../ui/button';
+import { Card } from '../../../ui/card';
+import { Icon } from '../../../ui/icon';
+import { Column, Row } from '../../../ui/layout';
+import { Screen } from '../../../ui/screen';
+import { Text } from '../../../ui/text';
+import { space } from '../../../ui/theme';
+import { usePrintout } from '../use-order-actions';
+import { ShipmentRows } from './shipment-rows';
+import { bulkStrings } from './strings';
+
+export interface Receipt {
+  shipped: number;
+  replaced: number;
+  /** The orders that got a number. */
+  orderIds: string[];
+  refused: ShipmentRow[];
+}
+
+export function ReceiptStep({ shipped, replaced, orderIds, refused }: Receipt): ReactNode {
+  const t = useStrings(bulkStrings);
+  const { finish } = useNavigation();
+  const labels = usePrintout('printLabels');
+  const hasParcels = orderIds.length > 0;
+  return (
+    <Screen
+      title={t.title}
+      scroll={false}
+      footer={
+        <Row>
+          {hasParcels && (
+            <Button
+              grow
+              variant="soft"
+              label={t.printLabels}
+              busy={labels.busy}
+              onPress={() => labels.run({ orderIds })}
+            />
+          )}
+          <Button grow label={t.done} onPress={finish} />
+        </Row>
+      }
+    >
+      <ShipmentRows
+        rows={refused}
+        header={
+          <Column gap="md">
+            <Card style={styles.result}>
+              <Icon icon={PackageCheck} size={44} color={hasParcels ? 'green' : 'muted'} />
+              {(shipped > 0 || replaced === 0) && <Text variant="title">{t.shipped(shipped)}</Text>}
+              {replaced > 0 && <Text variant="title">{t.replaced(replaced)}</Text>}
+              {hasParcels && (
+                <Text center color="muted">
+                  {t.buyersTold}
+                </Text>
+              )}
+            </Card>
+            {refused.length > 0 && (
+              <Text bold color="amber">
+                {t.leftOver(refused.length)}
+              </Text>
+            )}
+          </Column>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ result: { alignItems: 'center', paddingVertical: space.xl } });

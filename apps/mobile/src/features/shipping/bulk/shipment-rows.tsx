@@ -1,0 +1,86 @@
+import type { ShipmentRow } from '@huoyuan/contract/endpoints/shipping';
+import { CARRIER_NAMES } from '@huoyuan/domain/carriers';
+import { FlashList } from '@shopify/flash-list';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useLanguage } from '../../../i18n/language';
+import { useStrings } from '../../../i18n/strings';
+import { Card } from '../../../ui/card';
+import { Icon } from '../../../ui/icon';
+import { Row } from '../../../ui/layout';
+import { Text } from '../../../ui/text';
+import { space } from '../../../ui/theme';
+import { bulkStrings } from './strings';
+
+/** In the order in which their rows are listed. */
+export const VERDICTS = ['refused', 'ready', 'passed'] as const;
+type Verdict = (typeof VERDICTS)[number];
+
+export const VERDICT_LOOKS = {
+  refused: { icon: CircleAlert, color: 'amber' },
+  ready: { icon: CircleCheck, color: 'green' },
+  passed: { icon: CircleMinus, color: 'muted' },
+} as const;
+
+export function verdictOf({ outcome }: ShipmentRow, replacing = false): Verdict {
+  if (outcome === 'ships' || (outcome === 'replaces' && replacing)) return 'ready';
+  return outcome === 'unchanged' || outcome === 'noNumber' ? 'passed' : 'refused';
+}
+
+interface ShipmentRowsProps {
+  rows: ShipmentRow[];
+  replacing?: boolean;
+  header: ReactElement;
+}
+
+export function ShipmentRows({ rows, replacing, header }: ShipmentRowsProps): ReactNode {
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={({ line }) => String(line)}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.list}
+      ListHeaderComponent={header}
+      renderItem={({ item }) => <RowCard row={item} verdict={verdictOf(item, replacing)} />}
+    />
+  );
+}
+
+function RowCard({ row, verdict }: { row: ShipmentRow; verdict: Verdict }): ReactNode {
+  const t = useStrings(bulkStrings);
+  const language = useLanguage();
+  const look = VERDICT_LOOKS[verdict];
+  const isReady = verdict === 'ready';
+  return (
+    <Card outline={verdict === 'refused' ? 'amber' : undefined} style={styles.row}>
+      <Row>
+        <Text grow bold numberOfLines={1}>
+          {row.recipientName || row.orderNumber || '—'}
+        </Text>
+        <Text variant="caption" color="muted">
+          {t.row(row.line)}
+        </Text>
+        <Icon {...look} label={row.outcome === 'ships' ? t.outcomes.ships : undefined} />
+      </Row>
+      {row.trackingNo !== '' && (
+        <Text numberOfLines={2}>
+          {isReady && `${CARRIER_NAMES[row.carrier][language]} `}
+          {row.trackingNo}
+        </Text>
+      )}
+      {row.outcome !== 'ships' && (
+        <Text variant="caption" color={look.color}>
+          {isReady ? t.willReplace : t.outcomes[row.outcome]}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { padding: space.md },
+  row: { marginTop: space.sm, gap: 2 },
+});

@@ -1,0 +1,69 @@
+import { MAX_ORDER_KEYWORD } from '@huoyuan/contract/endpoints/shipping';
+import { SHIPPING_STAGES, type ShippingStage } from '@huoyuan/domain/shipping-stages';
+import { type ReactNode, useState } from 'react';
+import { useResource } from '../../../data/use-resource';
+import { useStrings } from '../../../i18n/strings';
+import { Screen } from '../../../ui/screen';
+import { SearchField } from '../../../ui/search-field';
+import { TopTabs } from '../../../ui/top-tabs';
+import { HeaderButtons } from '../../inbox/header-buttons';
+import { shippingStrings } from '../strings';
+import { BatchFooter } from './batch-footer';
+import { SearchResults, StageList } from './order-lists';
+import { SummaryBar } from './summary-bar';
+import { useSelection } from './use-selection';
+
+export function MerchantOrdersScreen(): ReactNode {
+  const t = useStrings(shippingStrings);
+  const [stage, setStage] = useState<ShippingStage>('toShip');
+  const [typed, setTyped] = useState('');
+  const keyword = typed.trim();
+  const selection = useSelection();
+  const { data: summary } = useResource('getShippingSummary', {}, { refreshOn: ['ordersChanged'] });
+  const toShip = summary?.toShip ?? 0;
+  const showsWork = stage === 'toShip' && keyword === '';
+  const hasSelection = selection.ids.length > 0;
+
+  return (
+    <Screen
+      scroll={false}
+      header={
+        <SearchField
+          label={t.search}
+          value={typed}
+          maxLength={MAX_ORDER_KEYWORD}
+          onChangeText={setTyped}
+        />
+      }
+      action={<HeaderButtons />}
+      footer={
+        (showsWork || hasSelection) && (
+          <BatchFooter selection={selection} idle={toShip === 0 && !hasSelection} />
+        )
+      }
+    >
+      {keyword ? (
+        <SearchResults keyword={keyword} selection={selection} />
+      ) : (
+        <TopTabs
+          tabs={SHIPPING_STAGES.map((key) => ({ key, label: t.stages[key] }))}
+          value={stage}
+          onChange={(next) => {
+            setStage(next);
+            selection.clear();
+          }}
+          renderTab={(key) => (
+            <StageList
+              stage={key}
+              shown={key === stage}
+              selection={selection}
+              header={
+                key === 'toShip' && summary && toShip > 0 ? <SummaryBar {...summary} /> : null
+              }
+            />
+          )}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,106 @@
+import type { MerchantOrder } from '@huoyuan/contract/endpoints/shipping';
+import { CARRIER_NAMES } from '@huoyuan/domain/carriers';
+import { formatRegions } from '@huoyuan/domain/postal-address';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatDateTime } from '../../../i18n/format';
+import { useLanguage } from '../../../i18n/language';
+import { useStrings } from '../../../i18n/strings';
+import { useNavigation } from '../../../navigation/use-navigation';
+import { Button } from '../../../ui/button';
+import { Card } from '../../../ui/card';
+import { Checkbox } from '../../../ui/checkbox';
+import { Column, Row } from '../../../ui/layout';
+import { Text } from '../../../ui/text';
+import { space } from '../../../ui/theme';
+import { Touchable } from '../../../ui/touchable';
+import { GoodsRow, OrderBadges } from '../order-parts';
+import { shippingStrings } from '../strings';
+import { useAcceptOrders } from '../use-order-actions';
+
+interface OrderCardProps {
+  order: MerchantOrder;
+  selected: boolean;
+  onSelect: () => void;
+  onShip: () => void;
+}
+
+export function OrderCard({ order, selected, onSelect, onShip }: OrderCardProps): ReactNode {
+  const t = useStrings(shippingStrings);
+  const language = useLanguage();
+  const { navigate } = useNavigation();
+  const accept = useAcceptOrders();
+  const { recipient, actions } = order;
+  const selectable = actions.includes('print');
+
+  return (
+    <Card role="group" aria-label={order.number}>
+      <Touchable
+        onPress={() => navigate('MerchantOrder', { orderId: order.id })}
+        style={styles.body}
+      >
+        <Row align="flex-start" style={selectable && styles.besideCheckbox}>
+          <Column grow gap="none">
+            <Text bold numberOfLines={1}>
+              {recipient.name}
+            </Text>
+            <Text variant="caption" color="muted" numberOfLines={1}>
+              {formatRegions(recipient)}
+            </Text>
+          </Column>
+          <OrderBadges order={order} />
+        </Row>
+        {order.lines.map((line) => (
+          <GoodsRow key={line.id} goods={line}>
+            <Text bold>× {line.qty}</Text>
+          </GoodsRow>
+        ))}
+        {order.note !== '' && (
+          <Text variant="caption" color="amber">
+            {t.note(order.note)}
+          </Text>
+        )}
+        {order.carrier && (
+          <Text variant="caption" color="muted">
+            {CARRIER_NAMES[order.carrier][language]} {order.trackingNo}
+          </Text>
+        )}
+      </Touchable>
+      {selectable && (
+        <View style={styles.checkbox}>
+          <Checkbox
+            hideLabel
+            label={t.select(recipient.name)}
+            checked={selected}
+            onChange={onSelect}
+          />
+        </View>
+      )}
+      {actions.includes('ship') && (
+        <Row style={styles.actions}>
+          <Text grow variant="caption" color={order.late ? 'amber' : 'muted'}>
+            {t.shipBy(formatDateTime(order.dispatchBy, language))}
+          </Text>
+          {actions.includes('accept') && (
+            <Button
+              small
+              variant="neutral"
+              label={t.accept}
+              busy={accept.busy}
+              onPress={() => accept.run({ orderIds: [order.id] })}
+            />
+          )}
+          <Button small variant="soft" label={t.ship} onPress={onShip} />
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: space.sm },
+  // Laid over the card's corner, because one tap area cannot stand inside another.
+  checkbox: { position: 'absolute', top: space.sm, left: 0 },
+  besideCheckbox: { paddingLeft: space.xxl },
+  actions: { marginVertical: -space.xs },
+});

@@ -1,0 +1,71 @@
+import type { MerchantOrder } from '@huoyuan/contract/endpoints/shipping';
+import type { ShippingStage } from '@huoyuan/domain/shipping-stages';
+import Package from 'lucide-react-native/icons/package';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { PagedList } from '../../../data/paged-list';
+import type { AnyProblem } from '../../../data/problem-text';
+import { type Paged, usePagedList } from '../../../data/use-paged-list';
+import { useStrings } from '../../../i18n/strings';
+import { EmptyState } from '../../../ui/empty-state';
+import { ShipSheet } from '../ship-sheet';
+import { shippingStrings } from '../strings';
+import { OrderCard } from './order-card';
+import type { Selection } from './use-selection';
+
+interface ListProps {
+  selection: Selection;
+  header?: ReactElement | null;
+}
+
+export function StageList({
+  stage,
+  shown,
+  ...props
+}: ListProps & { stage: ShippingStage; shown: boolean }): ReactNode {
+  const t = useStrings(shippingStrings);
+  const list = usePagedList(
+    'listMerchantOrders',
+    { stage },
+    { enabled: shown, refreshOn: ['ordersChanged'] },
+  );
+  return (
+    <OrderList {...props} list={list} empty={<EmptyState icon={Package} {...t.empty[stage]} />} />
+  );
+}
+
+export function SearchResults({ keyword, ...props }: ListProps & { keyword: string }): ReactNode {
+  const t = useStrings(shippingStrings);
+  const list = usePagedList('searchMerchantOrders', { keyword }, { refreshOn: ['ordersChanged'] });
+  const empty = <EmptyState icon={SearchX} title={t.noMatches} hint={t.noMatchesHint} />;
+  return <OrderList {...props} list={list} empty={empty} />;
+}
+
+interface OrderListProps extends ListProps {
+  list: Paged<MerchantOrder, AnyProblem>;
+  empty: ReactElement;
+}
+
+function OrderList({ list, empty, header, selection }: OrderListProps): ReactNode {
+  // Held here and not in the card, which the list may hand to another order while the sheet is open.
+  const [shipping, setShipping] = useState<MerchantOrder>();
+  return (
+    <>
+      <PagedList
+        list={list}
+        empty={empty}
+        ListHeaderComponent={header}
+        keyExtractor={(order) => order.id}
+        renderItem={({ item }) => (
+          <OrderCard
+            order={item}
+            selected={selection.ids.includes(item.id)}
+            onSelect={() => selection.toggle(item.id)}
+            onShip={() => setShipping(item)}
+          />
+        )}
+      />
+      {shipping && <ShipSheet order={shipping} onClose={() => setShipping(undefined)} />}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import Printer from 'lucide-react-native/icons/printer';
+import type { ReactNode } from 'react';
+import { Loaded } from '../../../data/loaded';
+import { useResource } from '../../../data/use-resource';
+import { useStrings } from '../../../i18n/strings';
+import { Button } from '../../../ui/button';
+import { Screen } from '../../../ui/screen';
+import type { ShippingRoutes } from '../routes';
+import { usePrintout } from '../use-order-actions';
+import { CancelButton, ShipButtons, TrackButton } from './order-buttons';
+import { GoodsCard, ProgressCard, RecipientCard, StatusCard } from './order-cards';
+import { orderStrings } from './strings';
+
+export function MerchantOrderScreen({ orderId }: ShippingRoutes['MerchantOrder']): ReactNode {
+  const t = useStrings(orderStrings);
+  const resource = useResource('getMerchantOrder', { orderId }, { refreshOn: ['ordersChanged'] });
+  const label = usePrintout('printLabels');
+  const { data } = resource;
+
+  return (
+    <Screen
+      title={t.title}
+      action={
+        data?.actions.includes('print') && (
+          <Button
+            variant="text"
+            icon={Printer}
+            label={t.label}
+            busy={label.busy}
+            onPress={() => label.run({ orderIds: [orderId] })}
+          />
+        )
+      }
+      footer={
+        data?.actions.includes('ship') ? (
+          <ShipButtons order={data} />
+        ) : (
+          data?.actions.includes('track') && <TrackButton order={data} />
+        )
+      }
+    >
+      <Loaded resource={resource}>
+        {(order) => (
+          <>
+            <StatusCard order={order} />
+            <RecipientCard order={order} />
+            <GoodsCard order={order} />
+            <ProgressCard order={order} />
+            {order.actions.includes('cancel') && <CancelButton order={order} />}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

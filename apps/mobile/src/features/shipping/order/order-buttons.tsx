@@ -1,0 +1,103 @@
+import type { MerchantOrder } from '@huoyuan/contract/endpoints/shipping';
+import { formatYuan } from '@huoyuan/domain/money';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { type ReactNode, useState } from 'react';
+import { useAction } from '../../../data/use-action';
+import { useStrings } from '../../../i18n/strings';
+import { Button } from '../../../ui/button';
+import { IconButton } from '../../../ui/icon-button';
+import { Row } from '../../../ui/layout';
+import { useConfirm, useToast } from '../../../ui/overlays';
+import { ShipSheet } from '../ship-sheet';
+import { shippingStrings } from '../strings';
+import { useAcceptOrders, useOrderMoved } from '../use-order-actions';
+import { orderStrings } from './strings';
+import { TrackingEventSheet } from './tracking-event-sheet';
+
+interface OrderProps {
+  order: MerchantOrder;
+}
+
+export function ShipButtons({ order }: OrderProps): ReactNode {
+  const t = useStrings(shippingStrings);
+  const [open, setOpen] = useState(false);
+  const accept = useAcceptOrders();
+  return (
+    <Row>
+      {order.actions.includes('accept') && (
+        <Button
+          grow
+          variant="soft"
+          label={t.accept}
+          busy={accept.busy}
+          onPress={() => accept.run({ orderIds: [order.id] })}
+        />
+      )}
+      <Button grow label={t.ship} onPress={() => setOpen(true)} />
+      {open && <ShipSheet order={order} onClose={() => setOpen(false)} />}
+    </Row>
+  );
+}
+
+export function CorrectButton({ order }: OrderProps): ReactNode {
+  const t = useStrings(shippingStrings);
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        variant="soft"
+        icon={Pencil}
+        label={t.correctNumber}
+        onPress={() => setOpen(true)}
+      />
+      {open && <ShipSheet order={order} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+export function TrackButton({ order }: OrderProps): ReactNode {
+  const t = useStrings(orderStrings);
+  const toast = useToast();
+  const [open, setOpen] = useState(false);
+  const add = useAction('addTracking', {
+    refusals: { orderMoved: useOrderMoved(), sharedNumber: null, eventInFuture: null },
+    onDone() {
+      setOpen(false);
+      toast(t.eventAdded);
+    },
+  });
+  return (
+    <>
+      <Button label={t.addEvent} onPress={() => setOpen(true)} />
+      {open && (
+        <TrackingEventSheet
+          busy={add.busy}
+          onAdd={(event) => add.run({ orderId: order.id, ...event })}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function CancelButton({ order }: OrderProps): ReactNode {
+  const t = useStrings(orderStrings);
+  const toast = useToast();
+  const confirm = useConfirm();
+  const cancel = useAction('cancelMerchantOrder', {
+    refusals: { orderMoved: useOrderMoved() },
+    onDone: () => toast(t.cancelled),
+  });
+
+  async function ask(): Promise<void> {
+    const agreed = await confirm({
+      title: t.cancelTitle,
+      message: t.cancelMessage(formatYuan(order.total)),
+      confirmLabel: t.cancel,
+      cancelLabel: t.keep,
+    });
+    if (agreed) await cancel.run({ orderId: order.id });
+  }
+
+  return <Button variant="text" label={t.cancel} busy={cancel.busy} onPress={ask} />;
+}

@@ -1,0 +1,153 @@
+import type { Output } from '@huoyuan/contract/calls';
+import { CARRIER_NAMES } from '@huoyuan/domain/carriers';
+import { formatYuan } from '@huoyuan/domain/money';
+import { formatAddress } from '@huoyuan/domain/postal-address';
+import { TRACKING_PHRASES } from '@huoyuan/domain/tracking';
+import Copy from 'lucide-react-native/icons/copy';
+import type { ReactNode } from 'react';
+import { usePorts } from '../../../data/ports';
+import { formatDateTime, formatPhone } from '../../../i18n/format';
+import { useLanguage } from '../../../i18n/language';
+import { useStrings } from '../../../i18n/strings';
+import { Banner } from '../../../ui/banner';
+import { Card } from '../../../ui/card';
+import { IconButton } from '../../../ui/icon-button';
+import { Column, Divider, Row } from '../../../ui/layout';
+import { useToast } from '../../../ui/overlays';
+import { Price } from '../../../ui/price';
+import { Text } from '../../../ui/text';
+import { Timeline } from '../../../ui/timeline';
+import { GoodsRow, OrderBadges } from '../order-parts';
+import { shippingStrings } from '../strings';
+import { CorrectButton } from './order-buttons';
+import { orderStrings } from './strings';
+
+interface OrderProps {
+  order: Output<'getMerchantOrder'>;
+}
+
+export function StatusCard({ order }: OrderProps): ReactNode {
+  const t = useStrings(orderStrings);
+  const { shipBy } = useStrings(shippingStrings);
+  const language = useLanguage();
+  return (
+    <Card>
+      <Row wrap justify="space-between">
+        <Text bold selectable>
+          {order.number}
+        </Text>
+        <OrderBadges order={order} />
+      </Row>
+      {order.actions.includes('ship') && (
+        <Text color={order.late ? 'amber' : 'muted'}>
+          {shipBy(formatDateTime(order.dispatchBy, language))}
+        </Text>
+      )}
+      {order.cancelReason && <Text color="muted">{t.cancelReasons[order.cancelReason]}</Text>}
+      {order.carrier && (
+        <Row>
+          <Text grow selectable>
+            {CARRIER_NAMES[order.carrier][language]} {order.trackingNo}
+          </Text>
+          {order.actions.includes('correct') && <CorrectButton order={order} />}
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+export function RecipientCard({
+  order: { recipient, senderName, senderPhone },
+}: OrderProps): ReactNode {
+  const t = useStrings(orderStrings);
+  const { copied } = useStrings(shippingStrings);
+  const toast = useToast();
+  const { clipboard } = usePorts();
+  const phone = [recipient.phone, recipient.phoneExtension]
+    .filter(Boolean)
+    .join(` ${t.extension} `);
+
+  async function copy(): Promise<void> {
+    await clipboard.write(`${recipient.name} ${phone} ${formatAddress(recipient)}`);
+    toast(copied);
+  }
+
+  return (
+    <Card>
+      <Row>
+        <Column grow gap="xs">
+          <Text bold>
+            {recipient.name} {formatPhone(phone)}
+          </Text>
+          <Text color="muted">{formatAddress(recipient)}</Text>
+        </Column>
+        <IconButton variant="muted" icon={Copy} label={t.copyAddress} onPress={copy} />
+      </Row>
+      <Divider />
+      <Column gap="none">
+        <Text variant="caption">{t.sender(`${senderName} ${senderPhone}`)}</Text>
+        <Text variant="caption" color="muted">
+          {t.confidential}
+        </Text>
+      </Column>
+    </Card>
+  );
+}
+
+export function GoodsCard({ order }: OrderProps): ReactNode {
+  const t = useStrings(orderStrings);
+  const { note } = useStrings(shippingStrings);
+  const sums = [
+    { label: t.shippingFee, amount: order.shippingFee },
+    { label: t.total, amount: order.total },
+    { label: t.refunded, amount: -order.refundTotal },
+  ].filter(({ amount }) => amount !== 0);
+
+  return (
+    <Card>
+      {order.lines.map((line) => (
+        <GoodsRow key={line.id} goods={line}>
+          <Column gap="none" align="flex-end">
+            <Text bold>× {line.qty}</Text>
+            <Text variant="caption" color="muted">
+              {formatYuan(line.unitPrice)}
+            </Text>
+          </Column>
+        </GoodsRow>
+      ))}
+      {order.note !== '' && <Banner message={note(order.note)} />}
+      <Divider />
+      {sums.map(({ label, amount }) => (
+        <Row key={label} justify="space-between">
+          <Text color="muted">{label}</Text>
+          <Price size="small" amount={amount} color={label === t.total ? 'red' : 'text'} />
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
+export function ProgressCard({ order: { events, history } }: OrderProps): ReactNode {
+  const t = useStrings(orderStrings);
+  const { states } = useStrings(shippingStrings);
+  const language = useLanguage();
+  const wasSignedFor = events.some(({ kind }) => kind === 'delivered');
+  const entries = [
+    ...events.map(({ kind, time, location, text }) => ({
+      time,
+      title: TRACKING_PHRASES[kind][language],
+      detail: [location, text].filter(Boolean).join(' · '),
+    })),
+    ...history
+      .filter(({ state }) => !(state === 'delivered' && wasSignedFor))
+      .map(({ state, time }) => ({ time, title: state === 'paid' ? t.paid : states[state] })),
+  ].sort((one, other) => Date.parse(other.time) - Date.parse(one.time));
+
+  return (
+    <Card title={t.progress}>
+      <Timeline
+        entries={entries.map((entry) => ({ ...entry, time: formatDateTime(entry.time, language) }))}
+      />
+    </Card>
+  );
+}
