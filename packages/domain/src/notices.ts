@@ -3,6 +3,7 @@ export const noticeSubjects = {
   order_new: 'order',
   order_late: 'order',
   order_shipped: 'order',
+  tracking_corrected: 'order',
   order_cancelled: 'order',
   order_refunded: 'order',
   checkout_expired: 'checkout',

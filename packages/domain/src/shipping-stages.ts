@@ -17,7 +17,7 @@ export function stageOf(state: OrderState): ShippingStage {
 }
 
 export const MERCHANT_ACTIONS = ['accept', 'ship', 'cancel', 'print', 'correct', 'track'] as const;
-export type MerchantAction = (typeof MERCHANT_ACTIONS)[number];
+type MerchantAction = (typeof MERCHANT_ACTIONS)[number];
 
 const ACTIONS_BY_STATE: Partial<Record<OrderState, MerchantAction[]>> = {
   paid: ['accept', 'ship', 'cancel', 'print'],
@@ -25,10 +25,18 @@ const ACTIONS_BY_STATE: Partial<Record<OrderState, MerchantAction[]>> = {
   shipped: ['print', 'correct', 'track'],
 };
 
-export function merchantActions(state: OrderState): MerchantAction[] {
-  return ACTIONS_BY_STATE[state] ?? [];
+export function merchantMay(action: MerchantAction, { state }: { state: OrderState }): boolean {
+  return ACTIONS_BY_STATE[state]?.includes(action) ?? false;
 }
 
-export function merchantMay(action: MerchantAction, { state }: { state: OrderState }): boolean {
-  return merchantActions(state).includes(action);
+type MerchantActions = Record<MerchantAction, 'allowed' | OrderState>;
+
+/** The order's state is the reason for each action that is not allowed. */
+export function merchantActions(order: { state: OrderState }): MerchantActions {
+  return Object.fromEntries(
+    MERCHANT_ACTIONS.map((action) => [
+      action,
+      merchantMay(action, order) ? 'allowed' : order.state,
+    ]),
+  ) as MerchantActions;
 }

@@ -10,6 +10,7 @@ import { checkout } from './migrations/0008-checkout';
 import { orders } from './migrations/0009-orders';
 import { payments } from './migrations/0010-payments';
 import { inbox } from './migrations/0011-inbox';
+import { shipping } from './migrations/0012-shipping';
 
 /** Run in the order of their names. A released script never changes: add another. */
 const scripts: Record<string, string> = {
@@ -23,6 +24,7 @@ const scripts: Record<string, string> = {
   '0009-orders': orders,
   '0010-payments': payments,
   '0011-inbox': inbox,
+  '0012-shipping': shipping,
 };
 
 function toMigration(script: string): Migration {

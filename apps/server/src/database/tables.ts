@@ -10,6 +10,7 @@ import type { OrderTables } from '../order-state/tables';
 import type { PaymentsTables } from '../payments/tables';
 import type { RefundsTables } from '../refunds/tables';
 import type { SelectionTables } from '../selection/tables';
+import type { ShippingTables } from '../shipping/tables';
 import type { StockTables } from '../stock/tables';
 
 export interface Tables
@@ -26,4 +27,5 @@ export interface Tables
     PaymentsTables,
     RefundsTables,
     SelectionTables,
+    ShippingTables,
     StockTables {}

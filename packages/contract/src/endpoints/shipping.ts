@@ -4,7 +4,7 @@ import { MERCHANT_ACTIONS, SHIPPING_STAGES } from '@huoyuan/domain/shipping-stag
 import { z } from 'zod';
 import { postalAddressSchema } from '../address';
 import { action, command, query, type RefusalSpec } from '../endpoint';
-import { cents, fileSchema, id, nothing, pageOf, text, timestamp } from '../fields';
+import { allowedUnless, cents, fileSchema, id, nothing, pageOf, text, timestamp } from '../fields';
 import { notFound } from '../problems';
 import { MAX_SHEET_ROWS, sheetRefusals, sheetSource, sheetTransport } from '../sheets';
 import {
@@ -38,8 +38,7 @@ const merchantOrderSchema = z.object({
   id,
   number: z.string(),
   state: z.enum(orderStates),
-  /** What he may do now. The state is the reason for each action that is missing. */
-  actions: z.array(z.enum(MERCHANT_ACTIONS)),
+  actions: z.record(z.enum(MERCHANT_ACTIONS), allowedUnless(orderStates)),
   cancelReason: z.enum(cancelReasons).nullable(),
   dispatchBy: timestamp,
   late: z.boolean(),

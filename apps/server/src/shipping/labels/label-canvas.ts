@@ -1,7 +1,5 @@
 import bwip from 'bwip-js/node';
 
-export const POINTS_PER_MM = 72 / 25.4;
-
 /** In millimetres, from the label's top left corner. */
 export interface Box {
   x: number;

@@ -31,7 +31,7 @@ export function OrderCard({ order, selected, onSelect, onShip }: OrderCardProps)
   const { navigate } = useNavigation();
   const accept = useAcceptOrders();
   const { recipient, actions } = order;
-  const selectable = actions.includes('print');
+  const selectable = actions.print === 'allowed';
 
   return (
     <Card role="group" aria-label={order.number}>
@@ -76,12 +76,12 @@ export function OrderCard({ order, selected, onSelect, onShip }: OrderCardProps)
           />
         </View>
       )}
-      {actions.includes('ship') && (
+      {actions.ship === 'allowed' && (
         <Row style={styles.actions}>
           <Text grow variant="caption" color={order.late ? 'amber' : 'muted'}>
             {t.shipBy(formatDateTime(order.dispatchBy, language))}
           </Text>
-          {actions.includes('accept') && (
+          {actions.accept === 'allowed' && (
             <Button
               small
               variant="neutral"

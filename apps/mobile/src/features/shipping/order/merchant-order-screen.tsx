@@ -21,7 +21,7 @@ export function MerchantOrderScreen({ orderId }: ShippingRoutes['MerchantOrder']
     <Screen
       title={t.title}
       action={
-        data?.actions.includes('print') && (
+        data?.actions.print === 'allowed' && (
           <Button
             variant="text"
             icon={Printer}
@@ -32,10 +32,10 @@ export function MerchantOrderScreen({ orderId }: ShippingRoutes['MerchantOrder']
         )
       }
       footer={
-        data?.actions.includes('ship') ? (
+        data?.actions.ship === 'allowed' ? (
           <ShipButtons order={data} />
         ) : (
-          data?.actions.includes('track') && <TrackButton order={data} />
+          data?.actions.track === 'allowed' && <TrackButton order={data} />
         )
       }
     >
@@ -46,7 +46,7 @@ export function MerchantOrderScreen({ orderId }: ShippingRoutes['MerchantOrder']
             <RecipientCard order={order} />
             <GoodsCard order={order} />
             <ProgressCard order={order} />
-            {order.actions.includes('cancel') && <CancelButton order={order} />}
+            {order.actions.cancel === 'allowed' && <CancelButton order={order} />}
           </>
         )}
       </Loaded>

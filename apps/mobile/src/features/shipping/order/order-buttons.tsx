@@ -24,7 +24,7 @@ export function ShipButtons({ order }: OrderProps): ReactNode {
   const accept = useAcceptOrders();
   return (
     <Row>
-      {order.actions.includes('accept') && (
+      {order.actions.accept === 'allowed' && (
         <Button
           grow
           variant="soft"

@@ -38,7 +38,7 @@ export function StatusCard({ order }: OrderProps): ReactNode {
         </Text>
         <OrderBadges order={order} />
       </Row>
-      {order.actions.includes('ship') && (
+      {order.actions.ship === 'allowed' && (
         <Text color={order.late ? 'amber' : 'muted'}>
           {shipBy(formatDateTime(order.dispatchBy, language))}
         </Text>
@@ -49,7 +49,7 @@ export function StatusCard({ order }: OrderProps): ReactNode {
           <Text grow selectable>
             {CARRIER_NAMES[order.carrier][language]} {order.trackingNo}
           </Text>
-          {order.actions.includes('correct') && <CorrectButton order={order} />}
+          {order.actions.correct === 'allowed' && <CorrectButton order={order} />}
         </Row>
       )}
     </Card>

@@ -1,0 +1,5 @@
+import type { Handler } from '../kernel/handler';
+import { giveNumber } from './give-numbers';
+
+export const correctTracking: Handler<'correctTracking'> = async (work, shipment) =>
+  (await giveNumber(work, shipment, 'replaces')) ?? {};

@@ -1,0 +1,23 @@
+/** The counts on a user's notices of one kind. */
+export async function noticesOf(world, actor, kind) {
+  const notices = await world.services.db
+    .selectFrom('notices')
+    .select('count')
+    .where('userId', '=', actor.account.id)
+    .where('kind', '=', kind)
+    .orderBy('id')
+    .execute();
+  return notices.map(({ count }) => count);
+}
+
+export function stockOf(world, skuId) {
+  return world.services.db
+    .selectFrom('skus')
+    .select(['stock', 'reserved'])
+    .where('id', '=', skuId)
+    .executeTakeFirst();
+}
+
+export function ordersWithIds(merchant, orderIds) {
+  return Promise.all(orderIds.map((orderId) => merchant.call('getMerchantOrder', { orderId })));
+}
