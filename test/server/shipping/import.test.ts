@@ -6,8 +6,9 @@ import {
   newTrackingNo,
   shopWithOrders,
 } from '../../actors/shipping';
+import { levelsOf } from '../../support/books';
 import { worldForFile } from '../../support/world-for-file';
-import { noticesOf, ordersWithIds, stockOf } from './records';
+import { noticesOf, ordersWithIds } from './records';
 
 const world = worldForFile();
 
@@ -43,7 +44,7 @@ test('a filled export ships every order, and importing it again changes nothing'
     'destroyedNumber',
   ]);
   expect(await ordersWithIds(merchant, orderIds)).toEqual(orders);
-  expect(await stockOf(world, skuId)).toEqual({ stock: 100, reserved: 1 });
+  expect(await levelsOf(world, skuId)).toEqual({ stock: 100, reserved: 1 });
   expect(await noticesOf(world, reseller, 'order_shipped')).toEqual([3]);
 });
 

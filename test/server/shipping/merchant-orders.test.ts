@@ -5,8 +5,9 @@ import { buy, checkOut } from '../../../dev/server/shopping';
 import { addRecipient } from '../../actors/addresses';
 import { listProduct } from '../../actors/listing';
 import { deliver, newTrackingNo, ship, shopWithOrders } from '../../actors/shipping';
+import { levelsOf } from '../../support/books';
 import { worldForFile } from '../../support/world-for-file';
-import { noticesOf, ordersWithIds, stockOf } from './records';
+import { noticesOf, ordersWithIds } from './records';
 
 const world = worldForFile();
 
@@ -124,9 +125,9 @@ test("a merchant's cancel refunds once, writes the units off and touches no sibl
     paymentState: 'paid',
     refunded: 11_800,
   });
-  expect(await stockOf(world, skuId)).toEqual({ stock: 98, reserved: 1 });
+  expect(await levelsOf(world, skuId)).toEqual({ stock: 98, reserved: 1 });
   expect(await other.merchant.call('getShippingSummary', {})).toMatchObject({ unaccepted: 2 });
-  expect(await stockOf(world, other.skuId)).toEqual({ stock: 99, reserved: 2 });
+  expect(await levelsOf(world, other.skuId)).toEqual({ stock: 99, reserved: 2 });
 });
 
 test('an order that is shipped and cancelled at once is only one of the two', async () => {

@@ -10,14 +10,6 @@ export async function noticesOf(world, actor, kind) {
   return notices.map(({ count }) => count);
 }
 
-export function stockOf(world, skuId) {
-  return world.services.db
-    .selectFrom('skus')
-    .select(['stock', 'reserved'])
-    .where('id', '=', skuId)
-    .executeTakeFirst();
-}
-
 export function ordersWithIds(merchant, orderIds) {
   return Promise.all(orderIds.map((orderId) => merchant.call('getMerchantOrder', { orderId })));
 }

@@ -1,8 +1,9 @@
 import { after, DAY, HOUR } from '@huoyuan/domain/time';
 import { expect, test } from 'vitest';
 import { newTrackingNo, SAMPLE_TRACKING_RECORD, ship, shopWithOrders } from '../../actors/shipping';
+import { levelsOf } from '../../support/books';
 import { worldForFile } from '../../support/world-for-file';
-import { noticesOf, ordersWithIds, stockOf } from './records';
+import { noticesOf, ordersWithIds } from './records';
 
 const world = worldForFile();
 
@@ -30,7 +31,7 @@ test('a tracking number accepts and ships a paid order, once', async () => {
     actions: { cancel: 'shipped', correct: 'allowed' },
     events: [],
   });
-  expect(await stockOf(world, skuId)).toEqual({ stock: 100, reserved: 0 });
+  expect(await levelsOf(world, skuId)).toEqual({ stock: 100, reserved: 0 });
   expect(await noticesOf(world, reseller, 'order_shipped')).toEqual([1]);
 });
 

@@ -43,7 +43,7 @@ export function MerchantOrdersScreen(): ReactNode {
       }
     >
       {keyword ? (
-        <SearchResults keyword={keyword} selection={selection} />
+        <SearchResults shown keyword={keyword} selection={selection} />
       ) : (
         <TopTabs
           tabs={SHIPPING_STAGES.map((key) => ({ key, label: t.stages[key] }))}

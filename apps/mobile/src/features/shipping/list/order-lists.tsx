@@ -2,7 +2,7 @@ import type { MerchantOrder } from '@huoyuan/contract/endpoints/shipping';
 import type { ShippingStage } from '@huoyuan/domain/shipping-stages';
 import Package from 'lucide-react-native/icons/package';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { PagedList } from '../../../data/paged-list';
 import type { AnyProblem } from '../../../data/problem-text';
 import { type Paged, usePagedList } from '../../../data/use-paged-list';
@@ -15,19 +15,17 @@ import type { Selection } from './use-selection';
 
 interface ListProps {
   selection: Selection;
+  /** False for a tab that is off screen. */
+  shown: boolean;
   header?: ReactElement | null;
 }
 
-export function StageList({
-  stage,
-  shown,
-  ...props
-}: ListProps & { stage: ShippingStage; shown: boolean }): ReactNode {
+export function StageList({ stage, ...props }: ListProps & { stage: ShippingStage }): ReactNode {
   const t = useStrings(shippingStrings);
   const list = usePagedList(
     'listMerchantOrders',
     { stage },
-    { enabled: shown, refreshOn: ['ordersChanged'] },
+    { enabled: props.shown, refreshOn: ['ordersChanged'] },
   );
   return (
     <OrderList {...props} list={list} empty={<EmptyState icon={Package} {...t.empty[stage]} />} />
@@ -46,9 +44,14 @@ interface OrderListProps extends ListProps {
   empty: ReactElement;
 }
 
-function OrderList({ list, empty, header, selection }: OrderListProps): ReactNode {
+function OrderList({ list, empty, header, selection, shown }: OrderListProps): ReactNode {
   // Held here and not in the card, which the list may hand to another order while the sheet is open.
   const [shipping, setShipping] = useState<MerchantOrder>();
+  const { keepOnly } = selection;
+  useEffect(() => {
+    if (shown && list.items) keepOnly(list.items);
+  }, [shown, list.items, keepOnly]);
+
   return (
     <>
       <PagedList
