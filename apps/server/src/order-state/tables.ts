@@ -1,3 +1,4 @@
+import type { Carrier } from '@huoyuan/domain/carriers';
 import type { Cents } from '@huoyuan/domain/money';
 import type { CancelReason, OrderActor, OrderState } from '@huoyuan/domain/order-states';
 import type { PostalAddress } from '@huoyuan/domain/postal-address';
@@ -29,12 +30,14 @@ export interface OrderTables {
     /** Only `order-state/` writes it. */
     state: OrderState;
     cancelReason: CancelReason | null;
-    carrier: string | null;
+    carrier: Carrier | null;
     trackingNo: string | null;
     createdAt: Date;
     /** Null for an order that was never paid, which its merchant never sees. */
     paidAt: Date | null;
     dispatchBy: Date | null;
+    /** When both sides were told that it is late. Only `shipping/` writes it. */
+    lateFlaggedAt: Date | null;
     shippedAt: Date | null;
     autoDeliverAt: Date | null;
     deliveredAt: Date | null;

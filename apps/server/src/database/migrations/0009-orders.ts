@@ -25,6 +25,7 @@ export const orders = `
     created_at timestamptz not null,
     paid_at timestamptz,
     dispatch_by timestamptz,
+    late_flagged_at timestamptz,
     shipped_at timestamptz,
     auto_deliver_at timestamptz,
     delivered_at timestamptz,

@@ -16,8 +16,6 @@ export const shipping = `
     where state = 'cancelled' and paid_at is not null;
   create index orders_by_tracking_no on orders (tracking_no) where tracking_no is not null;
   create index orders_to_auto_deliver on orders (auto_deliver_at) where state = 'shipped';
-
-  alter table orders add column late_flagged_at timestamptz;
   create index orders_to_flag_late on orders (dispatch_by)
     where state in ('paid', 'accepted') and late_flagged_at is null;
 `;

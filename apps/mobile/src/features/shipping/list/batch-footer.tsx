@@ -1,3 +1,4 @@
+import { idsOf } from '@huoyuan/domain/collections';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Printer from 'lucide-react-native/icons/printer';
@@ -17,27 +18,28 @@ import type { Selection } from './use-selection';
 
 interface BatchFooterProps {
   selection: Selection;
-  /** There are no orders for the tools to work on. */
-  idle: boolean;
+  toShip: number;
 }
 
 /** The tools that work on the selected orders or, with none selected, on all that are to ship. */
-export function BatchFooter({
-  selection: { ids, batch, clear },
-  idle,
-}: BatchFooterProps): ReactNode {
+export function BatchFooter({ selection: { orders, clear }, toShip }: BatchFooterProps): ReactNode {
   const t = useStrings(shippingStrings);
   const { navigate } = useNavigation();
   const accept = useAcceptOrders();
   const sheet = usePrintout('exportOrders');
   const labels = usePrintout('printLabels');
 
+  const hasSelection = orders.length > 0;
+  const batch = hasSelection ? { orderIds: idsOf(orders) } : {};
+  const idle = !hasSelection && toShip === 0;
+  const allShipped = hasSelection && orders.every(({ actions }) => actions.ship !== 'allowed');
+
   return (
     <>
-      {ids.length > 0 && (
+      {hasSelection && (
         <Row style={styles.selection}>
           <Text grow bold>
-            {t.selectedCount(ids.length)}
+            {t.selectedCount(orders.length)}
           </Text>
           <Button variant="text" label={t.clearSelection} onPress={clear} />
         </Row>
@@ -46,7 +48,7 @@ export function BatchFooter({
         <Tool
           icon={ClipboardList}
           label={t.pickList}
-          idle={idle}
+          idle={idle || allShipped}
           onPress={() => navigate('PickList', batch)}
         />
         <Tool
@@ -63,7 +65,7 @@ export function BatchFooter({
           busy={labels.busy}
           onPress={() => labels.run(batch)}
         />
-        {ids.length > 0 ? (
+        {orders.some(({ actions }) => actions.accept === 'allowed') ? (
           <Button
             grow
             label={t.accept}

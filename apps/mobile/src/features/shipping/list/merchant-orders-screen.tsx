@@ -22,7 +22,7 @@ export function MerchantOrdersScreen(): ReactNode {
   const { data: summary } = useResource('getShippingSummary', {}, { refreshOn: ['ordersChanged'] });
   const toShip = summary?.toShip ?? 0;
   const showsWork = stage === 'toShip' && keyword === '';
-  const hasSelection = selection.ids.length > 0;
+  const hasSelection = selection.orders.length > 0;
 
   return (
     <Screen
@@ -36,11 +36,7 @@ export function MerchantOrdersScreen(): ReactNode {
         />
       }
       action={<HeaderButtons />}
-      footer={
-        (showsWork || hasSelection) && (
-          <BatchFooter selection={selection} idle={toShip === 0 && !hasSelection} />
-        )
-      }
+      footer={(showsWork || hasSelection) && <BatchFooter selection={selection} toShip={toShip} />}
     >
       {keyword ? (
         <SearchResults shown keyword={keyword} selection={selection} />

@@ -47,10 +47,10 @@ interface OrderListProps extends ListProps {
 function OrderList({ list, empty, header, selection, shown }: OrderListProps): ReactNode {
   // Held here and not in the card, which the list may hand to another order while the sheet is open.
   const [shipping, setShipping] = useState<MerchantOrder>();
-  const { keepOnly } = selection;
+  const { follow } = selection;
   useEffect(() => {
-    if (shown && list.items) keepOnly(list.items);
-  }, [shown, list.items, keepOnly]);
+    if (shown && list.items) follow(list.items);
+  }, [shown, list.items, follow]);
 
   return (
     <>
@@ -62,8 +62,8 @@ function OrderList({ list, empty, header, selection, shown }: OrderListProps): R
         renderItem={({ item }) => (
           <OrderCard
             order={item}
-            selected={selection.ids.includes(item.id)}
-            onSelect={() => selection.toggle(item.id)}
+            selected={selection.has(item)}
+            onSelect={() => selection.toggle(item)}
             onShip={() => setShipping(item)}
           />
         )}

@@ -1,29 +1,35 @@
-import { idsOf } from '@huoyuan/domain/collections';
+import type { MerchantOrder } from '@huoyuan/contract/endpoints/shipping';
 import { useCallback, useState } from 'react';
 
 export interface Selection {
-  ids: string[];
-  /** What a bulk action takes: the selected orders or, with none selected, all that are to ship. */
-  batch: { orderIds?: string[] };
-  toggle: (id: string) => void;
-  /** Drops the orders that have left the list, which could no longer be unticked. */
-  keepOnly: (listed: { id: string }[]) => void;
+  orders: MerchantOrder[];
+  has: (order: MerchantOrder) => boolean;
+  toggle: (order: MerchantOrder) => void;
+  /** Takes the orders as the list now has them. One that has left it could no longer be unticked. */
+  follow: (listed: MerchantOrder[]) => void;
   clear: () => void;
 }
 
+function holds(orders: MerchantOrder[], { id }: MerchantOrder): boolean {
+  return orders.some((order) => order.id === id);
+}
+
 export function useSelection(): Selection {
-  const [ids, setIds] = useState<string[]>([]);
-  const keepOnly = useCallback((listed: { id: string }[]) => {
-    const present = new Set(idsOf(listed));
-    setIds((now) => now.filter((id) => present.has(id)));
-  }, []);
+  const [orders, setOrders] = useState<MerchantOrder[]>([]);
+  const follow = useCallback(
+    (listed: MerchantOrder[]) =>
+      setOrders((now) => (now.length ? listed.filter((order) => holds(now, order)) : now)),
+    [],
+  );
 
   return {
-    ids,
-    batch: ids.length > 0 ? { orderIds: ids } : {},
-    toggle: (id) =>
-      setIds((now) => (now.includes(id) ? now.filter((other) => other !== id) : [...now, id])),
-    keepOnly,
-    clear: () => setIds([]),
+    orders,
+    has: (order) => holds(orders, order),
+    toggle: (order) =>
+      setOrders((now) =>
+        holds(now, order) ? now.filter(({ id }) => id !== order.id) : [...now, order],
+      ),
+    follow,
+    clear: () => setOrders([]),
   };
 }
