@@ -1,3 +1,4 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type Glyph, Icon } from './icon';
@@ -13,6 +14,8 @@ interface ChipProps {
   selected?: boolean;
   /** A choice that leaves its neighbours as they are. */
   toggle?: boolean;
+  /** Opens further choices. `selected` then only shows that one is made. */
+  menu?: boolean;
   icon?: Glyph;
   disabled?: boolean;
   accessibilityLabel?: string;
@@ -23,6 +26,7 @@ export function Chip({
   onPress,
   selected,
   toggle = false,
+  menu = false,
   icon,
   disabled = false,
   accessibilityLabel,
@@ -34,15 +38,17 @@ export function Chip({
       <Text color={ink} style={styles.label}>
         {label}
       </Text>
+      {menu && <Icon icon={ChevronDown} size={14} color={ink} />}
     </View>
   );
   if (!onPress) return <View style={styles.target}>{face}</View>;
 
+  const checked = menu ? undefined : selected;
   const choice = toggle ? 'checkbox' : 'radio';
   return (
     <Touchable
-      role={selected === undefined ? 'button' : choice}
-      aria-checked={selected}
+      role={checked === undefined ? 'button' : choice}
+      aria-checked={checked}
       aria-label={accessibilityLabel}
       disabled={disabled}
       onPress={onPress}

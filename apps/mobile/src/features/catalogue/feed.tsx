@@ -1,0 +1,84 @@
+import type { ProductCard, Section } from '@huoyuan/contract/endpoints/catalogue';
+import type { FlashListRef } from '@shopify/flash-list';
+import PackageOpen from 'lucide-react-native/icons/package-open';
+import Users from 'lucide-react-native/icons/users';
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { useOnline } from '../../data/use-online';
+import { usePagedList } from '../../data/use-paged-list';
+import { useStrings } from '../../i18n/strings';
+import { useIsFocused } from '../../navigation/focus';
+import { useNavigation } from '../../navigation/use-navigation';
+import { Card } from '../../ui/card';
+import { EmptyState } from '../../ui/empty-state';
+import { ListRow } from '../../ui/list-row';
+import { DealClock } from './deal-clock';
+import { NewArrivalsPill } from './new-arrivals-pill';
+import { ProductGrid } from './product-grid';
+import { catalogueStrings } from './strings';
+
+/** One tab of Home. While she is looking at it, it changes only when she asks. */
+export function Feed({ section }: { section: Section }): ReactNode {
+  const t = useStrings(catalogueStrings);
+  const grid = useRef<FlashListRef<ProductCard>>(null);
+  const list = usePagedList('listFeed', { section }, { offline: true, steady: true });
+  const focused = useIsFocused();
+  const online = useOnline();
+
+  // Coming back to the top of a feed, she has no place in it to lose.
+  const freshenAtTop = useEffectEvent(() => {
+    const atTop = (grid.current?.getAbsoluteLastScrollOffset() ?? 0) <= 0;
+    if (atTop && online && !list.fetching) void list.refresh();
+  });
+  useEffect(() => {
+    if (focused) freshenAtTop();
+  }, [focused]);
+
+  function showNewest(): Promise<unknown> {
+    grid.current?.scrollToOffset({ offset: 0, animated: false });
+    return list.refresh();
+  }
+
+  const { firstPage, items } = list;
+  const headers: Partial<Record<Section, ReactNode>> = {
+    new: <GroupMallEntry />,
+    deal: firstPage && firstPage.items.length > 0 && (
+      <DealClock endsAt={firstPage.dayEndsAt} now={firstPage.now} onEnd={showNewest} />
+    ),
+  };
+
+  return (
+    <>
+      <ProductGrid
+        ref={grid}
+        list={list}
+        header={headers[section]}
+        empty={
+          <EmptyState
+            icon={PackageOpen}
+            title={t.noProducts}
+            hint={t.noProductsHint}
+            action={{ label: t.refresh, onPress: list.refresh }}
+          />
+        }
+      />
+      {section === 'new' && items && online && (
+        <NewArrivalsPill newestId={items[0]?.id} onPress={showNewest} />
+      )}
+    </>
+  );
+}
+
+function GroupMallEntry(): ReactNode {
+  const t = useStrings(catalogueStrings);
+  const { navigate } = useNavigation();
+  return (
+    <Card rows>
+      <ListRow
+        icon={Users}
+        title={t.groupMall}
+        value={t.groupMallHint}
+        onPress={() => navigate('GroupMall')}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,37 @@
+import { type Section, sections } from '@huoyuan/contract/endpoints/catalogue';
+import { type ReactNode, useState } from 'react';
+import { useStrings } from '../../i18n/strings';
+import { FocusContext, useIsFocused } from '../../navigation/focus';
+import { useNavigation } from '../../navigation/use-navigation';
+import { Screen } from '../../ui/screen';
+import { SearchButton } from '../../ui/search-field';
+import { TopTabs } from '../../ui/top-tabs';
+import { HeaderButtons } from '../inbox/header-buttons';
+import { Feed } from './feed';
+import { catalogueStrings } from './strings';
+
+export function HomeScreen(): ReactNode {
+  const t = useStrings(catalogueStrings);
+  const { navigate } = useNavigation();
+  const focused = useIsFocused();
+  const [shown, setShown] = useState<Section>('new');
+
+  return (
+    <Screen
+      header={<SearchButton label={t.search} onPress={() => navigate('Search')} />}
+      action={<HeaderButtons />}
+      scroll={false}
+    >
+      <TopTabs
+        tabs={sections.map((key) => ({ key, label: t.sections[key] }))}
+        value={shown}
+        onChange={setShown}
+        renderTab={(section) => (
+          <FocusContext value={focused && section === shown}>
+            <Feed section={section} />
+          </FocusContext>
+        )}
+      />
+    </Screen>
+  );
+}

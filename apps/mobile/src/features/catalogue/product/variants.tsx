@@ -1,0 +1,52 @@
+import type { Product } from '@huoyuan/contract/endpoints/catalogue';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStrings } from '../../../i18n/strings';
+import { Button } from '../../../ui/button';
+import { Card } from '../../../ui/card';
+import { Column, Row } from '../../../ui/layout';
+import { Price } from '../../../ui/price';
+import { Text } from '../../../ui/text';
+import { space } from '../../../ui/theme';
+import { catalogueStrings } from '../strings';
+
+const SHOWN_AT_FIRST = 6;
+
+export function Variants({ skus }: Pick<Product, 'skus'>): ReactNode {
+  const t = useStrings(catalogueStrings);
+  const [expanded, setExpanded] = useState(false);
+  const shown = expanded ? skus : skus.slice(0, SHOWN_AT_FIRST);
+
+  return (
+    <Card title={t.variants}>
+      <Column role="list">
+        {shown.map(({ id, variant, stock, price }) => (
+          <Row key={id} role="listitem">
+            <Text grow color={stock > 0 ? 'text' : 'muted'}>
+              {variant || t.onlyVariant}
+            </Text>
+            <Text variant="caption" color="muted">
+              {stock > 0 ? t.inStock(stock) : t.soldOut}
+            </Text>
+            <View style={styles.price}>
+              <Price amount={price} size="small" color={stock > 0 ? 'red' : 'muted'} />
+            </View>
+          </Row>
+        ))}
+      </Column>
+      {shown.length < skus.length && (
+        <Button
+          variant="text"
+          label={t.showAllVariants(skus.length)}
+          onPress={() => setExpanded(true)}
+          style={styles.more}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  price: { minWidth: 60, alignItems: 'flex-end' },
+  more: { marginVertical: -space.sm },
+});

@@ -1,0 +1,26 @@
+import { categories, type Category } from '@huoyuan/contract/endpoints/listing';
+import type { ReactNode } from 'react';
+import { useStrings } from '../../../i18n/strings';
+import { Chip, Chips } from '../../../ui/chip';
+import { categoryNames } from '../../listing/category-names';
+
+interface CategoryChipsProps {
+  value?: Category;
+  onPick: (category: Category) => void;
+}
+
+export function CategoryChips({ value, onPick }: CategoryChipsProps): ReactNode {
+  const names = useStrings(categoryNames);
+  return (
+    <Chips>
+      {categories.map((category) => (
+        <Chip
+          key={category}
+          label={names[category]}
+          selected={category === value}
+          onPress={() => onPick(category)}
+        />
+      ))}
+    </Chips>
+  );
+}
