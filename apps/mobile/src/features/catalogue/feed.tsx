@@ -1,4 +1,5 @@
-import type { ProductCard, Section } from '@huoyuan/contract/endpoints/catalogue';
+import type { ProductCard } from '@huoyuan/contract/endpoints/catalogue';
+import type { Section } from '@huoyuan/domain/sections';
 import type { FlashListRef } from '@shopify/flash-list';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import Users from 'lucide-react-native/icons/users';

@@ -1,4 +1,5 @@
-import { type Section, sections } from '@huoyuan/contract/endpoints/catalogue';
+import { sections } from '@huoyuan/contract/endpoints/catalogue';
+import type { Section } from '@huoyuan/domain/sections';
 import { type ReactNode, useState } from 'react';
 import { useStrings } from '../../i18n/strings';
 import { FocusContext, useIsFocused } from '../../navigation/focus';

@@ -1,4 +1,4 @@
-import { categories, type Category } from '@huoyuan/contract/endpoints/listing';
+import { categories, type Category } from '@huoyuan/domain/categories';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../../i18n/strings';
 import { Chip, Chips } from '../../../ui/chip';

@@ -2,7 +2,7 @@ import { MAX_KEYWORD_LENGTH } from '@huoyuan/contract/endpoints/catalogue';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useDebounced } from '../../../data/use-debounced';
+import { useDebounced } from '../../../ui/use-debounced';
 import { usePagedList } from '../../../data/use-paged-list';
 import { useStrings } from '../../../i18n/strings';
 import { useIsFocused } from '../../../navigation/focus';
