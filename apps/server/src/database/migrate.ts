@@ -4,6 +4,7 @@ import { kernel } from './migrations/0001-kernel';
 import { accounts } from './migrations/0002-accounts';
 import { media } from './migrations/0003-media';
 import { listing } from './migrations/0004-listing';
+import { catalogue } from './migrations/0005-catalogue';
 import { addresses } from './migrations/0006-addresses';
 import { selection } from './migrations/0007-selection';
 import { checkout } from './migrations/0008-checkout';
@@ -18,6 +19,7 @@ const scripts: Record<string, string> = {
   '0002-accounts': accounts,
   '0003-media': media,
   '0004-listing': listing,
+  '0005-catalogue': catalogue,
   '0006-addresses': addresses,
   '0007-selection': selection,
   '0008-checkout': checkout,

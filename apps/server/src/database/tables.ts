@@ -1,6 +1,7 @@
 import type { AccountsTables } from '../accounts/tables';
 import type { AddressesTables } from '../addresses/tables';
 import type { CartTables } from '../cart/tables';
+import type { CatalogueTables } from '../catalogue/tables';
 import type { CheckoutTables } from '../checkout/tables';
 import type { InboxTables } from '../inbox/tables';
 import type { KernelTables } from '../kernel/tables';
@@ -18,6 +19,7 @@ export interface Tables
     AccountsTables,
     AddressesTables,
     CartTables,
+    CatalogueTables,
     CheckoutTables,
     InboxTables,
     KernelTables,
