@@ -5,7 +5,7 @@ import type { DevicePorts } from '../../../apps/mobile/src/ports/device-ports';
 import { createFiles } from './files';
 import { HandOverSheet } from './hand-over-sheet';
 import { createHandOvers, createPhotos, createShare } from './hand-overs';
-import { createLinks, openLink } from './links';
+import { createLinks } from './links';
 import { createMonitoring } from './monitoring';
 import { pickers } from './pickers';
 import { createForeground, createNetwork } from './signals';
@@ -16,7 +16,6 @@ import { createStorage } from './storage';
 export interface DeviceControls {
   offline: IObservableValue<boolean>;
   photosDenied: IObservableValue<boolean>;
-  openLink: (link: string) => void;
 }
 
 interface BrowserDevice {
@@ -61,5 +60,5 @@ export function createBrowserDevice(): BrowserDevice {
     return handOver ? createElement(HandOverSheet, { key: handOver.id, handOver }) : null;
   });
 
-  return { ports, controls: { offline, photosDenied, openLink }, Sheets };
+  return { ports, controls: { offline, photosDenied }, Sheets };
 }

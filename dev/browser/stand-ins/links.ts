@@ -17,11 +17,6 @@ function takeLink(part: 'search' | 'hash'): string | null {
   return link;
 }
 
-/** Sends a link to the running app, as if it had been tapped in another app. */
-export function openLink(link: string): void {
-  tab.location.hash = new URLSearchParams({ link }).toString();
-}
-
 export function createLinks(handOvers: HandOvers): LinksPort {
   const initial = takeLink('search') ?? takeLink('hash');
   const listeners = new Set<(url: string) => void>();
