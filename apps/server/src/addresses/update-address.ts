@@ -1,5 +1,9 @@
 import { addressIdentity } from '@huoyuan/domain/address-identity';
-import { lockUser } from '../accounts/lock-user';
+import { idsOf } from '@huoyuan/domain/collections';
+import { type LockedUser, lockUser } from '../accounts/lock-user';
+import { addLines } from '../cart/add-lines';
+import { loadLines } from '../cart/load-cart';
+import { removeLines } from '../cart/remove-lines';
 import type { Tx } from '../database/database';
 import type { Handler } from '../kernel/handler';
 import { refuse } from '../kernel/refusal';
@@ -7,21 +11,25 @@ import { isRemote } from './save-addresses';
 import { selectAddresses } from './select-addresses';
 
 /** Orders still point at the row that gives way, so it only leaves the book and the cart. */
-async function giveWay(db: Tx, userId: string, fromId: string, toId: string): Promise<void> {
+async function giveWay(
+  db: Tx,
+  user: LockedUser,
+  fromId: string,
+  toId: string,
+): ReturnType<typeof addLines> {
   await db.updateTable('addresses').set({ inBook: false }).where('id', '=', fromId).execute();
-  await db
-    .updateTable('cartLines')
-    .set({ addressId: toId })
-    .where('userId', '=', userId)
-    .where('addressId', '=', fromId)
-    .execute();
+  const moved = (await loadLines(db, user.id))
+    .filter(({ addressId }) => addressId === fromId)
+    .map((line) => ({ ...line, addressId: toId }));
+  await removeLines(db, user, idsOf(moved));
+  return addLines(db, user, moved);
 }
 
 export const updateAddress: Handler<'updateAddress'> = async (
   { db, caller: { userId } },
   { addressId, address, isOwn },
 ) => {
-  await lockUser(db, userId);
+  const user = await lockUser(db, userId);
   const rows = await selectAddresses(db, userId)
     .where((row) => row.or({ id: addressId, phone: address.phone }))
     .execute();
@@ -29,7 +37,8 @@ export const updateAddress: Handler<'updateAddress'> = async (
   if (!edited) return refuse('notFound');
 
   const kept = rows.find((row) => addressIdentity(row) === addressIdentity(address)) ?? edited;
-  if (kept !== edited) await giveWay(db, userId, edited.id, kept.id);
+  const refusal = kept !== edited && (await giveWay(db, user, edited.id, kept.id));
+  if (refusal) return refusal;
 
   const inBook = edited.inBook || kept.inBook;
   const changes = { ...address, isRemote: isRemote(address), isOwn, inBook };

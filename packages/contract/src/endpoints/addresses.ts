@@ -7,6 +7,7 @@ import { command, query } from '../endpoint';
 import { id, mobilePhone, nothing, pageOf, text } from '../fields';
 import { notFound } from '../problems';
 import { MAX_SHEET_ROWS, sheetTransport } from '../sheets';
+import { addLinesRefusals } from './cart';
 
 export const MIN_NAME_LENGTH = 2;
 export const MAX_NAME_LENGTH = 20;
@@ -85,7 +86,7 @@ export const addressesEndpoints = {
     input: z.object({ addressId: id, address: addressInput, isOwn: z.boolean() }),
     /** It has another id if the correction made it identical to another, with which it merged. */
     output: addressSchema,
-    refusals: { notFound },
+    refusals: addLinesRefusals,
   }),
 
   setAddressInBook: command({

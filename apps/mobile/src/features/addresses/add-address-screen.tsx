@@ -1,0 +1,51 @@
+import { type ReactNode, useState } from 'react';
+import { useAction } from '../../data/use-action';
+import { useStrings } from '../../i18n/strings';
+import { useLeaveGuard, useNavigation } from '../../navigation/use-navigation';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { useToast } from '../../ui/overlays';
+import { Screen } from '../../ui/screen';
+import { Switch } from '../../ui/switch';
+import { NewRecipients } from './new-recipients';
+import { addressStrings } from './strings';
+import { useAddressForm } from './use-address-form';
+
+export function AddAddressScreen(): ReactNode {
+  const t = useStrings(addressStrings);
+  const toast = useToast();
+  const { finish } = useNavigation();
+  const form = useAddressForm();
+  const [isOwn, setOwn] = useState(false);
+  useLeaveGuard(form.dirty);
+
+  const save = useAction('saveAddresses', {
+    onDone({ addresses }) {
+      toast(t.saved(new Set(addresses.map(({ id }) => id)).size));
+      finish();
+    },
+  });
+  const addresses = form.drafts.map(({ fields }) => fields);
+  const several = addresses.length > 1;
+
+  return (
+    <Screen
+      title={t.addAddress}
+      scroll={false}
+      footer={
+        <Button
+          label={several ? t.saveMany(addresses.length) : t.save}
+          disabled={form.unfinished.length > 0}
+          busy={save.busy}
+          onPress={() => save.run({ addresses, isOwn: isOwn && !several })}
+        />
+      }
+    >
+      <NewRecipients form={form}>
+        <Card>
+          <Switch label={t.own} hint={t.ownHint} value={isOwn} onChange={setOwn} />
+        </Card>
+      </NewRecipients>
+    </Screen>
+  );
+}

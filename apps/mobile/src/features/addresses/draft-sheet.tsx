@@ -1,0 +1,53 @@
+import type { AddressDraft } from '@huoyuan/contract/address-draft';
+import { type ReactNode, useState } from 'react';
+import { useStrings } from '../../i18n/strings';
+import { Button } from '../../ui/button';
+import { Column, Row } from '../../ui/layout';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { AddressFields } from './address-fields';
+import { addressStrings } from './strings';
+
+interface DraftSheetProps {
+  draft: AddressDraft;
+  /** Where its text came from, unless from a paste. */
+  origin?: string;
+  /** Every way of closing keeps her corrections. */
+  onClose: (draft: AddressDraft) => void;
+  onRemove: () => void;
+}
+
+/** All fields of one recognised person, under the text that they were read from. */
+export function DraftSheet({ draft, origin, onClose, onRemove }: DraftSheetProps): ReactNode {
+  const t = useStrings(addressStrings);
+  const [edited, setEdited] = useState(draft);
+  return (
+    <Sheet
+      title={t.recipient}
+      onClose={() => onClose(edited)}
+      footer={
+        <Row>
+          <Button label={t.remove} variant="neutral" onPress={onRemove} />
+          <Button label={t.done} grow onPress={() => onClose(edited)} />
+        </Row>
+      }
+    >
+      <SourceText origin={origin} text={draft.source} />
+      <AddressFields draft={edited} onChange={setEdited} />
+    </Sheet>
+  );
+}
+
+export function SourceText({ origin, text }: { origin?: string; text: string }): ReactNode {
+  const t = useStrings(addressStrings);
+  return (
+    <Column gap="none">
+      <Text variant="caption" color="muted">
+        {origin ?? t.pastedText}
+      </Text>
+      <Text variant="caption" selectable>
+        {text}
+      </Text>
+    </Column>
+  );
+}

@@ -1,0 +1,60 @@
+import type { Address } from '@huoyuan/contract/address';
+import { type ReactNode, useState } from 'react';
+import { Loaded } from '../../data/loaded';
+import { useAction } from '../../data/use-action';
+import { useResource } from '../../data/use-resource';
+import { useStrings } from '../../i18n/strings';
+import { useLeaveGuard, useNavigation } from '../../navigation/use-navigation';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Screen } from '../../ui/screen';
+import { Switch } from '../../ui/switch';
+import { AddressForm } from './address-form';
+import type { AddressesRoutes } from './routes';
+import { addressStrings } from './strings';
+import { useAddressForm } from './use-address-form';
+
+export function EditAddressScreen({ addressId }: AddressesRoutes['EditAddress']): ReactNode {
+  const t = useStrings(addressStrings);
+  const saved = useResource('getAddress', { addressId });
+  // Keyed by content, so that a cached reply from before the last edit never stays in the fields.
+  if (saved.data) return <Editor key={JSON.stringify(saved.data)} saved={saved.data} />;
+  return (
+    <Screen title={t.editAddress}>
+      <Loaded resource={saved}>{() => null}</Loaded>
+    </Screen>
+  );
+}
+
+function Editor({ saved }: { saved: Address }): ReactNode {
+  const t = useStrings(addressStrings);
+  const { finish } = useNavigation();
+  const form = useAddressForm(saved);
+  const [isOwn, setOwn] = useState(saved.isOwn);
+  useLeaveGuard(form.dirty || isOwn !== saved.isOwn);
+
+  const update = useAction('updateAddress', {
+    subject: saved.id,
+    refusals: { quantityTooHigh: t.mergedTooMany, cartFull: t.mergedTooMany },
+    onDone: finish,
+  });
+
+  return (
+    <Screen
+      title={t.editAddress}
+      footer={
+        <Button
+          label={t.save}
+          disabled={!form.address}
+          busy={update.busy}
+          onPress={() => update.run({ addressId: saved.id, address: form.shown.fields, isOwn })}
+        />
+      }
+    >
+      <AddressForm form={form} />
+      <Card>
+        <Switch label={t.own} hint={t.ownHint} value={isOwn} onChange={setOwn} />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,117 @@
+import type { Address } from '@huoyuan/contract/address';
+import { type ReactNode, useState } from 'react';
+import { z } from 'zod';
+import { useStore } from '../../data/store';
+import { useAction } from '../../data/use-action';
+import { usePersisted } from '../../data/use-persisted';
+import { useStrings } from '../../i18n/strings';
+import { useLeaveGuard, useNavigation } from '../../navigation/use-navigation';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Checkbox, CheckMark } from '../../ui/checkbox';
+import { Row } from '../../ui/layout';
+import { Screen } from '../../ui/screen';
+import { Touchable } from '../../ui/touchable';
+import { AddressForm } from './address-form';
+import { AddressSummary } from './address-summary';
+import { BookList } from './book-list';
+import { NewRecipients } from './new-recipients';
+import { PasteBox } from './paste-box';
+import type { AddressesRoutes } from './routes';
+import { addressStrings } from './strings';
+import { useAddressForm } from './use-address-form';
+import { PickRequest } from './use-recipient-picker';
+
+const flag = z.boolean();
+
+/** Saved recipients to tap, under a paste box for new ones. */
+export function RecipientPickerScreen({ multiple }: AddressesRoutes['RecipientPicker']): ReactNode {
+  const t = useStrings(addressStrings);
+  const { finish } = useNavigation();
+  const request = useStore(PickRequest);
+  const form = useAddressForm();
+  const [entering, setEntering] = useState(false);
+  const [ticked, setTicked] = useState<Address[]>([]);
+  const [inBook = true, setInBook] = usePersisted('addresses/in-book', flag);
+  useLeaveGuard(form.dirty);
+
+  const isTicked = ({ id }: Address): boolean => ticked.some((other) => other.id === id);
+  const title = multiple ? t.chooseRecipients : t.chooseRecipient;
+
+  function pick(addresses: Address[]): void {
+    // A paste may name somebody twice, or somebody who is ticked already.
+    const [first, ...rest] = new Map(addresses.map((address) => [address.id, address])).values();
+    finish();
+    if (first) request.onPick?.([first, ...rest]);
+  }
+
+  function tap(address: Address): void {
+    if (!multiple) pick([address]);
+    else if (isTicked(address)) setTicked(ticked.filter(({ id }) => id !== address.id));
+    else setTicked([...ticked, address]);
+  }
+
+  function read(text: string): boolean {
+    const found = form.read(text);
+    setEntering(found);
+    return found;
+  }
+
+  const save = useAction('saveAddresses', {
+    onDone: ({ addresses }) => pick([...ticked, ...addresses]),
+  });
+
+  if (entering) {
+    const addresses = (multiple ? form.drafts : [form.shown]).map(({ fields }) => fields);
+    const count = ticked.length + addresses.length;
+    return (
+      <Screen
+        title={title}
+        scroll={!multiple}
+        action={<Button label={t.backToBook} variant="text" onPress={() => setEntering(false)} />}
+        footer={
+          <>
+            <Checkbox label={t.saveToBook} checked={inBook} onChange={setInBook} />
+            <Button
+              label={inBook ? t.saveAndUse(count) : t.use(count)}
+              disabled={multiple ? form.unfinished.length > 0 : !form.address}
+              busy={save.busy}
+              onPress={() => save.run({ addresses, inBook })}
+            />
+          </>
+        }
+      >
+        {multiple ? <NewRecipients form={form} /> : <AddressForm form={form} />}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={title}
+      scroll={false}
+      action={<Button label={t.typeInstead} variant="text" onPress={() => setEntering(true)} />}
+      footer={
+        ticked.length > 0 && <Button label={t.use(ticked.length)} onPress={() => pick(ticked)} />
+      }
+    >
+      <BookList
+        header={<PasteBox paste={{ ...form, read }} multiple={multiple} />}
+        renderAddress={(address) => (
+          <Touchable
+            role={multiple ? 'checkbox' : 'button'}
+            aria-checked={multiple ? isTicked(address) : undefined}
+            onPress={() => tap(address)}
+          >
+            <Card>
+              <Row gap="md">
+                {multiple && <CheckMark checked={isTicked(address)} />}
+                <AddressSummary address={address} />
+              </Row>
+            </Card>
+          </Touchable>
+        )}
+      />
+    </Screen>
+  );
+}
