@@ -1,9 +1,11 @@
 import type { DevServer } from '../server/dev-server';
+import { loadAddresses } from './addresses';
 import { signInDemoUser } from './demo-users';
 import { loadCatalogue } from './listing';
 
 /** Fills an empty database with a small market, through the product's own endpoints. */
 export async function loadDemo(server: DevServer): Promise<void> {
-  await signInDemoUser(server, 'reseller');
+  const reseller = await signInDemoUser(server, 'reseller');
+  await loadAddresses(reseller);
   await loadCatalogue(server);
 }

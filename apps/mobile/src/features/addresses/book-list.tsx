@@ -5,12 +5,12 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PagedList } from '../../data/paged-list';
-import { useDebounced } from '../../data/use-debounced';
 import { usePagedList } from '../../data/use-paged-list';
 import { useStrings } from '../../i18n/strings';
 import { EmptyState } from '../../ui/empty-state';
 import { SearchField } from '../../ui/search-field';
 import { colors, space } from '../../ui/theme';
+import { useDebounced } from '../../ui/use-debounced';
 import { addressStrings } from './strings';
 
 interface BookListProps {
