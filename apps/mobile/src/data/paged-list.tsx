@@ -49,6 +49,7 @@ export function PagedList<Item>({
         <Banner flush message={error} action={{ label: t.retry, onPress: list.retry }} />
       ) : null}
       <FlashList
+        tabIndex={0}
         data={list.items}
         refreshing={pulled}
         onRefresh={pull}
@@ -81,7 +82,7 @@ function Gap(): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { padding: space.md },
+  content: { flexGrow: 1, padding: space.md },
   gap: { height: 10 },
   more: { padding: space.lg },
 });

@@ -41,5 +41,10 @@ export function SignInScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   brand: { paddingVertical: space.lg },
-  mark: { padding: space.lg, borderRadius: radius.sheet, backgroundColor: colors.red },
+  mark: {
+    marginBottom: space.xs,
+    padding: space.lg,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.red,
+  },
 });
