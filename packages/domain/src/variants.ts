@@ -33,3 +33,8 @@ export function gridOf(options: readonly VariantOption[]): Attrs[] {
       [{}],
     );
 }
+
+/** How many combinations `gridOf` would make. */
+export function gridSize(options: readonly VariantOption[]): number {
+  return options.reduce((size, { values }) => size * Math.max(1, values.length), 1);
+}

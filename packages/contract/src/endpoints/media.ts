@@ -14,7 +14,7 @@ export const imageFile = z.object({
   size: z.int().min(1).max(MAX_IMAGE_BYTES, 'An image may have up to 20 MB'),
 });
 
-const videoFile = z.object({
+export const videoFile = z.object({
   type: z.enum(['video/mp4', 'video/quicktime']),
   size: z.int().min(1).max(MAX_VIDEO_BYTES, 'A video may have up to 200 MB'),
 });

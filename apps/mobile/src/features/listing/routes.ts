@@ -1,4 +1,5 @@
 export interface ListingRoutes {
   MerchantProducts: undefined;
+  ProductEditor: { productId: string };
   ShopSettings: undefined;
 }

@@ -1,0 +1,65 @@
+import type { MerchantProduct } from '@huoyuan/contract/endpoints/listing';
+import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useStrings } from '../../../i18n/strings';
+import { useNavigation } from '../../../navigation/use-navigation';
+import { Banner } from '../../../ui/banner';
+import { Button } from '../../../ui/button';
+import { Row } from '../../../ui/layout';
+import { listingStrings } from '../strings';
+import { needsShopSettings, usePublishing } from '../use-publishing';
+import { editorStrings } from './strings';
+import type { Editor } from './use-editor';
+import { useSave } from './use-save';
+
+interface EditorFooterProps {
+  product: MerchantProduct;
+  editor: Editor;
+}
+
+export function EditorFooter({ product: { id, status }, editor }: EditorFooterProps): ReactNode {
+  const t = { ...useStrings(listingStrings), ...useStrings(editorStrings) };
+  const { navigate } = useNavigation();
+  const { errors } = useFormState({ control: editor.form.control });
+  const { unpublish } = usePublishing();
+  const save = useSave(id, editor);
+
+  function submit(publish: boolean): Promise<unknown> {
+    save.reset();
+    return editor.form.handleSubmit((fields) => save.run({ fields, publish }))();
+  }
+
+  function setUpShop(): void {
+    save.reset();
+    navigate('ShopSettings');
+  }
+
+  // The category takes no focus, so nothing else would lead her to it.
+  const unfilled = errors.category ? t.chooseCategory : t.checkFields;
+  const message = save.error ?? (Object.keys(errors).length > 0 ? unfilled : undefined);
+  const fix = needsShopSettings(save.problem) ? { label: t.setUp, onPress: setUpShop } : undefined;
+  const isOnSale = status === 'published';
+  const saveLabel = status === 'draft' ? t.saveDraft : t.save;
+
+  return (
+    <>
+      {message ? <Banner tone="red" message={message} action={fix} /> : null}
+      <Row>
+        <Button
+          grow
+          variant="soft"
+          label={isOnSale ? t.unpublish : saveLabel}
+          busy={unpublish.busy}
+          disabled={save.busy}
+          onPress={() => (isOnSale ? unpublish.run({ productId: id }) : submit(false))}
+        />
+        <Button
+          grow
+          label={isOnSale ? t.save : t.publish}
+          busy={save.busy}
+          onPress={() => submit(!isOnSale)}
+        />
+      </Row>
+    </>
+  );
+}

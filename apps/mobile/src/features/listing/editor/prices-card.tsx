@@ -1,0 +1,122 @@
+import type { MerchantProduct } from '@huoyuan/contract/endpoints/listing';
+import { formatYuan } from '@huoyuan/domain/money';
+import { brandFloor, dealCeiling } from '@huoyuan/domain/price-rules';
+import { variantOf } from '@huoyuan/domain/variants';
+import { type ReactNode, useState } from 'react';
+import { useFieldArray, useWatch } from 'react-hook-form';
+import { useStrings } from '../../../i18n/strings';
+import { Banner } from '../../../ui/banner';
+import { Card } from '../../../ui/card';
+import { FormNumberField } from '../../../ui/form-field';
+import { Column, Divider, Row } from '../../../ui/layout';
+import { NumberField } from '../../../ui/number-field';
+import { Text } from '../../../ui/text';
+import { GroupOfferSheet } from './group-offer-sheet';
+import type { ProductForm } from './product-form';
+import { SkuColumns, SkuRow } from './sku-row';
+import { editorStrings } from './strings';
+
+interface PricesCardProps {
+  form: ProductForm;
+  product: MerchantProduct;
+}
+
+export function PricesCard({ form, product }: PricesCardProps): ReactNode {
+  const t = useStrings(editorStrings);
+  const { control } = form;
+  const { fields } = useFieldArray({ control, name: 'skus' });
+  const [offerRow, setOfferRow] = useState<number>();
+
+  const heading = (words: string): ReactNode => (
+    <Text aria-hidden variant="caption" color="muted">
+      {words}
+    </Text>
+  );
+
+  return (
+    <Card title={t.prices}>
+      <Row align="flex-start">
+        {(['originalPrice', 'suggestedPrice'] as const).map((name) => (
+          <Column key={name} grow>
+            <FormNumberField control={control} name={name} unit="yuan" label={t[name]} />
+          </Column>
+        ))}
+      </Row>
+      <PriceLimits form={form} product={product} />
+      <Divider />
+      <SkuColumns
+        variant={heading(t.variant)}
+        price={heading(t.price)}
+        stock={heading(t.stock)}
+        group={heading(t.group)}
+      />
+      {fields.length > 1 && (
+        <>
+          <SkuColumns
+            variant={
+              <Text variant="caption" bold>
+                {t.everyVariant}
+              </Text>
+            }
+            price={<BulkField form={form} column="price" />}
+            stock={<BulkField form={form} column="stock" />}
+          />
+          <Divider />
+        </>
+      )}
+      {fields.map(({ id, attrs }, row) => (
+        <SkuRow
+          key={id}
+          form={form}
+          row={row}
+          name={variantOf(attrs) || t.onlyVariant}
+          onGroupOffer={() => setOfferRow(row)}
+        />
+      ))}
+      {offerRow !== undefined && (
+        <GroupOfferSheet
+          form={form}
+          row={offerRow}
+          isBrand={product.isBrand}
+          onClose={() => setOfferRow(undefined)}
+        />
+      )}
+    </Card>
+  );
+}
+
+function PriceLimits({ form: { control }, product }: PricesCardProps): ReactNode {
+  const t = useStrings(editorStrings);
+  const original = useWatch({ control, name: 'originalPrice' });
+  if (!original) return null;
+  const limits = [
+    product.dealDays.length > 0 && t.dealLimit(formatYuan(dealCeiling(original))),
+    product.isBrand && t.brandLimit(formatYuan(brandFloor(original))),
+  ].filter(Boolean);
+  return limits.length > 0 && <Banner tone="neutral" message={limits.join(' ')} />;
+}
+
+/** What is typed here goes into every row at once. It empties afterwards, as rows may then differ. */
+function BulkField({ form, column }: { form: ProductForm; column: 'price' | 'stock' }): ReactNode {
+  const t = useStrings(editorStrings);
+  const [value, setValue] = useState<number | null>(null);
+
+  function fill(typed: number | null): void {
+    setValue(typed);
+    if (typed === null || Number.isNaN(typed)) return;
+    const cells = form.getValues('skus').map((_sku, row) => `skus.${row}.${column}` as const);
+    for (const cell of cells) form.setValue(cell, typed);
+    form.clearErrors(cells);
+  }
+
+  return (
+    <NumberField
+      hideLabel
+      unit={column === 'price' ? 'yuan' : 'count'}
+      label={t.cell(t[column], t.everyVariant)}
+      value={value}
+      onChange={fill}
+      onBlur={() => setValue(null)}
+    />
+  );
+}

@@ -1,0 +1,147 @@
+import { MAX_OPTION_LENGTH, MAX_OPTIONS, MAX_SKUS } from '@huoyuan/contract/endpoints/listing';
+import { unique } from '@huoyuan/domain/collections';
+import { gridSize, type VariantOption } from '@huoyuan/domain/variants';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useStrings } from '../../../i18n/strings';
+import { Button } from '../../../ui/button';
+import { Card } from '../../../ui/card';
+import { Chip, Chips } from '../../../ui/chip';
+import { IconButton } from '../../../ui/icon-button';
+import { Column, Row } from '../../../ui/layout';
+import { useToast } from '../../../ui/overlays';
+import { Text } from '../../../ui/text';
+import { AddField } from './add-field';
+import { type ProductForm, regrid, type SkuValues, splitValues } from './product-form';
+import { editorStrings } from './strings';
+
+interface VariantsCardProps {
+  form: ProductForm;
+  saved: SkuValues[];
+}
+
+/** The sides of the grid: options such as colour and size, and the values of each. */
+export function VariantsCard({ form, saved }: VariantsCardProps): ReactNode {
+  const t = useStrings(editorStrings);
+  const toast = useToast();
+  const options = useWatch({ control: form.control, name: 'options' });
+  const [isNaming, setIsNaming] = useState(false);
+
+  function show(next: VariantOption[], skus = regrid(next, form.getValues('skus'), saved)): void {
+    form.clearErrors('skus');
+    form.setValue('options', next);
+    form.setValue('skus', skus);
+  }
+
+  function remove(name: string, next: VariantOption[]): void {
+    const skus = form.getValues('skus').map((sku) => ({ ...sku }));
+    show(next);
+    toast(t.removed(name), { undo: () => show(options, skus) });
+  }
+
+  function withValues({ name }: VariantOption, values: string[]): VariantOption[] {
+    return options.map((option) => (option.name === name ? { name, values } : option));
+  }
+
+  function addValues(option: VariantOption, typed: string): string | undefined {
+    const values = unique([...option.values, ...splitValues(typed)]);
+    const next = withValues(option, values);
+    if (values.some((value) => value.length > MAX_OPTION_LENGTH)) return t.valueTooLong;
+    if (gridSize(next) > MAX_SKUS) return t.tooManySkus;
+    show(next);
+  }
+
+  function addOption(name: string): string | undefined {
+    if (name.length > MAX_OPTION_LENGTH) return t.valueTooLong;
+    if (options.some((option) => option.name === name)) return t.optionTaken;
+    form.setValue('options', [...options, { name, values: [] }]);
+    setIsNaming(false);
+  }
+
+  return (
+    <Card title={t.variants}>
+      {options.every(({ values }) => values.length === 0) && (
+        <Text variant="caption" color="muted">
+          {t.variantsHint}
+        </Text>
+      )}
+      {options.map((option) => (
+        <OptionValues
+          key={option.name}
+          option={option}
+          onAdd={(typed) => addValues(option, typed)}
+          onRemove={() =>
+            remove(
+              option.name,
+              options.filter((other) => other !== option),
+            )
+          }
+          onRemoveValue={(value) => {
+            const others = option.values.filter((other) => other !== value);
+            remove(value, withValues(option, others));
+          }}
+        />
+      ))}
+      {isNaming && (
+        <AddField
+          autoFocus
+          label={t.optionName}
+          placeholder={t.optionPlaceholder}
+          onAdd={addOption}
+        />
+      )}
+      {!isNaming && options.length < MAX_OPTIONS && (
+        <Row>
+          <Button
+            variant="text"
+            icon={Plus}
+            label={t.addOption}
+            onPress={() => setIsNaming(true)}
+          />
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+interface OptionValuesProps {
+  option: VariantOption;
+  onAdd: (typed: string) => string | undefined;
+  onRemove: () => void;
+  onRemoveValue: (value: string) => void;
+}
+
+function OptionValues({ option, onAdd, onRemove, onRemoveValue }: OptionValuesProps): ReactNode {
+  const t = useStrings(editorStrings);
+  const { name, values } = option;
+  return (
+    <Column gap="none">
+      <Row>
+        <Text grow>{name}</Text>
+        <IconButton icon={Trash} variant="muted" label={t.remove(name)} onPress={onRemove} />
+      </Row>
+      <Column gap="xs">
+        <AddField
+          hideLabel
+          label={t.addValues(name)}
+          placeholder={t.valuesPlaceholder}
+          onAdd={onAdd}
+        />
+        <Chips label={name}>
+          {values.map((value) => (
+            <Chip
+              key={value}
+              icon={X}
+              label={value}
+              accessibilityLabel={t.remove(value)}
+              onPress={() => onRemoveValue(value)}
+            />
+          ))}
+        </Chips>
+      </Column>
+    </Column>
+  );
+}
