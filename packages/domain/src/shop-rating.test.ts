@@ -7,23 +7,20 @@ test.each([
   [7, 0, 0, 5],
   [0, 0, 2, 1],
   [8, 1, 1, 4.4],
-])(
-  '%i on time, %i late and %i cancelled rate %s',
-  (shippedOnTime, shippedLate, cancelled, rating) => {
-    expect(shopRating({ shippedOnTime, shippedLate, cancelled })).toBe(rating);
-  },
-);
+])('%i on time, %i late and %i cancelled rate %s', (onTime, late, cancelled, rating) => {
+  expect(shopRating({ onTime, late, cancelled })).toBe(rating);
+});
 
 test('shipping on time never lowers a rating, and cancelling never raises it', () => {
   const records = fc.record({
-    shippedOnTime: fc.nat(50),
-    shippedLate: fc.integer({ min: 1, max: 50 }),
+    onTime: fc.nat(50),
+    late: fc.integer({ min: 1, max: 50 }),
     cancelled: fc.nat(50),
   });
   fc.assert(
     fc.property(records, (record) => {
       const rating = shopRating(record);
-      const afterShipping = shopRating({ ...record, shippedOnTime: record.shippedOnTime + 1 });
+      const afterShipping = shopRating({ ...record, onTime: record.onTime + 1 });
       const afterCancelling = shopRating({ ...record, cancelled: record.cancelled + 1 });
       expect(afterShipping).toBeGreaterThanOrEqual(rating);
       expect(afterShipping).toBeLessThanOrEqual(5);

@@ -3,6 +3,7 @@ import { createProduct } from './create-product';
 import { getMerchantProduct } from './get-merchant-product';
 import { listMerchantProducts } from './list-merchant-products';
 import { publishProduct, unpublishProduct } from './publish-product';
+import { rateShops } from './rate-shops';
 import { saveProduct } from './save-product';
 import { getShop, updateShop } from './shop';
 
@@ -17,4 +18,5 @@ export const listing = {
     getShop,
     updateShop,
   },
+  jobs: { rateShops },
 } satisfies Feature;

@@ -1,12 +1,13 @@
+import { indexProducts } from '../catalogue/index-products';
+import { anyOf } from '../database/rows';
 import type { Handler } from '../kernel/handler';
 import { refuse } from '../kernel/refusal';
 import { everyone } from '../kernel/topics';
 import type { Work } from '../kernel/work';
-import { anyOf } from '../database/rows';
+import { getMerchantProduct } from './get-merchant-product';
 import { publishingObstacle } from './publishing-rules';
 import { holdShop } from './shop';
 import { loadSkus, lockProduct, toMerchantProduct } from './stored-product';
-import { getMerchantProduct } from './get-merchant-product';
 
 export const publishProduct: Handler<'publishProduct'> = async (work, { productId }) => {
   const { db, now, caller } = work;
@@ -21,6 +22,7 @@ export const publishProduct: Handler<'publishProduct'> = async (work, { productI
   // A product is a new arrival once: publishing it again does not lift it to the top of the feed.
   const onSale = { status: 'published', publishedAt: product.publishedAt ?? now } as const;
   await db.updateTable('products').set(onSale).where('id', '=', productId).execute();
+  await indexProducts(db, [productId]);
   if (!product.publishedAt) work.publish(everyone, { type: 'productPublished', productId });
   return toMerchantProduct({ ...product, ...onSale }, skus, now);
 };
@@ -40,4 +42,5 @@ export async function takeOffSale({ db }: Work, productIds: string[]): Promise<v
     .where('id', '=', anyOf(productIds))
     .where('status', '=', 'published')
     .execute();
+  await indexProducts(db, productIds);
 }

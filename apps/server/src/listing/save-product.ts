@@ -1,3 +1,4 @@
+import { indexProducts } from '../catalogue/index-products';
 import type { Handler } from '../kernel/handler';
 import { refuse } from '../kernel/refusal';
 import { keepUploads, releaseUploads } from '../media/keep-uploads';
@@ -27,6 +28,7 @@ export const saveProduct: Handler<'saveProduct'> = async (work, input) => {
 
   await db.updateTable('products').set(fields).where('id', '=', productId).execute();
   await releaseUploads(work, droppedMedia(before, product));
+  await indexProducts(db, [productId]);
   return toMerchantProduct(product, skus, now);
 };
 

@@ -34,3 +34,12 @@ export function defineCommand<Args>({ args, run, ...help }: CommandSpec<Args>): 
 export function line(...cells: string[]): string {
   return cells.map((cell) => cell.replace(/[\p{Cc}\p{Bidi_Control}]/gu, ' ')).join('\t');
 }
+
+export const MAX_LINES = 200;
+
+/** A listing, fetched with one line more than `MAX_LINES` so that it can say when it is cut. */
+export function print(lines: string[]): string {
+  if (lines.length === 0) return 'None';
+  const more = lines.length > MAX_LINES ? [`Only the newest ${MAX_LINES} are shown`] : [];
+  return [...lines.slice(0, MAX_LINES), ...more].join('\n');
+}

@@ -2,10 +2,8 @@ import { beijingDay } from '@huoyuan/domain/time';
 import { type Expression, sql, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import type { Work } from '../kernel/work';
-import { defineCommand, line } from './command';
+import { defineCommand, line, MAX_LINES, print } from './command';
 import { productCells } from './products';
-
-const MAX_LINES = 200;
 
 const words = z.array(z.string());
 
@@ -14,12 +12,6 @@ function holdsAll(wanted: string[], columns: string[]): Expression<SqlBool> {
   const text = sql`lower(concat_ws(' ', ${sql.join(columns.map((column) => sql.ref(column)))}))`;
   const tests = wanted.map((word) => sql`strpos(${text}, lower(${word})) > 0`);
   return sql`${sql.join([sql`true`, ...tests], sql` and `)}`;
-}
-
-function print(lines: string[]): string {
-  if (lines.length === 0) return 'None';
-  const more = lines.length > MAX_LINES ? [`Only the newest ${MAX_LINES} are shown`] : [];
-  return [...lines.slice(0, MAX_LINES), ...more].join('\n');
 }
 
 async function printProducts({ db, now }: Work, condition: Expression<SqlBool>): Promise<string> {

@@ -18,6 +18,7 @@ import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
 import { TopTabs } from '../../ui/top-tabs';
+import { useDebounced } from '../../ui/use-debounced';
 import { HeaderButtons } from '../inbox/header-buttons';
 import { DraftStore } from './draft-store';
 import { ProductRow } from './product-row';
@@ -34,6 +35,7 @@ export function MerchantProductsScreen(): ReactNode {
   const { navigate } = useNavigation();
   const [tab, setTab] = useState<Tab>('all');
   const [search, setSearch] = useState('');
+  const searched = useDebounced(search.trim());
   const create = useAction('createProduct', {
     changes: [],
     onDone: (created) => navigate('ProductEditor', created),
@@ -76,7 +78,7 @@ export function MerchantProductsScreen(): ReactNode {
         tabs={tabs.map((key) => ({ key, label: t.tabs[key] }))}
         value={tab}
         onChange={setTab}
-        renderTab={(key) => <Products tab={key} search={search.trim()} isShown={key === tab} />}
+        renderTab={(key) => <Products tab={key} search={searched} isShown={key === tab} />}
       />
     </Screen>
   );

@@ -1,9 +1,7 @@
 import { MerchantProductsScreen } from './merchant-products-screen';
 import { ProductEditorScreen } from './product-editor-screen';
-import { ShopSettingsScreen } from './shop-settings-screen';
 
 export const listingScreens = {
   MerchantProducts: MerchantProductsScreen,
   ProductEditor: ProductEditorScreen,
-  ShopSettings: ShopSettingsScreen,
 };

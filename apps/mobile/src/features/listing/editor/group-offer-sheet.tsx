@@ -30,7 +30,7 @@ export function GroupOfferSheet({ form, row, isBrand, onClose }: GroupOfferSheet
   const { skus, originalPrice } = form.getValues();
   const { attrs = {}, groupOffer } = skus[row] ?? {};
   const [forAll, setForAll] = useState(false);
-  const { control, handleSubmit, setError } = useForm({
+  const { control, handleSubmit, setError } = useForm<GroupOffer>({
     resolver: zodResolver(groupOfferSchema),
     defaultValues: groupOffer ?? USUAL_OFFER,
   });

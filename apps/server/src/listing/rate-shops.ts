@@ -1,0 +1,42 @@
+import { type ShopRecord, shopRating } from '@huoyuan/domain/shop-rating';
+import { sql } from 'kysely';
+import type { Db } from '../database/database';
+import { EVERY_HOUR, forEachDue, type Job } from '../kernel/jobs';
+
+/** A shop can live down a bad start, and rating it costs the same however much it has sold. */
+const ORDERS_RATED = 200;
+
+export const rateShops: Job = {
+  schedule: EVERY_HOUR,
+  async run(services) {
+    const { db, clock } = services;
+    const shops = await db.selectFrom('merchants').select(['id', 'rating']).execute();
+    await forEachDue(services, 'rateShops', shops, async (shop) => {
+      const rating = shopRating(await recordOf(db, shop.id, clock.now()));
+      if (rating === shop.rating) return;
+      await db.updateTable('merchants').set({ rating }).where('id', '=', shop.id).execute();
+    });
+  },
+};
+
+/** Counts the shop's latest orders that say something about it. A buyer's change of mind does not. */
+async function recordOf(db: Db, merchantId: string, now: Date): Promise<ShopRecord> {
+  const { rows } = await sql<{ outcome: keyof ShopRecord }>`
+    select outcome from (
+      select id, case
+        when shipped_at <= dispatch_by then 'onTime'
+        when state <> 'cancelled' and dispatch_by < ${now} then 'late'
+        when cancel_reason = 'out_of_stock' then 'cancelled'
+        when cancel_reason = 'by_buyer'
+          and dispatch_by < (select max(created_at) from order_history where order_id = orders.id)
+          then 'cancelled'
+      end as outcome
+      from orders where merchant_id = ${merchantId} and paid_at is not null
+    ) as judged
+    where outcome is not null order by id desc limit ${ORDERS_RATED}
+  `.execute(db);
+
+  const record: ShopRecord = { onTime: 0, late: 0, cancelled: 0 };
+  for (const { outcome } of rows) record[outcome] += 1;
+  return record;
+}
