@@ -74,7 +74,7 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[bareInput, input.multiline && styles.multiline, inputStyle]}
+          style={[styles.input, input.multiline && styles.multiline, inputStyle]}
         />
         {typeof suffix === 'string' ? <Text color="muted">{suffix}</Text> : suffix}
       </View>
@@ -97,7 +97,8 @@ export const bareInput = {
   flex: 1,
   minWidth: 0,
   minHeight: TOUCH,
-  padding: 0,
+  paddingHorizontal: 0,
+  paddingVertical: 0,
   fontSize: typography.body.fontSize,
   color: colors.text,
   outlineStyle: 'solid',
@@ -119,5 +120,6 @@ const styles = StyleSheet.create({
   focused: { borderColor: colors.text, backgroundColor: colors.card },
   warned: { borderColor: colors.amber, backgroundColor: colors.amberSoft },
   wrong: { borderColor: colors.red, backgroundColor: colors.card },
+  input: bareInput,
   multiline: { minHeight: 96, paddingVertical: 10, textAlignVertical: 'top' },
 });
