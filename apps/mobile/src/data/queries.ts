@@ -35,7 +35,7 @@ declare module '@tanstack/react-query' {
 
 export function valueOf<Name extends EndpointName>(result: Result<Name>): Output<Name> {
   if (result.ok) return result.value;
-  throw new ProblemError(result.problem as Problem<EndpointName>);
+  throw new ProblemError(result.problem);
 }
 
 export function createQueryClient(): QueryClient {
