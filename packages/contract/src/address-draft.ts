@@ -51,10 +51,14 @@ export function typedDraft(known?: Partial<DraftFields> | null): AddressDraft {
   };
 }
 
+/** Enough for the districts of most cities. The region picker has the rest. */
+const MAX_REGION_CANDIDATES = 16;
+
 export function recognisedDraft(recipient: Recipient): AddressDraft {
   const { extension, candidates, source, leftover, ignored } = recipient;
   const fields = draftFields.parse({ ...recipient, phoneExtension: extension });
-  return { fields, candidates, source, leftover, ignored };
+  const region = candidates.region.slice(0, MAX_REGION_CANDIDATES);
+  return { fields, candidates: { ...candidates, region }, source, leftover, ignored };
 }
 
 /** The fields for which `addressInput` refuses a draft; none when it can be saved. */

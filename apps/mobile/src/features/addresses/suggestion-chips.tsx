@@ -5,9 +5,6 @@ import { Chip, Chips } from '../../ui/chip';
 import { addressStrings } from './strings';
 import { suggestionsFor, withFields } from './suggestions';
 
-/** Enough for the districts of most cities. */
-const MOST_SHOWN = 16;
-
 interface SuggestionChipsProps {
   draft: AddressDraft;
   field: DraftField;
@@ -24,7 +21,7 @@ export function SuggestionChips({
   onOther,
 }: SuggestionChipsProps): ReactNode {
   const t = useStrings(addressStrings);
-  const suggestions = suggestionsFor(draft, field).slice(0, MOST_SHOWN);
+  const suggestions = suggestionsFor(draft, field);
   if (suggestions.length === 0 && !onOther) return null;
   return (
     <Chips>
