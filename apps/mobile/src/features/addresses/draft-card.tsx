@@ -25,6 +25,8 @@ interface DraftCardProps {
   onOpen: () => void;
   /** Whether something besides the address needs a look. */
   doubtful?: boolean;
+  /** Quotes all of its text, in place of just the words that went nowhere. */
+  showsSource?: boolean;
   /** More of what was read, under the address. */
   children?: ReactNode;
   /** More `Question`s, under those about the address. */
@@ -60,7 +62,13 @@ export function DraftCard(props: DraftCardProps): ReactNode {
         <Text variant="caption" color="muted">
           {formatAddress(draft.fields)}
         </Text>
-        <NotUsed parts={[draft.leftover, ...draft.ignored]} />
+        {props.showsSource ? (
+          <Text variant="caption" style={styles.source}>
+            {draft.source}
+          </Text>
+        ) : (
+          <NotUsed parts={[draft.leftover, ...draft.ignored]} />
+        )}
       </Touchable>
       {children}
       {faults.map((field) => (
@@ -92,6 +100,12 @@ export function Question({ text, children }: { text: string; children: ReactNode
 const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: 6 },
   person: { minHeight: TOUCH, gap: 2 },
+  source: {
+    marginVertical: space.xs,
+    paddingLeft: space.sm,
+    borderLeftWidth: 2,
+    borderLeftColor: colors.line,
+  },
   question: {
     marginTop: space.xs,
     paddingTop: space.sm,

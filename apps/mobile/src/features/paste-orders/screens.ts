@@ -1,1 +1,3 @@
-export const pasteOrdersScreens = {};
+import { PasteOrdersScreen } from './paste-orders-screen';
+
+export const pasteOrdersScreens = { PasteOrders: PasteOrdersScreen };

@@ -1,0 +1,131 @@
+import { MAX_NOTE_LENGTH } from '@huoyuan/contract/endpoints/cart';
+import { MAX_QUANTITY } from '@huoyuan/contract/fields';
+import type { ItemDraft } from '@huoyuan/contract/order-draft';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useState } from 'react';
+import { useStrings } from '../../i18n/strings';
+import { Button } from '../../ui/button';
+import { Chip, Chips } from '../../ui/chip';
+import { IconButton } from '../../ui/icon-button';
+import { Column, Divider, Row } from '../../ui/layout';
+import { Sheet } from '../../ui/sheet';
+import { Stepper } from '../../ui/stepper';
+import { Text } from '../../ui/text';
+import { TextField } from '../../ui/text-field';
+import { SourceText } from '../addresses/draft-sheet';
+import { addressStrings } from '../addresses/strings';
+import type { OrderRow } from './order-list-store';
+import { ProductSheet } from './product-sheet';
+import { itemOf, withItem } from './read-goods';
+import { type Shelf, shortTitle } from './shelf';
+import { pasteStrings } from './strings';
+
+interface GoodsSheetProps {
+  row: OrderRow;
+  origin: string | undefined;
+  shelf: Shelf;
+  /** Every way of closing keeps her corrections. */
+  onClose: (row: OrderRow) => void;
+}
+
+/** One order's products, variants, quantities and note, under the text that they were read from. */
+export function GoodsSheet({ row, origin, shelf, onClose }: GoodsSheetProps): ReactNode {
+  const t = useStrings(pasteStrings);
+  const words = useStrings(addressStrings);
+  const [edited, setEdited] = useState(row);
+  const { items, note } = edited;
+
+  function addItem(): void {
+    const productId = items.at(-1)?.productId ?? null;
+    setEdited({ ...edited, items: [...items, { productId, skuId: null, qty: 1, candidates: [] }] });
+  }
+
+  function removeItem(item: ItemDraft): void {
+    setEdited({ ...edited, items: items.filter((other) => other !== item) });
+  }
+
+  return (
+    <Sheet
+      title={t.goods}
+      onClose={() => onClose(edited)}
+      footer={<Button label={words.done} onPress={() => onClose(edited)} />}
+    >
+      <SourceText origin={origin} text={row.recipient.source} />
+      {items.map((item, position) => (
+        <ItemEditor
+          key={position}
+          item={item}
+          shelf={shelf}
+          onChange={(changes) => setEdited(withItem(edited, position, changes))}
+          onRemove={items.length > 1 ? () => removeItem(item) : undefined}
+        />
+      ))}
+      <Row>
+        <Button label={t.addItem} icon={Plus} variant="text" small onPress={addItem} />
+      </Row>
+      <TextField
+        label={t.note}
+        value={note}
+        onChangeText={(typed) => setEdited({ ...edited, note: typed })}
+        warning={note.trim().length > MAX_NOTE_LENGTH ? t.noteTooLong : undefined}
+      />
+    </Sheet>
+  );
+}
+
+interface ItemEditorProps {
+  item: ItemDraft;
+  shelf: Shelf;
+  onChange: (changes: Partial<ItemDraft>) => void;
+  onRemove: (() => void) | undefined;
+}
+
+function ItemEditor({ item, shelf, onChange, onRemove }: ItemEditorProps): ReactNode {
+  const t = useStrings(pasteStrings);
+  const [choosing, setChoosing] = useState(false);
+  const product = shelf.product(item.productId);
+
+  return (
+    <Column gap="xs">
+      <Divider />
+      <Row justify="space-between">
+        <Chip
+          label={product ? shortTitle(product) : t.chooseProduct}
+          menu
+          onPress={() => setChoosing(true)}
+        />
+        {onRemove && (
+          <IconButton icon={Trash} variant="muted" label={t.removeItem} onPress={onRemove} />
+        )}
+      </Row>
+      <Chips label={t.variant}>
+        {product?.skus.map(({ id, variant, stock }) => (
+          <Chip
+            key={id}
+            label={variant || t.onlyKind}
+            selected={id === item.skuId}
+            disabled={stock === 0}
+            onPress={() => onChange({ skuId: id })}
+          />
+        ))}
+      </Chips>
+      <Row justify="space-between">
+        <Text color={item.qty ? 'text' : 'amber'}>{t.quantity}</Text>
+        <Stepper
+          label={t.quantity}
+          value={item.qty ?? 0}
+          max={MAX_QUANTITY}
+          onChange={(qty) => onChange({ qty })}
+        />
+      </Row>
+      {choosing && (
+        <ProductSheet
+          products={shelf.products}
+          onPick={(picked) => picked !== product && onChange(itemOf(picked, item.qty))}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </Column>
+  );
+}

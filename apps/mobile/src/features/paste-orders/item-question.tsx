@@ -1,0 +1,86 @@
+import {
+  type ItemDraft,
+  MAX_GOODS_CANDIDATES,
+  type Orderable,
+} from '@huoyuan/contract/order-draft';
+import { type ReactNode, useState } from 'react';
+import { useStrings } from '../../i18n/strings';
+import { Chip, Chips } from '../../ui/chip';
+import { Question } from '../addresses/draft-card';
+import { addressStrings } from '../addresses/strings';
+import type { OrderRow } from './order-list-store';
+import { ProductSheet } from './product-sheet';
+import { withItem, withProduct } from './read-goods';
+import type { ItemDoubt } from './review';
+import { type Shelf, shortTitle } from './shelf';
+import { pasteStrings } from './strings';
+
+/** Her answer, as a change that other rows with the same question can take too. */
+export type Answer = (rows: OrderRow[]) => OrderRow[];
+
+const MOST_PRODUCTS = 4;
+const USUAL_QUANTITIES = [1, 2, 3];
+
+interface ItemQuestionProps {
+  item: ItemDraft;
+  position: number;
+  doubt: ItemDoubt;
+  shelf: Shelf;
+  onAnswer: (answer: Answer) => void;
+  onOpenGoods: () => void;
+}
+
+/** Asks for what is unclear about one item, with the likely answers as one tap. */
+export function ItemQuestion(props: ItemQuestionProps): ReactNode {
+  const { item, position, doubt, shelf, onAnswer, onOpenGoods } = props;
+  const t = useStrings(pasteStrings);
+  const words = useStrings(addressStrings);
+  const [browsing, setBrowsing] = useState(false);
+  const product = shelf.product(item.productId);
+  const goods = shelf.sku(item.skuId)?.variant || (product ? shortTitle(product) : '');
+
+  const isCandidate = ({ id }: { id: string }): boolean =>
+    item.candidates.length === 0 || item.candidates.includes(id);
+  const setProduct = (picked: Orderable): void =>
+    onAnswer((rows) => withProduct(rows, picked, (_, at) => at === position));
+  const set = (changes: Partial<ItemDraft>): void =>
+    onAnswer((rows) => rows.map((row) => withItem(row, position, changes)));
+
+  function likelyAnswers(): { label: string; onPress: () => void }[] {
+    if (!product) {
+      const likely = shelf.products.filter(isCandidate).slice(0, MOST_PRODUCTS);
+      return likely.map((each) => ({ label: shortTitle(each), onPress: () => setProduct(each) }));
+    }
+    if (doubt === 'quantity') {
+      return USUAL_QUANTITIES.map((qty) => ({ label: `× ${qty}`, onPress: () => set({ qty }) }));
+    }
+    const skus = product.skus.filter((sku) => sku.stock > 0 && isCandidate(sku));
+    if (doubt === 'soldOut' || skus.length > MAX_GOODS_CANDIDATES) return [];
+    return skus.map(({ id, variant }) => ({
+      label: variant || t.onlyKind,
+      onPress: () => set({ skuId: id }),
+    }));
+  }
+
+  const answers = likelyAnswers();
+  return (
+    <Question text={t.doubts[doubt](goods)}>
+      <Chips>
+        {answers.map((answer, index) => (
+          <Chip key={index} {...answer} />
+        ))}
+        <Chip
+          label={answers.length > 0 ? words.other : t.change}
+          onPress={product ? onOpenGoods : () => setBrowsing(true)}
+        />
+      </Chips>
+      {browsing && (
+        <ProductSheet
+          products={shelf.products}
+          onPick={setProduct}
+          onClose={() => setBrowsing(false)}
+        />
+      )}
+    </Question>
+  );
+}

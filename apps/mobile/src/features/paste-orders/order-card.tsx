@@ -1,0 +1,122 @@
+import type { ItemDraft, Orderable } from '@huoyuan/contract/order-draft';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import type { ReactNode } from 'react';
+import { formatDateTime } from '../../i18n/format';
+import { useLanguage } from '../../i18n/language';
+import { useStrings } from '../../i18n/strings';
+import { Chip, Chips } from '../../ui/chip';
+import { contactOf } from '../addresses/contact-of';
+import { DraftCard, Question } from '../addresses/draft-card';
+import { addressStrings } from '../addresses/strings';
+import { withFields } from '../addresses/suggestions';
+import { ItemQuestion } from './item-question';
+import type { Repeat, Review } from './review';
+import { type Shelf, shortTitle } from './shelf';
+import { pasteStrings } from './strings';
+import type { Corrections } from './use-review';
+
+interface OrderCardProps {
+  review: Review;
+  shelf: Shelf;
+  /** The product that the screen already names. */
+  chosen: Orderable | undefined;
+  corrections: Corrections;
+  onOpen: (part: 'recipient' | 'goods') => void;
+}
+
+export function OrderCard({
+  review,
+  shelf,
+  chosen,
+  corrections,
+  onOpen,
+}: OrderCardProps): ReactNode {
+  const t = useStrings(pasteStrings);
+  const words = useStrings(addressStrings);
+  const language = useLanguage();
+  const { row, itemDoubts, isNoteTooLong, repeat } = review;
+  const { items, note, recipient, sheet } = row;
+  const above = recipient.fields.phone ? undefined : sheet?.above;
+  const openGoods = (): void => onOpen('goods');
+
+  function labelsOf(item: ItemDraft): string[] {
+    const product = shelf.product(item.productId);
+    return [
+      product && product !== chosen ? shortTitle(product) : '',
+      shelf.sku(item.skuId)?.variant ?? '',
+      item.qty ? `× ${item.qty}` : '',
+      item === items.at(-1) ? note : '',
+    ].filter(Boolean);
+  }
+
+  function describe(earlier: Repeat): string {
+    if (earlier === 'list') return t.repeatInList;
+    if (earlier === 'cart') return t.repeatInCart;
+    return t.repeatOrdered(formatDateTime(earlier.orderedAt, language));
+  }
+
+  const questions = (
+    <>
+      {items.map((item, position) => {
+        const doubt = itemDoubts[position];
+        return (
+          doubt && (
+            <ItemQuestion
+              key={`${row.id}/${position}`}
+              {...{ item, position, doubt, shelf }}
+              onAnswer={(answer) => corrections.answer(review, position, answer)}
+              onOpenGoods={openGoods}
+            />
+          )
+        );
+      })}
+      {isNoteTooLong && (
+        <Question text={t.noteTooLong}>
+          <Chips>
+            <Chip label={t.change} onPress={openGoods} />
+          </Chips>
+        </Question>
+      )}
+      {repeat && (
+        <Question text={describe(repeat)}>
+          <Chips>
+            <Chip label={words.remove} onPress={() => corrections.remove([row])} />
+            <Chip
+              label={t.orderAgain}
+              onPress={() => corrections.put([{ ...row, isMeantAgain: true }])}
+            />
+          </Chips>
+        </Question>
+      )}
+    </>
+  );
+
+  return (
+    <DraftCard
+      draft={recipient}
+      doubtful={!review.order}
+      // She can answer a question about the goods only from the customer's own words.
+      showsSource={itemDoubts.some(Boolean)}
+      questions={questions}
+      onChange={(next) => corrections.put([{ ...row, recipient: next }])}
+      onOpen={() => onOpen('recipient')}
+    >
+      {above && (
+        <Chips>
+          <Chip
+            icon={ArrowUp}
+            label={t.sameAsAbove(contactOf(above))}
+            onPress={() => corrections.put([{ ...row, recipient: withFields(recipient, above) }])}
+          />
+        </Chips>
+      )}
+      {items.map((item, position) => (
+        <Chips key={position}>
+          {labelsOf(item).map((label, index) => (
+            <Chip key={index} label={label} onPress={openGoods} />
+          ))}
+        </Chips>
+      ))}
+    </DraftCard>
+  );
+}

@@ -1,0 +1,108 @@
+import type { Output } from '@huoyuan/contract/calls';
+import { unique } from '@huoyuan/domain/collections';
+import { observer } from 'mobx-react-lite';
+import { type ReactNode, useMemo, useState } from 'react';
+import { z } from 'zod';
+import { Loaded } from '../../data/loaded';
+import { useStore } from '../../data/store';
+import { usePersisted } from '../../data/use-persisted';
+import { useResource } from '../../data/use-resource';
+import { useStrings } from '../../i18n/strings';
+import { Button } from '../../ui/button';
+import { useToast } from '../../ui/overlays';
+import { Screen } from '../../ui/screen';
+import { addressStrings } from '../addresses/strings';
+import { ImportCard } from './import-card';
+import { OrderListStore } from './order-list-store';
+import { PasteStep } from './paste-step';
+import { ProductCard } from './product-card';
+import { readPastedOrders } from './read-goods';
+import { ReviewStep } from './review-step';
+import type { PasteOrdersRoutes } from './routes';
+import { createShelf } from './shelf';
+import { pasteStrings } from './strings';
+
+type Params = PasteOrdersRoutes['PasteOrders'];
+
+/** Text that is not recognised yet: a new paste, or an edit of the text behind the list. */
+const boxSchema = z.object({ text: z.string(), isEdit: z.boolean() });
+
+export function PasteOrdersScreen({ productId }: Params): ReactNode {
+  const t = useStrings(pasteStrings);
+  const list = useStore(OrderListStore);
+  // Rows from an earlier visit may be for a product that is in neither her cart nor her selection.
+  const [productIds] = useState(() => {
+    const ofRows = list.rows.flatMap(({ items }) => items.map((item) => item.productId));
+    return unique([productId, ...ofRows].flatMap((id) => id ?? []));
+  });
+  const context = useResource('getPasteContext', { productIds });
+
+  if (context.data) return <Steps context={context.data} productId={productId} />;
+  return (
+    <Screen title={t.title}>
+      <Loaded resource={context}>{() => null}</Loaded>
+    </Screen>
+  );
+}
+
+const Steps = observer(function Steps({
+  context: { products, earlier },
+  productId,
+}: Params & { context: Output<'getPasteContext'> }): ReactNode {
+  const t = useStrings(pasteStrings);
+  const words = useStrings(addressStrings);
+  const toast = useToast();
+  const list = useStore(OrderListStore);
+  const shelf = useMemo(() => createShelf(products), [products]);
+  const [chosenId, setChosenId] = useState(productId);
+  const [box, setBox] = usePersisted('paste-orders/box', boxSchema);
+  const chosen = products.length === 1 ? products[0] : shelf.product(chosenId);
+  const hasRows = list.rows.length > 0;
+
+  if (hasRows && !box) {
+    return (
+      <ReviewStep
+        shelf={shelf}
+        chosen={chosen}
+        earlier={earlier}
+        onPasteMore={() => setBox({ text: '', isEdit: false })}
+        onEditText={() => setBox({ text: list.text, isEdit: true })}
+      />
+    );
+  }
+
+  const { text = '', isEdit = false } = box ?? {};
+
+  function read(pasted: string): boolean {
+    const reading = readPastedOrders(pasted, chosen ? [chosen] : products);
+    if (reading.orders.length === 0) return false;
+    if (isEdit ? list.replacePasted(reading) : list.add(reading)) setBox(undefined);
+    else toast(t.listFull);
+    return true;
+  }
+
+  function discardText(): void {
+    setBox(undefined);
+    if (text && text !== list.text) toast(t.textDiscarded, { undo: () => setBox(box) });
+  }
+
+  return (
+    <PasteStep
+      paste={{ text, read, setText: (typed) => setBox({ text: typed, isEdit }) }}
+      action={
+        (hasRows || text !== '') && (
+          <Button label={hasRows ? t.cancel : words.clear} variant="text" onPress={discardText} />
+        )
+      }
+      above={<ProductCard products={products} chosen={chosen} onChoose={setChosenId} />}
+      below={
+        !isEdit && (
+          <ImportCard
+            productId={chosen?.id}
+            onRead={(reading) => (list.add(reading) ? discardText() : toast(t.listFull))}
+          />
+        )
+      }
+    />
+  );
+});

@@ -1,0 +1,141 @@
+import { MAX_NOTE_LENGTH } from '@huoyuan/contract/endpoints/cart';
+import { MAX_PASTED_ORDERS } from '@huoyuan/contract/endpoints/order-import';
+import { MAX_QUANTITY } from '@huoyuan/contract/fields';
+import { MAX_SHEET_MEGABYTES, MAX_SHEET_ROWS } from '@huoyuan/contract/sheets';
+import { defineStrings, plural } from '../../i18n/strings';
+
+const EXAMPLE = [
+  '李明 13800001234 杭州西湖区文三路1号 红色M 2件',
+  '王芳 13700008810 东莞塘厦镇花园街6号 蓝 S x1 周末送',
+].join('\n');
+
+export const pasteStrings = defineStrings({
+  en: {
+    title: 'Paste orders',
+    messages: 'Customers’ messages',
+    placeholder: `Paste a chat or a list, or just tap Recognise to read what you copied.\n\n${EXAMPLE}`,
+    cancel: 'Cancel',
+    textDiscarded: 'Text cleared',
+    editText: 'Edit text',
+    pasteMore: 'Paste more',
+    listFull: `The list holds ${MAX_PASTED_ORDERS} orders. Add or clear those in it first.`,
+    importSheet: 'Import a spreadsheet',
+    importHint: `xlsx or CSV, up to ${MAX_SHEET_MEGABYTES} MB and ${MAX_SHEET_ROWS} rows`,
+    readingSheet: 'Reading the spreadsheet…',
+    template: 'Get the template',
+    sheetRow: (line: number) => `Spreadsheet row ${line}`,
+
+    anyProduct: 'Your cart and My Selection',
+    anyProductHint: 'Goods are matched by item code or title',
+    oneProductHint: 'Variants and quantities are read for this product',
+    noProductsHint: 'Add a product to either first, or paste from its page',
+    chooseProduct: 'Choose a product',
+    searchProducts: 'Search title or item code',
+    noSuchProduct: 'No such product in your cart or My Selection',
+    withoutProduct: (count: number) => `${count} orders name no product that you have`,
+    chooseForAll: 'Choose for all',
+
+    found: (count: number) => `${plural(count, 'order')} found`,
+    clearList: 'Clear list',
+    removed: (count: number) => `Removed ${plural(count, 'order')}`,
+    sameAsAbove: (name: string) => `Same as above: ${name}`,
+    alike: (count: number) => `${plural(count, 'more row')} with the same words`,
+    applyToAll: 'Apply to all',
+
+    doubts: {
+      product: (): string => 'Which product?',
+      withdrawn: (): string => 'This is no longer on sale. Which product instead?',
+      variant: (): string => 'Which variant?',
+      soldOut: (goods: string) => `${goods} is sold out`,
+      quantity: (goods: string) => `How many of ${goods}?`,
+    },
+    noteTooLong: `Shorten the note to ${MAX_NOTE_LENGTH} characters`,
+    change: 'Change…',
+    repeatInList: 'The same order is in this list twice',
+    repeatInCart: 'The same order is already in your cart',
+    repeatOrdered: (when: string) => `The same order was placed on ${when}`,
+    orderAgain: 'Order again',
+    repeats: (count: number) => `${count} orders repeat earlier ones`,
+    removeRepeats: 'Remove them',
+
+    goods: 'Goods',
+    variant: 'Variant',
+    onlyKind: 'Standard',
+    quantity: 'Quantity',
+    addItem: 'Add another variant',
+    removeItem: 'Remove this item',
+    note: 'Note to the merchant',
+
+    addToCart: (count: number) => `Add ${count} to cart`,
+    added: (count: number) => `Added ${plural(count, 'order')} to the cart`,
+    viewCart: 'View cart',
+    refusals: {
+      quantityTooHigh: `One cart line holds at most ${MAX_QUANTITY} units. Check the quantities.`,
+      cartFull: 'These do not fit in the cart. Check out some of it first.',
+    },
+  },
+  zh: {
+    title: '粘贴下单',
+    messages: '顾客的消息',
+    placeholder: `粘贴聊天记录或接龙，也可以直接点“识别”读取刚复制的内容。\n\n${EXAMPLE}`,
+    cancel: '取消',
+    textDiscarded: '已清空文字',
+    editText: '修改原文',
+    pasteMore: '继续粘贴',
+    listFull: `列表最多 ${MAX_PASTED_ORDERS} 单，请先加入购物车或清空。`,
+    importSheet: '导入表格',
+    importHint: `xlsx 或 CSV，最大 ${MAX_SHEET_MEGABYTES} MB、${MAX_SHEET_ROWS} 行`,
+    readingSheet: '正在读取表格…',
+    template: '获取模板',
+    sheetRow: (line) => `表格第 ${line} 行`,
+
+    anyProduct: '购物车和我的选品',
+    anyProductHint: '按货号或名称匹配商品',
+    oneProductHint: '按这件商品识别规格和数量',
+    noProductsHint: '请先加入购物车或我的选品，或从商品页粘贴',
+    chooseProduct: '选择商品',
+    searchProducts: '搜索名称或货号',
+    noSuchProduct: '购物车和我的选品里没有这件商品',
+    withoutProduct: (count) => `${count} 单没有匹配到商品`,
+    chooseForAll: '统一选择',
+
+    found: (count) => `识别到 ${count} 单`,
+    clearList: '清空列表',
+    removed: (count) => `已删除 ${count} 单`,
+    sameAsAbove: (name) => `同上：${name}`,
+    alike: (count) => `还有 ${count} 行写法相同`,
+    applyToAll: '全部套用',
+
+    doubts: {
+      product: () => '是哪件商品？',
+      withdrawn: () => '这件商品已下架，换成哪件？',
+      variant: () => '要哪个规格？',
+      soldOut: (goods) => `${goods} 已售罄`,
+      quantity: (goods) => `${goods} 要几件？`,
+    },
+    noteTooLong: `备注不能超过 ${MAX_NOTE_LENGTH} 个字`,
+    change: '去修改',
+    repeatInList: '列表里已有相同的一单',
+    repeatInCart: '购物车里已有相同的一单',
+    repeatOrdered: (when) => `${when} 已下过相同的一单`,
+    orderAgain: '再下一单',
+    repeats: (count) => `${count} 单与之前的重复`,
+    removeRepeats: '全部删除',
+
+    goods: '商品',
+    variant: '规格',
+    onlyKind: '默认',
+    quantity: '数量',
+    addItem: '再加一个规格',
+    removeItem: '删除这一项',
+    note: '给商家的备注',
+
+    addToCart: (count) => `${count} 单加入购物车`,
+    added: (count) => `已将 ${count} 单加入购物车`,
+    viewCart: '去购物车',
+    refusals: {
+      quantityTooHigh: `购物车每行最多 ${MAX_QUANTITY} 件，请检查数量。`,
+      cartFull: '购物车放不下了，请先结算一部分。',
+    },
+  },
+});
