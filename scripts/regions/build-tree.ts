@@ -48,7 +48,7 @@ function standingOf({ code, name }: Division): Standing {
   if (code in DIVIDED_DISTRICTS) return 'retired';
   if (code.endsWith('00')) return /^(?:7128|8[12]0[1-9])/.test(code) ? 'local' : 'official';
   if (CITY_WITHOUT_DISTRICTS.test(code)) {
-    const namesakes = allTowns.filter((town) => town.name.startsWith(shortNameOf(name)));
+    const namesakes = allTowns.filter((town) => shortNameOf(town.name) === shortNameOf(name));
     return namesakes.length <= 1 && name.endsWith('镇') ? 'town' : 'local-town';
   }
   const isZone = /^\d{4}[79]/.test(code) || name === '镇江新区';

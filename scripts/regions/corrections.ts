@@ -100,6 +100,7 @@ export const FORMER_NAMES: Record<string, string> = {
 
 /** Everyday abbreviations that no rule derives. */
 export const NICKNAMES: Record<string, string> = {
+  130600: '雄安新区 雄安',
   150000: '内蒙',
   150100: '呼市',
   150121: '土左旗',
@@ -155,6 +156,10 @@ export const READINGS: Record<string, string> = {
   民乐: 'minle',
   宕昌: 'tanchang',
   称多: 'chenduo',
+  都安: "du'an",
+  三都: 'sandu',
+  塘厦: 'tangxia',
+  莞城: 'guancheng',
 };
 
 /** English names, the usual one first. The pinyin is recognised as well. */

@@ -7,15 +7,16 @@ import { GAPS, isLabel, type Token, type TokenOf } from './tokens/token';
 const MOST_TOKENS = 60;
 const HOPELESS_CLASH = 8;
 
-const WORTH = { phone: 3, place: 3, detailAlone: 2, name: 2, goods: 0.3, detail: 0.4 };
+const WORTH = { phone: 3, place: 3, detailAlone: 0.5, name: 2, goods: 0.3, detail: 0.4 };
 /** More than any one field is worth, so that it takes two to make a person. */
 const COST_OF_PERSON = 4.5;
 /** Less than a cut at a list's number gains, so that a title or another's chatter stands apart. */
 const COST_OF_CHATTER = 2;
-const CLASH = { phone: 2, wholeAddress: 4, place: 1, nameLabel: 3 };
+const CLASH = { phone: 1.4, wholeAddress: 4, place: 1, nameLabel: 3 };
 
 const CUT_AT_ENTRY = 3;
 const CUT_AT_MESSAGE = 1;
+const CUT_INSIDE_FIELD = -5;
 const CUT_AT_GAP = [-1.5, -1.2, -1, -0.4, 0, 1.5];
 
 /** What a group holds, gathered token by token. */
@@ -72,6 +73,14 @@ class Tally {
   }
 }
 
+/** A label and its value, or two parts of one address. */
+function isOneField(before: Token, token: Token): boolean {
+  if (before.kind === 'label') return token.gap < GAPS.line;
+  if (token.kind !== 'word' || token.asDetail < 2) return false;
+  if (before.kind === 'place') return token.gap < GAPS.line;
+  return before.kind === 'word' && before.asDetail === 2 && token.gap < GAPS.stop;
+}
+
 /** For each token, what is gained by starting a group there. */
 function cutScores(tokens: readonly Token[], text: string): number[] {
   let speaking = '';
@@ -83,8 +92,7 @@ function cutScores(tokens: readonly Token[], text: string): number[] {
       speaking = text.slice(token.speaker.start, token.speaker.end);
       if (!followsOpening) return speaking === previous ? CUT_AT_MESSAGE : CUT_AT_ENTRY;
     }
-    const followsLabel = before?.kind === 'label' && token.gap < GAPS.line;
-    if (followsOpening || followsLabel) return -CUT_AT_ENTRY;
+    if (followsOpening || (before && isOneField(before, token))) return CUT_INSIDE_FIELD;
     return token.kind === 'bullet' ? CUT_AT_ENTRY : (CUT_AT_GAP[token.gap] ?? 0);
   });
 }

@@ -16,6 +16,27 @@ export interface ReadPaste {
   tooLong: boolean;
 }
 
+/** 地址同上 means the address of the person before. */
+function withDitto(person: Person, before: Person | undefined): Person {
+  const { recipient } = person;
+  if (!before || recipient.province || recipient.detail || !recipient.leftover.includes('同上'))
+    return person;
+  const { province, city, district, detail, missing, candidates } = before.recipient;
+  const isOwn = (field: string): boolean => field === 'name' || field === 'phone';
+  return {
+    ...person,
+    recipient: {
+      ...recipient,
+      province,
+      city,
+      district,
+      detail,
+      missing: [...recipient.missing.filter(isOwn), ...missing.filter((field) => !isOwn(field))],
+      candidates: { ...recipient.candidates, region: candidates.region },
+    },
+  };
+}
+
 /** The stages in order: normalise, cut into tokens, group them by person, and fill the fields. */
 export function readPaste(paste: string, products: ProductIndex | null): ReadPaste {
   const tooLong = paste.length > MAX_PASTE_LENGTH;
@@ -33,7 +54,7 @@ export function readPaste(paste: string, products: ProductIndex | null): ReadPas
   groups.forEach((group, index) => {
     const source = text.source.slice(starts[index], starts[index + 1]).trim();
     const person = readPerson(group, text, source);
-    if (person) people.push(person);
+    if (person) people.push(withDitto(person, people.at(-1)));
     else unread.push(source);
     if (people.length === 0) title += `${source}\n`;
   });

@@ -2,14 +2,15 @@ import type { Spellings } from '../text/normalise';
 import { GAPS, isLabel, type Token, type TokenOf } from '../tokens/token';
 import { isChatter } from '../words/likeness';
 
+const GARMENT = /(?:[裙裤衣衫鞋靴袜帽恤]|外套)子?$/;
+
 /** Whether a word carries on the address that the token before it is part of. */
 function carriesOn(word: TokenOf<'word'>, text: string, opensDetail: boolean): boolean {
   if (word.gap === GAPS.none && !opensDetail) return true;
   if (word.asDetail < 2 && isChatter(text)) return false;
   if (opensDetail) return true;
-  // A small number in a column or on a line of its own counts goods.
-  if (word.gap >= GAPS.stop) return word.asDetail > 0 && !/^\d\d?$/.test(text);
-  return word.asName < 3;
+  if (word.gap >= GAPS.stop) return word.asDetail > 0;
+  return word.asName < 3 && !GARMENT.test(text);
 }
 
 /** The tokens of the detail: what follows the region, and whatever else can only be an address. */
@@ -29,9 +30,12 @@ export function chooseDetail(
     if (token.kind === 'word' && token !== name) {
       const text = folded.slice(token.start, token.end);
       const opensDetail = detail.length === 0 || isLabel(tokens[index - 1], 'address');
+      // Once the house has its number, a small one in a column or on a line of its own counts goods.
+      const hasNumber = detail.some(({ start, end }) => /\d/.test(folded.slice(start, end)));
+      const isCount = hasNumber && token.gap >= GAPS.stop && /^\d\d?$/.test(text);
       const isPartOfOther = token.gap === GAPS.none && tokens[index - 1]?.kind === 'place';
       isInAddress = isInAddress
-        ? carriesOn(token, text, opensDetail)
+        ? carriesOn(token, text, opensDetail) && !isCount
         : token.asDetail === 2 && !isPartOfOther && !isChatter(text);
     } else isInAddress &&= token.kind === 'place' && token.gap < GAPS.line;
     if (isInAddress) detail.push(token);

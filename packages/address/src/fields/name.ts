@@ -1,7 +1,7 @@
 import type { Span, Spellings } from '../text/normalise';
 import { GAPS, isLabel, isPhoneLike, type Token, type TokenOf } from '../tokens/token';
 import { RECEIVES } from '../words/attached-names';
-import { NAME_LENGTH, nameLikeness } from '../words/likeness';
+import { isChatter, NAME_LENGTH, nameLikeness } from '../words/likeness';
 
 export interface ChosenName {
   name: string;
@@ -22,10 +22,19 @@ const ENOUGH = 1.3;
 /** Two words closer than this are equally likely, and the reseller is asked. */
 const CLEAR_LEAD = 0.45;
 
+/** A shop or a firm is the recipient when the phone alone parts it from a complete address. */
+function standsInForName(word: Token, tokens: readonly Token[], text: string): boolean {
+  if (/\d/.test(text) || isChatter(text)) return false;
+  const [first, phone, place, detail] = tokens.filter(
+    ({ kind }) => kind !== 'label' && kind !== 'bullet',
+  );
+  return first === word && isPhoneLike(phone) && place?.kind === 'place' && detail?.kind === 'word';
+}
+
 function scoreWord(word: TokenOf<'word'>, tokens: readonly Token[], text: string): number {
   const label = tokens[tokens.indexOf(word) - 1];
   if (isLabel(label, 'name')) return EVIDENCE.labelled + word.asName;
-  if (word.asName === 0) return 0;
+  if (word.asName < 0.5) return standsInForName(word, tokens, text) ? ENOUGH : word.asName;
 
   const fields = tokens.filter(({ kind }) => kind !== 'label' && kind !== 'extension');
   const before = fields[fields.indexOf(word) - 1];

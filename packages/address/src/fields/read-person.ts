@@ -31,7 +31,8 @@ function isAboutSomeone(tokens: readonly Token[], hasName: boolean, folded: stri
   const talk = words.filter(({ start, end }) => isChatter(folded.slice(start, end)));
   const details = words.filter((word) => word.asDetail === 2 && !talk.includes(word));
   if (tokens.some(({ kind }) => kind === 'place')) return details.length > 0 || talk.length === 0;
-  return details.some(({ start, end }) => hasName || /\d/.test(folded.slice(start, end)));
+  if (hasName) return details.length > 0;
+  return talk.length === 0 && details.some(({ start, end }) => /\d/.test(folded.slice(start, end)));
 }
 
 /** Fills one person's fields from a group of tokens; null if the group is about no one. */
@@ -57,7 +58,9 @@ export function readPerson(
   ];
   const extension = dialled.find((each) => each.extension)?.extension ?? '';
 
-  const used = new Set([...places, ...detailTokens, named.token]);
+  // A name with several readings (Taizhou) fills no level, and so is left over.
+  const isPlaced = Object.values(region.names).some(Boolean);
+  const used = new Set([...(isPlaced ? places : []), ...detailTokens, named.token]);
   for (const token of dialled)
     if (!token.extension || token.extension === extension) used.add(token);
   const unused = tokens.filter(

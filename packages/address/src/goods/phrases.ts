@@ -8,7 +8,8 @@ import type { ProductIndex } from './product-index';
 import { findTerms, type Term } from './terms';
 
 /** What may stand between the terms of one phrase. */
-export const JOINER = /^(?:[ \t,、/+()[\]:;*-]|[的款码号色要和加再来还有买拍发]){0,5}$/;
+export const JOINER =
+  /^(?:[ \t,、/+()[\]:;*-]|[的款码号色要和加再来还有买拍发]|或者?|还是|[改换][成为]?){0,5}$/;
 const ASKING = /(?:我?[想还再]?[要来买拍订]|发)$/;
 const ADDRESS_END =
   /(?:\d|[\d一二三四五六七八九十][号室楼栋幢层座组房]|单元|驿站|公司|小区|超市|门口)$/;
@@ -37,7 +38,10 @@ function canOpen(term: Term, next: Term | undefined, text: string): boolean {
       return !/[路街巷弄道栋幢座楼元] $/.test(before);
     return !/(?:ock|wer|ing|nit|one|oom) $/.test(before) || words.length > 1;
   }
-  if (ASKING.test(before)) return true;
+  if (ASKING.test(before)) return !/就.$/.test(before);
+  // Of 王丽红M only the size is sure, and 东四十条 is a street.
+  if (/^[a-z]+$/.test(words) && /[红黄绿蓝紫黑白灰粉]$/.test(before)) return true;
+  if (/^[^\dx×*].?[条台包]$/.test(words) && !ADDRESS_END.test(before)) return false;
   // Of 3栋2012件 or 7-12件, nobody can tell where the room ends.
   if (/^\d/.test(words) && (/^\d{3}/.test(words) || /[a-z#-]$/.test(before))) return false;
   if (term.kind === 'product') return next !== undefined && isTelling(term, text);
@@ -54,7 +58,11 @@ function canClose(term: Term, before: Term | undefined, length: number, text: st
     return endsWord && (length > 2 || before?.end !== term.start || isTelling(before, text));
   if (endsWord || (/[的款]/.test(text.charAt(term.end)) && isBreak(text[term.end + 1])))
     return true;
-  return length > 1 && term.kind === 'quantity';
+  const isSize = term.kind === 'choice' && term.dimension === 'size';
+  return (
+    length > 1 &&
+    (term.kind === 'quantity' || (isSize && !/[\d区座栋幢楼号]/.test(text.charAt(term.end))))
+  );
 }
 
 function isGoods(terms: readonly Term[], span: Span, text: string): boolean {

@@ -27,28 +27,70 @@ export interface PastedOrders {
   tooLong: boolean;
 }
 
+interface ReadToken {
+  token: Token;
+  words: string;
+  terms: Term[];
+  /** Whether the terms say all that the token does. */
+  isSpent: boolean;
+}
+
+/** Above this, digits alone are as likely a price or a body weight as a count. */
+const MOST_BARE_COUNT = 10;
+const COUNT_LABEL = /(?:数量|件数|qty|quantity)[\]: ]{0,3}$/;
+/** A count that cannot be told from the address's last number: 3栋2012件, "100号 2". */
+const COUNT_IN_DETAIL = /\d件$|[号室],? \d$/;
+const CANCELLED = /不要了|取消|退掉/;
+const UNDECIDED = /或|还是|[改换][成为]/;
+
+const namesProduct = (term: Term): boolean => term.kind === 'product' && term.end - term.start > 2;
+
 function coverAll(terms: readonly Term[], words: string): boolean {
   const gaps = terms.map((term, at) => words.slice(terms[at - 1]?.end ?? 0, term.start));
-  return [...gaps, words.slice(terms.at(-1)?.end)].every((gap) =>
-    JOINER.test(gap.replace(/^我想?/, '')),
-  );
+  gaps.push(words.slice(terms.at(-1)?.end));
+  return terms.length > 0 && gaps.every((gap) => JOINER.test(gap.replace(/^我想?/, '')));
 }
 
 /** A stray word counts when it is all terms (蓝, 38, 2), or names a product outright. */
-function termsIn(
-  token: Token,
-  words: string,
-  index: ProductIndex,
-): { terms: Term[]; isSpent: boolean } {
-  if (token.kind !== 'goods' && token.kind !== 'word') return { terms: [], isSpent: false };
-  const terms = findTerms(words, index);
-  if (terms.length > 0 && coverAll(terms, words)) return { terms, isSpent: true };
+function readToken(token: Token, folded: string, index: ProductIndex): ReadToken {
+  const words = folded.slice(token.start, token.end);
+  const isCount = COUNT_LABEL.test(folded.slice(Math.max(0, token.start - 12), token.start));
+  const found = token.kind === 'goods' || token.kind === 'word' ? findTerms(words, index) : [];
+  const terms = found.map((term): Term =>
+    isCount && term.kind === 'number' ? { ...term, kind: 'quantity', scope: 'item' } : term,
+  );
+  if (coverAll(terms, words)) return { token, words, terms, isSpent: true };
   const counts = (term: Term): boolean =>
     token.kind === 'goods' ? term.kind !== 'number' : namesProduct(term);
-  return { terms: terms.filter(counts), isSpent: false };
+  return { token, words, terms: terms.filter(counts), isSpent: false };
 }
 
-const namesProduct = (term: Term): boolean => term.kind === 'product' && term.end - term.start > 2;
+/** Remarks are the note, and so is whatever follows the goods on their line. */
+function noteTokens(read: readonly ReadToken[]): Token[] {
+  let goodsEnd = -Infinity;
+  return read.flatMap(({ token, words, isSpent }) => {
+    const trailsGoods = token.gap < GAPS.line && token.start - goodsEnd < 3;
+    if (token.kind === 'goods' || trailsGoods) goodsEnd = token.end;
+    const isNote =
+      token.kind === 'remark' || token.kind === 'goods' || (trailsGoods && !isChatter(words));
+    return isNote && !isSpent ? [token] : [];
+  });
+}
+
+/** "M或者L" and "红色改成蓝色" are one item, and the reseller picks which. */
+function asOneQuestion(items: readonly GoodsItem[]): GoodsItem {
+  const shared = <Value>(values: Value[]): Value | null =>
+    new Set(values).size === 1 ? (values[0] ?? null) : null;
+  const productId = shared(items.map((item) => item.productId));
+  const products = items.flatMap((item) => item.productId ?? item.productCandidates);
+  return {
+    productId,
+    skuId: null,
+    quantity: shared(items.map((item) => item.quantity)),
+    productCandidates: productId ? [] : [...new Set(products)],
+    skuCandidates: [...new Set(items.flatMap((item) => item.skuId ?? item.skuCandidates))],
+  };
+}
 
 function readOrder(
   { recipient, leftover }: Person,
@@ -56,36 +98,40 @@ function readOrder(
   index: ProductIndex,
   unnamed: readonly IndexedProduct[],
 ): PastedOrder {
-  const read = leftover.map((token) => {
-    const words = text.folded.slice(token.start, token.end);
-    return { token, words, ...termsIn(token, words, index) };
-  });
-  const wishes = sortIntoWishes(read.flatMap(({ terms }) => terms));
-  // A count that ran into the room number (3栋2012件) could not be cut from it.
-  if (/\d件$/.test(recipient.detail)) for (const wish of wishes) wish.quantity ??= null;
+  const read = leftover.map((token) => readToken(token, text.folded, index));
+  const terms = read.flatMap((each) => each.terms);
+  const isCounted = terms.some(({ kind }) => kind === 'quantity');
+  const oddNumbers = terms.filter(
+    (term) => term.kind === 'number' && (isCounted || term.count > MOST_BARE_COUNT),
+  );
+  const wishes = sortIntoWishes(terms.filter((term) => !oddNumbers.includes(term)));
+  for (const wish of wishes) {
+    if (oddNumbers.length > 0 || COUNT_IN_DETAIL.test(recipient.detail)) wish.quantity ??= null;
+    if (CANCELLED.test(recipient.leftover)) wish.quantity = null;
+  }
 
   // A colour asked of a product that has none is for the merchant to read.
-  const unoffered = new Set<unknown>(
-    wishes.flatMap(({ products, choices }) =>
-      choices.filter((choice) => !(products ?? unnamed).some((product) => offers(product, choice))),
-    ),
+  const unoffered = wishes.flatMap(({ products, choices }) =>
+    choices.filter((choice) => !(products ?? unnamed).some((product) => offers(product, choice))),
   );
+  const unused = new Set<object>([...oddNumbers, ...unoffered]);
+  for (const each of read) each.isSpent &&= !each.terms.some((term) => unused.has(term));
+  const note = noteTokens(read);
+  const rest = read.filter(({ token, isSpent }) => !isSpent && !note.includes(token));
 
-  const note: Token[] = [];
-  const rest: Token[] = [];
-  read.forEach(({ token, words, terms, isSpent }, at) => {
-    if (isSpent && !terms.some((term) => unoffered.has(term))) return;
-    const before = leftover[at - 1];
-    const trailsGoods =
-      before?.kind === 'goods' && token.gap < GAPS.line && token.start - before.end < 3;
-    const isNote =
-      token.kind === 'remark' || token.kind === 'goods' || (trailsGoods && !isChatter(words));
-    (isNote ? note : rest).push(token);
-  });
-
+  const items = wishes.map((wish) => matchWish(wish, unnamed));
+  const isUndecided = read.some(
+    ({ token, words }) => token.kind !== 'remark' && UNDECIDED.test(words),
+  );
   return {
-    recipient: { ...recipient, leftover: joinTokens(rest, text) },
-    items: wishes.map((wish) => matchWish(wish, unnamed)),
+    recipient: {
+      ...recipient,
+      leftover: joinTokens(
+        rest.map(({ token }) => token),
+        text,
+      ),
+    },
+    items: isUndecided && items.length > 1 ? [asOneQuestion(items)] : items,
     note: joinTokens(note, text),
   };
 }

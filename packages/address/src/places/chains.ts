@@ -9,6 +9,7 @@ import {
 } from '../data/region-table';
 import type { Span } from '../text/normalise';
 import { anyOf, isBreak, matchAt } from '../text/patterns';
+import { COMMON_SURNAMES } from '../words/name-characters';
 import { chineseMentionsAt } from './chinese-mentions';
 import { hasRank, type Mention, WEIGHTS } from './mention';
 import { romanisedMentionsAt } from './romanised-mentions';
@@ -111,8 +112,16 @@ function distinct(attempts: Attempt[]): Attempt[] {
     .filter((attempt, index) => attempts.findIndex((other) => same(attempt, other)) === index);
 }
 
+/** In 王海南海口市, 海南 is a given name. */
+const followsSurname = (text: string, position: number): boolean =>
+  position > 0 &&
+  COMMON_SURNAMES.includes(text.charAt(position - 1)) &&
+  isBreak(text[position - 2]);
+
 function chainAt(text: string, start: number): Chain | null {
-  let attempts = mentionsAt(text, start).map(begin);
+  let attempts = mentionsAt(text, start)
+    .filter((mention) => hasRank(mention) || !followsSurname(text, start))
+    .map(begin);
   let best: Chain | null = null;
   for (let length = 1; attempts.length > 0 && length <= MOST_MENTIONS; length++) {
     const longer: Attempt[] = [];

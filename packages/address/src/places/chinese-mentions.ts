@@ -26,7 +26,7 @@ const PEOPLES = `(?:(?:(?![省市区县州])[${HAN}]){0,12}?自治|[${HAN}]{1,3}
 /** The ranks that people give to a province, a city and a district. 市场 is a market. */
 const RANKS = [
   new RegExp(`省|市(?!场)|特区|${PEOPLES}区`, 'y'),
-  new RegExp(`市(?!场)|地区|盟|${PEOPLES}州`, 'y'),
+  new RegExp(`市区(?![政委])|市辖区|市(?!场)|地区|盟|${PEOPLES}州`, 'y'),
   new RegExp(`市(?!场)|新区|${PEOPLES}[区县旗]`, 'y'),
 ];
 const TOWN_RANK = /街道(?:办事处)?|[镇区]/y;
@@ -60,7 +60,7 @@ function mentionsOf(region: RegionNode, text: string, start: number): Mention[] 
   const addShort = (name: string): void => {
     const ranks = isTown(region) ? TOWN_RANK : RANKS[region.level];
     const rank = ranks && matchAt(ranks, text, start + name.length);
-    if (rank) add(name + rank, 'reranked');
+    if (rank) add(name + rank, (name + rank).startsWith(region.name) ? 'full' : 'reranked');
     add(name, 'short');
   };
 

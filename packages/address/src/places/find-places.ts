@@ -1,4 +1,4 @@
-import { CITY, contains, DISTRICT, PROVINCE, type RegionNode } from '../data/region-table';
+import { contains, DISTRICT, PROVINCE, type RegionNode } from '../data/region-table';
 import { BREAKS, isBreak } from '../text/patterns';
 import { type Chain, findChains, SURE } from './chains';
 
@@ -23,7 +23,9 @@ function settleDispute(first: Chain, second: Chain): Chain {
   );
   // Counties get moved between cities, and people go on writing the old one.
   const hasMoved =
-    outer?.level === CITY &&
+    outer !== undefined &&
+    outer.level !== PROVINCE &&
+    /[市州盟]$|地区$/.test(outer.name) &&
     rivals.length === 1 &&
     rivals.every(({ level, name }) => level === DISTRICT && !name.endsWith('区'));
   if (hasMoved) return { ...second, start: first.start, readings: rivals };

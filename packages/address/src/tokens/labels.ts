@@ -33,21 +33,21 @@ const LABELS: readonly [LabelField, RegExp][] = [
     'phone',
     label(
       `(?:${RECEIVING}|备用|虚拟|隐私)${PHONE} 手机号码? 电话号码`,
-      '(?:移动|固定)?电话 手机 座机 固话 号码 虚拟号 (?:mobile|cell|tele)?\\s?phone(?:\\s(?:number|no))? mobile tel mob',
+      '(?:移动|固定)?电\\s{0,4}话 手\\s{0,4}机 座机 固话 号码 虚拟号 (?:mobile|cell|tele)?\\s?phone(?:\\s(?:number|no))? mobile tel mob',
     ),
   ],
   [
     'address',
     label(
       `(?:${RECEIVING}|详细|具体|邮寄|快递|送货|配送|家庭|发货|收获|我家?的?|新的?(?<![${HAN}].))?(?:详细)?地址 所在地区? 省市区县?(?=[ :])`,
-      '住址 (?:shipping\\s|delivery\\s)?address addr',
+      '[地住]\\s{0,4}址 add(?=:) (?:shipping\\s|delivery\\s)?address addr',
     ),
   ],
   [
     'name',
     label(
       `${RECEIVING}?(?:姓名|名字叫?) (?:收[货件获]|联系|签收|取件)人(?:名称)?(?!信息)`,
-      '(?:full\\s)?name recipient receiver consignee contact attn',
+      '(?:full\\s)?name 姓\\s{1,4}名 收\\s[货件]\\s人 recipient receiver consignee contact attn',
     ),
   ],
   [

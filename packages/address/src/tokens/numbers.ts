@@ -1,4 +1,5 @@
-import { anyOf, HAN } from '../text/patterns';
+import { anyOf, BREAKS, HAN } from '../text/patterns';
+import { nameLikeness } from '../words/likeness';
 import type { Scanner } from './scanner';
 import type { Meaning } from './token';
 
@@ -25,7 +26,10 @@ const MOBILES = [
   mobile(APART, `${USUAL_GROUPS}|\\(1[3-9]\\d\\) ?\\d{4}[ -]?\\d{4}`),
   // Run on from a room number: 3栋150213800001234.
   mobile('(?<=(?:[路街巷弄号栋幢座楼层元园苑区厦场村]|\\d[-#]|[^a-z][a-h])\\d{1,5})', USUAL_GROUPS),
-  mobile(APART, '(?=(?:\\d{2,8}[ -]){1,3}\\d{3})1[3-9](?:[ -]?\\d){9}(?![号栋幢室楼])'),
+  mobile(
+    APART,
+    '(?=(?:\\d{2,8}[ -]){1,3}\\d{3}|(?:\\d ){10})1[3-9](?:[ -]?\\d){9}(?![号栋幢室楼])',
+  ),
 ];
 
 const UNUSABLE_PHONE = new RegExp(
@@ -47,6 +51,23 @@ const LOOSE_EXTENSION = new RegExp(
   'g',
 );
 
+const MARKED_DIGITS = new RegExp(`\\((\\d{4})\\)|(?<=[${HAN}])[#-](\\d{4})(?![^${BREAKS}])`, 'g');
+
+/** (1502) is a room after an address, but an extension after a name and wherever it then recurs. */
+function claimExtensionsAfterNames(scanner: Scanner): void {
+  let extension = '';
+  scanner.claim(MARKED_DIGITS, ({ 1: bracketed, 2: marked, index, input }) => {
+    const digits = bracketed ?? marked ?? '';
+    const word =
+      input
+        .slice(Math.max(0, index - 5), index)
+        .split(/[^\u3400-\u9fff]/)
+        .at(-1) ?? '';
+    if (nameLikeness(word) >= 2.5) extension = digits;
+    return digits === extension ? { kind: 'extension', extension } : null;
+  });
+}
+
 export function claimNumbers(scanner: Scanner): void {
   scanner.claim(LABELLED_NUMBER, { kind: 'aside' });
   scanner.claim(ID_NUMBER, { kind: 'aside' });
@@ -62,4 +83,5 @@ export function claimNumbers(scanner: Scanner): void {
     kind: 'extension',
     extension: text.replace(/\D/g, ''),
   }));
+  claimExtensionsAfterNames(scanner);
 }

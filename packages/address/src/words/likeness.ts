@@ -34,7 +34,7 @@ export function detailLikeness(word: string): number {
 const CHATTER = new RegExp(
   `^${anyOf(`
     亲亲?$ 亲爱的 [你您]好 哈喽 在[吗么不] 好[的滴哒嘞]?$ 好的 嗯 哦 收到 谢谢 多谢 感谢 辛苦 老板娘?$ 宝[子贝宝]?$ 姐妹$ 美女$
-    [我你这那请帮再还另已共] 要 麻烦 以[上下] 如下 下面 [今明昨]天 新?订单 下单 换个 改[成为一] 中国$ 默认$ [寄发送][到往至这]
+    [我你这那请帮再还另已共] 要 麻烦 以[上下] 如下 下面 [今明昨]天 新?订单 下单 换个 改[成为一] 中国$ 默认$ 备用 或者?$ 打不通 [寄发送][到往至这]
     (?:hi|hello|thanks?|ok|please|pls|china|prc|p\\.?r\\.?\\s?china)\\b`)}|` +
     anyOf(
       '[吗呢吧啦哦哈呀了]$ 接龙 名单 发货 包邮 快递 付款 转账 一下 这[个里] 不是 同号 同上 信息 合计 元$ 复制',
@@ -68,7 +68,8 @@ export function isPersonalName(word: string): boolean {
 }
 
 function chineseNameLikeness(word: string): number {
-  if (PLACE_ENDING.test(word)) return word.length < 4 && surnameLength(word) > 0 ? 1.2 : 0.4;
+  if (PLACE_ENDING.test(word))
+    return /^..?[园苑城楼科]$/.test(word) && surnameLength(word) > 0 ? 1.2 : 0.3;
   const surname = surnameLength(word);
   if (surname > 0 && word.length - surname <= 2) return 2.5;
   if (word.length < 4)
