@@ -20,7 +20,16 @@ export function shortNameOf(name: string): string {
   return (AUTONOMOUS.exec(name) ?? ORDINARY.exec(name))?.[1] ?? name;
 }
 
+const ZONE_KINDS: [RegExp, string][] = [
+  [/高(?:新|技术).*区$/, 'High Tech Zone'],
+  [/(?:经济.*|开发)区$/, 'Development Zone'],
+  [/(?:工业|产业)?园区$/, 'Industrial Park'],
+];
+
 export function romanise(shortName: string): string {
+  for (const [kind, english] of ZONE_KINDS) {
+    if (kind.test(shortName)) return `${romanise(shortName.replace(kind, ''))} ${english}`.trim();
+  }
   const spelt =
     READINGS[shortName] ??
     pinyin(shortName, { toneType: 'none', type: 'array' })

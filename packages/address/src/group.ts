@@ -12,7 +12,7 @@ const WORTH = { phone: 3, place: 3, detailAlone: 0.5, name: 2, goods: 0.3, detai
 const COST_OF_PERSON = 4.5;
 /** Less than a cut at a list's number gains, so that a title or another's chatter stands apart. */
 const COST_OF_CHATTER = 2;
-const CLASH = { phone: 1.4, wholeAddress: 4, place: 1, nameLabel: 3 };
+const CLASH = { phone: 1.4, wholeAddress: 4, sameRegion: 1.4, place: 1, nameLabel: 3 };
 
 const CUT_AT_ENTRY = 3;
 const CUT_AT_MESSAGE = 1;
@@ -27,6 +27,7 @@ class Tally {
   private asName = 0;
   private hasNameLabel = false;
   private hasDetail = false;
+  private hasHouseNumber = false;
   private hasGoods = false;
   private isBesidePhone = false;
 
@@ -44,6 +45,7 @@ class Tally {
     } else if (token.kind === 'word') {
       this.asName = Math.max(this.asName, token.asName);
       this.hasDetail ||= token.asDetail === 2;
+      this.hasHouseNumber ||= token.asDetail === 2 && token.hasDigit;
       if (token.asName >= 2 || token.asDetail === 2) this.isBesidePhone = false;
     } else if (isLabel(token, 'name')) {
       if (this.hasNameLabel) this.clash += CLASH.nameLabel;
@@ -54,7 +56,7 @@ class Tally {
 
   private clashOfPlaces(first: TokenOf<'place'>, second: TokenOf<'place'>): number {
     const isRepeat = agreed(first.chain.readings, second.chain.readings).length > 0;
-    if (isRepeat) return this.hasDetail ? CLASH.place : 0;
+    if (isRepeat) return this.hasHouseNumber ? CLASH.sameRegion : 0;
     return second.chain.weight >= WHOLE_ADDRESS && this.hasDetail
       ? CLASH.wholeAddress
       : CLASH.place;

@@ -1,3 +1,4 @@
+import { DITTO } from './fields/detail';
 import { type Person, readPerson } from './fields/read-person';
 import type { ProductIndex } from './goods/product-index';
 import { groupByPerson } from './group';
@@ -19,7 +20,7 @@ export interface ReadPaste {
 /** 地址同上 means the address of the person before. */
 function withDitto(person: Person, before: Person | undefined): Person {
   const { recipient } = person;
-  if (!before || recipient.province || recipient.detail || !recipient.leftover.includes('同上'))
+  if (!before || recipient.province || recipient.detail || !recipient.leftover.includes(DITTO))
     return person;
   const { province, city, district, detail, missing, candidates } = before.recipient;
   const isOwn = (field: string): boolean => field === 'name' || field === 'phone';

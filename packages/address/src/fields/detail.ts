@@ -1,16 +1,33 @@
 import type { Spellings } from '../text/normalise';
 import { GAPS, isLabel, type Token, type TokenOf } from '../tokens/token';
-import { isChatter } from '../words/likeness';
+import { isChatter, isMerchandise } from '../words/likeness';
 
-const GARMENT = /(?:[裙裤衣衫鞋靴袜帽恤]|外套)子?$/;
+/** Written in place of an address that is the same as the one before. */
+export const DITTO = '同上';
+
+export const isDetail = (token: Token | undefined): boolean =>
+  token?.kind === 'word' && token.asDetail === 2;
+
+/** Whether more of one address stands on both sides of a word, as in 浦东新区 张江 高科 1号楼. */
+export function isInsideAddress(index: number, tokens: readonly Token[]): boolean {
+  const isJoined = (token: Token | undefined): boolean =>
+    token?.kind === 'word' && token.gap < GAPS.stop;
+  let [first, last] = [index, index];
+  while (isJoined(tokens[first]) && first > 0) first--;
+  while (isJoined(tokens[last + 1])) last++;
+  return (
+    tokens.slice(first, index).some((token) => token.kind === 'place' || isDetail(token)) &&
+    tokens.slice(index + 1, last + 1).some(isDetail)
+  );
+}
 
 /** Whether a word carries on the address that the token before it is part of. */
 function carriesOn(word: TokenOf<'word'>, text: string, opensDetail: boolean): boolean {
-  if (word.gap === GAPS.none && !opensDetail) return true;
+  if (word.gap === GAPS.none) return true;
   if (word.asDetail < 2 && isChatter(text)) return false;
   if (opensDetail) return true;
   if (word.gap >= GAPS.stop) return word.asDetail > 0;
-  return word.asName < 3 && !GARMENT.test(text);
+  return word.asName < 3 && !isMerchandise(text);
 }
 
 /** The tokens of the detail: what follows the region, and whatever else can only be an address. */
@@ -31,11 +48,12 @@ export function chooseDetail(
       const text = folded.slice(token.start, token.end);
       const opensDetail = detail.length === 0 || isLabel(tokens[index - 1], 'address');
       // Once the house has its number, a small one in a column or on a line of its own counts goods.
-      const hasNumber = detail.some(({ start, end }) => /\d/.test(folded.slice(start, end)));
+      const hasNumber = detail.some((part) => part.kind === 'word' && part.hasDigit);
       const isCount = hasNumber && token.gap >= GAPS.stop && /^\d\d?$/.test(text);
       const isPartOfOther = token.gap === GAPS.none && tokens[index - 1]?.kind === 'place';
       isInAddress = isInAddress
-        ? carriesOn(token, text, opensDetail) && !isCount
+        ? (carriesOn(token, text, opensDetail) && !isCount && text !== DITTO) ||
+          isInsideAddress(index, tokens)
         : token.asDetail === 2 && !isPartOfOther && !isChatter(text);
     } else isInAddress &&= token.kind === 'place' && token.gap < GAPS.line;
     if (isInAddress) detail.push(token);

@@ -2,6 +2,7 @@ import type { Span, Spellings } from '../text/normalise';
 import { GAPS, isLabel, isPhoneLike, type Token, type TokenOf } from '../tokens/token';
 import { RECEIVES } from '../words/attached-names';
 import { isChatter, NAME_LENGTH, nameLikeness } from '../words/likeness';
+import { isDetail, isInsideAddress } from './detail';
 
 export interface ChosenName {
   name: string;
@@ -15,6 +16,7 @@ const EVIDENCE = {
   addressed: 1.5,
   beforePhone: 0.9,
   afterPhone: 0.5,
+  besideAddress: 0.4,
   opensDetail: -1.4,
   amidDetail: -1.2,
 };
@@ -49,12 +51,13 @@ function scoreWord(word: TokenOf<'word'>, tokens: readonly Token[], text: string
   if (isLabel(label, 'addressee') || RECEIVES.test(text)) score += EVIDENCE.addressed;
   if (isPhoneLike(after)) score += EVIDENCE.beforePhone;
   else if (isPhoneLike(before)) score += EVIDENCE.afterPhone;
-  const isDetail = (token: Token | undefined): boolean =>
-    token?.kind === 'word' && token.asDetail === 2;
+  else if (after?.kind === 'place' || (!after && isDetail(before) && word.gap > GAPS.space)) {
+    score += fields.some(isPhoneLike) ? EVIDENCE.besideAddress : 0;
+  }
   const followsRegion =
     before?.kind === 'place' && !fields.slice(0, fields.indexOf(word)).some(isDetail);
   if (followsRegion || isLabel(label, 'address')) score += EVIDENCE.opensDetail;
-  if ((followsRegion || isDetail(before)) && isDetail(after)) score += EVIDENCE.amidDetail;
+  if (isInsideAddress(tokens.indexOf(word), tokens)) score += EVIDENCE.amidDetail;
   return score;
 }
 
@@ -75,7 +78,7 @@ export function chooseName(tokens: readonly Token[], { plain, folded }: Spelling
     const name = plain
       .slice(start, end)
       .replace(RECEIVES, '')
-      .replace(/(?<=[^ -~]) +/g, '');
+      .replace(/(?<=[\u3400-\u9fff]) +/g, '');
     const fits = name.length >= NAME_LENGTH.min && name.length <= NAME_LENGTH.max;
     if (score > 0 && fits) options.push({ token, name, score });
   }

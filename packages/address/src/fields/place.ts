@@ -1,5 +1,6 @@
 import type { RegionNode } from '../data/region-table';
 import { agreed } from '../places/find-places';
+import { WEIGHTS } from '../places/mention';
 import { GAPS, isLabel, ofKind, type Token, type TokenOf } from '../tokens/token';
 
 export interface ChosenPlace {
@@ -20,10 +21,12 @@ function withOpening(tokens: readonly Token[]): readonly Token[] {
     if (!word.opening || isLabel(tokens[index - 1], 'name')) return 0;
     if (isLabel(tokens[index - 1], 'address')) return 5;
     if (word.opening.end < word.end) {
-      return word.asDetail === 2 || (hasPhone && word.asName < 1) ? 3 : 0;
+      return word.asDetail === 2 || ((hasPhone || word.asDetail > 0) && word.asName < 1) ? 3 : 0;
     }
-    if (!isDetail(tokens[index + 1]) && !isDetail(tokens[index - 1])) return 0;
-    return word.asName < 2.5 ? 4 : 2;
+    if (isDetail(tokens[index + 1]) || isDetail(tokens[index - 1]))
+      return word.asName < 2.5 ? 4 : 2;
+    const isWellKnown = word.opening.weight > WEIGHTS.short;
+    return isWellKnown && word.asName < 2.5 ? 1 : 0;
   };
   const [word] = ofKind(tokens, 'word')
     .filter((each) => fitness(each) > 0)

@@ -2,7 +2,7 @@ import type { Recipient, RecipientField } from '../recipient';
 import type { Spellings } from '../text/normalise';
 import { isLabel, isPhoneLike, ofKind, type Token } from '../tokens/token';
 import { isChatter } from '../words/likeness';
-import { chooseDetail, joinTokens } from './detail';
+import { chooseDetail, isDetail, joinTokens } from './detail';
 import { chooseName } from './name';
 import { choosePlace } from './place';
 import { readRegion } from './region';
@@ -29,10 +29,10 @@ function isAboutSomeone(tokens: readonly Token[], hasName: boolean, folded: stri
   if (hasName && tokens.some((token) => isPhoneLike(token) || isLabel(token, 'name'))) return true;
   const words = ofKind(tokens, 'word');
   const talk = words.filter(({ start, end }) => isChatter(folded.slice(start, end)));
-  const details = words.filter((word) => word.asDetail === 2 && !talk.includes(word));
-  if (tokens.some(({ kind }) => kind === 'place')) return details.length > 0 || talk.length === 0;
+  const details = words.filter((word) => isDetail(word) && !talk.includes(word));
+  if (tokens.some(({ kind }) => kind === 'place')) return talk.length === 0 || words.some(isDetail);
   if (hasName) return details.length > 0;
-  return talk.length === 0 && details.some(({ start, end }) => /\d/.test(folded.slice(start, end)));
+  return talk.length === 0 && details.some(({ hasDigit }) => hasDigit);
 }
 
 /** Fills one person's fields from a group of tokens; null if the group is about no one. */

@@ -17,7 +17,7 @@ const REMARK = new RegExp(REMARK_OPENING, 'y');
 
 const textOf = (text: string, { start, end }: Span): string => text.slice(start, end);
 const textBefore = (text: string, { start }: Span): string =>
-  text.slice(Math.max(0, start - 4), start);
+  text.slice(Math.max(0, start - 9), start);
 
 /** A term that is rarely anything but goods: 红色, XL, 38码, 两件, an item code. */
 function isTelling(term: Term, text: string): boolean {
@@ -33,10 +33,11 @@ function canOpen(term: Term, next: Term | undefined, text: string): boolean {
   const words = textOf(text, term);
   if (term.kind === 'number' || /(?:不要|不是|别发|没有)$/.test(before)) return false;
   if (isBreak(before.at(-1))) {
-    // In "文三路 38 黑色" the number is the house's, and in "Tower M" the letter is the building's.
+    // In "文三路 38 黑色" the number is the house's, and in "Tower M" or L2 the letter is the building's.
     if (/^\d+$/.test(words) && term.kind === 'choice')
       return !/[路街巷弄道栋幢座楼元] $/.test(before);
-    return !/(?:ock|wer|ing|nit|one|oom) $/.test(before) || words.length > 1;
+    if (words.length === 1 && next?.kind === 'number' && next.start === term.end) return false;
+    return !/(?:block|tower|building|unit|zone|room) $/.test(before) || words.length > 1;
   }
   if (ASKING.test(before)) return !/就.$/.test(before);
   // Of 王丽红M only the size is sure, and 东四十条 is a street.

@@ -101,12 +101,12 @@ function readOrder(
   const read = leftover.map((token) => readToken(token, text.folded, index));
   const terms = read.flatMap((each) => each.terms);
   const isCounted = terms.some(({ kind }) => kind === 'quantity');
-  const oddNumbers = terms.filter(
-    (term) => term.kind === 'number' && (isCounted || term.count > MOST_BARE_COUNT),
+  const oddNumbers = new Set(
+    terms.filter((term) => term.kind === 'number' && (isCounted || term.count > MOST_BARE_COUNT)),
   );
-  const wishes = sortIntoWishes(terms.filter((term) => !oddNumbers.includes(term)));
+  const wishes = sortIntoWishes(terms.filter((term) => !oddNumbers.has(term)));
   for (const wish of wishes) {
-    if (oddNumbers.length > 0 || COUNT_IN_DETAIL.test(recipient.detail)) wish.quantity ??= null;
+    if (oddNumbers.size > 0 || COUNT_IN_DETAIL.test(recipient.detail)) wish.quantity ??= null;
     if (CANCELLED.test(recipient.leftover)) wish.quantity = null;
   }
 

@@ -9,7 +9,7 @@ import {
 } from '../data/region-table';
 import type { Span } from '../text/normalise';
 import { anyOf, isBreak, matchAt } from '../text/patterns';
-import { COMMON_SURNAMES } from '../words/name-characters';
+import { COMMON_SURNAMES, PINYIN_SURNAMES } from '../words/name-characters';
 import { chineseMentionsAt } from './chinese-mentions';
 import { hasRank, type Mention, WEIGHTS } from './mention';
 import { romanisedMentionsAt } from './romanised-mentions';
@@ -24,13 +24,18 @@ export interface Chain extends Span {
 /** From this weight on (a name with its rank, or two that agree) a chain is surely a place. */
 export const SURE = WEIGHTS.reranked;
 
-const MOST_MENTIONS = 12;
-const GAP = /[ \t,、/>_.·|;。+-]{0,8}(?:\n[ \t]{0,12})?[ \t]{0,12}/y;
+/** Two full names that agree are not worth reading again from inside. */
+const UNRIVALLED = 2 * WEIGHTS.full;
+const MOST_MENTIONS = 9;
+/** English addresses put the postcode between city and province. */
+const GAP = /(?: \d{6}(?=,))?[ \t,、/>_.·|;。+-]{0,8}(?:\n[ \t]{0,12})?[ \t]{0,12}/y;
 /** What address forms put where a level is missing, and ranks typed twice. */
 const FILLER = new RegExp(
   anyOf('市辖区 市辖县 (?:省|自治区)?直辖县?(?:级行政区划|级行政单位|市)? [市城郊]?区 [省市县]'),
   'y',
 );
+
+const LONE_SURNAME = new RegExp(`(?:^|[^a-z ]) ?${anyOf(PINYIN_SURNAMES)} $`);
 
 const mentionsAt = (text: string, position: number): Mention[] => {
   const character = text.charAt(position);
@@ -79,7 +84,10 @@ function extend(attempt: Attempt, mention: Mention, text: string): Attempt | nul
 
   // In 高淳 南京市 or Liu Yang Hunan, what comes before its own city or province is a person.
   const opensOutward = region.level < innermost.level && count(attempt) === 1;
-  const couldBePerson = last.form === 'syllables' || text.charAt(last.start) >= '\u3400';
+  const couldBePerson =
+    last.form === 'syllables' ||
+    text.charAt(last.start) >= '\u3400' ||
+    LONE_SURNAME.test(text.slice(Math.max(0, last.start - 12), last.start));
   if (opensOutward && !hasRank(last) && couldBePerson) return null;
 
   const weights = [...attempt.weights];
@@ -99,7 +107,9 @@ function renown({ level, path }: RegionNode): number {
 }
 
 function weigh(attempt: Attempt): number {
-  const sum = attempt.weights.reduce((total, weight) => total + weight);
+  // Where the same words fit a district and a development zone, the district is meant.
+  const discount = needsItsCity(attempt.innermost) ? -0.1 : 0;
+  const sum = attempt.weights.reduce((total, weight) => total + weight, discount);
   return Math.round(10 * (sum < SURE ? sum + renown(attempt.innermost) : sum)) / 10;
 }
 
@@ -118,7 +128,8 @@ const followsSurname = (text: string, position: number): boolean =>
   COMMON_SURNAMES.includes(text.charAt(position - 1)) &&
   isBreak(text[position - 2]);
 
-function chainAt(text: string, start: number): Chain | null {
+/** @param following The mentions after each position, as far as they have been looked up. */
+function chainAt(text: string, start: number, following: Map<number, Mention[]>): Chain | null {
   let attempts = mentionsAt(text, start)
     .filter((mention) => hasRank(mention) || !followsSurname(text, start))
     .map(begin);
@@ -127,7 +138,10 @@ function chainAt(text: string, start: number): Chain | null {
     const longer: Attempt[] = [];
     for (const attempt of attempts) {
       if (attempt.isWhole) best = better(best, attempt, start);
-      for (const mention of mentionsAfter(text, attempt.last.end)) {
+      const { end } = attempt.last;
+      const mentions = following.get(end) ?? mentionsAfter(text, end);
+      following.set(end, mentions);
+      for (const mention of mentions) {
         const extended = extend(attempt, mention, text);
         if (extended) longer.push(extended);
       }
@@ -152,12 +166,14 @@ function better(best: Chain | null, attempt: Attempt, start: number): Chain {
 /** The chains in a folded text, in order. Of two that overlap, the heavier one stays. */
 export function findChains(text: string): Chain[] {
   const chains: Chain[] = [];
+  const following = new Map<number, Mention[]>();
   for (let position = 0; position < text.length; position++) {
-    const chain = chainAt(text, position);
+    const chain = chainAt(text, position, following);
     if (!chain) continue;
     const previous = chains.at(-1);
     if (!previous || previous.end <= chain.start) chains.push(chain);
     else if (chain.weight > previous.weight) chains[chains.length - 1] = chain;
+    if (chain.weight >= UNRIVALLED) position = chain.end - 1;
   }
   return chains;
 }

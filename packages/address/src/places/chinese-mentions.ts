@@ -31,6 +31,8 @@ const RANKS = [
 ];
 const TOWN_RANK = /街道(?:办事处)?|[镇区]/y;
 
+/** 东城东四街道 is a district and its town, though it begins like the street 东城东四街. */
+const TOWN = new RegExp(`[${HAN}]{2,3}(?:街道|[镇乡])`, 'y');
 const NAMESAKE = new RegExp(
   anyOf(`
     [东西南北中]?[一二三四五六七八九十]?(?:路|街|大道|大街|公路|胡同) [东西南北中]?道 [巷弄镇乡村湾苑] 门[内外]
@@ -45,6 +47,7 @@ const LANDMARK = new RegExp(
 );
 
 function whatFollows(text: string, end: number): Mention['leadsInto'] {
+  if (matchAt(TOWN, text, end)) return null;
   if (matchAt(NAMESAKE, text, end)) return 'namesake';
   return matchAt(LANDMARK, text, end) ? 'landmark' : null;
 }

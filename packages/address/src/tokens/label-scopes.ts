@@ -45,6 +45,18 @@ export function applyLabelScopes(tokens: readonly Token[], text: string): Token[
       scoped.push({ start, end, gap, kind: 'goods' });
     } else if (token.kind === 'word' && index <= noteEnd) {
       scoped.push({ start, end, gap, kind: 'remark' });
+    } else if (token.kind === 'remark' && isLabel(tokens[index - 1], 'name') && gap < GAPS.line) {
+      // A nickname can read like a request: 收件人:请叫我女王.
+      scoped.push({
+        start,
+        end,
+        gap,
+        kind: 'word',
+        asName: 1,
+        asDetail: 0,
+        hasDigit: false,
+        opening: null,
+      });
     } else scoped.push(token);
   });
   return scoped;

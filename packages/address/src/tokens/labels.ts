@@ -33,7 +33,7 @@ const LABELS: readonly [LabelField, RegExp][] = [
     'phone',
     label(
       `(?:${RECEIVING}|备用|虚拟|隐私)${PHONE} 手机号码? 电话号码`,
-      '(?:移动|固定)?电\\s{0,4}话 手\\s{0,4}机 座机 固话 号码 虚拟号 (?:mobile|cell|tele)?\\s?phone(?:\\s(?:number|no))? mobile tel mob',
+      '(?:移动|固定)?电\\s{0,4}话 手\\s{0,4}机 座机 固话 微信 vx 号码 虚拟号 (?:mobile|cell|tele)?\\s?phone(?:\\s(?:number|no))? mobile tel mob',
     ),
   ],
   [
@@ -53,7 +53,7 @@ const LABELS: readonly [LabelField, RegExp][] = [
   [
     'addressee',
     label(
-      '收[货件]人?信息 [寄发送邮]给 我叫',
+      '收[货件]人?信息 [寄发送邮]给 我[叫是]',
       '收[货件]方? 客户 买家 (?:ship|send|deliver)\\sto to(?=:)',
     ),
   ],
@@ -66,6 +66,10 @@ const LABELS: readonly [LabelField, RegExp][] = [
     ),
   ],
 ];
+
+/** 留下姓名电话地址 asks for the fields, and labels none of them. */
+const ASKED_FOR = anyOf('姓名 名字 电话 手机号? 联系方式 (?:收货)?地址');
+const LABELS_IN_A_ROW = new RegExp(`${ASKED_FOR}(?:[ +、,/和及]?${ASKED_FOR}){1,3}`, 'g');
 
 /** Facts that a shop's order page lists beside the address, each with its value. */
 const OTHER_FACT = new RegExp(
@@ -84,6 +88,7 @@ const PART_LABEL = new RegExp(
 
 export function claimLabels(scanner: Scanner): void {
   scanner.claim(OTHER_FACT, { kind: 'aside' });
+  scanner.claim(LABELS_IN_A_ROW, { kind: 'label', field: 'addressee' });
   for (const [field, pattern] of LABELS) scanner.claim(pattern, { kind: 'label', field });
   scanner.claim(PART_LABEL, { kind: 'label', field: 'address' });
 }

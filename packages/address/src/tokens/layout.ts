@@ -1,5 +1,6 @@
 // What chats, lists and tables put around the addresses.
 import { anyOf, CLAIMED, HAN } from '../text/patterns';
+import { COMMON_SURNAMES } from '../words/name-characters';
 import type { Scanner } from './scanner';
 import type { Meaning } from './token';
 
@@ -39,6 +40,7 @@ const BULLET = new RegExp(
     `(?<![^\\s,;。])(?:第${NUMERAL}[单个位份](?:地址)?|订单 ?${NUMERAL}(?!\\d))(?::|(?=[\\s,、]))`,
     `${LINE_START}(?:[[(#]${NUMERAL}[\\]) ]|${NUMERAL} ?[.、):。](?!\\d))`,
     `${LINE_START}\\d{1,3}(?=[ \\t,]{1,4}${NOT_A_UNIT}[${HAN}${CLAIMED}])`,
+    `${LINE_START}\\d\\d?(?=${NOT_A_UNIT}[${COMMON_SURNAMES}][${HAN}]{1,2}[ ,]?${CLAIMED})`,
     `(?<=[ ;。:])(?:\\(\\d{1,3}\\)|\\d{1,3}[.、)])(?= ?${NOT_A_UNIT}[${HAN}${CLAIMED}])`,
   ].join('|'),
   'gm',

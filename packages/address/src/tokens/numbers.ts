@@ -12,7 +12,10 @@ const LABELLED_NUMBER = new RegExp(
 );
 const ID_NUMBER = /(?<!\d)\d{6}(?:19|20)\d\d[01]\d[0-3]\d{4}[\dx](?!\d)/g;
 
-const COUNTRY = '(?:\\(\\+?86\\) ?|(?:\\+ ?|00)?86[ -]{0,2})';
+const EMAIL_OR_LINK =
+  /(?<![\w.-])[\w.-]{1,64}@[\w-]{1,40}\.[a-z.]{2,12}|https?:\/\/[!-+\--~]{1,500}/g;
+
+const COUNTRY = '(?:\\(\\+?86\\) ?|(?:\\+ ?|00)?86[ -]{0,2}|0(?=1[3-9]))';
 const EXTENSION =
   '(?:(?: ?[,(]? ?(?:转|分机号?|ext\\.?)[ :]{0,2}(\\d{1,6})\\)?|(?:[-#_]|,(?=\\d{4}(?:[\\s,;]|$)))(\\d{3,5}))' +
   '(?![\\d号栋幢室楼弄]|-\\d))?';
@@ -25,10 +28,13 @@ const USUAL_GROUPS = '1[3-9]\\d[ .-]{0,3}\\d{4}[ .-]{0,3}\\d{4}';
 const MOBILES = [
   mobile(APART, `${USUAL_GROUPS}|\\(1[3-9]\\d\\) ?\\d{4}[ -]?\\d{4}`),
   // Run on from a room number: 3栋150213800001234.
-  mobile('(?<=(?:[路街巷弄号栋幢座楼层元园苑区厦场村]|\\d[-#]|[^a-z][a-h])\\d{1,5})', USUAL_GROUPS),
+  mobile(
+    `(?<=[路街道巷弄栋幢座楼层元园苑区厦场镇村][^${BREAKS}]{0,24}(?<!\\d)\\d{1,5})`,
+    USUAL_GROUPS,
+  ),
   mobile(
     APART,
-    '(?=(?:\\d{2,8}[ -]){1,3}\\d{3}|(?:\\d ){10})1[3-9](?:[ -]?\\d){9}(?![号栋幢室楼])',
+    '(?=(?:\\d{2,8}[ -]){1,3}\\d{3}|(?:\\d ){10})1 ?[3-9](?:[ -]?\\d){9}(?![号栋幢室楼])',
   ),
 ];
 
@@ -38,6 +44,8 @@ const UNUSABLE_PHONE = new RegExp(
       '1\\d\\d[ -]?[*x]{3,6}[ -]?\\d{2,4}',
       '1\\d{2,6}[*x]{4,8}',
       '(?:\\(0\\d{2,3}\\)|0\\d{2,3})[ -]?\\d{3,4}[ -]?\\d{4}(?:[-转]\\d{1,5})?',
+      '(?<![^\\s,;:话机])[2-9]\\d{6,7}(?![^\\s,;。])',
+      '\\+\\d{1,3}(?:[ -]?\\d){7,11}',
       '[48]00-?\\d{3}-?\\d{4}',
       '1\\d\\d[ -]?\\d{4}[ -]?\\d{2,6}',
     ].join('|') +
@@ -71,6 +79,7 @@ function claimExtensionsAfterNames(scanner: Scanner): void {
 export function claimNumbers(scanner: Scanner): void {
   scanner.claim(LABELLED_NUMBER, { kind: 'aside' });
   scanner.claim(ID_NUMBER, { kind: 'aside' });
+  scanner.claim(EMAIL_OR_LINK, { kind: 'aside' });
   for (const pattern of MOBILES) {
     scanner.claim(pattern, ([, digits = '', spoken, attached]): Meaning => ({
       kind: 'phone',

@@ -26,6 +26,7 @@ export type Meaning =
       asName: number;
       /** From 0 to 2. */
       asDetail: number;
+      hasDigit: boolean;
       /** A bare region name that opens the word, for when no surer place is written. */
       opening: Chain | null;
     };

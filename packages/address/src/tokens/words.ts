@@ -14,12 +14,13 @@ const WORD = new RegExp(
     // English keeps its spaces, and so does a name that is spaced out: 张 三.
     `(?=[\\d#./ -]{0,12}[a-z]{2})${LATIN}(?: ${LATIN}){1,30}${END}`,
     `[${COMMON_SURNAMES}] {1,3}[${HAN}](?: ?[${HAN}])?${END}`,
-    `[^${BREAKS}]+(?: \\(?收\\)?${END})?`,
+    `[^${BREAKS}]+(?: (?:先生|女士|小姐)${END})?(?: \\(?收\\)?${END})?`,
   ].join('|'),
   'g',
 );
 const STRAY = new RegExp(
-  `(?<![^${BREAKS}([])(?:\\d{6}|[a-z]{0,4}\\d{12,40}|(?:p\\.? ?r\\.? ?)?china(?! [a-z])|中国(?:大陆)?)(?![^${BREAKS})\\].])`,
+  `(?<=[号室])\\d{6}${END}|` +
+    `(?<![^${BREAKS}([])(?:\\d{6}|[a-z]{0,4}\\d{12,40}|(?:p\\.? ?r\\.? ?)?china(?! [a-z])|中国(?:大陆)?)(?![^${BREAKS})\\].])`,
   'g',
 );
 const LEAD_IN = /(?:帮我|麻烦|请)?(?:(?:邮?寄|发货?|送|邮)[到往至去]|[寄发]|家?住在?|的)$/;
@@ -48,6 +49,7 @@ function wordAt(text: string, span: Span, asName?: number): Token[] {
       kind: 'word',
       asName: asName ?? nameLikeness(word.replace(RECEIVES, '')),
       asDetail: detailLikeness(word),
+      hasDigit: /\d/.test(word),
       opening: null,
     }),
   ];

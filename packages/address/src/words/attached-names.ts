@@ -1,8 +1,9 @@
 // Names written with nothing between them and the address: 文三路100号张三, "1 Example Road Li Ming".
 import { HAN } from '../text/patterns';
 import { ENGLISH_PLACE_NOUN, isPersonalName, nameLikeness, surnameLength } from './likeness';
+import { COMMON_SURNAMES } from './name-characters';
 
-export interface Split {
+interface Split {
   /** Where the word comes apart. */
   at: number;
   side: 'head' | 'tail';
@@ -14,9 +15,12 @@ const LIKELY = 1.9;
 /** Only enough to be offered. */
 const POSSIBLE = 1;
 
+const ENOUGH_EVIDENCE = 3;
+const FREQUENT_SURNAMES = 110;
+
 export const RECEIVES = /[ (]{0,2}收\)?$/;
 const AFTER_NUMBER =
-  /(?:[\da-z)]|[\da-z一二三四五六七八九十](?:[号室楼栋幢层座组房户队]|单元|号楼))$/;
+  /(?:[\da-z)]|[\da-z一二三四五六七八九十](?:[号室楼栋幢层座组房户队班]|单元|号楼)|电联)$/;
 const AFTER_PLACE =
   /[路街道巷镇乡村屯庄组号楼室区苑园厂店馆院局所站场湾城府部科处口门旁厦寓库司学校心面近边柜市台行]$/;
 const SET_OFF = new RegExp(`[-/、+.(\\[_~](?=[${HAN}a-z·]{2,8}$)`);
@@ -45,11 +49,13 @@ function evidenceAt(word: string, at: number): number {
   const likeness = nameLikeness(tail);
   const ending = word.slice(Math.max(0, at - 3), at);
   const afterNumber =
-    AFTER_NUMBER.test(ending) && !/^(?:[\da-z号室楼栋幢层座组房户]|单元)/.test(tail);
-  if (likeness < 2 || (surnameLength(tail) === 0 && !afterNumber)) return 0;
-  const ofName = isPersonalName(tail) ? 2 + 0.4 * (tail.length - 2) : likeness - 1.5;
+    AFTER_NUMBER.test(ending) && !/^(?:[\da-z号室楼栋幢层座组房户班]|单元)/.test(tail);
+  if (likeness < 2 || (surnameLength(tail) === 0 && (!afterNumber || tail.length > 3))) return 0;
+  const ofName = isPersonalName(tail) ? Math.min(tail.length, 3) : likeness - 1.5;
   if (afterNumber) return ofName + 2;
-  return ofName + (AFTER_PLACE.test(ending) ? 1.2 : 0);
+  if (AFTER_PLACE.test(ending)) return ofName + 1.2;
+  // With nothing to mark the address's end, a rarer surname is more likely part of a firm's name.
+  return COMMON_SURNAMES.indexOf(tail.charAt(0)) < FREQUENT_SURNAMES ? ofName : ofName - 1;
 }
 
 /**
@@ -71,5 +77,5 @@ export function splitOffName(whole: string, meetsPhone: boolean): Split | null {
   }
   if (best.evidence === 0) return null;
   const evidence = best.evidence + (meetsPhone ? 1.2 : 0) + (word === whole ? 0 : 2);
-  return { at: best.at, side: 'tail', asName: evidence >= 3.2 ? LIKELY : POSSIBLE };
+  return { at: best.at, side: 'tail', asName: evidence >= ENOUGH_EVIDENCE ? LIKELY : POSSIBLE };
 }

@@ -6,12 +6,13 @@ import {
   GIVEN_NAME_CHARACTERS,
   PINYIN_SURNAMES,
   RARE_SURNAMES,
+  TRANSCRIPTION_CHARACTERS,
 } from './name-characters';
 
 export const NAME_LENGTH = { min: 2, max: 20 };
 
 const PLACE_NOUN = anyOf(`
-  街道 大道 胡同 小区 社区 [花家公校]园 园区 校区 新区 工业 产业园 科技园 开发区 大厦 大楼 广场 中心 公寓 公馆 别墅 宿舍 新村
+  街道 大道 胡同 小区 社区 [花家公校]园 园区 校区 新区 工业 产业园 科技园 开发区 大厦 大楼 广场 中心 公寓 公馆 别墅 宿舍 新村 [华豪雅]庭
   公司 集团 超市 商[场城店行铺] 市场 [酒饭药]店 宾馆 医院 卫生[院所室] 银行 [大中小]学 学[院校] 幼儿园 政府 派出所 驿站 快递[柜点]
   丰巢 代收点 门卫 前台 物业 保安室 传达室 对面 旁边 附近 隔壁 [路门叉]口 交汇处 [东西南北][门侧区] 单元 仓库`);
 const NUMBERED = '[\\d一二三四五六七八九十a-z](?:[号栋幢室楼层座弄组排期巷队社房#]|单元)|\\d-\\d';
@@ -23,7 +24,8 @@ const SURE_DETAIL = new RegExp(
   `${NUMBERED}|${PLACE_NOUN}|..[路街巷镇乡村].|...[路街巷镇乡村苑厂店]|[路街巷弄园苑区]\\d|` +
     `\\b${ENGLISH_PLACE_NOUN}\\b|\\d.{2,30}(?:lu|jie)\\b|(?:lu|jie) ?\\d|\\d ?hao\\b`,
 );
-const PLACE_ENDING = /[路街巷镇乡村屯庄组号楼室区苑园厂店馆院局所站场寨湾城府部科处口门旁厦寓库]$/;
+const PLACE_ENDING =
+  /[路街巷镇乡村屯庄组号楼室区苑园厂店馆院局所站场寨湾城府部科处口门旁厦寓库畈坝沟垸埭]$/;
 
 /** 2 for what can only be part of an address, 1 for what could be, else 0. */
 export function detailLikeness(word: string): number {
@@ -34,14 +36,20 @@ export function detailLikeness(word: string): number {
 const CHATTER = new RegExp(
   `^${anyOf(`
     亲亲?$ 亲爱的 [你您]好 哈喽 在[吗么不] 好[的滴哒嘞]?$ 好的 嗯 哦 收到 谢谢 多谢 感谢 辛苦 老板娘?$ 宝[子贝宝]?$ 姐妹$ 美女$
-    [我你这那请帮再还另已共] 要 麻烦 以[上下] 如下 下面 [今明昨]天 新?订单 下单 换个 改[成为一] 中国$ 默认$ 备用 或者?$ 打不通 [寄发送][到往至这]
+    [我你这那请帮再还另已共] 要 麻烦 以[上下] 如下 下面 [今明昨]天 新?订单 下单 换个 改[成为一] 中国$ (?:默认|公司|学校)$ 一个$ 老样子 快点 速度 备用 或者?$ 打不通 [寄发送][到往至这]
     (?:hi|hello|thanks?|ok|please|pls|china|prc|p\\.?r\\.?\\s?china)\\b`)}|` +
     anyOf(
-      '[吗呢吧啦哦哈呀了]$ 接龙 名单 发货 包邮 快递 付款 转账 一下 这[个里] 不是 同号 同上 信息 合计 元$ 复制',
+      '[吗呢吧啦哦哈呀了]$ 接龙 名单 发货 包邮 快递 付款 转账 一下 这[个里] 不是 同号 同上 信息 合计 \\d元$ 复制',
     ),
 );
 
 export const isChatter = (word: string): boolean => CHATTER.test(word) && !isPersonalName(word);
+
+/** Goods that no product list has named: 牛仔裤, 草莓2斤. */
+export const isMerchandise = (word: string): boolean =>
+  /(?:[裙裤衣衫鞋靴袜帽恤]子?|外套|[\d一两二三四五六七八九十半](?:公?斤|[箱盒袋瓶]|kg)装?)$/.test(
+    word,
+  );
 
 const TITLE = anyOf(`
   先生 女士 小姐 老师 师傅 经理 同学 医生 老板娘? 太太 阿姨 叔叔 奶奶 爷爷 妈妈 爸爸 主任 大[哥姐] 姐姐 [姐哥总妈爸叔姨工生]`);
@@ -49,6 +57,7 @@ const TITLE_ALONE = new RegExp(`^${TITLE}$`);
 const TITLED = new RegExp(`^(?:[${HAN}]{1,3}|[a-z]{1,12})${TITLE}$`);
 const CHINESE = new RegExp(`^[${HAN}\\ud840-\\ud8bf\\udc00-\\udfff]+$`);
 const DOTTED = new RegExp(`^[${HAN}]{1,9}(?:[·.][${HAN}]{1,9}){1,2}$`);
+const TRANSCRIBED = new RegExp(`^[${TRANSCRIPTION_CHARACTERS}]{3,10}$`);
 const COMPOUND_SURNAME = new RegExp(`^${anyOf(COMPOUND_SURNAMES)}`);
 const PINYIN_SURNAME = new RegExp(`^${anyOf(PINYIN_SURNAMES)}\\b|\\b${anyOf(PINYIN_SURNAMES)}$`);
 
@@ -57,11 +66,15 @@ export function surnameLength(word: string): number {
   return COMMON_SURNAMES.includes(word.charAt(0)) ? 1 : 0;
 }
 
+/** Parts of addresses that are spelt with the characters of names. */
+const NOT_A_NAME = /^单元|(?:[一二三四五六七九]栋|[华豪雅]庭|中心)$/;
+
 /** A usual surname with a usual given name or a title. */
 export function isPersonalName(word: string): boolean {
   const surname = surnameLength(word);
   const given = word.slice(surname);
-  if (surname === 0 || given.length === 0 || given.length > 2) return false;
+  if (surname === 0 || given.length === 0 || given.length > 2 || NOT_A_NAME.test(word))
+    return false;
   return (
     [...given].every((each) => GIVEN_NAME_CHARACTERS.includes(each)) || TITLE_ALONE.test(given)
   );
@@ -71,7 +84,7 @@ function chineseNameLikeness(word: string): number {
   if (PLACE_ENDING.test(word))
     return /^..?[园苑城楼科]$/.test(word) && surnameLength(word) > 0 ? 1.2 : 0.3;
   const surname = surnameLength(word);
-  if (surname > 0 && word.length - surname <= 2) return 2.5;
+  if ((surname > 0 && word.length - surname <= 2) || TRANSCRIBED.test(word)) return 2.5;
   if (word.length < 4)
     return RARE_SURNAMES.includes(word.charAt(0)) || /^[小老阿]/.test(word) ? 2 : 1.5;
   return word.length === 4 && surname > 0 ? 1.5 : 0.9;
@@ -81,7 +94,7 @@ function chineseNameLikeness(word: string): number {
 export function nameLikeness(word: string): number {
   if (word.length < NAME_LENGTH.min || word.length > NAME_LENGTH.max) return 0;
   if (isPersonalName(word)) return 3;
-  if (CHATTER.test(word) || SURE_DETAIL.test(word)) return 0;
+  if (CHATTER.test(word) || SURE_DETAIL.test(word) || isMerchandise(word)) return 0;
   if (DOTTED.test(word)) return 3;
   if (TITLED.test(word)) return 2.2;
   if (CHINESE.test(word)) return chineseNameLikeness(word);

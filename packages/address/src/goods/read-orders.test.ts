@@ -1,0 +1,192 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { indexProducts } from './product-index';
+import { readGoodsCells } from './read-goods-cells';
+import { readOrders } from './read-orders';
+
+function product(id, title, itemCode, attrs) {
+  const [[firstKey, firsts], [secondKey, seconds]] = Object.entries(attrs);
+  const skus = firsts.flatMap((first) =>
+    seconds.map((second) => ({
+      id: first + second,
+      attrs: { [firstKey]: first, [secondKey]: second },
+    })),
+  );
+  return { id, title, itemCode, skus };
+}
+
+const dress = product('dress', '法式碎花连衣裙 夏季新款', 'A102', {
+  颜色: ['红色', '雾霾蓝'],
+  尺码: ['S', 'M', 'L', 'XXL'],
+});
+const shoes = product('shoes', '真皮小白鞋', '8821', {
+  颜色: ['黑色', '米白'],
+  尺码: ['37', '38'],
+});
+const nuts = product('nuts', '每日坚果礼盒', null, {
+  口味: ['原味', '焦糖味'],
+  规格: ['500g', '1kg'],
+});
+const chosen = indexProducts([dress]);
+const several = indexProducts([dress, shoes, nuts]);
+
+const REST = '13800001234 杭州市西湖区文三路100号3栋201室';
+const ZHANG = { name: '张三', detail: '文三路100号3栋201室', missing: [] };
+
+const summary = (items) =>
+  items.map(({ skuId, quantity }) => `${skuId ?? '?'}×${quantity ?? '?'}`).join(' ');
+
+function only(paste, index = chosen) {
+  const { orders } = readOrders(paste, index);
+  expect(orders).toHaveLength(1);
+  return orders[0];
+}
+
+describe('for a chosen product', () => {
+  test.each([
+    [' 红色M 2件', '红色M×2', ''],
+    [' 蓝 S x1 周末送', '雾霾蓝S×1', '周末送'],
+    ['红M两件周末送', '红色M×2', '周末送'],
+    [' 我要红色的M码 十二件', '红色M×12', ''],
+    [' red 2xl 3pcs', '红色XXL×3', ''],
+    ['\t红色\tM\t2', '红色M×2', ''],
+    ['\n颜色：红色\n尺码：M\n数量：30', '红色M×30', ''],
+    ['\n备注：红色L码2件，不要放价格单', '红色L×2', '不要放价格单'],
+    [' 红色M 加绒', '红色M×1', '加绒'],
+    [' 红色M 没有红色就发蓝色', '红色M×1', '没有红色就发蓝色'],
+    [' 红色 M 2件 L 1件', '红色M×2 红色L×1', ''],
+    [' 2件红色M 1件蓝色L', '红色M×2 雾霾蓝L×1', ''],
+    [' 红色 蓝色 M 各两件', '红色M×2 雾霾蓝M×2', ''],
+    [' 红M*2 蓝L*3 共5件', '红色M×2 雾霾蓝L×3', ''],
+  ])('reads %j', (goods, items, note) => {
+    const order = only(`张三 ${REST}${goods}`);
+    expect(order).toMatchObject({ recipient: { ...ZHANG, leftover: '' }, note });
+    expect(summary(order.items)).toBe(items);
+  });
+
+  test.each(['张三红色M2件 ', '红色M 2件 张三 ', '2件红色M张三'])(
+    'takes the goods out of the name in %j',
+    (start) => {
+      const { recipient, items } = only(start + REST);
+      expect(recipient).toMatchObject(ZHANG);
+      expect(summary(items)).toBe('红色M×2');
+    },
+  );
+
+  test.each([
+    ['绿色M', ['红色M', '雾霾蓝M']],
+    ['L码', ['红色L', '雾霾蓝L']],
+    ['红色XL', ['红色S', '红色M', '红色L', '红色XXL']],
+    ['红色M或者L', ['红色M', '红色L']],
+    ['红色M 改成蓝色M', ['红色M', '雾霾蓝M']],
+  ])('asks which variant %s is', (goods, skuCandidates) => {
+    expect(only(`张三 ${REST} ${goods}`).items).toMatchObject([
+      { productId: 'dress', skuId: null, skuCandidates },
+    ]);
+  });
+
+  test.each([
+    [' 红色M 蓝色L 2件', '红色M×? 雾霾蓝L×?'],
+    [' 红M*2 蓝L*3 共6件', '红色M×? 雾霾蓝L×?'],
+    [' 红色M 128', '红色M×?'],
+    ['旁3栋2012件 红色M', '红色M×?'],
+    [' 红色M 不要了', '红色M×?'],
+  ])('asks how many %j is', (goods, items) => {
+    expect(summary(only(`张三 ${REST}${goods}`).items)).toBe(items);
+  });
+
+  test.each(['东四十条', '红色大门旁', '花果园M区4栋', '万象城 L2'])(
+    'leaves %s in the address',
+    (detail) => {
+      const { recipient, items } = only(`黄红 13800001234 北京市东城区${detail} 蓝色S`);
+      expect(recipient).toMatchObject({ name: '黄红', detail });
+      expect(summary(items)).toBe('雾霾蓝S×1');
+    },
+  );
+
+  test('a house number is never a quantity', () => {
+    const shapes = [
+      '文三路N',
+      '文三路 N',
+      '文三路N号',
+      '幸福小区3栋N',
+      '幸福小区7-N',
+      '幸福小区2单元 N',
+    ];
+    fc.assert(
+      fc.property(
+        fc.constantFrom(...shapes),
+        fc.integer({ min: 2, max: 2500 }),
+        fc.constantFrom('', ' ', '，'),
+        (shape, number, gap) => {
+          const detail = shape.replace('N', String(number));
+          const { recipient, items } = only(`张三 13800001234 杭州市西湖区${detail}${gap}红色M`);
+          expect(recipient.detail).toBe(detail);
+          expect(summary(items)).toBe('红色M×1');
+        },
+      ),
+    );
+  });
+
+  test('goods on their own lines go to the right person, before or after', () => {
+    for (const paste of [
+      `红色M\n张三 ${REST}\n蓝色L\n李四 ${REST}`,
+      `张三 ${REST}\n红色M\n李四 ${REST}\n蓝色L`,
+    ]) {
+      expect(readOrders(paste, chosen).orders.map(({ items }) => summary(items))).toEqual([
+        '红色M×1',
+        '雾霾蓝L×1',
+      ]);
+    }
+  });
+
+  test('a colour asked of a product without variants becomes the note', () => {
+    const plain = indexProducts([{ id: 'cup', title: '保温杯', skus: [{ id: 'cup', attrs: {} }] }]);
+    expect(only(`张三 ${REST} 红色 两个`, plain)).toMatchObject({
+      items: [{ skuId: 'cup', quantity: 2 }],
+      note: '红色 两个',
+    });
+  });
+});
+
+describe('among several products', () => {
+  test.each([
+    [' a102红M 2件 8821 黑38', '红色M×2 黑色38×1'],
+    ['连衣裙红色M', '红色M×1'],
+    [' 红色M 连衣裙 黑38 小白鞋', '红色M×1 黑色38×1'],
+    [' 坚果 原味500g 两盒', '原味500g×2'],
+  ])('reads %j', (goods, items) => {
+    const order = only(`张三 ${REST}${goods}`, several);
+    expect(order.recipient).toMatchObject(ZHANG);
+    expect(summary(order.items)).toBe(items);
+  });
+
+  test('a variant alone only suggests its product', () => {
+    expect(only(`张三 ${REST} 红色M`, several).items).toEqual([
+      {
+        productId: null,
+        skuId: null,
+        quantity: 1,
+        productCandidates: ['dress'],
+        skuCandidates: ['红色M'],
+      },
+    ]);
+  });
+
+  test("a list's title names the product", () => {
+    expect(summary(only(`碎花连衣裙接龙\n1. 张三 ${REST} 红M`, several).items)).toBe('红色M×1');
+  });
+});
+
+test.each([
+  [{ goods: 'A102', variant: '红色;M', quantity: '2' }, '红色M×2'],
+  [{ goods: '法式碎花连衣裙', variant: '颜色:蓝色 尺码:L', quantity: '两件' }, '雾霾蓝L×2'],
+  [{ goods: '8821', variant: '黑/38' }, '黑色38×1'],
+  [{ goods: 'a102 红色M', quantity: '3.0' }, '红色M×3'],
+  [{ goods: 'A102', variant: '红色M', quantity: '1.5' }, '红色M×?'],
+  [{ goods: 'A102', variant: '红色M 2件', quantity: '3' }, '红色M×?'],
+  [{ goods: '碎花半身裙', variant: '红色M' }, '?×1'],
+  [{ goods: 'A1023', variant: '红色M' }, '?×1'],
+])('the cells %j order %s', (cells, items) => {
+  expect(summary(readGoodsCells(cells, several))).toBe(items);
+});
