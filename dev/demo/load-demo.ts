@@ -2,10 +2,12 @@ import type { DevServer } from '../server/dev-server';
 import { loadAddresses } from './addresses';
 import { signInDemoUser } from './demo-users';
 import { loadCatalogue } from './listing';
+import { loadOrders } from './shipping';
 
 /** Fills an empty database with a small market, through the product's own endpoints. */
 export async function loadDemo(server: DevServer): Promise<void> {
   const reseller = await signInDemoUser(server, 'reseller');
-  await loadAddresses(reseller);
-  await loadCatalogue(server);
+  const { customers } = await loadAddresses(reseller);
+  const products = await loadCatalogue(server);
+  await loadOrders(server, reseller, products, customers);
 }
