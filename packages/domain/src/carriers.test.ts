@@ -26,10 +26,16 @@ test.each([
   expect(suggestCarrier(number)).toBe(carrier);
 });
 
-test.each(['', '12345', '无需物流', 'PENDING', '4.33123E+14', '13800001234', '1'.repeat(33)])(
-  '"%s" is no tracking number',
-  (text) => expect(isTrackingNumber(tidyNumber(text))).toBe(false),
-);
+test.each([
+  '',
+  '12345',
+  '无需物流',
+  'PENDING',
+  'ZTO 78123456789012',
+  '4.33123E+14',
+  '13800001234',
+  '1'.repeat(33),
+])('"%s" is no tracking number', (text) => expect(isTrackingNumber(tidyNumber(text))).toBe(false));
 
 test('gaps and letter case never change a number', () => {
   const parts = fc.array(fc.stringMatching(/^[A-Z0-9]{1,4}$/));

@@ -62,7 +62,18 @@ function firstMatch(patterns: [Carrier, RegExp][], text: string): Carrier | unde
 
 /** A tracking or order number as it is stored: upper case, without the gaps that people type. */
 export function tidyNumber(typed: string): string {
-  return typed.normalize('NFKC').replace(/[\s-]/g, '').toUpperCase();
+  const [first = '', ...others] = typed
+    .normalize('NFKC')
+    .trim()
+    .toUpperCase()
+    .split(/[\s-]+/);
+  const rest = others.join('');
+  // In "ZTO 78123456789012" the word is no part of the number. Its gap stays, so it is refused.
+  const startsWithWord =
+    /^[A-Z]+$/.test(first) &&
+    firstMatch(USUAL_NUMBERS, rest) &&
+    !firstMatch(USUAL_NUMBERS, first + rest);
+  return startsWithWord ? `${first} ${rest}` : first + rest;
 }
 
 export const MIN_TRACKING_LENGTH = 6;

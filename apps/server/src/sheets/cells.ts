@@ -15,8 +15,15 @@ const INVISIBLE = /[^\P{Cc}\s]|[\u200b\u200e\u200f\u202a-\u202e\ufeff\p{Surrogat
 /** Exporters keep long numbers as text by writing `="123"`, `'123` or `` `123 ``. */
 const KEPT_AS_TEXT = /^="(.*)"$|^['`]([\w-]+)$/;
 
+/** A phone or tracking number under a number format: 13800001234.00, or 13,800,001,234. */
+const FORMATTED_NUMBER = /^(\d{10,}|\d{1,3}(?:,\d{3}){3,})(?:\.0+)?$/;
+
 function cleanCell(cell: string): string {
-  return cell.replace(INVISIBLE, '').trim().replace(KEPT_AS_TEXT, '$1$2');
+  return cell
+    .replace(INVISIBLE, '')
+    .trim()
+    .replace(KEPT_AS_TEXT, '$1$2')
+    .replace(FORMATTED_NUMBER, (_, digits: string) => digits.replaceAll(',', ''));
 }
 
 /** Numbers the rows, cleans their cells and drops the empty ones. */

@@ -64,6 +64,17 @@ describe('text', () => {
     expect(await read(file(Buffer.from(`\ufeff${HEADER}${rows}`, 'utf16le')))).toEqual(CLEAN);
   });
 
+  test('takes a number format off a long number, and leaves a price alone', async () => {
+    const rows = await read({
+      pasted: '订单号;运单号\nH1;78123456789012.0\nH2;78,123,456,789,012\nH3;59.00',
+    });
+    expect(rows.map(({ tracking }) => tracking)).toEqual([
+      '78123456789012',
+      '78123456789012',
+      '59.00',
+    ]);
+  });
+
   test('numbers rows as the spreadsheet does', async () => {
     const rows = await readSheet({ pasted: `标题\n${HEADER}\n\nH1,"Y\nT"\nH2,YT2` }, layout);
     expect(rows.map(({ line }) => line)).toEqual([4, 5]);

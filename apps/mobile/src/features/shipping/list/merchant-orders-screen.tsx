@@ -6,6 +6,7 @@ import { useStrings } from '../../../i18n/strings';
 import { Screen } from '../../../ui/screen';
 import { SearchField } from '../../../ui/search-field';
 import { TopTabs } from '../../../ui/top-tabs';
+import { useDebounced } from '../../../ui/use-debounced';
 import { HeaderButtons } from '../../inbox/header-buttons';
 import { shippingStrings } from '../strings';
 import { BatchFooter } from './batch-footer';
@@ -17,7 +18,7 @@ export function MerchantOrdersScreen(): ReactNode {
   const t = useStrings(shippingStrings);
   const [stage, setStage] = useState<ShippingStage>('toShip');
   const [typed, setTyped] = useState('');
-  const keyword = typed.trim();
+  const keyword = useDebounced(typed.trim());
   const selection = useSelection();
   const { data: summary } = useResource('getShippingSummary', {}, { refreshOn: ['ordersChanged'] });
   const toShip = summary?.toShip ?? 0;
