@@ -5,6 +5,7 @@ import { jobs } from '@huoyuan/server/features';
 import { isRefusal } from '@huoyuan/server/kernel/refusal';
 import { closeServices, openServices, type Services } from '@huoyuan/server/kernel/services';
 import { transact } from '@huoyuan/server/kernel/work';
+import { receiveStreams } from '@huoyuan/server/live/receive-streams';
 import type { Ports } from '@huoyuan/server/ports/ports';
 import type { Settings } from '@huoyuan/server/settings';
 import type { FastifyInstance } from 'fastify';
@@ -62,6 +63,8 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     ...options.ports,
   });
   const app = await buildServer(services);
+  const rtmp = await receiveStreams(services, { host: '127.0.0.1', port: 0 });
+  settings.rtmpUrl ??= `rtmp://127.0.0.1:${rtmp.port}/live`;
 
   const server: DevServer = {
     url: '',
@@ -85,7 +88,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
       }
     },
     async close() {
-      await app.close();
+      await Promise.all([app.close(), rtmp.close()]);
       await closeServices(services);
     },
   };

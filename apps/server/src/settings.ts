@@ -5,6 +5,8 @@ export interface Settings {
   secret: string;
   /** Where phones and customers reach this server, without a trailing slash. */
   publicUrl: string;
+  /** What merchants give their encoder. Unless set, port 1935 of `publicUrl`'s host. */
+  rtmpUrl?: string;
   /** The media volume, which all processes share. */
   mediaDir: string;
   /** The addresses or ranges of the proxies whose `X-Forwarded-For` is believed. */

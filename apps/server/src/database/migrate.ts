@@ -12,6 +12,7 @@ import { orders } from './migrations/0009-orders';
 import { payments } from './migrations/0010-payments';
 import { inbox } from './migrations/0011-inbox';
 import { shipping } from './migrations/0012-shipping';
+import { live } from './migrations/0013-live';
 
 /** Run in the order of their names. A released script never changes: add another. */
 const scripts: Record<string, string> = {
@@ -27,6 +28,7 @@ const scripts: Record<string, string> = {
   '0010-payments': payments,
   '0011-inbox': inbox,
   '0012-shipping': shipping,
+  '0013-live': live,
 };
 
 function toMigration(script: string): Migration {

@@ -6,6 +6,7 @@ import type { CheckoutTables } from '../checkout/tables';
 import type { InboxTables } from '../inbox/tables';
 import type { KernelTables } from '../kernel/tables';
 import type { ListingTables } from '../listing/tables';
+import type { LiveTables } from '../live/tables';
 import type { MediaTables } from '../media/tables';
 import type { OrderTables } from '../order-state/tables';
 import type { PaymentsTables } from '../payments/tables';
@@ -24,6 +25,7 @@ export interface Tables
     InboxTables,
     KernelTables,
     ListingTables,
+    LiveTables,
     MediaTables,
     OrderTables,
     PaymentsTables,

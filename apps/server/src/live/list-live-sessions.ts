@@ -1,0 +1,30 @@
+import { PRODUCTS_PER_LIVE_CARD } from '@huoyuan/contract/endpoints/live';
+import { loadCards } from '../catalogue/product-cards';
+import { PAGE_LIMIT, toPage } from '../database/paging';
+import type { Handler } from '../kernel/handler';
+import { viewerCount } from './sessions';
+
+export const listLiveSessions: Handler<'listLiveSessions'> = async ({ db, now }, { cursor }) => {
+  let onAir = db
+    .selectFrom('liveSessions')
+    .innerJoin('merchants', 'merchants.id', 'liveSessions.merchantId')
+    .select(['liveSessions.id', 'title', 'shopName', 'likes', 'pinnedProductIds'])
+    .select(viewerCount(now).as('viewers'))
+    .where('state', '=', 'live')
+    .orderBy('liveSessions.id', 'desc')
+    .limit(PAGE_LIMIT);
+  if (cursor) onAir = onAir.where('liveSessions.id', '<', cursor);
+  const { items, nextCursor } = toPage(await onAir.execute(), (last) => last.id);
+
+  const pinnedIds = items.flatMap((session) => session.pinnedProductIds);
+  const products = await loadCards({ db, now }, pinnedIds);
+  return {
+    nextCursor,
+    items: items.map((session) => ({
+      ...session,
+      pinnedProducts: products
+        .filter((product) => session.pinnedProductIds.includes(product.id))
+        .slice(0, PRODUCTS_PER_LIVE_CARD),
+    })),
+  };
+};
