@@ -1,4 +1,5 @@
 export interface LiveRoutes {
   LiveList: undefined;
+  LiveRoom: { sessionId: string };
   GoLive: undefined;
 }

@@ -1,0 +1,66 @@
+import { SECOND } from '@huoyuan/domain/time';
+import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import Video from 'react-native-video';
+import { usePorts } from '../../../data/ports';
+import { useStrings } from '../../../i18n/strings';
+import { colors } from '../../../ui/theme';
+import { roomStrings } from './strings';
+
+// On a fast link Chromium often fails to join a live stream, and succeeds on being asked again.
+const QUICK_RETRIES = 20;
+const QUICK_RETRY_MS = 50;
+const SLOW_RETRY_MS = SECOND;
+
+const LONGEST_STALL_MS = 12 * SECOND;
+
+/** Plays a live stream. After an error, a stall or time in the background, it joins afresh. */
+export function LiveVideo({ uri }: { uri: string }): ReactNode {
+  const t = useStrings(roomStrings);
+  const { foreground } = usePorts();
+  const [attempt, setAttempt] = useState(0);
+  const [playingAttempt, setPlayingAttempt] = useState(-1);
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const position = useRef(0);
+
+  const rejoinIn = useCallback((delay: number) => {
+    clearTimeout(timer.current);
+    timer.current = setTimeout(() => setAttempt((count) => count + 1), delay);
+  }, []);
+
+  useEffect(() => {
+    position.current = 0;
+    rejoinIn(LONGEST_STALL_MS);
+    return () => clearTimeout(timer.current);
+  }, [attempt, rejoinIn]);
+
+  useEffect(() => foreground.subscribe((active) => active && rejoinIn(0)), [foreground, rejoinIn]);
+
+  return (
+    <View style={styles.frame}>
+      <Video
+        key={attempt}
+        source={{ uri }}
+        resizeMode="contain"
+        ignoreSilentSwitch="ignore"
+        onProgress={({ currentTime }) => {
+          if (currentTime === position.current) return;
+          position.current = currentTime;
+          setPlayingAttempt(attempt);
+          rejoinIn(LONGEST_STALL_MS);
+        }}
+        onError={() =>
+          rejoinIn(attempt - playingAttempt < QUICK_RETRIES ? QUICK_RETRY_MS : SLOW_RETRY_MS)
+        }
+        style={StyleSheet.absoluteFill}
+      />
+      {playingAttempt !== attempt && (
+        <ActivityIndicator aria-label={t.loadingVideo} color={colors.white} style={styles.frame} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { position: 'absolute', inset: 0, backgroundColor: colors.text },
+});

@@ -1,0 +1,47 @@
+import type { ProductCard } from '@huoyuan/contract/endpoints/catalogue';
+import { margin, percentMarkup } from '@huoyuan/domain/markup';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { usePorts } from '../../../data/ports';
+import { useStrings } from '../../../i18n/strings';
+import { Badge } from '../../../ui/badge';
+import { Icon } from '../../../ui/icon';
+import { Column, Row } from '../../../ui/layout';
+import { Picture } from '../../../ui/picture';
+import { Earn, Price } from '../../../ui/price';
+import { Text } from '../../../ui/text';
+import { Touchable } from '../../../ui/touchable';
+import { useAccount } from '../../account/use-account';
+import { roomStrings } from './strings';
+
+interface PinnedProductProps {
+  product: ProductCard;
+  onOpen: (productId: string) => void;
+}
+
+/** Product is a reseller's screen, so for the host this only shows. */
+export function PinnedProduct({ product, onOpen }: PinnedProductProps): ReactNode {
+  const t = useStrings(roomStrings);
+  const { backend } = usePorts();
+  const { role, defaultMarkupBp } = useAccount();
+  const isReseller = role === 'reseller';
+
+  return (
+    <Touchable disabled={!isReseller} onPress={() => onOpen(product.id)}>
+      <Row>
+        <Picture uri={backend.url(product.thumbnailPath)} size={52} />
+        <Column gap="none" grow>
+          <Text numberOfLines={1}>{product.title}</Text>
+          <Row wrap>
+            <Price amount={product.price} from={product.pricesDiffer} />
+            {product.soldOut && <Badge label={t.soldOut} />}
+            {!product.soldOut && isReseller && (
+              <Earn amount={margin(product.price, percentMarkup(defaultMarkupBp))} />
+            )}
+          </Row>
+        </Column>
+        {isReseller && <Icon icon={ChevronRight} size={18} color="muted" />}
+      </Row>
+    </Touchable>
+  );
+}
