@@ -27,31 +27,41 @@ export interface RegionNode {
   children: RegionNode[];
 }
 
+/** As the generator writes it: cells that are empty or `official` are left off the end. */
+export type RegionRow = [
+  level: number,
+  code: number,
+  name: string,
+  shortLength: number,
+  spellings: string[],
+  standing?: Standing,
+  formerNames?: string[],
+  nicknames?: string[],
+];
+
 const NONE: readonly string[] = [];
-const list = (cell: string | undefined): readonly string[] => (cell ? cell.split(',') : NONE);
 
 /** Every region, each before its children. Parsed on first use, to keep it out of the app's start. */
 export const allRegions = once((): readonly RegionNode[] => {
-  let previous: RegionNode[] = [];
-  return REGION_ROWS.split('\n').map((row) => {
-    const cells = row.split('|');
-    const level = Number(cells[0]);
-    const name = cells[2] ?? '';
+  const latest: RegionNode[] = [];
+  // Cells are read by index: destructuring 4,000 rows in cold code costs several milliseconds.
+  return (JSON.parse(REGION_ROWS) as RegionRow[]).map((row) => {
     const node: RegionNode = {
-      level,
-      code: cells[1] ?? '',
-      name,
-      shortName: name.slice(0, Number(cells[3])),
-      spellings: list(cells[4]),
-      standing: (cells[5] || 'official') as Standing,
-      formerNames: list(cells[6]),
-      nicknames: list(cells[7]),
-      path: previous.slice(0, level),
+      level: row[0],
+      code: String(row[1]),
+      name: row[2],
+      shortName: row[2].slice(0, row[3]),
+      spellings: row[4],
+      standing: row[5] ?? 'official',
+      formerNames: row[6] ?? NONE,
+      nicknames: row[7] ?? NONE,
+      path: [],
       children: [],
     };
-    node.path.at(-1)?.children.push(node);
-    node.path.push(node);
-    previous = node.path;
+    const parent = latest[node.level - 1];
+    parent?.children.push(node);
+    node.path = parent ? parent.path.concat(node) : [node];
+    latest[node.level] = node;
     return node;
   });
 });

@@ -13,6 +13,9 @@ export const JOINER =
 const ASKING = /(?:我?[想还再]?[要来买拍订]|发)$/;
 const ADDRESS_END =
   /(?:\d|[\d一二三四五六七八九十][号室楼栋幢层座组房]|单元|驿站|公司|小区|超市|门口)$/;
+const AWAITS_NUMBER = /(?:[路街巷弄道栋幢座楼层元厦区苑园]|block|tower|building|unit|zone|room) ?$/;
+const REFUSING = /(?:不要|不是|别发|没有|就.)$/;
+const PARTICLE = /[的款]/;
 const REMARK = new RegExp(REMARK_OPENING, 'y');
 
 const textOf = (text: string, { start, end }: Span): string => text.slice(start, end);
@@ -27,69 +30,69 @@ function isTelling(term: Term, text: string): boolean {
   return words.length > 1;
 }
 
-/** Whether a phrase can begin with this term, given what is written before it. */
-function canOpen(term: Term, next: Term | undefined, text: string): boolean {
-  const before = textBefore(text, term);
+/** Whether a phrase can begin with a term that has a space or a mark before it. */
+function opensApart(term: Term, next: Term | undefined, text: string): boolean {
   const words = textOf(text, term);
-  if (term.kind === 'number' || /(?:不要|不是|别发|没有)$/.test(before)) return false;
-  if (isBreak(before.at(-1))) {
-    // In "文三路 38 黑色" the number is the house's, and in "Tower M" or L2 the letter is the building's.
-    if (/^\d+$/.test(words) && term.kind === 'choice')
-      return !/[路街巷弄道栋幢座楼元] $/.test(before);
-    if (words.length === 1 && next?.kind === 'number' && next.start === term.end) return false;
-    return !/(?:block|tower|building|unit|zone|room) $/.test(before) || words.length > 1;
-  }
-  if (ASKING.test(before)) return !/就.$/.test(before);
-  // Of 王丽红M only the size is sure, and 东四十条 is a street.
-  if (/^[a-z]+$/.test(words) && /[红黄绿蓝紫黑白灰粉]$/.test(before)) return true;
-  if (/^[^\dx×*].?[条台包]$/.test(words) && !ADDRESS_END.test(before)) return false;
-  // Of 3栋2012件 or 7-12件, nobody can tell where the room ends.
-  if (/^\d/.test(words) && (/^\d{3}/.test(words) || /[a-z#-]$/.test(before))) return false;
-  if (term.kind === 'product') return next !== undefined && isTelling(term, text);
-  if (ADDRESS_END.test(before)) return next !== undefined || isTelling(term, text);
-  return (
-    isTelling(term, text) && (next !== undefined || /[件色码]$|^[x×*]|^\d+[个套双箱盒]/.test(words))
-  );
+  // In "文三路 38 黑色", "3栋 A102" and "Tower M", a size or an item code is where someone lives.
+  if (/^[a-z]?\d{0,5}$/.test(words) && AWAITS_NUMBER.test(textBefore(text, term))) return false;
+  const isFloor = words === 'l' && next?.kind === 'number' && next.start === term.end;
+  return !isFloor;
 }
 
-function canClose(term: Term, before: Term | undefined, length: number, text: string): boolean {
-  const endsWord = isBreak(text[term.end]) || matchAt(REMARK, text, term.end) !== undefined;
-  // L2 is a floor, while "L 2" and 红色L2 are orders.
-  if (term.kind === 'number')
-    return endsWord && (length > 2 || before?.end !== term.start || isTelling(before, text));
-  if (endsWord || (/[的款]/.test(text.charAt(term.end)) && isBreak(text[term.end + 1])))
-    return true;
+/** Whether a phrase can begin with a term that runs on from a name or an address. */
+function opensAttached(term: Term, next: Term | undefined, text: string): boolean {
+  const before = textBefore(text, term);
+  const words = textOf(text, term);
+  if (ASKING.test(before)) return true;
+  if (term.kind === 'product')
+    return next !== undefined && (term.by === 'title' ? ADDRESS_END : /室$/).test(before);
+  if (sharesDigits(before, words)) return false;
+  if (ADDRESS_END.test(before)) return next !== undefined || isTelling(term, text);
+  // 东四十条 is a street, and of 王丽红M only the size is sure.
+  if (term.kind === 'quantity') return !/^[^\dx×*].?[条台包]$/.test(words);
+  if (/^[a-z]+$/.test(words) && /[红黄绿蓝紫黑白灰粉]$/.test(before)) return true;
+  return isTelling(term, text) && (next !== undefined || /[色码]$/.test(words));
+}
+
+/** Of 3栋2012件, 7-12件 or 3栋202XL, nobody can tell where the room's number ends. */
+function sharesDigits(before: string, words: string): boolean {
+  if (/^\d+$|^\d{3}/.test(words)) return true;
+  if (/^\d\d/.test(words) && AWAITS_NUMBER.test(before)) return true;
+  return /^\d/.test(words) && /[\da-z#-]$/.test(before);
+}
+
+function canOpen(term: Term, next: Term | undefined, text: string): boolean {
+  if (term.kind === 'number' || REFUSING.test(textBefore(text, term))) return false;
+  return (isBreak(text[term.start - 1]) ? opensApart : opensAttached)(term, next, text);
+}
+
+/** Whether a phrase of this many terms can end with this one. */
+function canClose(term: Term, length: number, text: string): boolean {
+  const end = term.end + (PARTICLE.test(text.charAt(term.end)) ? 1 : 0);
+  if (isBreak(text[end]) || matchAt(REMARK, text, end)) return true;
   const isSize = term.kind === 'choice' && term.dimension === 'size';
-  return (
-    length > 1 &&
-    (term.kind === 'quantity' || (isSize && !/[\d区座栋幢楼号]/.test(text.charAt(term.end))))
-  );
+  const isClearEnd =
+    term.kind === 'quantity' || (isSize && !/[\d区座栋幢楼号]/.test(text.charAt(end)));
+  return length > 1 && isClearEnd;
 }
 
 function isGoods(terms: readonly Term[], span: Span, text: string): boolean {
   const words = textOf(text, span);
-  if (terms.some((term) => isTelling(term, text))) return !isPersonalName(words);
-  // 黄红 is someone's name; 蓝 S and 黑38 are not.
+  if (terms.some((term) => isTelling(term, text))) return true;
+  // 白白 is someone's nickname; 蓝 S and 黑38 are not.
   return terms.length > 1 ? /[ -~]/.test(words) : /^[a-z]$/.test(words);
 }
 
 /** The part of a run of neighbouring terms that is goods, if any. */
 function phraseIn(run: readonly Term[], text: string): Span | null {
-  let end = run.length;
-  const opening = (): number =>
-    run.findIndex(
-      (term, at) => at < end && canOpen(term, at + 1 < end ? run[at + 1] : undefined, text),
-    );
-  let start = opening();
-  if (start < 0) return null;
-  for (let last = run[end - 1]; last && end > start; last = run[--end - 1]) {
-    if (canClose(last, run[end - 2], end - start, text)) break;
-  }
-  start = opening();
-  const [first, last] = [run[start], run[end - 1]];
-  if (!first || !last) return null;
+  const start = run.findIndex((term, at) => canOpen(term, run[at + 1], text));
+  const opened = start < 0 ? [] : run.slice(start);
+  const length = opened.map((term, at) => canClose(term, at + 1, text)).lastIndexOf(true) + 1;
+  const terms = opened.slice(0, length);
+  const [first, last] = [terms[0], terms.at(-1)];
+  if (!first || !last || !canOpen(first, terms[1], text)) return null;
   const span = { start: first.start, end: last.end };
-  if (!isGoods(run.slice(start, end), span, text)) return null;
+  if (!isGoods(terms, span, text)) return null;
 
   const before = textBefore(text, span);
   const asking = ASKING.exec(before)?.[0] ?? '';
@@ -97,14 +100,22 @@ function phraseIn(run: readonly Term[], text: string): Span | null {
   const isOwnWord = asking.includes('要') || !isPersonalName(before.slice(-3).trim());
   return {
     start: span.start - (isOwnWord ? asking.length : 0),
-    end: span.end + (/[的款]/.test(text.charAt(span.end)) ? 1 : 0),
+    end: span.end + (PARTICLE.test(text.charAt(span.end)) ? 1 : 0),
   };
+}
+
+/** Whether a term is part of a name that stands by itself, as both characters of 黄红 are. */
+function isInName({ start, end }: Term, text: string): boolean {
+  while (end - start < 4 && !isBreak(text[start - 1])) start--;
+  while (end - start < 4 && !isBreak(text[end])) end++;
+  return isPersonalName(text.slice(start, end));
 }
 
 /** The stretches of a folded text that say what is ordered. */
 export function findGoodsPhrases(text: string, index: ProductIndex | null): Span[] {
   const runs: Term[][] = [];
   for (const term of findTerms(text, index)) {
+    if (isInName(term, text) && !isTelling(term, text)) continue;
     const run = runs.at(-1);
     if (run && JOINER.test(text.slice(run.at(-1)?.end, term.start))) run.push(term);
     else runs.push([term]);

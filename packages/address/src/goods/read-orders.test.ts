@@ -104,6 +104,11 @@ describe('for a chosen product', () => {
     },
   );
 
+  test('a name made of colours is not ordered', () => {
+    const { recipient, items } = only(`蓝色S，黄红，${REST}`);
+    expect([recipient.name, summary(items)]).toEqual(['黄红', '雾霾蓝S×1']);
+  });
+
   test('a house number is never a quantity', () => {
     const shapes = [
       '文三路N',
@@ -160,6 +165,15 @@ describe('among several products', () => {
     expect(order.recipient).toMatchObject(ZHANG);
     expect(summary(order.items)).toBe(items);
   });
+
+  test.each(['3栋A102', '3栋 A102', '3栋38', '文三路 38', '3栋202XL'])(
+    '%s is where someone lives, whatever is on sale',
+    (detail) => {
+      expect(only(`张三 13800001234 杭州市西湖区${detail} 黑色`, several).recipient.detail).toBe(
+        detail,
+      );
+    },
+  );
 
   test('a variant alone only suggests its product', () => {
     expect(only(`张三 ${REST} 红色M`, several).items).toEqual([

@@ -68,6 +68,11 @@ function begin(mention: Mention): Attempt {
   return { innermost: mention.region, weights, last: mention, isWhole };
 }
 
+function couldBePerson({ form, start }: Mention, text: string): boolean {
+  if (form === 'syllables' || text.charAt(start) >= '\u3400') return true;
+  return LONE_SURNAME.test(text.slice(Math.max(0, start - 12), start));
+}
+
 function extend(attempt: Attempt, mention: Mention, text: string): Attempt | null {
   const { innermost, last } = attempt;
   const { region } = mention;
@@ -84,11 +89,7 @@ function extend(attempt: Attempt, mention: Mention, text: string): Attempt | nul
 
   // In 高淳 南京市 or Liu Yang Hunan, what comes before its own city or province is a person.
   const opensOutward = region.level < innermost.level && count(attempt) === 1;
-  const couldBePerson =
-    last.form === 'syllables' ||
-    text.charAt(last.start) >= '\u3400' ||
-    LONE_SURNAME.test(text.slice(Math.max(0, last.start - 12), last.start));
-  if (opensOutward && !hasRank(last) && couldBePerson) return null;
+  if (opensOutward && !hasRank(last) && couldBePerson(last, text)) return null;
 
   const weights = [...attempt.weights];
   weights[region.level] = Math.max(weights[region.level] ?? 0, WEIGHTS[mention.form]);

@@ -5,13 +5,14 @@ import { anyOf, matchAt } from '../text/patterns';
 import type { Mention } from './mention';
 
 const MOST_WORDS = 4;
+const SEPARATORS = /[' ]/g;
 
 /** Regions by their letters alone. People type ü as u, v or yu. */
 const index = once(() => {
   const regions = new Map<string, RegionNode[]>();
   allRegions().forEach((region) => {
     region.spellings.forEach((spelling) => {
-      const key = spelling.toLowerCase().replace(/[' ]/g, '');
+      const key = spelling.toLowerCase().replace(SEPARATORS, '');
       if (!key.includes('ü')) addTo(regions, key, region);
       else for (const typed of ['u', 'v', 'yu']) addTo(regions, key.replace('ü', typed), region);
     });

@@ -80,14 +80,17 @@ export function claimNumbers(scanner: Scanner): void {
   scanner.claim(LABELLED_NUMBER, { kind: 'aside' });
   scanner.claim(ID_NUMBER, { kind: 'aside' });
   scanner.claim(EMAIL_OR_LINK, { kind: 'aside' });
+  // Most pastes have one plain phone, and the other patterns then need not even be compiled.
+  const hasLongNumber = (): boolean => /\d[\d ().*x-]{6}/.test(scanner.rest);
   for (const pattern of MOBILES) {
+    if (!hasLongNumber()) break;
     scanner.claim(pattern, ([, digits = '', spoken, attached]): Meaning => ({
       kind: 'phone',
       phone: digits.replace(/\D/g, ''),
       extension: spoken ?? attached ?? '',
     }));
   }
-  scanner.claim(UNUSABLE_PHONE, { kind: 'unusablePhone' });
+  if (hasLongNumber()) scanner.claim(UNUSABLE_PHONE, { kind: 'unusablePhone' });
   scanner.claim(LOOSE_EXTENSION, ([text]) => ({
     kind: 'extension',
     extension: text.replace(/\D/g, ''),
