@@ -54,7 +54,7 @@ function opensAttached(term: Term, next: Term | undefined, text: string): boolea
   return isTelling(term, text) && (next !== undefined || /[色码]$/.test(words));
 }
 
-/** Of 3栋2012件, 7-12件 or 3栋202XL, nobody can tell where the room's number ends. */
+/** Of 3栋2012件, 7-12件 or 3栋2012XL, nobody can tell where the room's number ends. */
 function sharesDigits(before: string, words: string): boolean {
   if (/^\d+$|^\d{3}/.test(words)) return true;
   if (/^\d\d/.test(words) && AWAITS_NUMBER.test(before)) return true;

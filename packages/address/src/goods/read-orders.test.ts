@@ -166,7 +166,7 @@ describe('among several products', () => {
     expect(summary(order.items)).toBe(items);
   });
 
-  test.each(['3栋A102', '3栋 A102', '3栋38', '文三路 38', '3栋202XL'])(
+  test.each(['3栋A102', '3栋 A102', '3栋38', '文三路 38', '3栋2012XL'])(
     '%s is where someone lives, whatever is on sale',
     (detail) => {
       expect(only(`张三 13800001234 杭州市西湖区${detail} 黑色`, several).recipient.detail).toBe(
