@@ -18,3 +18,16 @@ export function mergeLines(lines: readonly CartLine[]): CartLine[] {
   const twins = groupBy(lines, (line) => `${line.skuId}/${line.addressId}/${line.note}`);
   return [...twins.values()].map((same) => ({ ...same[0], qty: sumBy(same, (line) => line.qty) }));
 }
+
+/** Shares a line's units out evenly, the first recipients taking what is over. Each gets at least one. */
+export function splitLine(
+  { skuId, qty, note }: CartLine,
+  addressIds: readonly CartLine['addressId'][],
+): Omit<CartLine, 'id'>[] {
+  return addressIds.map((addressId, index) => ({
+    skuId,
+    qty: Math.max(1, Math.ceil((qty - index) / addressIds.length)),
+    addressId,
+    note,
+  }));
+}

@@ -20,6 +20,10 @@ export const cases: AccessCases = {
     const input = { lineId: line.id, skuId: line.skuId, addressIds: [line.addressId!] };
     return { caller, input, openIds: ['skuId'] };
   },
+  async changeCartVariant(world) {
+    const { caller, line } = await cartWithLine(world);
+    return { caller, input: { lineIds: [line.id], skuId: line.skuId }, openIds: ['skuId'] };
+  },
   async removeCartLines(world) {
     const { caller, line } = await cartWithLine(world);
     return { caller, input: { lineIds: [line.id] } };

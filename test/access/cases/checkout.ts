@@ -17,6 +17,10 @@ export const cases: AccessCases = {
   quoteCheckout: quotedCart,
   confirmCheckout: quotedCart,
   getCheckout: unpaidCheckout,
+  listUnpaidCheckouts: async (world) => ({
+    caller: (await unpaidCheckout(world)).caller,
+    input: {},
+  }),
   cancelCheckout: unpaidCheckout,
   startPayment: unpaidCheckout,
   confirmPayment: unpaidCheckout,

@@ -22,14 +22,28 @@ test('a line of the same SKU, recipient and note adds to the one that is there',
 test('a line is split across recipients, and keeps its id for the first', async () => {
   const { reseller, skuId } = await newSale(world);
   const addressIds = idsOf(await addRecipients(reseller, 3));
-  await reseller.call('addCartLines', { lines: [{ skuId, qty: 3 }] });
+  await reseller.call('addCartLines', { lines: [{ skuId, qty: 4 }] });
   const [{ id: lineId }] = (await reseller.call('getCart', {})).lines;
 
-  await reseller.call('changeCartLine', { lineId, qty: 1, addressIds });
+  await reseller.call('changeCartLine', { lineId, addressIds });
   const { lines, addresses } = await reseller.call('getCart', {});
-  expect(lines).toMatchObject(addressIds.map((addressId) => ({ addressId, qty: 1 })));
+  expect(lines).toMatchObject([2, 1, 1].map((qty, n) => ({ addressId: addressIds[n], qty })));
   expect(lines[0].id).toBe(lineId);
   expect(addresses).toHaveLength(3);
+});
+
+test('lines that take another variant keep their recipients, and join their twins', async () => {
+  const { reseller, product, line } = await newSale(world, { skus: [{}, {}] });
+  const skuId = product.skus[1].id;
+  const lines = [line, { ...line, note: '周末送' }, { ...line, skuId, qty: 2 }];
+  await reseller.call('addCartLines', { lines });
+  const lineIds = idsOf((await reseller.call('getCart', {})).lines).slice(0, 2);
+
+  await reseller.call('changeCartVariant', { lineIds, skuId });
+  expect((await reseller.call('getCart', {})).lines).toMatchObject([
+    { skuId, addressId: line.addressId, qty: 1, note: '周末送' },
+    { skuId, addressId: line.addressId, qty: 3, note: '' },
+  ]);
 });
 
 test('the resale price is rounded half up at her markup', async () => {

@@ -1,3 +1,4 @@
+import { splitLine } from '@huoyuan/domain/cart';
 import { unique } from '@huoyuan/domain/collections';
 import { lockUser } from '../accounts/lock-user';
 import type { Handler } from '../kernel/handler';
@@ -13,13 +14,9 @@ export const changeCartLine: Handler<'changeCartLine'> = async ({ db, caller }, 
   const [line] = await loadLines(db, user.id, { ids: [lineId] });
   if (!line) return refuse('notFound');
 
-  const copies = unique(addressIds ?? [line.addressId]).map((addressId, index) => ({
-    ...line,
-    ...changes,
-    addressId,
-    // The first copy keeps the line's id, and with it its place in the cart.
-    id: index === 0 ? lineId : undefined,
-  }));
+  const shares = splitLine({ ...line, ...changes }, unique(addressIds ?? [line.addressId]));
+  // The first share keeps the line's id, and with it its place in the cart.
+  const lines = shares.map((share, index) => ({ ...share, id: index === 0 ? lineId : undefined }));
   await removeLines(db, user, [lineId]);
-  return (await addLines(db, user, copies)) ?? {};
+  return (await addLines(db, user, lines)) ?? {};
 };

@@ -1,9 +1,10 @@
 import type { Feature } from '../kernel/feature';
 import { addCartLines } from './add-lines';
 import { changeCartLine } from './change-line';
+import { changeCartVariant } from './change-variant';
 import { getCart } from './get-cart';
 import { removeCartLines } from './remove-lines';
 
 export const cart = {
-  handlers: { getCart, addCartLines, changeCartLine, removeCartLines },
+  handlers: { getCart, addCartLines, changeCartLine, changeCartVariant, removeCartLines },
 } satisfies Feature;

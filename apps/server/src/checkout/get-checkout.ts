@@ -1,6 +1,5 @@
 import { checkoutActions, checkoutStage, paymentStateOf } from '@huoyuan/domain/checkout';
 import { idsOf, sumBy } from '@huoyuan/domain/collections';
-import { SECOND } from '@huoyuan/domain/time';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../database/database';
 import type { Handler, RefusalOf, Reply } from '../kernel/handler';
@@ -30,9 +29,8 @@ export async function describeCheckout(
     .executeTakeFirst();
   if (!checkout) return refuse('notFound');
 
-  const { tries, refunded, expiresAt } = checkout;
+  const { tries, refunded } = checkout;
   const stage = checkoutStage(checkout, now);
-  const secondsLeft = Math.ceil((expiresAt.getTime() - now.getTime()) / SECOND);
   return {
     ...checkout,
     stage,
@@ -43,7 +41,7 @@ export async function describeCheckout(
       refunded,
     }),
     providerRef: tries.find(({ state }) => state === 'paid')?.ref ?? null,
-    secondsLeft: stage === 'payable' ? secondsLeft : 0,
+    now,
     orderIds: idsOf(checkout.orders),
     actions: checkoutActions(checkout, now),
   };

@@ -42,6 +42,13 @@ const cartLineSchema = z.object({
   note: z.string(),
 });
 
+const cartSchema = z.object({
+  lines: z.array(cartLineSchema),
+  skus: z.array(cartSkuSchema),
+  addresses: z.array(addressSchema),
+});
+export type Cart = z.output<typeof cartSchema>;
+
 const newLineSchema = z.object({
   skuId: id,
   qty: quantity,
@@ -63,11 +70,7 @@ export const cartEndpoints = {
     summary: 'Her cart lines, oldest first, with the SKUs and recipients that they name',
     access: 'reseller',
     input: nothing,
-    output: z.object({
-      lines: z.array(cartLineSchema),
-      skus: z.array(cartSkuSchema),
-      addresses: z.array(addressSchema),
-    }),
+    output: cartSchema,
   }),
 
   addCartLines: command({
@@ -81,7 +84,7 @@ export const cartEndpoints = {
 
   changeCartLine: command({
     summary:
-      "Change a line's SKU, quantity or note, or give a copy of it to each of some recipients",
+      "Change a line's SKU, quantity or note, or split it across recipients, at least one unit each",
     access: 'reseller',
     input: z.object({
       lineId: id,
@@ -90,6 +93,15 @@ export const cartEndpoints = {
       note: buyerNote.optional(),
       addressIds: z.array(id).min(1).max(MAX_CART_LINES).optional(),
     }),
+    output: nothing,
+    refusals: addLinesRefusals,
+    maxBodyBytes: WHOLE_CART_BYTES,
+  }),
+
+  changeCartVariant: command({
+    summary: 'Give some lines another SKU, keeping their recipients, quantities and notes',
+    access: 'reseller',
+    input: z.object({ lineIds, skuId: id }),
     output: nothing,
     refusals: addLinesRefusals,
     maxBodyBytes: WHOLE_CART_BYTES,

@@ -9,7 +9,7 @@ import { formatYuan } from '@huoyuan/domain/money';
 import { z } from 'zod';
 import { addressSchema } from '../address';
 import { command, query } from '../endpoint';
-import { allowedUnless, cents, id, nothing, text } from '../fields';
+import { allowedUnless, cents, id, nothing, text, timestamp } from '../fields';
 import { notFound } from '../problems';
 import { addLinesRefusals, cartSkuSchema, lineIds, WHOLE_CART_BYTES } from './cart';
 
@@ -38,8 +38,9 @@ export const checkoutSchema = z.object({
   stage: z.enum(checkoutStages),
   paymentState: z.enum(paymentStates),
   providerRef: z.string().nullable(),
-  /** Until it is cancelled for want of payment, by the server's clock. */
-  secondsLeft: z.int(),
+  /** When it is cancelled for want of payment. */
+  expiresAt: timestamp,
+  now: timestamp,
   orderIds: z.array(id),
   refunded: cents,
   refundPending: cents,
@@ -109,6 +110,15 @@ export const checkoutEndpoints = {
     input: byCheckoutId,
     output: checkoutSchema,
     refusals: { notFound },
+  }),
+
+  listUnpaidCheckouts: query({
+    summary: `Her checkouts that await payment, oldest first: at most ${MAX_UNPAID_CHECKOUTS}`,
+    access: 'reseller',
+    input: nothing,
+    output: z.object({
+      checkouts: z.array(z.object({ id, total: cents, orderCount: z.int(), expiresAt: timestamp })),
+    }),
   }),
 
   cancelCheckout: command({

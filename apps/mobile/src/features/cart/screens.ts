@@ -1,1 +1,3 @@
-export const cartScreens = {};
+import { CartScreen } from './cart-screen';
+
+export const cartScreens = { Cart: CartScreen };

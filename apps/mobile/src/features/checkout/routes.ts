@@ -1,3 +1,6 @@
 export interface CheckoutRoutes {
-  Pay: { checkoutId: string };
+  /** Quotes the cart, or as much of it as one checkout holds. */
+  Checkout: undefined;
+  /** With `hasNext`, the rest of the cart is offered once this part is paid. */
+  Pay: { checkoutId: string; hasNext?: boolean };
 }

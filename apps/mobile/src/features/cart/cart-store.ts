@@ -1,0 +1,160 @@
+import type { Input, Result } from '@huoyuan/contract/calls';
+import type { Cart } from '@huoyuan/contract/endpoints/cart';
+import type { CartLine } from '@huoyuan/domain/cart';
+import { QueryObserver, type QueryObserverResult } from '@tanstack/react-query';
+import { action, computed, makeObservable, observableRef } from 'mobx';
+import type { AnyProblem } from '../../data/problem-text';
+import { type QueryKey, refreshQueries, valueOf } from '../../data/queries';
+import type { UserScope } from '../../data/user-scope';
+import { type CartView, viewOf } from './cart-view';
+
+const queryKey: QueryKey = ['getCart', 'resource', {}];
+
+export type CartResult = Result<'addCartLines'>;
+
+/** A new quantity for some lines, which the server has yet to accept. Zero removes them. */
+interface Edit {
+  lineIds: ReadonlySet<string>;
+  qty: number;
+}
+
+/**
+ * Her cart. What the server last said is changed only by the server's answers; quantities and
+ * removals that are under way are laid over it, so that they show at once and vanish if they fail.
+ */
+export class CartStore {
+  private loaded: QueryObserverResult<Cart>;
+  private edits: readonly Edit[] = [];
+  private lastChange: Promise<unknown> = Promise.resolve();
+  private readonly scope: UserScope;
+  private readonly query: QueryObserver<Cart>;
+
+  constructor(scope: UserScope) {
+    this.scope = scope;
+    // As a query, it is kept for offline starts and follows every other feature's commands.
+    this.query = new QueryObserver<Cart>(scope.queries, {
+      queryKey,
+      queryFn: async () => valueOf(await scope.api('getCart', {})),
+      gcTime: Infinity,
+      meta: { offline: true },
+    });
+    this.loaded = this.query.getCurrentResult();
+    makeObservable<this, 'loaded' | 'edits' | 'saved' | 'setLoaded' | 'setEdits'>(this, {
+      loaded: observableRef,
+      edits: observableRef,
+      saved: computed,
+      lines: computed,
+      count: computed,
+      view: computed,
+      problem: computed,
+      isSaving: computed,
+      setLoaded: action,
+      setEdits: action,
+    });
+    scope.onClose(this.query.subscribe((loaded) => this.setLoaded(loaded)));
+  }
+
+  get lines(): CartLine[] {
+    return this.edits.reduce(applyEdit, this.saved?.lines ?? []);
+  }
+
+  get count(): number {
+    return this.lines.length;
+  }
+
+  /** `undefined` until the cart has been loaded once on this phone. */
+  get view(): CartView | undefined {
+    return this.saved && viewOf({ ...this.saved, lines: this.lines });
+  }
+
+  /** Why the latest load failed. */
+  get problem(): AnyProblem | undefined {
+    return this.loaded.error?.problem;
+  }
+
+  get isSaving(): boolean {
+    return this.edits.length > 0;
+  }
+
+  /** Joins a load that is already under way. */
+  refresh = (): Promise<unknown> => this.query.refetch({ cancelRefetch: false });
+
+  add = (lines: Input<'addCartLines'>['lines']): Promise<CartResult> =>
+    this.rearrange(() => this.scope.api('addCartLines', { lines }, { changes: [] }));
+
+  changeLine = (change: Input<'changeCartLine'>): Promise<CartResult> =>
+    this.rearrange(() => this.sendChange(change));
+
+  changeVariant = (change: Input<'changeCartVariant'>): Promise<CartResult> =>
+    this.rearrange(() =>
+      this.scope.api('changeCartVariant', change, { changes: [], subject: change.lineIds[0] }),
+    );
+
+  /** Of a run of taps that wait their turn, only the last is sent. */
+  setQuantity = ({ lineId, qty }: { lineId: string; qty: number }): Promise<CartResult> =>
+    this.edit({ lineIds: new Set([lineId]), qty }, async () => {
+      const isOutdated = this.edits.filter(({ lineIds }) => lineIds.has(lineId)).length > 1;
+      return isOutdated ? { ok: true, value: {} } : this.sendChange({ lineId, qty });
+    });
+
+  remove = (lineIds: string[]): Promise<CartResult> =>
+    this.edit({ lineIds: new Set(lineIds), qty: 0 }, () =>
+      this.scope.api('removeCartLines', { lineIds }, { changes: [] }),
+    );
+
+  private get saved(): Cart | undefined {
+    return this.loaded.data;
+  }
+
+  private sendChange(change: Input<'changeCartLine'>): Promise<CartResult> {
+    return this.scope.api('changeCartLine', change, { changes: [], subject: change.lineId });
+  }
+
+  /** For a change whose outcome is known beforehand, so that a long cart is not fetched again. */
+  private edit(edit: Edit, send: () => Promise<CartResult>): Promise<CartResult> {
+    const { queries } = this.scope;
+    this.setEdits([...this.edits, edit]);
+    return this.inTurn(async () => {
+      const result = await send();
+      if (result.ok && this.saved) {
+        queries.setQueryData(queryKey, { ...this.saved, lines: applyEdit(this.saved.lines, edit) });
+      }
+      this.setEdits(this.edits.filter((other) => other !== edit));
+      // A load that is under way may have read the cart before this change.
+      if (!result.ok || this.loaded.isFetching) refreshQueries(queries, ['getCart']);
+      return result;
+    });
+  }
+
+  /** For a change in which the server may make or merge lines. It ends once they are loaded. */
+  private rearrange(send: () => Promise<CartResult>): Promise<CartResult> {
+    const { queries } = this.scope;
+    return this.inTurn(async () => {
+      const result = await send();
+      await queries.cancelQueries({ queryKey });
+      const loading = this.refresh();
+      if (result.ok) await loading;
+      return result;
+    });
+  }
+
+  /** Changes reach the server in the order in which she made them. */
+  private inTurn(change: () => Promise<CartResult>): Promise<CartResult> {
+    const result = this.lastChange.then(change);
+    this.lastChange = result;
+    return result;
+  }
+
+  private setLoaded(loaded: QueryObserverResult<Cart>): void {
+    this.loaded = loaded;
+  }
+
+  private setEdits(edits: readonly Edit[]): void {
+    this.edits = edits;
+  }
+}
+
+function applyEdit(lines: CartLine[], { lineIds, qty }: Edit): CartLine[] {
+  if (qty === 0) return lines.filter((line) => !lineIds.has(line.id));
+  return lines.map((line) => (lineIds.has(line.id) ? { ...line, qty } : line));
+}

@@ -1,0 +1,169 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { buyerNote, type CartSku } from '@huoyuan/contract/endpoints/cart';
+import type { CartLine } from '@huoyuan/domain/cart';
+import { idsOf } from '@huoyuan/domain/collections';
+import { formatAddress } from '@huoyuan/domain/postal-address';
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { Loaded } from '../../data/loaded';
+import { useStore } from '../../data/store';
+import { useTask } from '../../data/use-action';
+import { useResource } from '../../data/use-resource';
+import { useStrings } from '../../i18n/strings';
+import { useIsFocused } from '../../navigation/focus';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { FormField } from '../../ui/form-field';
+import { Row } from '../../ui/layout';
+import { Sheet } from '../../ui/sheet';
+import { Skeleton } from '../../ui/skeleton';
+import { Text } from '../../ui/text';
+import type { Press } from '../../ui/touchable';
+import { contactOf } from '../addresses/contact-of';
+import { useRecipientPicker } from '../addresses/use-recipient-picker';
+import { CartStore } from './cart-store';
+import type { LineEntry } from './cart-view';
+import { ChosenSku } from './chosen-sku';
+import { cartStrings } from './strings';
+import { useCartActions } from './use-cart-actions';
+import { VariantPicker } from './variant-picker';
+
+const noteForm = z.object({ note: buyerNote });
+
+/** Changes one recipient's line: who gets it, its variant and its note. */
+export function LineSheet({ line, onClose }: { line: LineEntry; onClose: () => void }): ReactNode {
+  const t = useStrings(cartStrings);
+  const pickRecipients = useRecipientPicker();
+  const [skuId, setSkuId] = useState<string | undefined>(line.skuId);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(noteForm),
+    defaultValues: { note: line.note },
+  });
+  const change = useTask(useStore(CartStore).changeLine, {
+    refusals: t.refusals,
+    inline: true,
+    onDone: onClose,
+  });
+
+  const save = handleSubmit(({ note }) => change.run({ lineId: line.id, skuId, note }));
+  const readdress = handleSubmit(({ note }) =>
+    pickRecipients({
+      multiple: true,
+      onPick: (picked) => change.run({ lineId: line.id, skuId, note, addressIds: idsOf(picked) }),
+    }),
+  );
+
+  return (
+    <EditSheet
+      title={line.address ? contactOf(line.address) : line.sku.title}
+      lines={[line]}
+      change={change}
+      onSave={skuId === undefined ? undefined : save}
+      onClose={onClose}
+    >
+      <Row>
+        <Text variant="caption" color="muted" grow>
+          {line.address && formatAddress(line.address)}
+        </Text>
+        <Button small variant="soft" label={t.changeRecipient} onPress={readdress} />
+      </Row>
+      <Variants of={line.sku} skuId={skuId} onChange={setSkuId} />
+      <FormField control={control} name="note" label={t.note} />
+    </EditSheet>
+  );
+}
+
+/** Changes the variant for every recipient of a SKU at once, as when it has sold out. */
+export function GoodsSheet({ sku, onClose }: { sku: CartSku; onClose: () => void }): ReactNode {
+  const t = useStrings(cartStrings);
+  const cart = useStore(CartStore);
+  const [lines] = useState(() => cart.lines.filter((line) => line.skuId === sku.id));
+  const [skuId, setSkuId] = useState<string | undefined>(sku.id);
+  const change = useTask(cart.changeVariant, {
+    refusals: t.refusals,
+    inline: true,
+    onDone: onClose,
+  });
+
+  return (
+    <EditSheet
+      title={t.variant}
+      lines={lines}
+      change={change}
+      onSave={skuId === undefined ? undefined : () => change.run({ lineIds: idsOf(lines), skuId })}
+      onClose={onClose}
+    >
+      <Variants of={sku} skuId={skuId} onChange={setSkuId} />
+      {lines.length > 1 && <Banner tone="neutral" message={t.appliesTo(lines.length)} />}
+    </EditSheet>
+  );
+}
+
+interface EditSheetProps {
+  title: string;
+  lines: CartLine[];
+  change: { busy: boolean; error: string | undefined };
+  /** Left out while there is nothing that could be saved. */
+  onSave: Press | undefined;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+function EditSheet({ title, lines, change, onSave, onClose, children }: EditSheetProps): ReactNode {
+  const t = useStrings(cartStrings);
+  const focused = useIsFocused();
+  const actions = useCartActions();
+
+  function remove(): void {
+    onClose();
+    void actions.remove(lines);
+  }
+
+  return (
+    <Sheet
+      title={title}
+      visible={focused}
+      onClose={onClose}
+      footer={
+        <>
+          {change.error && <Banner tone="red" message={change.error} />}
+          <Row>
+            <Button grow variant="soft" label={t.remove} onPress={remove} />
+            <Button
+              grow
+              label={t.save}
+              disabled={!onSave}
+              busy={change.busy}
+              onPress={() => onSave?.()}
+            />
+          </Row>
+        </>
+      }
+    >
+      {children}
+    </Sheet>
+  );
+}
+
+interface VariantsProps {
+  of: CartSku;
+  skuId: string | undefined;
+  onChange: (skuId: string | undefined) => void;
+}
+
+function Variants({ of: { productId }, skuId, onChange }: VariantsProps): ReactNode {
+  const t = useStrings(cartStrings);
+  const resource = useResource('getProduct', { productId }, { offline: true });
+  if (resource.problem?.code === 'notFound') return <Banner message={t.faults.withdrawn()} />;
+  return (
+    <Loaded resource={resource} skeleton={<Skeleton rows={2} />}>
+      {(product) => (
+        <>
+          <ChosenSku product={product} skuId={skuId} />
+          <VariantPicker skus={product.skus} skuId={skuId} onChange={onChange} />
+        </>
+      )}
+    </Loaded>
+  );
+}

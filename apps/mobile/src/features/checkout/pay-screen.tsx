@@ -1,0 +1,123 @@
+import type { Checkout } from '@huoyuan/contract/endpoints/checkout';
+import { formatYuan } from '@huoyuan/domain/money';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { Loaded } from '../../data/loaded';
+import { useStore } from '../../data/store';
+import { useAction } from '../../data/use-action';
+import { useOnline } from '../../data/use-online';
+import { useStrings } from '../../i18n/strings';
+import { useNavigation } from '../../navigation/use-navigation';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Row } from '../../ui/layout';
+import { useConfirm } from '../../ui/overlays';
+import { Screen } from '../../ui/screen';
+import { Bone, Skeleton } from '../../ui/skeleton';
+import { CartStore } from '../cart/cart-store';
+import { cartStrings } from '../cart/strings';
+import { PaymentStatus } from './payment-status';
+import type { CheckoutRoutes } from './routes';
+import { payStrings } from './strings';
+import { type Payment, standingOf, usePayment } from './use-payment';
+
+export function PayScreen({ checkoutId, hasNext = false }: CheckoutRoutes['Pay']): ReactNode {
+  const t = useStrings(payStrings);
+  const payment = usePayment(checkoutId);
+  const checkout = payment.resource.data;
+
+  const footer =
+    checkout &&
+    (checkout.actions.cancel === 'allowed' ? (
+      <UnpaidButtons checkout={checkout} payment={payment} />
+    ) : (
+      <NextSteps checkout={checkout} hasNext={hasNext} />
+    ));
+  const skeleton = (
+    <Skeleton>
+      <Bone height={300} />
+    </Skeleton>
+  );
+
+  return (
+    <Screen title={t.title} footer={footer}>
+      <Loaded resource={payment.resource} skeleton={skeleton}>
+        {(loaded) => (
+          <PaymentStatus checkout={loaded} standing={standingOf(loaded, payment.wasSent)} />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function UnpaidButtons({ checkout, payment }: { checkout: Checkout; payment: Payment }): ReactNode {
+  const t = useStrings(payStrings);
+  const online = useOnline();
+  const confirm = useConfirm();
+  const cancel = useAction('cancelCheckout', { refusals: { alreadyPaid: t.alreadyPaid } });
+  const isFirstTry = standingOf(checkout, payment.wasSent) === 'unpaid';
+
+  async function askToCancel(): Promise<void> {
+    if (await confirm(t.cancelQuestion)) await cancel.run({ checkoutId: checkout.id });
+  }
+
+  return (
+    <>
+      {payment.error && <Banner tone="red" message={payment.error} />}
+      <Row wrap>
+        <Button
+          variant="neutral"
+          label={t.cancel}
+          busy={cancel.busy}
+          disabled={!online}
+          onPress={askToCancel}
+        />
+        <Button
+          grow
+          label={isFirstTry ? t.pay(formatYuan(checkout.total)) : t.retry}
+          busy={payment.starting}
+          disabled={!online || checkout.actions.pay !== 'allowed'}
+          onPress={payment.start}
+        />
+      </Row>
+    </>
+  );
+}
+
+interface NextStepsProps {
+  checkout: Checkout;
+  hasNext: boolean;
+}
+
+/** Where she goes from a checkout that is paid or cancelled. A group place has no orders yet. */
+const NextSteps = observer(function NextSteps({ checkout, hasNext }: NextStepsProps): ReactNode {
+  const t = useStrings(payStrings);
+  const { refusals } = useStrings(cartStrings);
+  const { navigate, replace, finish } = useNavigation();
+  const cart = useStore(CartStore);
+  const putBack = useAction('putBackInCart', {
+    refusals: { ...refusals, ...t.putBackRefusals },
+    onDone: () => navigate('Cart'),
+  });
+
+  const { id: checkoutId, stage, actions, orderIds } = checkout;
+  const ordersLeft = hasNext ? (cart.view?.orderCount ?? 0) : 0;
+
+  if (orderIds.length === 0 || actions.putBack === 'alreadyPutBack') {
+    return <Button label={t.done} onPress={finish} />;
+  }
+  if (stage === 'cancelled') {
+    return (
+      <Button label={t.putBack} busy={putBack.busy} onPress={() => putBack.run({ checkoutId })} />
+    );
+  }
+  if (ordersLeft > 0) {
+    return <Button label={t.next(ordersLeft)} onPress={() => replace('Checkout')} />;
+  }
+  return (
+    <Row>
+      <Button grow variant="soft" label={t.done} onPress={finish} />
+      <Button grow label={t.viewOrders} onPress={() => navigate('Orders')} />
+    </Row>
+  );
+});

@@ -1,0 +1,59 @@
+import type { Quote } from '@huoyuan/contract/endpoints/checkout';
+import { formatYuan } from '@huoyuan/domain/money';
+import { FlashList } from '@shopify/flash-list';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatPhone } from '../../i18n/format';
+import { useStrings } from '../../i18n/strings';
+import { Banner } from '../../ui/banner';
+import { Card } from '../../ui/card';
+import { ListRow } from '../../ui/list-row';
+import { space } from '../../ui/theme';
+import { useAccount } from '../account/use-account';
+import { QuotedOrder } from './quoted-order';
+import { checkoutStrings } from './strings';
+
+interface QuoteListProps {
+  quote: Quote;
+  /** How many of the cart's orders are left for later checkouts. */
+  ordersLeft: number;
+}
+
+export function QuoteList({ quote, ordersLeft }: QuoteListProps): ReactNode {
+  const t = useStrings(checkoutStrings);
+  const { senderName, senderPhone } = useAccount();
+  const { orders, remoteOrderCount, shippingFee } = quote;
+  const sender = `${senderName} ${formatPhone(senderPhone ?? '')}`.trim();
+
+  return (
+    <>
+      {ordersLeft > 0 && (
+        <Banner flush tone="neutral" message={t.firstPart(orders.length, ordersLeft)} />
+      )}
+      {remoteOrderCount > 0 && (
+        <Banner flush message={t.remoteWarning(remoteOrderCount, formatYuan(shippingFee))} />
+      )}
+      <FlashList
+        tabIndex={0}
+        data={orders}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <Card rows>
+            <ListRow icon={ShieldCheck} title={t.sender(sender)} subtitle={t.senderHint} />
+          </Card>
+        }
+        renderItem={({ item }) => (
+          <View style={styles.order}>
+            <QuotedOrder order={item} />
+          </View>
+        )}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: space.md },
+  order: { paddingTop: 10 },
+});

@@ -1,0 +1,71 @@
+import type { Quote } from '@huoyuan/contract/endpoints/checkout';
+import { formatYuan } from '@huoyuan/domain/money';
+import { formatAddress } from '@huoyuan/domain/postal-address';
+import type { ReactNode } from 'react';
+import { usePorts } from '../../data/ports';
+import { useStrings } from '../../i18n/strings';
+import { Card } from '../../ui/card';
+import { Column, Divider, Row } from '../../ui/layout';
+import { Picture } from '../../ui/picture';
+import { Price } from '../../ui/price';
+import { Text } from '../../ui/text';
+import { contactOf } from '../addresses/contact-of';
+import { cartStrings } from '../cart/strings';
+import { checkoutStrings } from './strings';
+
+type Order = Quote['orders'][number];
+
+/** One parcel of a quote: who gets it, what is in it, and on what terms. */
+export function QuotedOrder({ order }: { order: Order }): ReactNode {
+  const t = useStrings(checkoutStrings);
+  const { remoteFee } = useStrings(cartStrings);
+  const { address, lines, shippingFee } = order;
+
+  return (
+    <Card outline={shippingFee > 0 ? 'amber' : undefined}>
+      <Column gap="none">
+        <Text bold>{contactOf(address)}</Text>
+        <Text variant="caption" color="muted">
+          {formatAddress(address)}
+        </Text>
+        {shippingFee > 0 && (
+          <Text variant="caption" color="amber">
+            {remoteFee(formatYuan(shippingFee))}
+          </Text>
+        )}
+      </Column>
+      {lines.map((line) => (
+        <QuotedLine key={line.id} line={line} />
+      ))}
+      <Divider />
+      <Row>
+        <Text variant="caption" color="muted" grow>
+          {lines[0]?.sku.shopName} · {t.dispatch(order.dispatchHours)}
+        </Text>
+        <Price amount={order.total} size="small" />
+      </Row>
+    </Card>
+  );
+}
+
+function QuotedLine({ line: { sku, qty, note } }: { line: Order['lines'][number] }): ReactNode {
+  const t = useStrings(checkoutStrings);
+  const { noteOf } = useStrings(cartStrings);
+  const { backend } = usePorts();
+  const details = [sku.variant, !sku.returnsAllowed && t.noReturns, note && noteOf(note)];
+
+  return (
+    <Row>
+      <Picture uri={backend.url(sku.thumbnailPath)} size={44} />
+      <Column gap="none" grow>
+        <Text numberOfLines={1}>{sku.title}</Text>
+        <Text variant="caption" color="muted">
+          {details.filter(Boolean).join(' · ')}
+        </Text>
+      </Column>
+      <Text variant="caption">
+        {formatYuan(sku.price)} × {qty}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,61 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { senderPhone } from '@huoyuan/contract/endpoints/accounts';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { useAction } from '../../data/use-action';
+import { useStrings } from '../../i18n/strings';
+import { Button } from '../../ui/button';
+import { FormField } from '../../ui/form-field';
+import { Sheet } from '../../ui/sheet';
+import { accountStrings } from '../account/strings';
+import { useSession } from '../account/use-account';
+import { checkoutStrings } from './strings';
+
+const phoneForm = z.object({ senderPhone });
+
+interface SenderPhoneSheetProps {
+  onSaved: () => unknown;
+  onClose: () => void;
+}
+
+/** Asks for the phone that her waybills show. It is the answer to a `senderPhoneMissing` refusal. */
+export function SenderPhoneSheet({ onSaved, onClose }: SenderPhoneSheetProps): ReactNode {
+  const t = useStrings(checkoutStrings);
+  const { phoneInvalid } = useStrings(accountStrings);
+  const session = useSession();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(phoneForm),
+    defaultValues: { senderPhone: '' },
+  });
+  const save = useAction('updateAccount', {
+    subject: 'senderPhone',
+    changes: [],
+    async onDone(account) {
+      await session.setAccount(account);
+      onClose();
+      onSaved();
+    },
+  });
+  const submit = (): void => void handleSubmit(save.run)();
+
+  return (
+    <Sheet
+      title={t.senderPhone}
+      onClose={onClose}
+      footer={<Button label={t.saveAndGoOn} busy={save.busy} onPress={submit} />}
+    >
+      <FormField
+        control={control}
+        name="senderPhone"
+        label={t.senderPhone}
+        hideLabel
+        hint={t.senderHint}
+        invalid={phoneInvalid}
+        inputMode="tel"
+        autoFocus
+        onSubmitEditing={submit}
+      />
+    </Sheet>
+  );
+}
