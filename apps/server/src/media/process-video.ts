@@ -1,5 +1,5 @@
 import type { UploadRefusal } from '@huoyuan/contract/endpoints/media';
-import type { EncodedPacketSink, Input, InputTrack } from 'mediabunny';
+import type { Input, InputTrack } from 'mediabunny';
 
 /** What both Android and iOS play. */
 const VIDEO_CODECS = ['avc', 'hevc'];
@@ -7,6 +7,9 @@ const AUDIO_CODECS = ['aac', 'mp3'];
 
 /** An hour at 60 frames a second. Copying a longer track fails. */
 const MAX_PACKETS = 216_000;
+
+/** Writers differ over whether a duration includes the last frame and the encoder's delay. */
+const DURATION_SLACK_SECONDS = 0.5;
 
 async function isPlayable(input: Input): Promise<boolean> {
   const video = await input.getPrimaryVideoTrack();
@@ -17,9 +20,10 @@ async function isPlayable(input: Input): Promise<boolean> {
   );
 }
 
-/** A file that was cut short still lists its last packet, but no longer holds it. */
-async function isWhole(packets: EncodedPacketSink): Promise<boolean> {
-  return (await packets.getPacket(Infinity)) !== null;
+/** A file that was cut short holds less than its header says. */
+async function isWhole(input: Input): Promise<boolean> {
+  const declared = (await input.getDurationFromMetadata()) ?? 0;
+  return (await input.computeDuration()) >= declared - DURATION_SLACK_SECONDS;
 }
 
 /** Counted, because the library's estimate falls short when the frame rate varies, as on phones. */
@@ -45,6 +49,7 @@ export async function processVideo(from: string, to: string): Promise<UploadRefu
   });
   try {
     if (!(await isPlayable(input))) return 'unplayableVideo';
+    if (!(await isWhole(input))) return 'unreadableFile';
     const conversion = await bunny.Conversion.init({
       input,
       output: new bunny.Output({
@@ -60,9 +65,6 @@ export async function processVideo(from: string, to: string): Promise<UploadRefu
       showWarnings: false,
     });
     if (conversion.discardedTracks.length > 0) return 'unplayableVideo';
-    for (const track of conversion.utilizedTracks) {
-      if (!(await isWhole(new bunny.EncodedPacketSink(track)))) return 'unreadableFile';
-    }
     await conversion.execute();
     return null;
   } catch (error) {

@@ -1,7 +1,6 @@
 import type { MerchantProduct } from '@huoyuan/contract/endpoints/listing';
 import { observer } from 'mobx-react-lite';
-import { type ReactNode, useState } from 'react';
-import { Loaded } from '../../data/loaded';
+import type { ReactNode } from 'react';
 import { useStore } from '../../data/store';
 import { useResource } from '../../data/use-resource';
 import { useStrings } from '../../i18n/strings';
@@ -22,22 +21,20 @@ import { editorStrings } from './editor/strings';
 import { TermsCard } from './editor/terms-card';
 import { useEditor } from './editor/use-editor';
 import { VariantsCard } from './editor/variants-card';
+import { FreshlyLoaded } from './freshly-loaded';
 import type { ListingRoutes } from './routes';
 import { StandingBadges } from './standing-badges';
 import { listingStrings } from './strings';
 
 export function ProductEditorScreen({ productId }: ListingRoutes['ProductEditor']): ReactNode {
   const t = useStrings(editorStrings);
-  const product = useResource('getMerchantProduct', { productId });
-  // The form is filled once, so it waits for this fetch and never starts from a remembered reply.
-  const [isFresh, setIsFresh] = useState(false);
-  if (!isFresh && product.data && !product.fetching) setIsFresh(true);
-
-  if (isFresh && product.data) return <ProductEditor product={product.data} />;
   return (
-    <Screen title={t.editProduct}>
-      <Loaded resource={{ ...product, data: undefined }}>{() => null}</Loaded>
-    </Screen>
+    <FreshlyLoaded
+      title={t.editProduct}
+      resource={useResource('getMerchantProduct', { productId })}
+    >
+      {(product) => <ProductEditor product={product} />}
+    </FreshlyLoaded>
   );
 }
 

@@ -1,7 +1,9 @@
 import { MerchantProductsScreen } from './merchant-products-screen';
 import { ProductEditorScreen } from './product-editor-screen';
+import { ShopSettingsScreen } from './shop-settings-screen';
 
 export const listingScreens = {
   MerchantProducts: MerchantProductsScreen,
   ProductEditor: ProductEditorScreen,
+  ShopSettings: ShopSettingsScreen,
 };
