@@ -25,9 +25,11 @@ export function formatBeijing(moment: Date | string, format: string): string {
   return beijingWallClock(moment).format(format);
 }
 
-/** The calendar day in Beijing, as "2027-01-08". */
+/** The calendar day in Beijing, as "2027-01-08". Feeds ask for every card, so it skips dayjs. */
 export function beijingDay(moment: Date | string): string {
-  return formatBeijing(moment, 'YYYY-MM-DD');
+  return after(new Date(moment), BEIJING_OFFSET_HOURS * HOUR)
+    .toISOString()
+    .slice(0, 10);
 }
 
 /** The moment at which a calendar day begins in Beijing. */
