@@ -4,6 +4,7 @@ import { createAuthenticate } from './accounts/authenticate';
 import { features, handlers } from './features';
 import { answerErrors } from './http/refusals';
 import { serveApi } from './http/serve-api';
+import { serveUnknownPages } from './http/serve-page';
 import { serveSocket } from './http/serve-socket';
 import { MAX_MESSAGE_BYTES } from './http/sockets';
 import type { Services } from './kernel/services';
@@ -21,6 +22,7 @@ export async function buildServer(services: Services): Promise<FastifyInstance> 
   await app.register(websocket, { options: { maxPayload: MAX_MESSAGE_BYTES } });
   serveApi(app, { services, handlers, authenticate });
   serveSocket(app, services, authenticate);
+  serveUnknownPages(app);
   for (const { routes } of features) {
     if (routes) await app.register(async (scope) => routes(scope, services));
   }
