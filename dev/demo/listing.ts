@@ -30,11 +30,15 @@ export async function loadCatalogue(server: DevServer): Promise<DemoProduct[]> {
     loadIllustrations(),
     Promise.all(demoShops.map((shop) => openShop(server, shop))),
   ]);
-  // The shops take turns, so that the feed is mixed.
-  const listings = byShop.flat().sort((a, b) => a.place - b.place);
+  // Oldest first. The shops take turns, so that the feed is mixed.
+  const listings = byShop
+    .flat()
+    .sort((a, b) => a.place - b.place)
+    .reverse();
 
   const drafts = await Promise.all(
-    listings.map(async (listing, seed) => {
+    listings.map(async (listing, index) => {
+      const seed = listings.length - 1 - index;
       const [illustration, , , , , , { pictures = 3, flag, status } = {}] = listing.goods;
       const images = await drawPictures(illustrationNamed(illustration), pictures, seed);
       const productId = await saveDraft(listing, images);
@@ -45,7 +49,7 @@ export async function loadCatalogue(server: DevServer): Promise<DemoProduct[]> {
   await flagDemoDeals.run(server.services);
 
   const onSale: DemoProduct[] = [];
-  for (const { merchant, productId, status } of drafts.reverse()) {
+  for (const { merchant, productId, status } of drafts) {
     if (status === 'draft') continue;
     const product = await merchant.call('publishProduct', { productId });
     if (status === 'unpublished') await merchant.call('unpublishProduct', { productId });

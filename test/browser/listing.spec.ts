@@ -36,6 +36,7 @@ test('acceptance 2: a deal at 70 of 100 is rejected with "Deal price exceeds 60%
   await tap(page, 'Publish');
 
   await expect(group(page, '红色 / L').getByRole('alert')).toHaveText('Deal price exceeds 60%');
+  await expect(group(page, '红色 / L')).toBeInViewport({ ratio: 1 });
   await expect(group(page, '红色 / M').getByRole('alert')).toHaveCount(0);
   await expect(field(page, 'Price, 红色 / L')).toBeFocused();
   expect((await merchant.call('getMerchantProduct', { productId })).status).toBe('draft');

@@ -5,6 +5,7 @@ import { CLOSE_SIGNED_OUT } from '@huoyuan/contract/socket';
 import { after, beijingDay, DAY } from '@huoyuan/domain/time';
 import { operate } from '@huoyuan/server/operator/operate';
 import { expect, test } from 'vitest';
+import { flagDemoDeals } from '../../../dev/demo/listing/deals';
 import { ship, shopWithOrders } from '../../actors/shipping';
 import { draftProduct, listProduct } from '../../actors/listing';
 import { levelsOf } from '../../support/books';
@@ -103,4 +104,15 @@ test('the command line shuts a user out of a running server at once, with her sh
 
   await run('restore-user', merchant.account.id);
   expect(await merchant.call('getShop', {})).toMatchObject({ isSuspended: true });
+});
+
+test('the demo has deals on whatever day it is run', async () => {
+  const { id: productId } = await listProduct(await world.newMerchant(), {
+    title: '软底防滑人字拖',
+  });
+  for (const days of [0, 30]) {
+    world.clock.advance(days * DAY);
+    await flagDemoDeals.run(world.services);
+    expect(await run('deals')).toContain(productId);
+  }
 });

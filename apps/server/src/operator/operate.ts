@@ -1,5 +1,6 @@
 import type { Services } from '../kernel/services';
 import { transact } from '../kernel/work';
+import { cutStreamCommand, listReports, listStreams } from '../live/operator-commands';
 import { type Command, OperatorError } from './command';
 import { flagBrand, flagDeal, unflagBrand, unflagDeal } from './flags';
 import { listDeals, listProducts, listUsers } from './look-ups';
@@ -10,12 +11,15 @@ const commands = new Map<string, Command>([
   ['products', listProducts],
   ['deals', listDeals],
   ['users', listUsers],
+  ['streams', listStreams],
+  ['reports', listReports],
   ['flag-deal', flagDeal],
   ['unflag-deal', unflagDeal],
   ['flag-brand', flagBrand],
   ['unflag-brand', unflagBrand],
   ['take-down', takeDown],
   ['restore-product', restoreProduct],
+  ['cut-stream', cutStreamCommand],
   ['suspend-shop', suspendShop],
   ['restore-shop', restoreShop],
   ['suspend-user', suspendUser],
@@ -31,7 +35,7 @@ export const help = [
     ([name, { usage, summary }]) => `  ${`${name} ${usage}`.padEnd(USAGE_WIDTH)}${summary}`,
   ),
   '',
-  'PRODUCT is an id. USER is an id, a phone number or an e-mail address.',
+  'PRODUCT and STREAM are ids. USER is an id, a phone number or an e-mail address.',
   'DAY is a calendar day in Beijing, such as 2027-01-08. DATABASE_URL names the database.',
 ].join('\n');
 

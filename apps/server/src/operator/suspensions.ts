@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { sessionsEnded } from '../kernel/topics';
 import type { Work } from '../kernel/work';
 import { takeOffSale } from '../listing/publish-product';
+import { cutStream } from '../live/end-live-session';
 import { cancelShopOrders } from '../order-state/cancel-orders';
 import { defineCommand, line, OperatorError } from './command';
 
@@ -54,6 +55,7 @@ async function markShop(
 
 async function closeShop(work: Work, merchantId: string): Promise<string> {
   const shopName = await markShop(work, merchantId, work.now);
+  await cutStream(work, { merchantId });
   const refunded = await cancelShopOrders(work, merchantId);
   const onSale = await work.db
     .selectFrom('products')
@@ -71,7 +73,7 @@ async function closeShop(work: Work, merchantId: string): Promise<string> {
 
 export const suspendShop = defineCommand({
   usage: 'USER',
-  summary: "Take all of her shop's products off sale, and refund its unshipped orders",
+  summary: "Take her shop's products off sale, end its stream and refund its unshipped orders",
   args: oneUser,
   run: async (work, [named]) => closeShop(work, await findShopOf(work, named)),
 });

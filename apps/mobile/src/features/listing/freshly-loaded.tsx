@@ -1,6 +1,6 @@
+import type { CommonProblem } from '@huoyuan/contract/calls';
 import { type ReactNode, useState } from 'react';
 import { Loaded } from '../../data/loaded';
-import type { CommonProblem } from '@huoyuan/contract/calls';
 import type { AnyProblem } from '../../data/problem-text';
 import type { Resource } from '../../data/use-resource';
 import { Screen } from '../../ui/screen';

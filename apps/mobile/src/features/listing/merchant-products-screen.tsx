@@ -2,6 +2,7 @@ import { MAX_TITLE_LENGTH, productStatuses } from '@huoyuan/contract/endpoints/l
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Shirt from 'lucide-react-native/icons/shirt';
+import Store from 'lucide-react-native/icons/store';
 import { observer } from 'mobx-react-lite';
 import { type ReactNode, useState } from 'react';
 import { PagedList } from '../../data/paged-list';
@@ -58,9 +59,10 @@ export function MerchantProductsScreen(): ReactNode {
           <Reminders />
           <Row>
             <Button
-              grow
               variant="soft"
-              label={t.shopSettings}
+              icon={Store}
+              label={t.shop}
+              accessibilityLabel={t.shopSettings}
               onPress={() => navigate('ShopSettings')}
             />
             <Button

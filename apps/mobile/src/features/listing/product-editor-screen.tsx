@@ -1,6 +1,8 @@
 import type { MerchantProduct } from '@huoyuan/contract/endpoints/listing';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
+import { type ComponentRef, type ReactNode, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from '../../data/store';
 import { useResource } from '../../data/use-resource';
 import { useStrings } from '../../i18n/strings';
@@ -9,7 +11,7 @@ import { Card } from '../../ui/card';
 import { Divider, Row } from '../../ui/layout';
 import { useConfirm } from '../../ui/overlays';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
+import { space, TOUCH } from '../../ui/theme';
 import { PhotoUploads } from '../media/photo-uploads';
 import { VideoUpload } from '../media/video-upload';
 import { DraftStore } from './draft-store';
@@ -20,6 +22,7 @@ import { isUnsaved, savedSkus } from './editor/product-form';
 import { editorStrings } from './editor/strings';
 import { TermsCard } from './editor/terms-card';
 import { useEditor } from './editor/use-editor';
+import { useReveal } from './editor/use-reveal';
 import { VariantsCard } from './editor/variants-card';
 import { FreshlyLoaded } from './freshly-loaded';
 import type { ListingRoutes } from './routes';
@@ -43,23 +46,29 @@ function ProductEditor({ product }: { product: MerchantProduct }): ReactNode {
   const { newProduct } = useStrings(listingStrings);
   const editor = useEditor(product);
   const { form } = editor;
-  const isFlagged = product.isBrand || product.dealDays.length > 0;
+  const { scrollRef, reveal } = useReveal();
+  const prices = useRef<ComponentRef<typeof View>>(null);
 
   return (
     <Screen
       title={isUnsaved(product) ? newProduct : t.editProduct}
+      scrollRef={scrollRef}
       action={<DiscardButton productId={product.id} onDiscard={() => editor.resetTo(product)} />}
       footer={<EditorFooter product={product} editor={editor} />}
     >
       {!isUnsaved(product) && (
-        <Card>
-          <Row wrap>
-            <StandingBadges product={product} />
-            {isFlagged && (
-              <Text variant="caption" color="muted">
-                {t.flagsHint}
-              </Text>
-            )}
+        <Card rows>
+          <Row wrap gap="xs">
+            <Row gap="xs" style={styles.badges}>
+              <StandingBadges product={product} />
+            </Row>
+            <Button
+              small
+              variant="text"
+              icon={ArrowDown}
+              label={t.prices}
+              onPress={() => reveal(prices.current, space.md)}
+            />
           </Row>
         </Card>
       )}
@@ -70,7 +79,9 @@ function ProductEditor({ product }: { product: MerchantProduct }): ReactNode {
       </Card>
       <DetailsCard form={form} />
       <VariantsCard form={form} saved={savedSkus(product)} />
-      <PricesCard form={form} product={product} />
+      <View ref={prices}>
+        <PricesCard form={form} product={product} reveal={reveal} />
+      </View>
       <TermsCard form={form} />
     </Screen>
   );
@@ -95,3 +106,5 @@ const DiscardButton = observer(function DiscardButton({
 
   return drafts.has(productId) && <Button variant="text" label={t.discard} onPress={discard} />;
 });
+
+const styles = StyleSheet.create({ badges: { flexGrow: 1, minHeight: TOUCH } });

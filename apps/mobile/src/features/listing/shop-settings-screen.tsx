@@ -4,6 +4,7 @@ import Star from 'lucide-react-native/icons/star';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { useAction } from '../../data/use-action';
 import { useResource } from '../../data/use-resource';
@@ -17,6 +18,7 @@ import { ListRow } from '../../ui/list-row';
 import { useToast } from '../../ui/overlays';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { space } from '../../ui/theme';
 import { AddressForm } from '../addresses/address-form';
 import { useAddressForm } from '../addresses/use-address-form';
 import { FreshlyLoaded } from './freshly-loaded';
@@ -86,7 +88,7 @@ function ShopSettings({ shop }: { shop: Shop }): ReactNode {
           invalid={t.remoteFeeInvalid}
         />
       </Card>
-      <Column gap="none">
+      <Column gap="none" style={styles.section}>
         <Text role="heading" bold>
           {t.returnAddress}
         </Text>
@@ -98,3 +100,7 @@ function ShopSettings({ shop }: { shop: Shop }): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { paddingTop: space.xs, paddingHorizontal: space.md },
+});

@@ -1,6 +1,6 @@
+import type { Problem } from '@huoyuan/contract/calls';
 import type { MerchantProduct } from '@huoyuan/contract/endpoints/listing';
 import { type AnyProblem, useProblemText } from '../../data/problem-text';
-import type { Problem } from '@huoyuan/contract/calls';
 import { type Action, useAction } from '../../data/use-action';
 import { useStrings } from '../../i18n/strings';
 import { useNavigation } from '../../navigation/use-navigation';

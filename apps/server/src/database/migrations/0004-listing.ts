@@ -23,6 +23,7 @@ export const listing = `
     check (status <> 'published' or (published_at is not null and taken_down_at is null))
   );
   create index products_by_merchant on products (merchant_id, id);
+  create index products_by_status on products (merchant_id, status, id);
   create index products_by_deal_day on products using gin (deal_days) with (fastupdate = off);
 
   create table skus (

@@ -12,7 +12,7 @@ const contentShape = productFormShape.extend({
 /** All that the editor shows. */
 export type Content = z.output<typeof contentShape>;
 
-/** Only what she changed is kept, so that an old draft undoes no edit made since on another phone. */
+/** Only the fields that she changed are kept, so the others follow edits made on another phone. */
 export const draftShape = z.object({ title: z.string(), changes: contentShape.partial() });
 export type Draft = z.output<typeof draftShape>;
 

@@ -26,7 +26,7 @@ export function EditorFooter({ product: { id, status }, editor }: EditorFooterPr
 
   function submit(publish: boolean): Promise<unknown> {
     save.reset();
-    return editor.form.handleSubmit((fields) => save.run({ fields, publish }))();
+    return editor.form.handleSubmit(() => save.run({ publish }))();
   }
 
   function setUpShop(): void {

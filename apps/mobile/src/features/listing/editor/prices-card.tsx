@@ -15,13 +15,15 @@ import { GroupOfferSheet } from './group-offer-sheet';
 import type { ProductForm } from './product-form';
 import { SkuColumns, SkuRow } from './sku-row';
 import { editorStrings } from './strings';
+import type { Reveal } from './use-reveal';
 
 interface PricesCardProps {
   form: ProductForm;
   product: MerchantProduct;
+  reveal: Reveal;
 }
 
-export function PricesCard({ form, product }: PricesCardProps): ReactNode {
+export function PricesCard({ form, product, reveal }: PricesCardProps): ReactNode {
   const t = useStrings(editorStrings);
   const { control } = form;
   const { fields } = useFieldArray({ control, name: 'skus' });
@@ -69,6 +71,7 @@ export function PricesCard({ form, product }: PricesCardProps): ReactNode {
           key={id}
           form={form}
           row={row}
+          reveal={reveal}
           name={variantOf(attrs) || t.onlyVariant}
           onGroupOffer={() => setOfferRow(row)}
         />
@@ -85,7 +88,7 @@ export function PricesCard({ form, product }: PricesCardProps): ReactNode {
   );
 }
 
-function PriceLimits({ form: { control }, product }: PricesCardProps): ReactNode {
+function PriceLimits({ form: { control }, product }: Omit<PricesCardProps, 'reveal'>): ReactNode {
   const t = useStrings(editorStrings);
   const original = useWatch({ control, name: 'originalPrice' });
   if (!original) return null;

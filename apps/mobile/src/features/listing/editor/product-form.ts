@@ -42,7 +42,7 @@ export const productRules = z.preprocess(
   (values: ProductValues) => values,
   productInput.omit({ imageKeys: true, videoKey: true }),
 );
-export type CheckedProduct = z.output<typeof productRules>;
+type CheckedProduct = z.output<typeof productRules>;
 
 export type ProductForm = UseFormReturn<ProductValues, unknown, CheckedProduct>;
 

@@ -1,6 +1,6 @@
 import { formatYuan } from '@huoyuan/domain/money';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactNode } from 'react';
+import { type ComponentRef, type ReactNode, useRef } from 'react';
 import { type FieldError, useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../../i18n/strings';
@@ -10,6 +10,10 @@ import { Text } from '../../../ui/text';
 import { colors, radius, space, TOUCH } from '../../../ui/theme';
 import type { ProductForm } from './product-form';
 import { editorStrings } from './strings';
+import type { Reveal } from './use-reveal';
+
+/** Two rows, so that a marked one is seen among its neighbours. */
+const ROOM_ABOVE = 120;
 
 type Cells = Partial<Record<'variant' | 'price' | 'stock' | 'group', ReactNode>>;
 
@@ -34,10 +38,17 @@ interface SkuRowProps {
   form: ProductForm;
   row: number;
   name: string;
+  reveal: Reveal;
   onGroupOffer: () => void;
 }
 
-export function SkuRow({ form: { control }, row, name, onGroupOffer }: SkuRowProps): ReactNode {
+export function SkuRow({
+  form: { control },
+  row,
+  name,
+  reveal,
+  onGroupOffer,
+}: SkuRowProps): ReactNode {
   const t = useStrings(editorStrings);
   const price = useController({ control, name: `skus.${row}.price` });
   const stock = useController({ control, name: `skus.${row}.stock` });
@@ -45,6 +56,16 @@ export function SkuRow({ form: { control }, row, name, onGroupOffer }: SkuRowPro
   const error =
     errorText(price.fieldState.error, t.priceInvalid) ??
     errorText(stock.fieldState.error, t.stockInvalid);
+
+  const view = useRef<ComponentRef<typeof View>>(null);
+
+  /** The form focuses a cell that is wrong, and then the words below it must show too. */
+  const focusing = (input: { focus: () => void }): { focus: () => void } => ({
+    focus() {
+      input.focus();
+      reveal(view.current, ROOM_ABOVE);
+    },
+  });
 
   const cell = (
     { field, fieldState }: typeof price | typeof stock,
@@ -54,7 +75,7 @@ export function SkuRow({ form: { control }, row, name, onGroupOffer }: SkuRowPro
     <NumberField
       hideLabel
       selectTextOnFocus
-      ref={field.ref}
+      ref={(input) => field.ref(input && focusing(input))}
       unit={unit}
       label={t.cell(column, name)}
       aria-invalid={fieldState.invalid}
@@ -64,7 +85,12 @@ export function SkuRow({ form: { control }, row, name, onGroupOffer }: SkuRowPro
   );
 
   return (
-    <View role="group" aria-label={name} style={[styles.row, Boolean(error) && styles.marked]}>
+    <View
+      ref={view}
+      role="group"
+      aria-label={name}
+      style={[styles.row, Boolean(error) && styles.marked]}
+    >
       <SkuColumns
         variant={<Text variant="caption">{name}</Text>}
         price={cell(price, 'yuan', t.price)}

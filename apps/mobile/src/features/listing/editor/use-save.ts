@@ -7,16 +7,16 @@ import { useStrings } from '../../../i18n/strings';
 import { useNavigation } from '../../../navigation/use-navigation';
 import { useToast } from '../../../ui/overlays';
 import { listingStrings } from '../strings';
-import type { CheckedProduct } from './product-form';
+import { productRules } from './product-form';
 import { editorStrings } from './strings';
 import type { Editor } from './use-editor';
 
 const uploadsFailed = { code: 'uploadsFailed', message: '', details: undefined } as const;
+const fieldsInvalid = { ...uploadsFailed, code: 'fieldsInvalid' } as const;
 
-type Failure = Problem<'saveProduct'> | typeof uploadsFailed;
+type Failure = Problem<'saveProduct'> | typeof uploadsFailed | typeof fieldsInvalid;
 
 interface Request {
-  fields: CheckedProduct;
   publish: boolean;
 }
 
@@ -33,10 +33,14 @@ export function useSave(
   const markRefused = useMarkRefused(editor);
 
   return useTask<Request, MerchantProduct, Failure>(
-    async ({ fields, publish }) => {
+    async ({ publish }) => {
       const videoKeys = await editor.video.finished();
       const imageKeys = await editor.images.finished();
       if (!imageKeys || !videoKeys) return { ok: false, problem: uploadsFailed };
+
+      // Read only now, because she may have typed on while a long upload finished.
+      const fields = productRules.safeParse(editor.form.getValues()).data;
+      if (!fields) return { ok: false, problem: fieldsInvalid };
 
       const input = { ...fields, productId, imageKeys, videoKey: videoKeys[0] ?? null };
       const result = await api('saveProduct', input, { subject: productId });
@@ -48,6 +52,7 @@ export function useSave(
       inline: true,
       refusals: {
         ...refusals,
+        fieldsInvalid: t.checkFields,
         uploadsFailed: t.uploadsFailed,
         uploadsMissing: t.uploadsMissing,
         stockChanged: t.stockChanged,
