@@ -3,6 +3,7 @@ import { jobs } from '@huoyuan/server/features';
 import { startScheduler } from '@huoyuan/server/kernel/scheduler';
 import { createServer } from 'vite';
 import { flagDemoDeals } from './demo/listing/deals';
+import { startDemoStream } from './demo/live';
 import { hostConfig, proxyTo } from './host-config';
 import { devDatabaseUrl, ensureDatabase } from './server/databases';
 import { serveDevRoutes } from './server/dev-routes';
@@ -50,10 +51,11 @@ if (!(await server.services.db.selectFrom('users').select('id').limit(1).execute
 }
 await flagDemoDeals.run(server.services);
 const stopScheduler = await startScheduler(server.services, { ...jobs, flagDemoDeals });
+const stopDemoStream = startDemoStream(server);
 
 console.log(`Huoyuan is running at ${publicUrl}`);
 
 await interrupted;
-await Promise.all([host.close(), stopScheduler()]);
+await Promise.all([host.close(), stopScheduler(), stopDemoStream()]);
 await server.close();
 process.exit(0);

@@ -18,7 +18,7 @@ const OPENING_CHAT = [
  * Keeps the demo merchant on air through a stand-in encoder, until somebody ends her stream. A
  * stream that she then sets up herself is left to a real encoder. Returns the function that stops.
  */
-export async function startDemoStream(server: DevServer): Promise<() => Promise<void>> {
+export function startDemoStream(server: DevServer): () => Promise<void> {
   let encoder: StandInEncoder | undefined;
   let isStopped = false;
 

@@ -66,7 +66,7 @@ const Room = observer(function Room({ room, about }: { room: RoomStore; about: L
       footer={<Composer room={room} onShowProducts={() => setSheet('products')} />}
     >
       {room.connection === 'lost' && !room.hasEnded && <Banner flush message={t.reconnecting} />}
-      <Stage room={room} playbackUrl={about.playbackUrl}>
+      <Stage room={room} about={about}>
         <ChatFeed room={room} about={about} onChoose={setSheet} />
         {products[0] && (
           <Card>

@@ -15,7 +15,7 @@ const SLOW_RETRY_MS = SECOND;
 const LONGEST_STALL_MS = 12 * SECOND;
 
 /** Plays a live stream. After an error, a stall or time in the background, it joins afresh. */
-export function LiveVideo({ uri }: { uri: string }): ReactNode {
+export function LiveVideo({ uri, muted }: { uri: string; muted: boolean }): ReactNode {
   const t = useStrings(roomStrings);
   const { foreground } = usePorts();
   const [attempt, setAttempt] = useState(0);
@@ -41,6 +41,7 @@ export function LiveVideo({ uri }: { uri: string }): ReactNode {
       <Video
         key={attempt}
         source={{ uri }}
+        muted={muted}
         resizeMode="contain"
         ignoreSilentSwitch="ignore"
         onProgress={({ currentTime }) => {

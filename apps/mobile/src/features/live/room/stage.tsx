@@ -1,9 +1,10 @@
+import type { LiveRoom } from '@huoyuan/contract/endpoints/live';
 import Coffee from 'lucide-react-native/icons/coffee';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePorts } from '../../../data/ports';
+import { useUserScope } from '../../../data/user-scope';
 import { useStrings } from '../../../i18n/strings';
 import { useIsFocused } from '../../../navigation/focus';
 import { type Glyph, Icon } from '../../../ui/icon';
@@ -18,21 +19,25 @@ import { roomStrings } from './strings';
 
 interface StageProps {
   room: RoomStore;
-  playbackUrl: string;
+  about: LiveRoom;
   /** Laid over the foot of the video. */
   children: ReactNode;
 }
 
 /** The video, or the reason why there is none. */
-export const Stage = observer(function Stage({ room, playbackUrl, children }: StageProps) {
+export const Stage = observer(function Stage({ room, about, children }: StageProps) {
   const t = { ...useStrings(liveStrings), ...useStrings(roomStrings) };
-  const { backend } = usePorts();
+  const { ports, userId } = useUserScope();
   const focused = useIsFocused();
   const { status } = room;
+  // Her own voice would come back through her microphone.
+  const isHost = userId === about.hostId;
 
   return (
     <View style={styles.stage}>
-      {status?.hasVideo && focused && <LiveVideo uri={backend.url(playbackUrl)} />}
+      {status?.hasVideo && focused && (
+        <LiveVideo uri={ports.backend.url(about.playbackUrl)} muted={isHost} />
+      )}
       {status?.hasEnded === false && <OnAirBadges counts={status} tone="dark" />}
       <View style={styles.middle}>
         {status?.hasEnded && <Notice icon={VideoOff} text={t.ended} />}
