@@ -1,13 +1,36 @@
-/** Each kind of inbox notice, with what its `subjectId` names. */
-export const noticeSubjects = {
-  order_new: 'order',
-  order_late: 'order',
-  order_shipped: 'order',
-  tracking_corrected: 'order',
-  order_cancelled: 'order',
-  order_refunded: 'order',
-  checkout_expired: 'checkout',
-  payment_refunded: 'checkout',
-} as const;
+/** What a notice can be about. It decides the notice's icon, and the screen that it opens. */
+export const NOTICE_SUBJECTS = ['order', 'checkout', 'return', 'group'] as const;
+export type NoticeSubject = (typeof NOTICE_SUBJECTS)[number];
 
-export type NoticeKind = keyof typeof noticeSubjects;
+/** Whether it brings work, good news or trouble. */
+export const NOTICE_MOODS = ['task', 'good', 'bad'] as const;
+
+interface NoticeSpec {
+  subject: NoticeSubject;
+  mood: (typeof NOTICE_MOODS)[number];
+  title: { en: string; zh: string };
+}
+
+function notice(
+  subject: NoticeSubject,
+  mood: NoticeSpec['mood'],
+  en: string,
+  zh: string,
+): NoticeSpec {
+  return { subject, mood, title: { en, zh } };
+}
+
+/** Each kind of inbox notice. The server sends its row along, so an older app can show a new kind. */
+export const NOTICES = {
+  order_new: notice('order', 'task', 'New order', '新订单'),
+  order_late: notice('order', 'bad', 'Not shipped in time', '超时未发货'),
+  order_shipped: notice('order', 'good', 'Order shipped', '订单已发货'),
+  tracking_corrected: notice('order', 'task', 'Tracking number corrected', '快递单号已更正'),
+  address_corrected: notice('order', 'task', 'Address corrected', '收货地址已修改'),
+  order_cancelled: notice('order', 'bad', 'Order cancelled', '订单已取消'),
+  order_refunded: notice('order', 'good', 'Refund arrived', '退款已到账'),
+  checkout_expired: notice('checkout', 'bad', 'Not paid in time', '超时未付款，订单已取消'),
+  payment_refunded: notice('checkout', 'good', 'Payment refunded', '付款已退回'),
+};
+
+export type NoticeKind = keyof typeof NOTICES;

@@ -1,4 +1,4 @@
-import { groupBy } from '@huoyuan/domain/collections';
+import { groupBy, unique } from '@huoyuan/domain/collections';
 import type { NoticeKind } from '@huoyuan/domain/notices';
 import { insertRows, newId } from '../database/rows';
 import { phonesOf } from '../kernel/topics';
@@ -18,8 +18,7 @@ export async function addNotices(
       id: newId(),
       userId,
       kind,
-      subjectId: hers[0].subjectId,
-      count: hers.length,
+      subjectIds: unique(hers.map(({ subjectId }) => subjectId)),
       createdAt: work.now,
     })),
   );

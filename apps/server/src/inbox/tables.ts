@@ -1,13 +1,14 @@
 import type { NoticeKind } from '@huoyuan/domain/notices';
+import type { GeneratedAlways } from 'kysely';
 
 export interface InboxTables {
   notices: {
     id: string;
     userId: string;
     kind: NoticeKind;
-    /** What it is about; the first of them where `count` is above 1. */
-    subjectId: string;
-    count: number;
+    /** What it is about: one or more of its kind's subject. */
+    subjectIds: string[];
+    count: GeneratedAlways<number>;
     createdAt: Date;
     readAt: Date | null;
   };

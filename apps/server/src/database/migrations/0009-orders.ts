@@ -32,6 +32,9 @@ export const orders = `
     constraint refunds_within_total check (refund_total between 0 and total)
   );
   create index orders_by_checkout on orders (checkout_id);
+  create index orders_by_buyer on orders (user_id, id);
+  -- Nearly all orders end up delivered, so those are found soon enough by the index above.
+  create index orders_by_buyer_state on orders (user_id, state, id) where state <> 'delivered';
   create index orders_unshipped on orders (merchant_id, dispatch_by, id)
     where state in ('pending_payment', 'paid', 'accepted');
 

@@ -3,8 +3,8 @@ export const inbox = `
     id uuid primary key,
     user_id uuid not null references users,
     kind text not null,
-    subject_id uuid not null,
-    count integer not null check (count > 0),
+    subject_ids uuid[] not null,
+    count integer not null generated always as (cardinality(subject_ids)) stored check (count > 0),
     created_at timestamptz not null,
     read_at timestamptz
   );

@@ -1,0 +1,54 @@
+import { type Address, postalAddressSchema } from '@huoyuan/contract/address';
+import type { Cents } from '@huoyuan/domain/money';
+import { planOrders, totalsOf } from '@huoyuan/domain/order-plan';
+import { lockUser } from '../accounts/lock-user';
+import { storeAddresses } from '../addresses/save-addresses';
+import { loadOffers, skuIdsOf } from '../cart/load-cart';
+import type { Tx } from '../database/database';
+import { updateRows } from '../database/rows';
+import type { Handler } from '../kernel/handler';
+import { isRefusal, refuse } from '../kernel/refusal';
+import type { LockedOrder } from '../order-state/lock-orders';
+import { tellMerchants, unitsOf } from '../order-state/order-effects';
+import { announceChange } from '../shipping/announce-change';
+import { lockOwnOrder } from './own-orders';
+
+/** Within its province an order keeps the fee that it was sold with. Elsewhere, today's terms hold. */
+async function feeTo(db: Tx, order: LockedOrder, address: Address): Promise<Cents> {
+  if (address.provinceCode === order.addressSnapshot.provinceCode) return order.shippingFee;
+  const skus = await loadOffers(db, order.userId, skuIdsOf(await unitsOf(db, [order])));
+  return totalsOf(planOrders(skus.map((sku) => ({ sku, address, qty: 1 })))).shippingFee;
+}
+
+export const correctOrderAddress: Handler<'correctOrderAddress'> = async (
+  work,
+  { orderId, address },
+) => {
+  const { db } = work;
+  const user = await lockUser(db, work.caller.userId);
+  const order = await lockOwnOrder(work, orderId, 'correctAddress');
+  if (isRefusal(order)) return order;
+
+  // Stored as a recipient, so that "Put back in cart" brings back the corrected address.
+  const [recipient] = await storeAddresses(work, user.id, [address], { inBook: false });
+  if (!recipient) throw new Error('The address was not stored');
+  const shippingFee = await feeTo(db, order, recipient);
+  if (shippingFee !== order.shippingFee) return refuse('feeWouldChange', { shippingFee });
+
+  await updateRows(db, 'orders', [
+    { id: orderId, addressId: recipient.id, addressSnapshot: postalAddressSchema.parse(address) },
+  ]);
+  if (recipient.isOwn) {
+    await db
+      .updateTable('orderLines')
+      .set((line) => ({ resalePrice: line.ref('unitPrice') }))
+      .where('orderId', '=', orderId)
+      .execute();
+  }
+  if (order.paidAt) {
+    // He may have copied the old address onto a waybill without accepting the order.
+    await tellMerchants(work, 'address_corrected', [order]);
+    announceChange(work, [order]);
+  }
+  return {};
+};
