@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { addRecipient, addRecipients, someAddress, URUMQI } from '../../actors/addresses';
+import { newSale } from '../../actors/checkout';
 import { worldForFile } from '../../support/world-for-file';
 
 const world = worldForFile();
@@ -123,5 +124,18 @@ describe('the Address Book', () => {
       isRemote: true,
       isOwn: false,
     });
+  });
+
+  test('merges a corrected recipient into its twin, with their cart lines', async () => {
+    const { reseller, recipient, line } = await newSale(world);
+    const typo = await addRecipient(reseller, { name: '李名' });
+    await reseller.call('addCartLines', { lines: [line, { ...line, addressId: typo.id }] });
+
+    const input = { addressId: typo.id, address: recipient, isOwn: false };
+    expect(await reseller.call('updateAddress', input)).toEqual(recipient);
+    expect(await namesInBook(reseller)).toEqual(['李明']);
+    expect((await reseller.call('getCart', {})).lines).toMatchObject([
+      { addressId: recipient.id, qty: 2 * line.qty },
+    ]);
   });
 });

@@ -33,11 +33,13 @@ function readRecipient(cells: OrderCells): Recipient {
   if (whole?.recipients[0]?.phone && whole.recipients.length === 1 && !whole.unread) {
     return whole.recipients[0];
   }
-  return recogniseCells({
+  const recipient = recogniseCells({
     ...cells,
     phone: extension ? `${phone}转${extension}` : phone,
     address: joinCells([regions, address.includes(street) ? '' : street, address]),
   });
+  // A number that is cut short or rounded stays in its field, where she is told what is wrong.
+  return { ...recipient, phone: recipient.phone || phone };
 }
 
 /** The item code decides, unless it is a code of her own that no product bears. */

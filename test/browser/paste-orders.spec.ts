@@ -1,0 +1,117 @@
+import { expect, type Page } from '@playwright/test';
+import { buy } from '../../dev/server/shopping';
+import { addRecipient } from '../actors/addresses';
+import { cartInWords, listDress } from '../actors/order-import';
+import { test } from './support/fixtures';
+import { expectAccessible, shot } from './support/inspect';
+import { field, tap } from './support/steps';
+
+const card = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
+
+async function pasteForTheDress(page: Page) {
+  await page.getByText('法式碎花连衣裙').first().click();
+  await tap(page, /^Paste orders/);
+}
+
+async function importSheet(page: Page, name: string, buffer: Buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await tap(page, /^Import a spreadsheet/);
+  await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
+}
+
+const CHAT = `#接龙 今晚截单
+1. 李明 13800001234 杭州西湖区文三路1号 红色M 2件
+2. 王芳 13700008810 东莞塘厦镇花园街6号 蓝 S x1 周末送
+3. 陈静 13900005521 朝阳区建设街18号2-401 红色L
+4. 赵磊 18600004172 成都武侯区科华路88号 蓝色 两件
+5. 孙悦 上海浦东新区张杨路500弄12号 红色S`;
+
+test('she settles the doubtful orders of a chat, and the unfinished one stays', async ({
+  open,
+  world,
+}) => {
+  const reseller = await world.newReseller();
+  const dress = await listDress(await world.newMerchant());
+  const regular = await addRecipient(reseller, { phone: '13800001234' });
+  await buy(reseller, [{ skuId: dress.skus[1].id, qty: 2, addressId: regular.id }]);
+  const page = await open(reseller);
+  await pasteForTheDress(page);
+  await field(page, 'Customers’ messages').waitFor();
+  await shot(page, 'paste-empty');
+  await field(page, 'Customers’ messages').fill(CHAT);
+  await tap(page, 'Recognise');
+
+  await expect(page.getByText('5 orders found · 4 need a look')).toBeVisible();
+  await expect(page.getByText('Not used: #接龙 今晚截单')).toBeVisible();
+  await expect(card(page, '李明')).toContainText('The same order was placed on');
+  await shot(page, 'paste-review');
+  await expectAccessible(page);
+  await tap(card(page, '李明'), 'Order again');
+  await tap(card(page, '陈静'), '北京市');
+  await tap(card(page, '赵磊'), '蓝色 / M');
+
+  await tap(card(page, '陈静'), '× 1');
+  await tap(page, 'Add another variant');
+  await page.getByRole('radio', { name: '蓝色 / S' }).last().click();
+  await shot(page, 'paste-goods');
+  await tap(page, 'Done');
+
+  // Editing one message keeps her answers about the others.
+  await tap(page, 'Edit text');
+  const box = field(page, 'Customers’ messages');
+  await box.fill((await box.inputValue()).replace('x1', 'x3'));
+  await tap(page, 'Recognise');
+  await page.getByRole('checkbox', { name: 'Save to Address Book' }).click();
+  await shot(page, 'paste-settled');
+  await tap(page, 'Add 4 to cart');
+  await expect(page.getByText('Added 4 orders to the cart')).toBeVisible();
+  expect(await cartInWords(reseller)).toEqual([
+    '李明 红色 / M ×2',
+    '陈静 红色 / L ×1',
+    '陈静 蓝色 / S ×1',
+    '赵磊 蓝色 / M ×2',
+    '王芳 蓝色 / S ×3 周末送',
+  ]);
+  expect((await reseller.call('listAddresses', {})).items).toHaveLength(4);
+
+  await page.reload();
+  await pasteForTheDress(page);
+  await expect(page.getByText('1 order found · 1 needs a look')).toBeVisible();
+  await tap(card(page, '孙悦'), 'Fill in…');
+  await shot(page, 'paste-recipient');
+  await field(page, 'Phone').fill('15000007731');
+  await tap(page, 'Done');
+  await tap(page, 'Add 1 to cart');
+  await expect.poll(() => cartInWords(reseller)).toContain('孙悦 红色 / S ×1');
+});
+
+test('she imports 5,000 rows, and one answer settles all that ask the same', async ({
+  open,
+  world,
+}) => {
+  const reseller = await world.newReseller();
+  await listDress(await world.newMerchant());
+  const page = await open(reseller);
+  await pasteForTheDress(page);
+
+  await importSheet(page, 'old.xls', Buffer.from('d0cf11e0a1b11ae1', 'hex'));
+  await expect(page.getByText(/old \.xls file.*Save it as \.xlsx/)).toBeVisible();
+
+  const rows = Array.from({ length: 5000 }, (_, n) =>
+    [
+      `顾客${n}号`,
+      13_900_000_000 + n,
+      '杭州市西湖区文三路1号',
+      n % 100 ? '红色 M' : '大红 中码',
+    ].join(),
+  );
+  await importSheet(page, 'orders.csv', Buffer.from(['收件人,电话,地址,规格', ...rows].join('\n')));
+  await expect(page.getByText('5000 orders found · 50 need a look')).toBeVisible();
+  await shot(page, 'paste-sheet');
+  await tap(card(page, '顾客0号'), '红色 / M');
+  await expect(page.getByText('49 more rows with the same words')).toBeVisible();
+  await tap(page, 'Apply to all');
+  await tap(page, 'Add 5000 to cart');
+  await expect(page.getByRole('tab', { name: /^Cart/, selected: true })).toBeVisible();
+  expect((await reseller.call('getCart', {})).lines).toHaveLength(5000);
+});

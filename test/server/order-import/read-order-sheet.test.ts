@@ -1,0 +1,139 @@
+import { formatAddress } from '@huoyuan/domain/postal-address';
+import { readSheet } from 'read-excel-file/node';
+import { beforeAll, describe, expect, test } from 'vitest';
+import writeXlsxFile from 'write-excel-file/node';
+import { listDress, listTeapot } from '../../actors/order-import';
+import { worldForFile } from '../../support/world-for-file';
+
+const world = worldForFile();
+let reseller, dress, teapot;
+
+beforeAll(async () => {
+  const merchant = await world.newMerchant();
+  reseller = await world.newReseller();
+  [dress, teapot] = [await listDress(merchant), await listTeapot(merchant)];
+  const lines = [dress, teapot].map(({ skus }) => ({ skuId: skus[0].id, qty: 1 }));
+  await reseller.call('addCartLines', { lines });
+});
+
+const HEADER = '收件人,电话,收货地址,商品,规格,数量,备注';
+const LI = '李明,13800001234,浙江省杭州市西湖区文三路1号';
+const LI_READ = '李明 13800001234 浙江省 杭州市 西湖区 文三路1号';
+
+const csv = (...lines) => ({ base64: Buffer.from(lines.join('\n')).toString('base64') });
+const xlsx = async (rows) => ({
+  base64: (await writeXlsxFile(rows).toBuffer()).toString('base64'),
+});
+
+function goodsOf({ items }) {
+  return items.map(({ productId, skuId, qty }) => {
+    const product = [dress, teapot].find(({ id }) => id === productId);
+    const sku = product?.skus.find(({ id }) => id === skuId);
+    return [product?.itemCode ?? '?', sku?.variant ?? '?', qty ?? '?'].join('|');
+  });
+}
+
+function inWords(order) {
+  const { fields } = order.recipient;
+  const who = `${fields.name} ${fields.phone} ${formatAddress(fields)}`;
+  return [who, ...goodsOf(order), order.note];
+}
+
+const read = (source, productId?) => reseller.call('readOrderSheet', { source, productId });
+
+test.each([
+  ['the usual headers', [HEADER, `${LI},A101,红色 M,2,周末送`]],
+  [
+    'regions apart, under a title',
+    [
+      '1月8日团购订单',
+      '',
+      '收货人姓名;收件人手机号码;省;市;区;详细地址;商品名称;规格名称;数量;团员备注',
+      ' 李明;+86 138-0000-1234;浙江;杭州;西湖;文三路1号;法式碎花连衣裙;红/M;2件;周末送',
+    ],
+  ],
+  [
+    'a whole address under 详细地址, and colour and size apart',
+    ['收货人,联系方式,详细地址,货号,颜色,尺码,数量,备注', `${LI},a101,红色,m,2.0,周末送`],
+  ],
+  [
+    "the sender's columns too, and a code of her own beside the title",
+    [
+      '姓名,电话,收件人姓名,收货人电话,完整地址,商品编码,物品名,规格,数量,备注',
+      `小美,13900000000,${LI},X-9,碎花连衣裙,颜色:红色 尺码:M,2,周末送`,
+    ],
+  ],
+  [
+    'the whole message in one cell',
+    ['收件信息,货号,规格,数量,备注', '杭州西湖区文三路1号 李明 13800001234,A101,红色M,两件,周末送'],
+  ],
+])('reads the same order from a sheet with %s', async (_, lines) => {
+  const { orders } = await read(csv(...lines));
+  expect(orders.map(inWords)).toEqual([[LI_READ, 'A101|红色 / M|2', '周末送']]);
+});
+
+test.each(['zh', 'en'])(
+  'reads back the %s template, with a phone as a number',
+  async (language) => {
+    const template = await reseller.call('getOrderTemplate', { language });
+    const [header] = await readSheet(Buffer.from(template.base64, 'base64'));
+    const row = ['李明', 13800001234, '浙江省杭州市西湖区文三路1号', '陶瓷茶壶', null, 3, '=1+1'];
+    const { orders } = await read(await xlsx([header, row]));
+    expect(orders.map(inWords)).toEqual([[LI_READ, 'D7||3', '=1+1']]);
+  },
+);
+
+describe('never guesses', () => {
+  test.each([
+    ['A101,红色,1', 'A101|?|1'],
+    ['A101,绿色 M,1', 'A101|?|1'],
+    ['牛仔裤,红色 M,1', '?|?|1'],
+    ['A101,红色 M,1.5', 'A101|红色 / M|?'],
+    ['A101,红色 M,0', 'A101|红色 / M|?'],
+    ['A101,红色 M,-2', 'A101|红色 / M|?'],
+  ])('the goods of %s', async (cells, goods) => {
+    const { orders } = await read(csv(HEADER, `${LI},${cells},`));
+    expect(orders.map(goodsOf)).toEqual([[goods]]);
+  });
+
+  test('that a row which names another product is for the chosen one', async () => {
+    const { orders } = await read(csv(HEADER, `${LI},,,1,`, `${LI},A101,,1,`), teapot.id);
+    expect(orders.flatMap(goodsOf)).toEqual(['D7||1', '?|?|1']);
+  });
+
+  test('a phone that the spreadsheet has rounded', async () => {
+    const { orders } = await read(csv(HEADER, '李明,1.38E+10,杭州市西湖区文三路1号,D7,,1,'));
+    expect(orders[0].recipient).toMatchObject({
+      fields: { name: '李明', phone: '1.38E+10', detail: '文三路1号' },
+    });
+  });
+
+  test('whose a row without a recipient is, and shows a total as unread', async () => {
+    const { orders, unread } = await read(
+      csv(HEADER, `${LI},D7,,1,`, ',,,A101,蓝色 S,1,', '合计,,,,,2,'),
+    );
+    expect(orders).toMatchObject([
+      { sheet: { line: 2, above: null } },
+      { sheet: { line: 3, above: { name: '李明' } }, recipient: { fields: { name: '' } } },
+    ]);
+    expect(unread).toBe('合计 2');
+  });
+});
+
+test('reads 5,000 rows, and refuses one more', async () => {
+  const rows = Array(5000).fill(`${LI},A101,红色 M,2,`);
+  const { orders } = await read(csv(HEADER, ...rows));
+  expect(orders).toHaveLength(5000);
+  expect(inWords(orders.at(-1))).toEqual([LI_READ, 'A101|红色 / M|2', '']);
+  const source = csv(HEADER, ...rows, rows[0]);
+  expect(await reseller.outcome('readOrderSheet', { source })).toBe('sheetTooLong');
+});
+
+test.each([
+  ['收货地址', ['收件人,电话', '李明,13800001234']],
+  ['收件人手机', ['收件人,号,地址', LI]],
+])('names the missing column %s', async (header, lines) => {
+  expect(await reseller.attempt('readOrderSheet', { source: csv(...lines) })).toMatchObject({
+    problem: { code: 'sheetLacksColumns', details: { columns: [{ header }] } },
+  });
+});
