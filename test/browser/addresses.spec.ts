@@ -87,8 +87,8 @@ test('she saves a block of addresses, then finds, corrects and removes one', asy
   await tap(page, /^顾客1234/);
   await tap(page, 'Province: 浙江省');
   await shot(page, 'region-picker');
-  await page.getByRole('radio', { name: '上海市 Shanghai' }).click();
-  await page.getByRole('radio', { name: /^静安区/ }).click();
+  await page.getByRole('radio', { name: 'Shanghai 上海' }).click();
+  await page.getByRole('radio', { name: /静安区/ }).click();
   await page.getByRole('switch', { name: 'My own address' }).click();
   await tap(page, 'Save');
   await expect(button(page, /^顾客1234/)).toContainText(/Mine\s*上海市 静安区 文三路1号/);

@@ -43,7 +43,7 @@ test('she settles the doubtful orders of a chat, and the unfinished one stays', 
 
   await expect(page.getByText('5 orders found · 4 need a look')).toBeVisible();
   await expect(page.getByText('Not used: #接龙 今晚截单')).toBeVisible();
-  await expect(card(page, '李明')).toContainText('The same order was placed on');
+  await expect(card(page, '李明')).toContainText('Already ordered for this phone on');
   await shot(page, 'paste-review');
   await expectAccessible(page);
   await tap(card(page, '李明'), 'Order again');
@@ -79,7 +79,8 @@ test('she settles the doubtful orders of a chat, and the unfinished one stays', 
   await expect(page.getByText('1 order found · 1 needs a look')).toBeVisible();
   await tap(card(page, '孙悦'), 'Fill in…');
   await shot(page, 'paste-recipient');
-  await field(page, 'Phone').fill('15000007731');
+  await expect(field(page, 'Phone')).toBeFocused();
+  await page.keyboard.type('15000007731');
   await tap(page, 'Done');
   await tap(page, 'Add 1 to cart');
   await expect.poll(() => cartInWords(reseller)).toContain('孙悦 红色 / S ×1');

@@ -64,6 +64,10 @@ test.each([
     ],
   ],
   [
+    'a rule under the header, and a whole phone written as a power',
+    [HEADER, '-,-,-,-,-,-,-', '李明,1.3800001234E10,杭州西湖区文三路1号,A101,红色M,2,周末送'],
+  ],
+  [
     'the whole message in one cell',
     ['收件信息,货号,规格,数量,备注', '杭州西湖区文三路1号 李明 13800001234,A101,红色M,两件,周末送'],
   ],
@@ -82,6 +86,11 @@ test.each(['zh', 'en'])(
     expect(orders.map(inWords)).toEqual([[LI_READ, 'D7||3', '=1+1']]);
   },
 );
+
+test('passes on a variant that is asked of a product of one kind', async () => {
+  const { orders } = await read(csv(HEADER, `${LI},D7,青花,"1,200",轻放`));
+  expect(orders.map(inWords)).toEqual([[LI_READ, 'D7||1200', '青花 轻放']]);
+});
 
 describe('never guesses', () => {
   test.each([
@@ -110,13 +119,13 @@ describe('never guesses', () => {
 
   test('whose a row without a recipient is, and shows a total as unread', async () => {
     const { orders, unread } = await read(
-      csv(HEADER, `${LI},D7,,1,`, ',,,A101,蓝色 S,1,', '合计,,,,,2,'),
+      csv(HEADER, `${LI},D7,,1,`, ',,,A101,蓝色 S,1,', '合计,13800001234,,,,2,'),
     );
     expect(orders).toMatchObject([
       { sheet: { line: 2, above: null } },
       { sheet: { line: 3, above: { name: '李明' } }, recipient: { fields: { name: '' } } },
     ]);
-    expect(unread).toBe('合计 2');
+    expect(unread).toBe('合计 13800001234 2');
   });
 });
 

@@ -11,6 +11,12 @@ import type { OrderCells } from './order-columns';
 
 const TOTAL = /^(合计|总计|小计|共计|汇总|(grand |sub)?total|sum)(?!\p{L})/iu;
 
+const WORD = /[\p{L}\p{N}]/u;
+
+/** Some exporters write every number this way. With ten decimals, a phone has lost no digit. */
+const WHOLE_PHONE_AS_POWER = /^1\.(\d{10})e\+?10$/i;
+const THOUSANDS_COMMA = /(?<=^[1-9]),(?=\d{3}$)/;
+
 export function joinCells(cells: string[]): string {
   return unique(cells).filter(Boolean).join(' ');
 }
@@ -19,15 +25,16 @@ export function namesNobody({ name, phone, address, detail }: OrderCells): boole
   return !(name || phone || address || detail);
 }
 
-/** False for a total under the table, and for a remark or a signature there. */
+/** False for a total under the table, a rule of dashes, and a remark that stands alone. */
 export function isOrder(cells: OrderCells): boolean {
-  if (cells.phone || cells.address) return !TOTAL.test(cells.address || cells.phone);
-  if (Object.values(cells).some((cell) => TOTAL.test(cell))) return false;
-  return Object.values({ ...cells, note: '' }).some(Boolean);
+  const filled = Object.values({ ...cells, note: '' }).filter((cell) => WORD.test(cell));
+  if (filled.includes(cells.address)) return !TOTAL.test(cells.address);
+  return filled.length > 0 && !filled.some((cell) => TOTAL.test(cell));
 }
 
 function readRecipient(cells: OrderCells): Recipient {
-  const { name, phone, extension, regions, street, address } = cells;
+  const { name, extension, regions, street, address } = cells;
+  const phone = cells.phone.replace(WHOLE_PHONE_AS_POWER, '1$1');
   // Some sheets keep the customer's whole message in one cell.
   const whole = name || phone ? undefined : recognise(address);
   if (whole?.recipients[0]?.phone && whole.recipients.length === 1 && !whole.unread) {
@@ -44,11 +51,16 @@ function readRecipient(cells: OrderCells): Recipient {
 
 /** The item code decides, unless it is a code of her own that no product bears. */
 function readItems(cells: OrderCells, variant: string, products: ProductIndex): ItemDraft[] {
-  const { itemCode, title, quantity } = cells;
+  const { itemCode, title } = cells;
+  const quantity = cells.quantity.replace(THOUSANDS_COMMA, '');
   const readAs = (goods: string): ItemDraft[] =>
     readGoodsCells({ goods, variant, quantity }, products).map(itemDraft);
   const items = readAs(itemCode || title);
   return itemCode && title && items.some((item) => !item.productId) ? readAs(title) : items;
+}
+
+function hasNoVariants({ productId }: ItemDraft, { products }: ProductIndex): boolean {
+  return products.find(({ id }) => id === productId)?.skus[0]?.choices.length === 0;
 }
 
 export function readOrderRow(
@@ -59,10 +71,13 @@ export function readOrderRow(
   const goods = joinCells([cells.itemCode, cells.title]);
   const variant = joinCells([cells.variant, cells.colour, cells.size]);
   const source = joinCells(Object.values(cells));
+  const items = readItems(cells, variant, products);
+  // A colour asked of a product that has none is for the merchant to read.
+  const wish = variant && items.every((item) => hasNoVariants(item, products)) ? variant : '';
   return {
     recipient: { ...recognisedDraft(readRecipient(cells)), source },
-    items: readItems(cells, variant, products),
-    note: joinCells([cells.note, cells.customerNote]),
+    items,
+    note: joinCells([wish, cells.note, cells.customerNote]),
     sheet: {
       line,
       cells: { goods, variant, quantity: cells.quantity },

@@ -23,10 +23,12 @@ import { useFaultText } from './use-fault-text';
 interface AddressFieldsProps {
   draft: AddressDraft;
   onChange: (draft: AddressDraft) => void;
+  /** The field that she came to fill. */
+  startAt?: DraftField;
 }
 
 /** The six fields. What a paste left open is highlighted at once; what she types, on leaving it. */
-export function AddressFields({ draft, onChange }: AddressFieldsProps): ReactNode {
+export function AddressFields({ draft, onChange, startAt }: AddressFieldsProps): ReactNode {
   const t = useStrings(addressStrings);
   const textOf = useFaultText(draft);
   const [visited, setVisited] = useState<DraftField[]>([]);
@@ -49,6 +51,7 @@ export function AddressFields({ draft, onChange }: AddressFieldsProps): ReactNod
     value: fields[field],
     warning: faults.includes(field) ? textOf(field) : undefined,
     autoCorrect: false,
+    autoFocus: field === startAt,
     onChangeText: (text) => change({ [field]: text }),
     onBlur: () => leave(field),
   });

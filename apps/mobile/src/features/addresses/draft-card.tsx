@@ -46,7 +46,7 @@ export function DraftCard(props: DraftCardProps): ReactNode {
       role="group"
       aria-label={draft.fields.name || t.noName}
       outline={doubtful ? 'amber' : undefined}
-      style={styles.card}
+      style={[styles.card, (doubtful || children !== undefined) && styles.endsInChips]}
     >
       <Touchable onPress={onOpen} style={styles.person}>
         <Row align="flex-start">
@@ -98,7 +98,9 @@ export function Question({ text, children }: { text: string; children: ReactNode
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingBottom: 6 },
+  card: { gap: 0 },
+  // Their tap areas reach past what is drawn.
+  endsInChips: { paddingBottom: 6 },
   person: { minHeight: TOUCH, gap: 2 },
   source: {
     marginVertical: space.xs,

@@ -1,4 +1,4 @@
-import type { AddressDraft } from '@huoyuan/contract/address-draft';
+import { type AddressDraft, faultsOf } from '@huoyuan/contract/address-draft';
 import { type ReactNode, useState } from 'react';
 import { useStrings } from '../../i18n/strings';
 import { Button } from '../../ui/button';
@@ -33,7 +33,7 @@ export function DraftSheet({ draft, origin, onClose, onRemove }: DraftSheetProps
       }
     >
       <SourceText origin={origin} text={draft.source} />
-      <AddressFields draft={edited} onChange={setEdited} />
+      <AddressFields draft={edited} onChange={setEdited} startAt={faultsOf(draft.fields)[0]} />
     </Sheet>
   );
 }

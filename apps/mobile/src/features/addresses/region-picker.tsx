@@ -26,6 +26,8 @@ function choicesUnder(names: RegionNames): Record<RegionLevel, Region[]> {
   return { province, city, district: listDistricts(codeOf(city, names.city)) };
 }
 
+const byPinyin = (a: Region, b: Region): number => (a.romanised < b.romanised ? -1 : 1);
+
 interface RegionPickerProps {
   value: RegionNames;
   startAt: RegionLevel;
@@ -42,6 +44,11 @@ export function RegionPicker({ value, startAt, onPick, onClose }: RegionPickerPr
   const choices = choicesUnder(names);
   const reachable = REGION_LEVELS.filter((level) => choices[level].length > 0);
   const level = reachable.includes(wanted) ? wanted : (reachable.at(-1) ?? 'province');
+
+  function labelOf(region: Region): string {
+    const name = level === 'province' ? region.shortName : region.name;
+    return language === 'zh' ? name : `${region.romanised} ${name}`;
+  }
 
   function finish(district: string): void {
     onPick({ province: names.province, city: names.city, district });
@@ -74,10 +81,10 @@ export function RegionPicker({ value, startAt, onPick, onClose }: RegionPickerPr
           {level === 'district' && checkRegion({ ...names, district: '' })?.district === '' && (
             <Chip label={t.noDistrict} selected={false} onPress={() => finish('')} />
           )}
-          {choices[level].map((region) => (
+          {choices[level].sort(byPinyin).map((region) => (
             <Chip
               key={region.code}
-              label={language === 'zh' ? region.name : `${region.name} ${region.romanised}`}
+              label={labelOf(region)}
               selected={region.name === names[level]}
               onPress={() => choose(region)}
             />

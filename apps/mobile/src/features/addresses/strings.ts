@@ -68,7 +68,7 @@ export const addressStrings = defineStrings({
     removeOne: (name: string) => `Remove ${name}`,
     removed: (name: string) => `Removed ${name}`,
     own: 'My own address',
-    ownHint: 'What you buy for it counts no earnings',
+    ownHint: 'Orders to it are left out of your earnings',
     ownBadge: 'Mine',
     remoteBadge: 'Remote',
     save: 'Save',

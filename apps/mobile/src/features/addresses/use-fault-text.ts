@@ -11,7 +11,7 @@ export function useFaultText(draft: AddressDraft): (field: DraftField) => string
     const place = isRegionLevel(field) && ambiguousPlace(draft);
     if (place) return t.whichPlace(place);
     if (field === 'name' && !fields.name && candidates.name.length > 1) return t.whichName;
-    if (field === 'phone' && /\de\+\d/i.test(fields.phone)) return t.phoneRounded;
+    if (field === 'phone' && /\de\+?\d/i.test(fields.phone)) return t.phoneRounded;
     if (field === 'detail' && fields.detail.trim()) return t.detailTooLong;
     return t.faults[field];
   };

@@ -5,9 +5,9 @@ import { MAX_SHEET_MEGABYTES, MAX_SHEET_ROWS } from '@huoyuan/contract/sheets';
 import { defineStrings, plural } from '../../i18n/strings';
 
 const EXAMPLE = [
-  '李明 13800001234 杭州西湖区文三路1号 红色M 2件',
-  '王芳 13700008810 东莞塘厦镇花园街6号 蓝 S x1 周末送',
-].join('\n');
+  '李明 13800001234 杭州西湖区文三路1号\n红色M 2件',
+  '王芳 13700008810 东莞塘厦镇花园街6号\n蓝 S x1 周末送',
+].join('\n\n');
 
 export const pasteStrings = defineStrings({
   en: {
@@ -51,9 +51,9 @@ export const pasteStrings = defineStrings({
     },
     noteTooLong: `Shorten the note to ${MAX_NOTE_LENGTH} characters`,
     change: 'Change…',
-    repeatInList: 'The same order is in this list twice',
-    repeatInCart: 'The same order is already in your cart',
-    repeatOrdered: (when: string) => `The same order was placed on ${when}`,
+    repeatInList: 'Already in this list for this phone',
+    repeatInCart: 'Already in your cart for this phone',
+    repeatOrdered: (when: string) => `Already ordered for this phone on ${when}`,
     orderAgain: 'Order again',
     repeats: (count: number) => `${count} orders repeat earlier ones`,
     removeRepeats: 'Remove them',
@@ -115,9 +115,9 @@ export const pasteStrings = defineStrings({
     },
     noteTooLong: `备注不能超过 ${MAX_NOTE_LENGTH} 个字`,
     change: '去修改',
-    repeatInList: '列表里已有相同的一单',
-    repeatInCart: '购物车里已有相同的一单',
-    repeatOrdered: (when) => `${when} 已下过相同的一单`,
+    repeatInList: '列表里已有这个手机号的同款',
+    repeatInCart: '购物车里已有这个手机号的同款',
+    repeatOrdered: (when) => `${when} 已为这个手机号下过同款`,
     orderAgain: '再下一单',
     repeats: (count) => `${count} 单与之前的重复`,
     removeRepeats: '全部删除',
