@@ -1,8 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 import { addRecipients } from '../actors/addresses';
+import { newSale } from '../actors/checkout';
+import { cartInWords } from '../actors/order-import';
 import { test } from './support/fixtures';
 import { expectAccessible, shot } from './support/inspect';
-import { field, tap } from './support/steps';
+import { field, openTab, tap } from './support/steps';
 
 const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
@@ -97,4 +99,33 @@ test('she saves a block of addresses, then finds, corrects and removes one', asy
   await expect(page.getByText('Nobody matches')).toBeVisible();
   await tap(page, 'Undo');
   await expect(button(page, /^顾客1234/)).toBeVisible();
+});
+
+test('the picker takes saved and pasted recipients together, and saves only by her choice', async ({
+  open,
+  world,
+}) => {
+  const { reseller, line } = await newSale(world);
+  await addRecipients(reseller, 3);
+  await reseller.call('addCartLines', { lines: [line] });
+  const page = await open(reseller);
+  await openTab(page, 'Cart');
+  await tap(page, /^Add recipient/);
+  await page.getByRole('checkbox', { name: /^顾客2/ }).click();
+  await shot(page, 'picker');
+  await expectAccessible(page);
+
+  await recognise(
+    page,
+    '王芳 13700008810 东莞塘厦镇花园街6号\n赵磊 18600004172 成都武侯区科华路88号',
+  );
+  await expect(button(page, 'Save and use 3')).toBeEnabled();
+  await shot(page, 'picker-pasted');
+  await page.getByRole('checkbox', { name: 'Save to Address Book' }).click();
+  await tap(page, 'Use 3 recipients');
+
+  await expect
+    .poll(() => cartInWords(reseller))
+    .toEqual(['李明', '顾客2', '王芳', '赵磊'].map((name) => `${name} 红色 / M ×1`));
+  expect((await reseller.call('listAddresses', { search: '王芳' })).items).toEqual([]);
 });

@@ -19,6 +19,35 @@ async function importSheet(page: Page, name: string, buffer: Buffer) {
   await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
 }
 
+test('one paste of 50 clean orders is Paid in six taps', async ({ open, world }) => {
+  const [merchant, reseller] = await Promise.all([world.newMerchant(), world.newReseller()]);
+  await listDress(merchant);
+  const places = ['杭州西湖区文三路', '广东深圳南山区科苑路', '成都市武侯区科华路'];
+  const goods = ['红色M 2件', '蓝 S x1', '红L', '蓝色 M 两件', '红色S 1件 周末送'];
+  const chat = Array.from({ length: 50 }, (_, n) => {
+    const name = '李王张刘陈杨赵黄周吴'[n % 10] + '明芳伟静磊'[Math.floor(n / 10)];
+    return `${n + 1}. ${name} ${13_900_001_000 + n} ${places[n % 3]}${n + 1}号 ${goods[n % 5]}`;
+  }).join('\n');
+
+  const page = await open(reseller);
+  await page.getByText('法式碎花连衣裙').first().click();
+  await page.evaluate((text) => navigator.clipboard.writeText(text), chat);
+  for (const label of [
+    /^Paste orders/,
+    'Recognise',
+    'Add 50 to cart',
+    'Checkout',
+    'Confirm',
+    /^Pay ¥/,
+  ]) {
+    await tap(page, label);
+  }
+
+  await expect(page.getByText('Paid', { exact: true })).toBeVisible();
+  await expect(page.getByText(/¥4,?130/).first()).toBeVisible();
+  expect((await merchant.call('getShippingSummary', {})).toShip).toBe(50);
+});
+
 const CHAT = `#接龙 今晚截单
 1. 李明 13800001234 杭州西湖区文三路1号 红色M 2件
 2. 王芳 13700008810 东莞塘厦镇花园街6号 蓝 S x1 周末送

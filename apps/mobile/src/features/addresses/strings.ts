@@ -93,7 +93,7 @@ export const addressStrings = defineStrings({
     clipboardHint: '直接识别刚复制的内容',
     clear: '清空',
     recognise: '识别',
-    nothingCopied: '还没有复制内容，请先复制消息，或在这里输入。',
+    nothingCopied: '请先复制消息，或在这里输入。',
     nothingFound: '这段文字里没有找到姓名、电话或地址。',
     pasteTooLong: '文字太长，请分批粘贴，每批不超过 3000 人。',
     whoseAddress: '这段文字里有多个地址，用哪一个？',

@@ -5,6 +5,9 @@ import { Chip, Chips } from '../../ui/chip';
 import { addressStrings } from './strings';
 import { suggestionsFor, withFields } from './suggestions';
 
+/** Keeps a card short where the rest is one tap away. */
+const MOST_BESIDE_OTHER = 11;
+
 interface SuggestionChipsProps {
   draft: AddressDraft;
   field: DraftField;
@@ -21,7 +24,7 @@ export function SuggestionChips({
   onOther,
 }: SuggestionChipsProps): ReactNode {
   const t = useStrings(addressStrings);
-  const suggestions = suggestionsFor(draft, field);
+  const suggestions = suggestionsFor(draft, field).slice(0, onOther && MOST_BESIDE_OTHER);
   if (suggestions.length === 0 && !onOther) return null;
   return (
     <Chips>

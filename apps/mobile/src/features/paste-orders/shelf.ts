@@ -21,5 +21,5 @@ const SHORT_TITLE_LENGTH = 12;
 export function shortTitle({ itemCode, title, customTitle }: Orderable): string {
   const characters = [...(customTitle ?? title)];
   const cut = characters.length > SHORT_TITLE_LENGTH ? '…' : '';
-  return `${itemCode} ${characters.slice(0, SHORT_TITLE_LENGTH).join('')}${cut}`.trim();
+  return `${itemCode} ${characters.slice(0, SHORT_TITLE_LENGTH).join('').trim()}${cut}`.trim();
 }

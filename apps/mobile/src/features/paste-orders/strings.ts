@@ -120,7 +120,7 @@ export const pasteStrings = defineStrings({
     repeatOrdered: (when) => `${when} 已为这个手机号下过同款`,
     orderAgain: '再下一单',
     repeats: (count) => `${count} 单与之前的重复`,
-    removeRepeats: '全部删除',
+    removeRepeats: '删除重复',
 
     goods: '商品',
     variant: '规格',
