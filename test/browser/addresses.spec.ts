@@ -120,6 +120,7 @@ test('the picker takes saved and pasted recipients together, and saves only by h
     '王芳 13700008810 东莞塘厦镇花园街6号\n赵磊 18600004172 成都武侯区科华路88号',
   );
   await expect(button(page, 'Save and use 3')).toBeEnabled();
+  await expect(page.getByText('Also chosen: 顾客2')).toBeVisible();
   await shot(page, 'picker-pasted');
   await page.getByRole('checkbox', { name: 'Save to Address Book' }).click();
   await tap(page, 'Use 3 recipients');

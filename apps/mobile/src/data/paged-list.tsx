@@ -1,22 +1,21 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStrings } from '../i18n/strings';
 import { Banner } from '../ui/banner';
 import { ErrorState } from '../ui/empty-state';
 import { Skeleton } from '../ui/skeleton';
 import { colors, space } from '../ui/theme';
+import { CardList, type CardListProps } from './card-list';
 import { type AnyProblem, useProblemText } from './problem-text';
 import { dataStrings } from './strings';
 import { useOnline } from './use-online';
 import type { Paged } from './use-paged-list';
 
-interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
+interface PagedListProps<Item> extends Omit<CardListProps<Item>, 'data'> {
   list: Paged<Item, AnyProblem>;
   /** An EmptyState that says what to do next. */
   empty: ReactElement;
   skeleton?: ReactElement;
-  ref?: Ref<FlashListRef<Item>>;
 }
 
 /** A list of cards with its skeleton, empty and error states, pull to refresh and paging. */
@@ -48,18 +47,12 @@ export function PagedList<Item>({
       {error && list.items && online ? (
         <Banner flush message={error} action={{ label: t.retry, onPress: list.retry }} />
       ) : null}
-      <FlashList
-        tabIndex={0}
+      <CardList
         data={list.items}
         refreshing={pulled}
         onRefresh={pull}
         onEndReached={list.loadMore}
         onEndReachedThreshold={1}
-        keyboardShouldPersistTaps="handled"
-        // Otherwise a new first row is put above the top edge, out of sight.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
-        ItemSeparatorComponent={Gap}
         ListEmptyComponent={placeholder()}
         ListFooterComponent={
           list.hasMore && !error ? (
@@ -76,13 +69,7 @@ export function PagedList<Item>({
   );
 }
 
-function Gap(): ReactNode {
-  return <View style={styles.gap} />;
-}
-
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { flexGrow: 1, padding: space.md },
-  gap: { height: 10 },
   more: { padding: space.lg },
 });

@@ -4,6 +4,7 @@ import BookUser from 'lucide-react-native/icons/book-user';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { headerOfCards } from '../../data/card-list';
 import { PagedList } from '../../data/paged-list';
 import { usePagedList } from '../../data/use-paged-list';
 import { useStrings } from '../../i18n/strings';
@@ -41,7 +42,7 @@ export function BookList({ header, renderAddress }: BookListProps): ReactNode {
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => renderAddress(item)}
         ListHeaderComponent={search ? undefined : header}
-        ListHeaderComponentStyle={styles.header}
+        ListHeaderComponentStyle={headerOfCards}
         empty={
           search ? (
             <EmptyState icon={SearchX} title={t.noMatch} hint={t.noMatchHint} />
@@ -56,5 +57,4 @@ export function BookList({ header, renderAddress }: BookListProps): ReactNode {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: space.md, paddingBottom: space.xs, backgroundColor: colors.card },
-  header: { paddingBottom: 10 },
 });

@@ -1,9 +1,9 @@
 import type { AddressDraft } from '@huoyuan/contract/address-draft';
 import { type ReactNode, useState } from 'react';
+import { CardList, headerOfCards } from '../../data/card-list';
 import { useStrings } from '../../i18n/strings';
 import { Card } from '../../ui/card';
 import { AddressForm } from './address-form';
-import { CardList } from './card-list';
 import { DraftCard } from './draft-card';
 import { DraftSheet } from './draft-sheet';
 import { FoundCount } from './found-count';
@@ -49,6 +49,7 @@ export function NewRecipients({ form, children }: NewRecipientsProps): ReactNode
       <CardList
         data={several ? form.drafts : []}
         ListHeaderComponent={header}
+        ListHeaderComponentStyle={headerOfCards}
         renderItem={({ item }) => (
           <DraftCard
             draft={item}

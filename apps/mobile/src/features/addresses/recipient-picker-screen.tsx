@@ -11,6 +11,7 @@ import { Card } from '../../ui/card';
 import { Checkbox, CheckMark } from '../../ui/checkbox';
 import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import { AddressForm } from './address-form';
 import { AddressSummary } from './address-summary';
@@ -68,9 +69,14 @@ export function RecipientPickerScreen({ multiple }: AddressesRoutes['RecipientPi
       <Screen
         title={title}
         scroll={!multiple}
-        action={<Button label={t.backToBook} variant="text" onPress={() => setEntering(false)} />}
+        action={<Button label={t.addressBook} variant="text" onPress={() => setEntering(false)} />}
         footer={
           <>
+            {ticked.length > 0 && (
+              <Text variant="caption" color="muted" numberOfLines={1}>
+                {t.alsoTicked(ticked.map(({ name }) => name))}
+              </Text>
+            )}
             <Checkbox label={t.saveToBook} checked={inBook} onChange={setInBook} />
             <Button
               label={inBook ? t.saveAndUse(count) : t.use(count)}

@@ -4,6 +4,7 @@ import { observer } from 'mobx-react-lite';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
+import { CardList, headerOfCards } from '../../data/card-list';
 import { useStore } from '../../data/store';
 import { useAction } from '../../data/use-action';
 import { usePersisted } from '../../data/use-persisted';
@@ -14,7 +15,6 @@ import { Checkbox } from '../../ui/checkbox';
 import { Row } from '../../ui/layout';
 import { useToast } from '../../ui/overlays';
 import { Screen } from '../../ui/screen';
-import { CardList } from '../addresses/card-list';
 import { DraftSheet } from '../addresses/draft-sheet';
 import { addressStrings } from '../addresses/strings';
 import { GoodsSheet } from './goods-sheet';
@@ -91,6 +91,7 @@ export const ReviewStep = observer(function ReviewStep(props: ReviewStepProps): 
         <CardList
           data={reviews}
           keyExtractor={({ row }) => String(row.id)}
+          ListHeaderComponentStyle={headerOfCards}
           ListHeaderComponent={
             <ReviewHeader {...{ reviews, shelf, chosen, corrections }} unread={list.unread} />
           }
