@@ -35,7 +35,9 @@ export const previewShipments: Handler<'previewShipments'> = async (
     .execute();
   const byNumber = new Map(orders.map((order) => [order.number, order]));
 
-  const rows = sheet.map(({ line, cells }) => {
+  // An order of several products may take further rows, under merged and so empty cells.
+  const filled = sheet.filter(({ cells }) => cells.order || cells.tracking);
+  const rows = filled.map(({ line, cells }) => {
     const order = byNumber.get(numberIn(cells.order));
     return {
       line,
