@@ -18,8 +18,8 @@ export const trackingNumber = z
   .overwrite(tidyNumber)
   .refine(isTrackingNumber, 'Not a tracking number');
 
-export const MAX_EVENT_LOCATION = 60;
-export const MAX_EVENT_TEXT = 500;
+const MAX_EVENT_LOCATION = 60;
+const MAX_EVENT_TEXT = 500;
 
 /** An event as a merchant enters it. The kind is inferred from the text, and the time is now, unless given. */
 export const trackingEventInput = z.object({

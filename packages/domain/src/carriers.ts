@@ -76,7 +76,7 @@ export function tidyNumber(typed: string): string {
   return startsWithWord ? `${first} ${rest}` : first + rest;
 }
 
-export const MIN_TRACKING_LENGTH = 6;
+const MIN_TRACKING_LENGTH = 6;
 export const MAX_TRACKING_LENGTH = 32;
 
 /** Of a tidied number. A mobile number is none: it would show customers somebody's phone. */

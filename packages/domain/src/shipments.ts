@@ -31,7 +31,7 @@ export interface Parcel {
   trackingNo: string | null;
 }
 
-export interface Shipment {
+interface Shipment {
   parcel: Parcel | undefined;
   /** Tidied. */
   trackingNo: string;

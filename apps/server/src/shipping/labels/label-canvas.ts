@@ -92,15 +92,14 @@ export function createLabelCanvas(document: PDFKit.PDFDocument): LabelCanvas {
     const widths = symbol && 'sbs' in symbol ? symbol.sbs : [];
     const modules = widths.reduce((sum, width) => sum + width, 0);
     const dots = Math.min(MAX_DOTS_PER_MODULE, Math.floor(box.width / modules / DOT_MM));
-    const moduleWidth = dots * DOT_MM;
 
-    let x = box.x + Math.round((box.width - modules * moduleWidth) / 2);
+    let dot = Math.round((box.x + box.width / 2) / DOT_MM - (modules * dots) / 2);
     widths.forEach((width, index) => {
       const isBar = index % 2 === 0;
-      if (isBar) document.rect(x, box.y, width * moduleWidth, box.height);
-      x += width * moduleWidth;
+      // Filled as one path, the bars each gain a dot in Poppler, and a long code no longer scans.
+      if (isBar) fill({ ...box, x: dot * DOT_MM, width: width * dots * DOT_MM });
+      dot += width * dots;
     });
-    document.fill();
   }
 
   function fill({ x, y, width, height }: Box): void {
