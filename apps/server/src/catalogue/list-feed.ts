@@ -3,13 +3,22 @@ import type { Section } from '@huoyuan/domain/sections';
 import { after, beijingDay, DAY, startOfBeijingDay } from '@huoyuan/domain/time';
 import { type RawBuilder, sql } from 'kysely';
 import { PAGE_LIMIT, toPage } from '../database/paging';
+import { prepare, type Slot } from '../database/prepared';
 import type { Handler } from '../kernel/handler';
-import { selectCards, toCard } from './product-cards';
+import { type CardRow, selectCards, toCard } from './product-cards';
 
-/** Each is also the condition of a partial index. A product can be in several sections. */
-const belongsTo: Record<Section, (today: string) => RawBuilder<boolean>> = {
+interface FeedArgs {
+  today: string;
+  cursor: string | undefined;
+}
+
+/** Written out, because a plan can use the partial indexes only if it knows the value. */
+const onSale = sql<boolean>`status = 'published'`;
+
+/** Each has a partial index. A product can be in several sections. */
+const belongsTo: Record<Section, (slot: Slot<FeedArgs>) => RawBuilder<boolean>> = {
   new: () => sql`true`,
-  deal: (today) => sql`deal_days <> '{}' and deal_days @> array[${today}]`,
+  deal: (slot) => sql`deal_days <> '{}' and deal_days @> array[${slot('today')}]`,
   brand: () => sql`is_brand`,
   factory: () => sql`section = 'factory'`,
 };
@@ -17,21 +26,31 @@ const belongsTo: Record<Section, (today: string) => RawBuilder<boolean>> = {
 const place = sql`(published_at, id)`;
 
 /** A product keeps its place in the feeds for good, so its id serves as a cursor. */
-function placeOf(productId: string): RawBuilder<unknown> {
+function placeOf(productId: unknown): RawBuilder<unknown> {
   return sql`(select published_at, id from products where id = ${productId})`;
 }
 
-export const listFeed: Handler<'listFeed'> = async ({ db, now }, { section, cursor }) => {
-  const today = beijingDay(now);
-  let feed = selectCards(db)
-    .where('status', '=', 'published')
-    .where(belongsTo[section](today))
-    .orderBy('publishedAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(PAGE_LIMIT);
-  if (cursor) feed = feed.where(place, '<', placeOf(cursor));
+const selectPage = prepare<{ section: Section; isFirst: boolean }, FeedArgs, CardRow>(
+  (db, { section, isFirst }, slot) => {
+    const newestFirst = sql`order by published_at desc, id desc`;
+    // The page takes the table's name, so that SKUs are summed up for its products alone.
+    return sql`(
+      with products as (
+        select * from products
+        where ${onSale} and ${belongsTo[section](slot)}
+          and ${isFirst ? sql`true` : sql`${place} < ${placeOf(slot('cursor'))}`}
+        ${newestFirst} limit ${sql.lit(PAGE_LIMIT)}
+      )
+      ${selectCards(db).modifyEnd(newestFirst)}
+    )`;
+  },
+);
 
-  const cards = (await feed.execute()).map((row) => toCard(row, now));
+export const listFeed: Handler<'listFeed'> = async (context, { section, cursor }) => {
+  const { now } = context;
+  const today = beijingDay(now);
+  const rows = await selectPage(context, { section, isFirst: !cursor }, { today, cursor });
+  const cards = rows.map((row) => toCard(row, now));
   const dayEndsAt = after(startOfBeijingDay(today), DAY);
   return { ...toPage(cards, (last) => last.id), now, dayEndsAt };
 };
@@ -40,7 +59,7 @@ export const countNewArrivals: Handler<'countNewArrivals'> = async ({ db }, { ne
   let arrivals = db
     .selectFrom('products')
     .select('id')
-    .where('status', '=', 'published')
+    .where(onSale)
     .orderBy('publishedAt', 'desc')
     .limit(MAX_COUNTED_ARRIVALS);
   if (newestId) arrivals = arrivals.where(place, '>', placeOf(newestId));
