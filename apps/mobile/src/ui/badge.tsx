@@ -19,7 +19,7 @@ export function Badge({ label, tone = 'neutral', icon, small = false }: BadgePro
     <View style={styles.hug}>
       <View style={[styles.badge, small && styles.small, { backgroundColor: colors[ground] }]}>
         {icon && <Icon icon={icon} size={small ? 11 : 13} color={ink} />}
-        <Text variant={small ? 'micro' : 'caption'} color={ink} bold={!small} numberOfLines={1}>
+        <Text variant="micro" color={ink} numberOfLines={1} style={!small && styles.label}>
           {label}
         </Text>
       </View>
@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.sm,
   },
   small: { paddingHorizontal: space.xs, paddingVertical: 1, borderRadius: space.xs },
+  label: { fontSize: 12, lineHeight: 18, fontWeight: '700' },
   count: {
     minWidth: 17,
     height: 17,

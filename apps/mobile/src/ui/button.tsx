@@ -11,6 +11,8 @@ const variants = {
   soft: { ink: 'redDeep', ground: colors.redSoft },
   neutral: { ink: 'text', ground: colors.fillStrong },
   text: { ink: 'redDeep', ground: 'transparent' },
+  /** Over a picture or a video. */
+  overlay: { ink: 'white', ground: colors.scrim },
 } as const satisfies Record<string, { ink: Color; ground: string }>;
 
 interface ButtonProps {
@@ -72,7 +74,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH, minWidth: TOUCH, justifyContent: 'center' },
-  grow: { flexGrow: 1, flexShrink: 1 },
+  grow: { flexGrow: 1, flexShrink: 1, minWidth: '30%' },
   pill: {
     minHeight: TOUCH,
     flexDirection: 'row',

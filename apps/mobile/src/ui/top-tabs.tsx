@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
   strip: { backgroundColor: colors.card },
   stretch: { flexGrow: 1 },
   tabs: { flexDirection: 'row', paddingHorizontal: space.xs },
-  tab: { flexGrow: 1, minWidth: TOUCH, alignItems: 'center', paddingHorizontal: 10 },
+  tab: { flexGrow: 1, minWidth: TOUCH, alignItems: 'center', paddingHorizontal: 7 },
   face: {
     minHeight: TOUCH,
     flexDirection: 'row',

@@ -12,6 +12,7 @@ import { useNavigation } from '../../navigation/use-navigation';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { ListRow } from '../../ui/list-row';
+import { Text } from '../../ui/text';
 import { DealClock } from './deal-clock';
 import { NewArrivalsPill } from './new-arrivals-pill';
 import { ProductGrid } from './product-grid';
@@ -77,7 +78,11 @@ function GroupMallEntry(): ReactNode {
       <ListRow
         icon={Users}
         title={t.groupMall}
-        value={t.groupMallHint}
+        value={
+          <Text variant="caption" color="muted">
+            {t.groupMallHint}
+          </Text>
+        }
         onPress={() => navigate('GroupMall')}
       />
     </Card>

@@ -21,7 +21,7 @@ import { catalogueStrings } from './strings';
 import { useForwardBlock } from './use-forward-block';
 
 /** The narrowest screen on which the buttons fit beside what she earns. */
-const ROOMY_WIDTH = { en: 385, zh: 355 };
+const ROOMY_WIDTH = { en: 385, zh: 360 };
 
 /** A product in a feed. Its buttons lie over it, since one control may not hold another. */
 export function ProductTile({ product }: { product: ProductCard }): ReactNode {
@@ -34,7 +34,7 @@ export function ProductTile({ product }: { product: ProductCard }): ReactNode {
   return (
     <View style={styles.tile}>
       <Touchable onPress={() => navigate('Product', { productId: product.id })} style={styles.fill}>
-        <TileFace product={product} />
+        <TileFace product={product} roomy={roomy} />
       </Touchable>
       <View style={[styles.buttons, roomy ? styles.besideEarn : styles.onPicture]}>
         <IconButton
@@ -49,7 +49,7 @@ export function ProductTile({ product }: { product: ProductCard }): ReactNode {
   );
 }
 
-function TileFace({ product }: { product: ProductCard }): ReactNode {
+function TileFace({ product, roomy }: { product: ProductCard; roomy: boolean }): ReactNode {
   const t = useStrings(catalogueStrings);
   const { backend } = usePorts();
   const markup = percentMarkup(useAccount().defaultMarkupBp);
@@ -61,7 +61,7 @@ function TileFace({ product }: { product: ProductCard }): ReactNode {
           {product.title}
         </Text>
         <Row wrap style={styles.terms}>
-          <Badge small label={product.freeShipping ? t.freeShipping : t.freeShippingMostly} />
+          <Badge small label={t.freeShipping(product.freeShipping, roomy)} />
           {product.returnsAllowed && <Badge small label={t.sevenDay} />}
           <Badge small label={t.hours(product.dispatchHours)} />
         </Row>
@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
   corner: { position: 'absolute', top: space.sm, left: space.sm },
   words: { flexGrow: 1, padding: space.sm, paddingBottom: 13 },
   title: { fontSize: 14 },
-  terms: { gap: 3 },
+  terms: { gap: 3, marginRight: -6 },
   prices: { marginTop: 'auto', marginBottom: space.xs, rowGap: 0, columnGap: 6 },
   buttons: {
     position: 'absolute',

@@ -1,17 +1,15 @@
 import type { Product } from '@huoyuan/contract/endpoints/catalogue';
-import Play from 'lucide-react-native/icons/play';
 import { type ComponentRef, type ReactNode, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePorts } from '../../../data/ports';
 import { useStrings } from '../../../i18n/strings';
-import { Icon } from '../../../ui/icon';
 import { Picture } from '../../../ui/picture';
 import { colors, radius, space, TOUCH } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { catalogueStrings } from '../strings';
 import { ProductVideo } from './product-video';
 
-/** The pictures, then the video, from edge to edge, with a strip of thumbnails beneath. */
+/** The pictures from edge to edge, with a strip of thumbnails beneath and the video over them. */
 export function Gallery({ product }: { product: Product }): ReactNode {
   const t = useStrings(catalogueStrings);
   const { backend } = usePorts();
@@ -19,10 +17,6 @@ export function Gallery({ product }: { product: Product }): ReactNode {
   const pager = useRef<ComponentRef<typeof ScrollView>>(null);
   const [shown, setShown] = useState(0);
   const { images, videoPath } = product;
-  const videoPage = images.length;
-
-  const thumbnails = images.map((image) => image.thumbnailPath);
-  if (videoPath) thumbnails.push(product.thumbnailPath);
 
   return (
     <View style={styles.gallery}>
@@ -46,34 +40,22 @@ export function Gallery({ product }: { product: Product }): ReactNode {
             fit="contain"
           />
         ))}
-        {videoPath && (
-          <ProductVideo
-            uri={backend.url(videoPath)}
-            posterUri={backend.url(product.thumbnailPath)}
-            size={width}
-            shown={shown === videoPage}
-          />
-        )}
       </ScrollView>
-      {thumbnails.length > 1 && (
+      {videoPath && <ProductVideo key={shown} uri={backend.url(videoPath)} size={width} />}
+      {images.length > 1 && (
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.strip}
         >
-          {thumbnails.map((path, page) => (
+          {images.map(({ thumbnailPath }, page) => (
             <Touchable
               key={page}
-              aria-label={page === videoPage ? t.video : t.picture(page + 1)}
+              aria-label={t.picture(page + 1)}
               onPress={() => pager.current?.scrollTo({ x: page * width, animated: false })}
               style={[styles.thumbnail, page === shown && styles.shown]}
             >
-              <Picture uri={backend.url(path)} size={TOUCH} radius={radius.sm} />
-              {page === videoPage && (
-                <View style={styles.videoMark}>
-                  <Icon icon={Play} size={18} color="white" />
-                </View>
-              )}
+              <Picture uri={backend.url(thumbnailPath)} size={TOUCH} radius={radius.sm} />
             </Touchable>
           ))}
         </ScrollView>
@@ -87,12 +69,4 @@ const styles = StyleSheet.create({
   strip: { gap: space.xs, paddingHorizontal: 10, paddingVertical: 6 },
   thumbnail: { borderWidth: 2, borderColor: 'transparent', borderRadius: radius.md },
   shown: { borderColor: colors.red },
-  videoMark: {
-    position: 'absolute',
-    inset: 0,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.sm,
-    backgroundColor: colors.scrim,
-  },
 });

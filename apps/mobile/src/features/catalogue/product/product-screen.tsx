@@ -1,7 +1,6 @@
 import type { Product } from '@huoyuan/contract/endpoints/catalogue';
-import Share2 from 'lucide-react-native/icons/share-2';
 import Store from 'lucide-react-native/icons/store';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Loaded } from '../../../data/loaded';
 import { useResource } from '../../../data/use-resource';
 import { useStrings } from '../../../i18n/strings';
@@ -13,6 +12,8 @@ import { ListRow } from '../../../ui/list-row';
 import { Screen } from '../../../ui/screen';
 import { Bone, Skeleton } from '../../../ui/skeleton';
 import { Text } from '../../../ui/text';
+import { AddToCartSheet } from '../../cart/add-to-cart-sheet';
+import { cartStrings } from '../../cart/strings';
 import { DealClock } from '../deal-clock';
 import { catalogueStrings } from '../strings';
 import { useForwardBlock } from '../use-forward-block';
@@ -61,6 +62,8 @@ export function ProductScreen({ productId }: { productId: string }): ReactNode {
 function Actions({ product }: { product: Product }): ReactNode {
   const t = useStrings(catalogueStrings);
   const { navigate } = useNavigation();
+  const { addToCart } = useStrings(cartStrings);
+  const [adding, setAdding] = useState(false);
   const forwardBlock = useForwardBlock(product);
   return (
     <>
@@ -72,12 +75,19 @@ function Actions({ product }: { product: Product }): ReactNode {
       <Row>
         <Button
           grow
-          icon={Share2}
+          variant="soft"
+          label={product.soldOut ? t.soldOut : addToCart}
+          disabled={product.soldOut}
+          onPress={() => setAdding(true)}
+        />
+        <Button
+          grow
           label={t.forward}
           disabled={forwardBlock !== null}
           onPress={() => navigate('Forward', { productIds: [product.id] })}
         />
       </Row>
+      {adding && <AddToCartSheet product={product} onClose={() => setAdding(false)} />}
     </>
   );
 }

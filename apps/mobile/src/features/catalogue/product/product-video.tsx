@@ -1,63 +1,67 @@
-import CirclePlay from 'lucide-react-native/icons/circle-play';
+import Play from 'lucide-react-native/icons/play';
+import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Video from 'react-native-video';
+import { useOnline } from '../../../data/use-online';
 import { useStrings } from '../../../i18n/strings';
 import { useIsFocused } from '../../../navigation/focus';
-import { Icon } from '../../../ui/icon';
+import { Button } from '../../../ui/button';
+import { IconButton } from '../../../ui/icon-button';
 import { useToast } from '../../../ui/overlays';
-import { Picture } from '../../../ui/picture';
-import { colors } from '../../../ui/theme';
-import { Touchable } from '../../../ui/touchable';
+import { colors, space } from '../../../ui/theme';
 import { catalogueStrings } from '../strings';
 
-interface ProductVideoProps {
-  uri: string;
-  posterUri: string;
-  size: number;
-  /** Whether the gallery is on this page. */
-  shown: boolean;
-}
-
-/** Fetches nothing until she taps it, and stops when it goes out of view. */
-export function ProductVideo({ uri, posterUri, size, shown }: ProductVideoProps): ReactNode {
+/** Lies over the pictures. It fetches nothing until she asks, and stops when she leaves. */
+export function ProductVideo({ uri, size }: { uri: string; size: number }): ReactNode {
   const t = useStrings(catalogueStrings);
   const toast = useToast();
-  const inView = useIsFocused() && shown;
+  const online = useOnline();
+  const focused = useIsFocused();
   const [playing, setPlaying] = useState(false);
-  if (playing && !inView) setPlaying(false);
+  if (playing && !focused) setPlaying(false);
 
-  if (playing) {
-    return (
-      <Video
-        source={{ uri }}
-        controls
-        resizeMode="contain"
-        onError={() => {
-          setPlaying(false);
-          toast(t.videoFailed);
-        }}
-        style={[styles.player, { width: size, height: size }]}
-      />
-    );
-  }
+  const square = { width: size, height: size };
   return (
-    <Touchable aria-label={t.playVideo} onPress={() => setPlaying(true)}>
-      <Picture uri={posterUri} size={size} radius={0} />
-      <View style={styles.veil}>
-        <Icon icon={CirclePlay} size={64} color="white" />
-      </View>
-    </Touchable>
+    <View style={[styles.layer, square]}>
+      {playing ? (
+        <>
+          <Video
+            source={{ uri }}
+            controls
+            resizeMode="contain"
+            onError={() => {
+              setPlaying(false);
+              toast(t.videoFailed);
+            }}
+            style={[styles.player, square]}
+          />
+          <IconButton
+            icon={X}
+            variant="overlay"
+            label={t.closeVideo}
+            onPress={() => setPlaying(false)}
+            style={styles.close}
+          />
+        </>
+      ) : (
+        <Button
+          small
+          variant="overlay"
+          icon={Play}
+          label={t.playVideo}
+          disabled={!online}
+          onPress={() => setPlaying(true)}
+          style={styles.play}
+        />
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  layer: { position: 'absolute', top: 0, pointerEvents: 'box-none' },
   player: { backgroundColor: colors.text },
-  veil: {
-    position: 'absolute',
-    inset: 0,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.scrim,
-  },
+  close: { position: 'absolute', top: space.xs, right: space.xs },
+  play: { position: 'absolute', bottom: 6, right: space.md },
 });
