@@ -27,7 +27,7 @@ export interface Reading extends Pick<Services, 'db' | 'settings' | 'tokens'> {
 }
 
 interface ContextByKind {
-  query: Reading;
+  query: Reading & Pick<Services, 'pool'>;
   command: Work;
   action: Services & { ip: string };
 }
