@@ -8,6 +8,7 @@ import type { GroupsRoutes } from '../features/groups/routes';
 import type { InboxRoutes } from '../features/inbox/routes';
 import type { ListingRoutes } from '../features/listing/routes';
 import type { LiveRoutes } from '../features/live/routes';
+import type { LogisticsRoutes } from '../features/logistics/routes';
 import type { OrdersRoutes } from '../features/orders/routes';
 import type { PasteOrdersRoutes } from '../features/paste-orders/routes';
 import type { ReportsRoutes } from '../features/reports/routes';
@@ -26,6 +27,7 @@ export type Routes = AccountRoutes &
   InboxRoutes &
   ListingRoutes &
   LiveRoutes &
+  LogisticsRoutes &
   OrdersRoutes &
   PasteOrdersRoutes &
   ReportsRoutes &

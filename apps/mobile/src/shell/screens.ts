@@ -9,6 +9,7 @@ import { groupsScreens } from '../features/groups/screens';
 import { inboxScreens } from '../features/inbox/screens';
 import { listingScreens } from '../features/listing/screens';
 import { liveScreens } from '../features/live/screens';
+import { logisticsScreens } from '../features/logistics/screens';
 import { ordersScreens } from '../features/orders/screens';
 import { pasteOrdersScreens } from '../features/paste-orders/screens';
 import { reportsScreens } from '../features/reports/screens';
@@ -35,6 +36,7 @@ export const screens: Partial<Screens> = {
   ...inboxScreens,
   ...listingScreens,
   ...liveScreens,
+  ...logisticsScreens,
   ...ordersScreens,
   ...pasteOrdersScreens,
   ...reportsScreens,

@@ -1,3 +1,5 @@
 export interface InboxRoutes {
   Inbox: undefined;
+  /** Lists the subjects of a notice that has several. */
+  Notice: { noticeId: string };
 }

@@ -1,4 +1,5 @@
 export interface OrdersRoutes {
   Orders: undefined;
   Order: { orderId: string };
+  CorrectAddress: { orderId: string };
 }

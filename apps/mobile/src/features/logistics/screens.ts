@@ -1,0 +1,3 @@
+import { ShareLogisticsScreen } from './share-logistics-screen';
+
+export const logisticsScreens = { ShareLogistics: ShareLogisticsScreen };

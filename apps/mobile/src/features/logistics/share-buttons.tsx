@@ -1,0 +1,62 @@
+import { type ReactNode, useRef } from 'react';
+import { usePorts } from '../../data/ports';
+import { useStrings } from '../../i18n/strings';
+import type { LocalFile } from '../../ports/files';
+import { Button } from '../../ui/button';
+import { Row } from '../../ui/layout';
+import { useToast } from '../../ui/overlays';
+import { useCopy, useOfferWeChat } from '../sharing/use-copy';
+import { useSaveToPhotos } from '../sharing/use-save-to-photos';
+import { logisticsStrings } from './strings';
+
+/** Runs one hand-over to the system at a time, so that a double tap saves once, and says if it fails. */
+function useHandOver(): (handOver: () => Promise<unknown>) => Promise<void> {
+  const t = useStrings(logisticsStrings);
+  const toast = useToast();
+  const isRunning = useRef(false);
+  return async (handOver) => {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    await handOver().catch(() => toast(t.notHandedOver));
+    isRunning.current = false;
+  };
+}
+
+/** WeChat on iOS takes no text from the share sheet, so Copy stands beside Share. */
+export function TextButtons({ text }: { text: string }): ReactNode {
+  const t = useStrings(logisticsStrings);
+  const { share } = usePorts();
+  const copy = useCopy();
+  const handOver = useHandOver();
+  return (
+    <Row>
+      <Button grow variant="soft" label={t.copy} onPress={() => handOver(() => copy(text))} />
+      <Button grow label={t.share} onPress={() => handOver(() => share.text(text))} />
+    </Row>
+  );
+}
+
+export function ImageButtons({ file }: { file: LocalFile | undefined }): ReactNode {
+  const t = useStrings(logisticsStrings);
+  const { share } = usePorts();
+  const saveToPhotos = useSaveToPhotos();
+  const offerWeChat = useOfferWeChat();
+  const handOver = useHandOver();
+  const images = file ? [file] : [];
+
+  async function save(): Promise<void> {
+    if ((await saveToPhotos(images)) === 'saved') offerWeChat(t.saved);
+  }
+
+  return (
+    <Row>
+      <Button grow variant="soft" label={t.save} disabled={!file} onPress={() => handOver(save)} />
+      <Button
+        grow
+        label={t.share}
+        disabled={!file}
+        onPress={() => handOver(() => share.images(images))}
+      />
+    </Row>
+  );
+}

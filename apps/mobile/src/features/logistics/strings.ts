@@ -1,0 +1,39 @@
+import { defineStrings, plural } from '../../i18n/strings';
+
+export const logisticsStrings = defineStrings({
+  en: {
+    shareLogistics: 'Share Logistics',
+    form: 'Share as',
+    forms: { text: 'Text', image: 'Image', link: 'Link' },
+    confidential: 'Your customer sees you as the sender, and no shop or price.',
+    linkHint:
+      'The page always shows the latest tracking. It needs no app, and shows no full phone number or address.',
+    preview: 'Preview the page',
+    copy: 'Copy',
+    share: 'Share',
+    save: 'Save to Photos',
+    saved: 'Saved to Photos',
+    notDrawn: 'The card could not be drawn.',
+    notHandedOver: 'That did not work. Please try again.',
+    copyTracking: 'Copy tracking',
+    trackingCopied: (name: string) => `Tracking for ${name} copied`,
+    checkoutCopied: (count: number) => `Tracking of ${plural(count, 'order')} copied`,
+  },
+  zh: {
+    shareLogistics: '分享物流',
+    form: '分享形式',
+    forms: { text: '文字', image: '图片', link: '链接' },
+    confidential: '顾客看到的寄件人是你，不含店铺和价格。',
+    linkHint: '页面始终显示最新物流，无需安装应用，不显示完整手机号和地址。',
+    preview: '预览页面',
+    copy: '复制',
+    share: '分享',
+    save: '保存到相册',
+    saved: '已保存到相册',
+    notDrawn: '物流卡片生成失败。',
+    notHandedOver: '操作未成功，请重试。',
+    copyTracking: '复制物流',
+    trackingCopied: (name) => `已复制${name}的物流`,
+    checkoutCopied: (count) => `已复制 ${count} 个订单的物流`,
+  },
+});

@@ -1,0 +1,26 @@
+import { parcelText, trackingListText } from '@huoyuan/domain/customer-parcel';
+import { useAction } from '../../data/use-action';
+import { useLanguage } from '../../i18n/language';
+import { useStrings } from '../../i18n/strings';
+import { useCopy } from '../sharing/use-copy';
+import { logisticsStrings } from './strings';
+
+/** Fetches a parcel as it is now, and copies its text card. */
+export function useCopyTracking(): ReturnType<typeof useAction<'getParcel'>> {
+  const t = useStrings(logisticsStrings);
+  const language = useLanguage();
+  const copy = useCopy();
+  return useAction('getParcel', {
+    onDone: (parcel) => copy(parcelText(parcel, language), t.trackingCopied(parcel.recipient.name)),
+  });
+}
+
+export function useCopyCheckoutTracking(): ReturnType<typeof useAction<'getCheckoutTracking'>> {
+  const t = useStrings(logisticsStrings);
+  const language = useLanguage();
+  const copy = useCopy();
+  return useAction('getCheckoutTracking', {
+    onDone: ({ orders }) =>
+      copy(trackingListText(orders, language), t.checkoutCopied(orders.length)),
+  });
+}

@@ -1,0 +1,70 @@
+import type { Order } from '@huoyuan/contract/endpoints/orders';
+import { formatYuan } from '@huoyuan/domain/money';
+import type { ReactNode } from 'react';
+import { Loaded } from '../../data/loaded';
+import { useAction } from '../../data/use-action';
+import { useResource } from '../../data/use-resource';
+import { useStrings } from '../../i18n/strings';
+import { useLeaveGuard, useNavigation } from '../../navigation/use-navigation';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Column } from '../../ui/layout';
+import { useToast } from '../../ui/overlays';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { AddressForm } from '../addresses/address-form';
+import { useAddressForm } from '../addresses/use-address-form';
+import type { OrdersRoutes } from './routes';
+import { ordersStrings } from './strings';
+
+export function CorrectAddressScreen({ orderId }: OrdersRoutes['CorrectAddress']): ReactNode {
+  const t = useStrings(ordersStrings);
+  const order = useResource('getOrder', { orderId });
+  if (order.data) return <Correction order={order.data} />;
+  return (
+    <Screen title={t.correctAddress}>
+      <Loaded resource={order}>{() => null}</Loaded>
+    </Screen>
+  );
+}
+
+function Correction({ order: { id: orderId, recipient } }: { order: Order }): ReactNode {
+  const t = useStrings(ordersStrings);
+  const toast = useToast();
+  const { finish } = useNavigation();
+  const form = useAddressForm(recipient);
+  useLeaveGuard(form.dirty);
+
+  const correct = useAction('correctOrderAddress', {
+    subject: orderId,
+    inline: true,
+    refusals: {
+      notAllowed: ({ reason }) => t.obstacles[reason],
+      feeWouldChange: ({ shippingFee }) => t.feeWouldChange(formatYuan(shippingFee)),
+    },
+    onDone() {
+      finish();
+      toast(t.addressCorrected);
+    },
+  });
+
+  const footer = (
+    <Column>
+      {correct.error ? <Banner tone="red" message={correct.error} /> : null}
+      <Button
+        label={t.saveAddress}
+        disabled={!form.address || !form.dirty}
+        busy={correct.busy}
+        onPress={() => correct.run({ orderId, address: form.shown.fields })}
+      />
+    </Column>
+  );
+  return (
+    <Screen title={t.correctAddress} footer={footer}>
+      <AddressForm form={form} />
+      <Text center variant="caption" color="muted">
+        {t.correctHint}
+      </Text>
+    </Screen>
+  );
+}

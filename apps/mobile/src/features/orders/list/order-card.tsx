@@ -1,0 +1,106 @@
+import type { Order } from '@huoyuan/contract/endpoints/orders';
+import { formatRegions } from '@huoyuan/domain/postal-address';
+import Copy from 'lucide-react-native/icons/copy';
+import Share2 from 'lucide-react-native/icons/share-2';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStrings } from '../../../i18n/strings';
+import { useNavigation } from '../../../navigation/use-navigation';
+import { Button } from '../../../ui/button';
+import { Card } from '../../../ui/card';
+import { IconButton } from '../../../ui/icon-button';
+import { Column, Row } from '../../../ui/layout';
+import { Price } from '../../../ui/price';
+import { Text } from '../../../ui/text';
+import { space, TOUCH } from '../../../ui/theme';
+import { Touchable } from '../../../ui/touchable';
+import { logisticsStrings } from '../../logistics/strings';
+import { useCopyTracking } from '../../logistics/use-copy-tracking';
+import { GoodsRow } from '../../shipping/order-parts';
+import { LateBadge, OrderNews, StateBadge } from '../order-status';
+import { PayButton } from '../pay-button';
+import { ordersStrings } from '../strings';
+
+const LINES_SHOWN = 3;
+
+export function OrderCard({ order }: { order: Order }): ReactNode {
+  const t = useStrings(ordersStrings);
+  const { navigate } = useNavigation();
+  const { id: orderId, recipient, lines } = order;
+  const canShare = order.actions.share === 'allowed';
+  const hasButtons = canShare || order.paidAt === null;
+  const total = <Price size="small" color="text" amount={order.total} />;
+
+  return (
+    <Card role="group" aria-label={order.number}>
+      <Touchable style={styles.body} onPress={() => navigate('Order', { orderId })}>
+        <Row gap="xs" align="flex-start">
+          <Column grow gap="none">
+            <Text numberOfLines={1}>
+              <Text bold>{recipient.name}</Text>{' '}
+              <Text color="muted">{recipient.phone.slice(-4)}</Text>
+            </Text>
+            <Text variant="caption" color="muted" numberOfLines={1}>
+              {formatRegions(recipient)}
+            </Text>
+          </Column>
+          <LateBadge order={order} />
+          <StateBadge order={order} />
+        </Row>
+        {lines.slice(0, LINES_SHOWN).map((line) => (
+          <GoodsRow key={line.id} goods={line}>
+            <Text color="muted">× {line.qty}</Text>
+          </GoodsRow>
+        ))}
+        {lines.length > LINES_SHOWN && (
+          <Text variant="caption" color="muted">
+            {t.moreGoods(lines.length - LINES_SHOWN)}
+          </Text>
+        )}
+        <Row align="flex-end">
+          <Column grow gap="xs">
+            <OrderNews order={order} />
+          </Column>
+          {!hasButtons && total}
+        </Row>
+      </Touchable>
+      {hasButtons && (
+        <Row justify="space-between" style={styles.buttons}>
+          {total}
+          {canShare ? <ShareButtons orderId={orderId} /> : <PayButton small order={order} />}
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+/** "Where is my parcel?" is answered from the list, without opening the order. */
+function ShareButtons({ orderId }: { orderId: string }): ReactNode {
+  const t = useStrings(logisticsStrings);
+  const { navigate } = useNavigation();
+  const copy = useCopyTracking();
+  return (
+    <Row gap="none" style={styles.share}>
+      <Button
+        small
+        variant="soft"
+        icon={Copy}
+        label={t.copyTracking}
+        busy={copy.busy}
+        onPress={() => copy.run({ orderId })}
+      />
+      <IconButton
+        variant="primary"
+        icon={Share2}
+        label={t.shareLogistics}
+        onPress={() => navigate('ShareLogistics', { orderId })}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: space.sm },
+  buttons: { minHeight: TOUCH, marginVertical: -space.xs },
+  share: { marginRight: -space.xs },
+});

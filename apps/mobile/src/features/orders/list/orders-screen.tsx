@@ -1,0 +1,46 @@
+import { MAX_ORDER_KEYWORD } from '@huoyuan/contract/endpoints/shipping';
+import { BUYER_STAGES } from '@huoyuan/domain/buyer-orders';
+import { type ReactNode, useState } from 'react';
+import { useResource } from '../../../data/use-resource';
+import { useStrings } from '../../../i18n/strings';
+import { Screen } from '../../../ui/screen';
+import { SearchField } from '../../../ui/search-field';
+import { TopTabs } from '../../../ui/top-tabs';
+import { useDebounced } from '../../../ui/use-debounced';
+import { HeaderButtons } from '../../inbox/header-buttons';
+import { ordersStrings } from '../strings';
+import { FoundOrders, type OrdersTab, TabOrders } from './order-lists';
+
+const TABS: OrdersTab[] = ['all', ...BUYER_STAGES];
+
+export function OrdersScreen(): ReactNode {
+  const t = useStrings(ordersStrings);
+  const [tab, setTab] = useState<OrdersTab>('all');
+  const [typed, setTyped] = useState('');
+  const keyword = useDebounced(typed.trim());
+  const open = useResource('countOpenOrders', {}, { refreshOn: ['ordersChanged'] });
+  const counts: Partial<Record<OrdersTab, number>> = open.data ?? {};
+
+  const search = (
+    <SearchField
+      label={t.search}
+      maxLength={MAX_ORDER_KEYWORD}
+      value={typed}
+      onChangeText={setTyped}
+    />
+  );
+  return (
+    <Screen scroll={false} header={search} action={<HeaderButtons />}>
+      {keyword ? (
+        <FoundOrders keyword={keyword} />
+      ) : (
+        <TopTabs
+          tabs={TABS.map((key) => ({ key, label: t.tabs[key], badge: counts[key] }))}
+          value={tab}
+          onChange={setTab}
+          renderTab={(key) => <TabOrders tab={key} shown={key === tab} />}
+        />
+      )}
+    </Screen>
+  );
+}

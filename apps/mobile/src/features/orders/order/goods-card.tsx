@@ -1,0 +1,57 @@
+import type { OrderDetail } from '@huoyuan/contract/endpoints/orders';
+import { formatYuan } from '@huoyuan/domain/money';
+import Store from 'lucide-react-native/icons/store';
+import type { ReactNode } from 'react';
+import { useStrings } from '../../../i18n/strings';
+import { useNavigation } from '../../../navigation/use-navigation';
+import { Card } from '../../../ui/card';
+import { Icon } from '../../../ui/icon';
+import { Divider, Row } from '../../../ui/layout';
+import { Earn, Price } from '../../../ui/price';
+import { Text } from '../../../ui/text';
+import { Touchable } from '../../../ui/touchable';
+import { GoodsRow } from '../../shipping/order-parts';
+import { detailStrings } from './strings';
+
+export function GoodsCard({ order }: { order: OrderDetail }): ReactNode {
+  const t = useStrings(detailStrings);
+  const { navigate } = useNavigation();
+  return (
+    <Card>
+      <Row>
+        <Icon icon={Store} size={17} />
+        <Text grow bold>
+          {order.shopName}
+        </Text>
+      </Row>
+      {order.lines.map((line) => (
+        <Touchable key={line.id} onPress={() => navigate('Product', { productId: line.productId })}>
+          <GoodsRow goods={line}>
+            <Text color="muted">
+              {formatYuan(line.unitPrice)} × {line.qty}
+            </Text>
+          </GoodsRow>
+        </Touchable>
+      ))}
+      {order.note !== '' && (
+        <Text variant="caption" color="muted">
+          {t.note(order.note)}
+        </Text>
+      )}
+      <Divider />
+      {order.shippingFee > 0 && (
+        <Row justify="space-between">
+          <Text color="muted">{t.shippingFee}</Text>
+          <Text>{formatYuan(order.shippingFee)}</Text>
+        </Row>
+      )}
+      <Row>
+        <Text grow color="muted">
+          {t.total}
+        </Text>
+        {order.margin ? <Earn amount={order.margin} /> : null}
+        <Price amount={order.total} />
+      </Row>
+    </Card>
+  );
+}
