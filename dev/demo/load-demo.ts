@@ -1,5 +1,6 @@
 import type { DevServer } from '../server/dev-server';
 import { loadAddresses } from './addresses';
+import { loadCart } from './cart';
 import { signInDemoUser } from './demo-users';
 import { loadCatalogue } from './listing';
 import { loadOrders } from './shipping';
@@ -10,4 +11,6 @@ export async function loadDemo(server: DevServer): Promise<void> {
   const { customers } = await loadAddresses(reseller);
   const products = await loadCatalogue(server);
   await loadOrders(server, reseller, products, customers);
+  // Last, because each purchase above checks out her whole cart.
+  await loadCart(reseller, products, customers);
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { mergeLines } from './cart';
+import { mergeLines, splitLine } from './cart';
+import { sumBy } from './collections';
 
 const cart = fc.array(
   fc.record({
@@ -23,6 +24,19 @@ test('merging keeps every unit with its recipient and note, in as few lines as c
       const merged = mergeLines(lines);
       expect(unitsIn(merged)).toEqual(unitsIn(lines));
       expect(merged).toHaveLength(new Set(unitsIn(lines)).size);
+    }),
+  );
+});
+
+test('splitting shares the units evenly, and adds some only so that nobody gets none', () => {
+  const recipients = fc.uniqueArray(fc.uuid(), { minLength: 1 });
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: 40 }), recipients, (qty, addressIds) => {
+      const shares = splitLine({ id: 'l', skuId: 'a', qty, addressId: null, note: '' }, addressIds);
+      const sizes = shares.map((share) => share.qty);
+      expect(shares.map((share) => share.addressId)).toEqual(addressIds);
+      expect(sumBy(sizes, (size) => size)).toBe(Math.max(qty, addressIds.length));
+      expect(Math.max(...sizes) - Math.min(...sizes)).toBeLessThanOrEqual(1);
     }),
   );
 });

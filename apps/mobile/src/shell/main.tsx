@@ -2,6 +2,7 @@ import { reaction } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { BackHandler, Keyboard, Platform } from 'react-native';
+import { useCartCount } from '../features/cart/use-cart-count';
 import { useStrings } from '../i18n/strings';
 import { Layer } from '../navigation/layer';
 import type { IncomingLinks } from '../navigation/links';
@@ -23,6 +24,7 @@ interface MainProps {
 export const Main = observer(function Main({ role, links }: MainProps): ReactNode {
   const t = useStrings(shellStrings);
   const navigator = useNavigator({ role, links });
+  const cartCount = useCartCount();
   const { tabs, activeTab, stack } = navigator;
 
   return (
@@ -36,7 +38,12 @@ export const Main = observer(function Main({ role, links }: MainProps): ReactNod
           ))}
         </Column>
         <TabBar
-          tabs={tabsByRole[role].map((key) => ({ key, label: t.tabs[key], icon: tabIcons[key] }))}
+          tabs={tabsByRole[role].map((key) => ({
+            key,
+            label: t.tabs[key],
+            icon: tabIcons[key],
+            badge: key === 'Cart' ? cartCount : 0,
+          }))}
           value={activeTab as keyof typeof tabIcons}
           onChange={(name) => navigator.navigate(name)}
         />
