@@ -4,7 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { signInDemoUser } from '../demo/demo-users';
 import { flagDemoDeals } from '../demo/listing/deals';
-import { type BuyerBehaviour, buyerBehaviours } from './cashier';
+import { type BuyerBehaviour, buyerBehaviours, type Trade } from './cashier';
 import type { DevServer } from './dev-server';
 import type { SentCode } from './outbox';
 
@@ -55,6 +55,21 @@ export function serveDevRoutes(app: FastifyInstance, server: DevServer): void {
 
   app.get<{ Params: { reference: string } }>('/dev/cashier/:reference', ({ params }, reply) => {
     const trade = cashier.trades.get(params.reference);
-    return trade ? `${formatYuan(trade.amount)}: ${trade.status}` : reply.callNotFound();
+    return trade ? reply.type('text/html').send(cashierPage(trade)) : reply.callNotFound();
   });
+}
+
+/** The provider's page. It closes itself, as a provider sends the buyer back to the app. */
+function cashierPage({ amount, status }: Trade): string {
+  return `<!doctype html>
+    <html lang="en">
+      <meta charset="utf-8" />
+      <title>Cashier stand-in</title>
+      <link rel="icon" href="data:," />
+      <body style="margin-top: 30vh; font-family: system-ui; text-align: center">
+        <h1>${formatYuan(amount)}: ${status}</h1>
+        <p>The dev panel chooses the outcome. Returning to the app…</p>
+        <script>setTimeout(() => window.close(), 1500)</script>
+      </body>
+    </html>`;
 }

@@ -1,47 +1,34 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { type ReactNode, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { useOnline } from '../../data/use-online';
 import { useStrings } from '../../i18n/strings';
 import { useNavigation } from '../../navigation/use-navigation';
-import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { Text } from '../../ui/text';
 import type { CartView } from './cart-view';
 import { cartStrings } from './strings';
 import { TotalsBar } from './totals-bar';
 
-interface CartFooterProps {
-  view: CartView;
-  onShowRow: (index: number) => void;
-}
-
 /** The totals and Checkout, under whatever stands in its way. */
-export function CartFooter({ view, onShowRow }: CartFooterProps): ReactNode {
+export function CartFooter({ view }: { view: CartView }): ReactNode {
   const t = useStrings(cartStrings);
   const online = useOnline();
   const { navigate } = useNavigation();
-  const lastShown = useRef(-1);
-  const { toFix, checkoutCount } = view;
+  const obstacle = online ? view.toFix.length > 0 && t.fixFirst : t.offline;
+  const note = obstacle || (view.checkoutCount > 1 && t.inParts(view.checkoutCount));
 
-  function showNext(): void {
-    lastShown.current = toFix.find((index) => index > lastShown.current) ?? toFix[0] ?? 0;
-    onShowRow(lastShown.current);
-  }
-
-  const canCheckOut = online && toFix.length === 0;
   return (
     <>
-      {!online && <Banner tone="neutral" icon={WifiOff} message={t.offline} />}
-      {online && toFix.length > 0 && (
-        <Banner
-          message={t.toFix(toFix.length)}
-          action={{ label: t.show(toFix.length), onPress: showNext }}
-        />
-      )}
-      {canCheckOut && checkoutCount > 1 && (
-        <Banner tone="neutral" message={t.inParts(checkoutCount)} />
+      {note && (
+        <Text role="status" variant="caption" color={obstacle ? 'amber' : 'muted'}>
+          {note}
+        </Text>
       )}
       <TotalsBar totals={view} orderCount={view.orderCount}>
-        <Button label={t.checkout} disabled={!canCheckOut} onPress={() => navigate('Checkout')} />
+        <Button
+          label={t.checkout}
+          disabled={obstacle !== false}
+          onPress={() => navigate('Checkout')}
+        />
       </TotalsBar>
     </>
   );

@@ -160,7 +160,8 @@ function LineRow({ line, onOpen }: { line: LineEntry; onOpen: () => void }): Rea
           key={line.id}
           label={t.quantityFor(address?.name ?? nameOf(line.sku))}
           value={line.qty}
-          min={0}
+          // Only the last unit can be taken away, so that editing 10 into 20 removes nothing.
+          min={line.qty === 1 ? 0 : 1}
           max={MAX_QUANTITY}
           onChange={(qty) => setQuantity(line, qty)}
         />
@@ -192,14 +193,14 @@ const styles = StyleSheet.create({
   blocked: { backgroundColor: colors.amberSoft },
   shop: {
     paddingTop: space.md,
-    paddingBottom: 2,
+    paddingBottom: space.xs,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
   goods: { paddingVertical: 9 },
   line: { paddingVertical: 7 },
   words: { flex: 1, minHeight: TOUCH, justifyContent: 'center' },
-  add: { minHeight: TOUCH, paddingTop: space.sm },
+  add: { minHeight: TOUCH, paddingTop: space.xs },
   end: {
     height: radius.card,
     marginBottom: 10,

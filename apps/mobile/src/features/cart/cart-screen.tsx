@@ -34,6 +34,8 @@ export const CartScreen = observer(function CartScreen(): ReactNode {
   const online = useOnline();
   const textOf = useProblemText();
   const list = useRef<FlashListRef<CartRow>>(null);
+  const lastShown = useRef(-1);
+  const toFix = view?.toFix ?? [];
   const error = problem && textOf(problem);
 
   // Prices and stock move while she is elsewhere.
@@ -41,8 +43,9 @@ export const CartScreen = observer(function CartScreen(): ReactNode {
     if (focused) void refresh();
   }, [focused, refresh]);
 
-  function showRow(index: number): void {
-    void list.current?.scrollToIndex({ index, viewPosition: 0.2 });
+  function showNextToFix(): void {
+    lastShown.current = toFix.find((index) => index > lastShown.current) ?? toFix[0] ?? 0;
+    void list.current?.scrollToIndex({ index: lastShown.current, viewPosition: 0.1 });
   }
 
   return (
@@ -57,12 +60,19 @@ export const CartScreen = observer(function CartScreen(): ReactNode {
           onPress={() => navigate('PasteOrders', {})}
         />
       }
-      footer={view && view.rows.length > 0 && <CartFooter view={view} onShowRow={showRow} />}
+      footer={view && view.rows.length > 0 && <CartFooter view={view} />}
     >
       <UnpaidBanner />
       {view && error && online ? (
         <Banner flush message={error} action={{ label: retry, onPress: refresh }} />
       ) : null}
+      {toFix.length > 0 && (
+        <Banner
+          flush
+          message={t.toFix(toFix.length)}
+          action={{ label: t.show(toFix.length), onPress: showNextToFix }}
+        />
+      )}
       {view && <CartList ref={list} rows={view.rows} onRefresh={refresh} />}
       {!view &&
         (error ? (

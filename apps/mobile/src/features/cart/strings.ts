@@ -16,6 +16,7 @@ export const cartStrings = defineStrings({
     freeShipping: 'Free shipping',
     offline: 'Checkout needs a connection',
     toFix: (count: number) => `${plural(count, 'thing')} to fix before checkout`,
+    fixFirst: 'Fix the highlighted lines first',
     show: (count: number): string => (count === 1 ? 'Show' : 'Show next'),
     inParts: (count: number) =>
       `You will pay in ${count} checkouts of up to ${MAX_ORDERS_PER_CHECKOUT} orders each.`,
@@ -66,6 +67,7 @@ export const cartStrings = defineStrings({
     freeShipping: '包邮',
     offline: '联网后才能结算',
     toFix: (count) => `${count} 处需要处理后才能结算`,
+    fixFirst: '请先处理标黄的商品',
     show: (count) => (count === 1 ? '查看' : '下一处'),
     inParts: (count) => `将分 ${count} 次结算，每次最多 ${MAX_ORDERS_PER_CHECKOUT} 个订单。`,
     faults: {

@@ -5,7 +5,7 @@ import { Chip, Chips } from '../../ui/chip';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 
-type Sku = Product['skus'][number];
+type Sku = Pick<Product['skus'][number], 'id' | 'attrs' | 'stock'>;
 type Choice = Partial<Sku['attrs']>;
 
 interface VariantPickerProps {
