@@ -46,10 +46,9 @@ const selectPage = prepare<{ section: Section; isFirst: boolean }, FeedArgs, Car
   },
 );
 
-export const listFeed: Handler<'listFeed'> = async (context, { section, cursor }) => {
-  const { now } = context;
+export const listFeed: Handler<'listFeed'> = async ({ db, now }, { section, cursor }) => {
   const today = beijingDay(now);
-  const rows = await selectPage(context, { section, isFirst: !cursor }, { today, cursor });
+  const rows = await selectPage(db, { section, isFirst: !cursor }, { today, cursor });
   const cards = rows.map((row) => toCard(row, now));
   const dayEndsAt = after(startOfBeijingDay(today), DAY);
   return { ...toPage(cards, (last) => last.id), now, dayEndsAt };

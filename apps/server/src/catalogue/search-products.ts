@@ -9,7 +9,7 @@ import { fold, priceRangeTokens, requiredTokens, wordsOf } from './search-tokens
 
 const PAST_EVERY_POSITION = 2 ** 31 - 1;
 
-export const searchProducts: Handler<'searchProducts'> = async (context, input) => {
+export const searchProducts: Handler<'searchProducts'> = async ({ db, now }, input) => {
   const { category, freeShipping = false, returnsAllowed = false } = input;
   const words = wordsOf(fold(input.keyword));
   const lowest = input.minPrice ?? 0;
@@ -30,9 +30,9 @@ export const searchProducts: Handler<'searchProducts'> = async (context, input) 
     before: Number(input.cursor ?? PAST_EVERY_POSITION),
   };
 
-  const rows = await selectMatches(context, { byRequired, byPrice }, search);
+  const rows = await selectMatches(db, { byRequired, byPrice }, search);
   const { items, nextCursor } = toPage(rows, (last) => String(last.position));
-  return { items: items.map((row) => toCard(row, context.now)), nextCursor };
+  return { items: items.map((row) => toCard(row, now)), nextCursor };
 };
 
 function containing(word: string): string {

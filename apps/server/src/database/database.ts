@@ -45,13 +45,24 @@ export async function connect(databaseUrl: string): Promise<pg.Client> {
   return client;
 }
 
+const pools = new WeakMap<Db, pg.Pool>();
+
 /**
  * Names are snake_case in SQL and camelCase here. Keys inside JSON are left alone, since some are
  * users' words: nest rows with `jsonBuildObject`, which keeps the keys that it is given.
  */
 export function createDb(pool: pg.Pool): Db {
-  return new Kysely<Tables>({
+  const db = new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
+  pools.set(db, pool);
+  return db;
+}
+
+/** For what Kysely cannot send itself. */
+export function poolOf(db: Db): pg.Pool {
+  const pool = pools.get(db);
+  if (!pool) throw new Error('A transaction has no pool');
+  return pool;
 }

@@ -63,8 +63,8 @@ async function answer(api: Api, name: EndpointName, request: FastifyRequest): Pr
 
   switch (endpoint.kind) {
     case 'query': {
-      const { db, pool, settings, tokens, clock } = services;
-      return handle({ db, pool, settings, tokens, now: clock.now() });
+      const { db, settings, tokens, clock } = services;
+      return handle({ db, settings, tokens, now: clock.now() });
     }
     case 'action':
       return handle({ ...services, ip: request.ip });

@@ -27,7 +27,7 @@ export interface Reading extends Pick<Services, 'db' | 'settings' | 'tokens'> {
 }
 
 interface ContextByKind {
-  query: Reading & Pick<Services, 'pool'>;
+  query: Reading;
   command: Work;
   action: Services & { ip: string };
 }
