@@ -45,7 +45,8 @@ export function NewArrivalsPill({ newestId, onPress }: NewArrivalsPillProps): Re
 const styles = StyleSheet.create({
   target: {
     position: 'absolute',
-    top: 0,
+    // Over the first pictures, clear of the Group Buy row.
+    top: 70,
     alignSelf: 'center',
     minHeight: TOUCH,
     justifyContent: 'center',
