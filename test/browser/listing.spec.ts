@@ -107,7 +107,11 @@ test('a new merchant lists a product, through a failed upload and a restart', as
   await tap(page, 'Set offer');
   await expect(page.getByText('Group price must be below the price')).toBeVisible();
   await field(page, 'Group price').fill('35');
+  await page.getByRole('switch', { name: 'Apply to all variants' }).click();
   await tap(page, 'Set offer');
+  await tap(page, 'Group buy, 杏色 / L');
+  await tap(page, 'Remove offer');
+  await expect(page.getByText('Group buy ¥35 · 3 people · 24 h')).toHaveCount(3);
   await tap(page, /^Excluded regions/);
   await page.getByRole('checkbox', { name: 'Xinjiang' }).click();
   await tap(page, 'Done');

@@ -34,15 +34,16 @@ export function GroupOfferSheet({ form, row, isBrand, onClose }: GroupOfferSheet
     resolver: zodResolver(groupOfferSchema),
     defaultValues: groupOffer ?? USUAL_OFFER,
   });
-  const rows = forAll ? [...skus.keys()] : [row];
+  const chosen = forAll ? skus : skus.slice(row, row + 1);
 
   function apply(offer: GroupOffer | null): void {
-    for (const each of rows) form.setValue(`skus.${each}.groupOffer`, offer);
+    const offered = skus.map((sku) => (chosen.includes(sku) ? { ...sku, groupOffer: offer } : sku));
+    form.setValue('skus', offered);
     onClose();
   }
 
   function applyIfAllowed(offer: GroupOffer): void {
-    const price = Math.min(...rows.map((each) => skus[each]?.price || Infinity));
+    const price = Math.min(...chosen.map((sku) => sku.price || Infinity));
     const terms = { originalPrice: originalPrice || 0, isBrand, isDeal: false };
     const fault = priceFault({ price, groupPrice: offer.price }, terms);
     if (fault) setError('price', { message: refusals[fault] });

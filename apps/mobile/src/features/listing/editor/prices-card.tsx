@@ -66,9 +66,10 @@ export function PricesCard({ form, product, reveal }: PricesCardProps): ReactNod
           <Divider />
         </>
       )}
-      {fields.map(({ id, attrs }, row) => (
+      {/* Not keyed by the fields' ids, which change whenever all rows are filled at once. */}
+      {fields.map(({ attrs }, row) => (
         <SkuRow
-          key={id}
+          key={`${row} ${variantOf(attrs)}`}
           form={form}
           row={row}
           reveal={reveal}
@@ -107,9 +108,11 @@ function BulkField({ form, column }: { form: ProductForm; column: 'price' | 'sto
   function fill(typed: number | null): void {
     setValue(typed);
     if (typed === null || Number.isNaN(typed)) return;
-    const cells = form.getValues('skus').map((_sku, row) => `skus.${row}.${column}` as const);
-    for (const cell of cells) form.setValue(cell, typed);
-    form.clearErrors(cells);
+    const skus = form.getValues('skus').map((sku) => ({ ...sku, [column]: typed }));
+    form.setValue('skus', skus);
+    const cells = skus.map((_sku, row) => `skus.${row}.${column}` as const);
+    const marked = cells.filter((cell) => form.getFieldState(cell).invalid);
+    if (marked.length > 0) form.clearErrors(marked);
   }
 
   return (
