@@ -4,7 +4,7 @@ import type { Handler } from '../kernel/handler';
 import { refuse } from '../kernel/refusal';
 import { everyone } from '../kernel/topics';
 import type { Work } from '../kernel/work';
-import { getMerchantProduct } from './get-merchant-product';
+import { loadMerchantProduct } from './get-merchant-product';
 import { publishingObstacle } from './publishing-rules';
 import { holdShop } from './shop';
 import { loadSkus, lockProduct, toMerchantProduct } from './stored-product';
@@ -31,7 +31,7 @@ export const unpublishProduct: Handler<'unpublishProduct'> = async (work, { prod
   const product = await lockProduct(work.db, { id: productId, merchantId: work.caller.merchantId });
   if (!product) return refuse('notFound');
   await takeOffSale(work, [productId]);
-  return getMerchantProduct(work, { productId });
+  return loadMerchantProduct(work, product.merchantId, productId);
 };
 
 /** Unpublishes those of some locked products that are on sale. Drafts stay drafts. */
