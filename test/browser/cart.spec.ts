@@ -37,6 +37,8 @@ test('she splits a line, changes a note and a variant, and undoes a removal', as
   await tap(page, /^李明/);
   await page.getByRole('radio', { name: 'L', exact: true }).click();
   await field(page, 'Note to the merchant').fill('周末送');
+  await tap(page, 'Close');
+  await tap(page, 'Keep editing');
   await shot(page, 'cart-line');
   await tap(page, 'Save');
   await expect(page.getByText('红色 / L')).toBeVisible();

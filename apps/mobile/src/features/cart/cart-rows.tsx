@@ -30,14 +30,14 @@ import { useCartActions } from './use-cart-actions';
 export const CartRowView = memo(function CartRowView({
   onOpen,
   ...row
-}: CartRow & { onOpen: (row: CartRow) => void }): ReactNode {
+}: CartRow & { onOpen: (rowId: string) => void }): ReactNode {
   switch (row.kind) {
     case 'shop':
       return <ShopRow shopName={row.shopName} />;
     case 'goods':
-      return <GoodsRow goods={row} isFirst={row.isFirst} onOpen={() => onOpen(row)} />;
+      return <GoodsRow goods={row} isFirst={row.isFirst} onOpen={() => onOpen(row.id)} />;
     case 'line':
-      return <LineRow line={row} onOpen={() => onOpen(row)} />;
+      return <LineRow line={row} onOpen={() => onOpen(row.id)} />;
     case 'addRecipient':
       return <AddRecipientRow sku={row.sku} />;
     case 'end':
@@ -132,7 +132,7 @@ function LineRow({ line, onOpen }: { line: LineEntry; onOpen: () => void }): Rea
           {address ? (
             <>
               <Text bold>{address.name}</Text>
-              <Text variant="caption" color="muted" numberOfLines={1}>
+              <Text variant="caption" color="muted">
                 {formatRegions(address)}
               </Text>
             </>
@@ -200,7 +200,7 @@ const styles = StyleSheet.create({
   goods: { paddingVertical: 9 },
   line: { paddingVertical: 7 },
   words: { flex: 1, minHeight: TOUCH, justifyContent: 'center' },
-  add: { minHeight: TOUCH, paddingTop: space.xs },
+  add: { minHeight: TOUCH, paddingTop: space.sm },
   end: {
     height: radius.card,
     marginBottom: 10,

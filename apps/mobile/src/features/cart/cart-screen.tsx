@@ -94,8 +94,9 @@ function CartList({ rows, onRefresh, ref }: CartListProps): ReactNode {
   const t = useStrings(cartStrings);
   const { navigate } = useNavigation();
   const [pulled, setPulled] = useState(false);
-  const [opened, setOpened] = useState<CartRow>();
-  const close = (): void => setOpened(undefined);
+  const [openId, setOpenId] = useState<string>();
+  const opened = rows.find((row) => row.id === openId);
+  const close = (): void => setOpenId(undefined);
 
   function pull(): void {
     setPulled(true);
@@ -115,7 +116,7 @@ function CartList({ rows, onRefresh, ref }: CartListProps): ReactNode {
         data={rows}
         keyExtractor={(row) => row.id}
         getItemType={(row) => row.kind}
-        renderItem={({ item }) => <CartRowView {...item} onOpen={setOpened} />}
+        renderItem={({ item }) => <CartRowView {...item} onOpen={setOpenId} />}
         refreshing={pulled}
         onRefresh={pull}
         keyboardShouldPersistTaps="handled"

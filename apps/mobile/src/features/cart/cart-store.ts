@@ -2,7 +2,7 @@ import type { Input, Result } from '@huoyuan/contract/calls';
 import type { Cart } from '@huoyuan/contract/endpoints/cart';
 import type { CartLine } from '@huoyuan/domain/cart';
 import { QueryObserver, type QueryObserverResult } from '@tanstack/react-query';
-import { action, computed, makeObservable, observableRef } from 'mobx';
+import { action, computed, makeObservable, observableRef, runInAction } from 'mobx';
 import type { AnyProblem } from '../../data/problem-text';
 import { type QueryKey, refreshQueries, valueOf } from '../../data/queries';
 import type { UserScope } from '../../data/user-scope';
@@ -116,10 +116,15 @@ export class CartStore {
     this.setEdits([...this.edits, edit]);
     return this.inTurn(async () => {
       const result = await send();
-      if (result.ok && this.saved) {
-        queries.setQueryData(queryKey, { ...this.saved, lines: applyEdit(this.saved.lines, edit) });
-      }
-      this.setEdits(this.edits.filter((other) => other !== edit));
+      runInAction(() => {
+        if (result.ok && this.saved) {
+          queries.setQueryData(queryKey, {
+            ...this.saved,
+            lines: applyEdit(this.saved.lines, edit),
+          });
+        }
+        this.setEdits(this.edits.filter((other) => other !== edit));
+      });
       // A load that is under way may have read the cart before this change.
       if (!result.ok || this.loaded.isFetching) refreshQueries(queries, ['getCart']);
       return result;

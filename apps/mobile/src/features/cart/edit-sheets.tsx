@@ -12,10 +12,12 @@ import { useTask } from '../../data/use-action';
 import { useResource } from '../../data/use-resource';
 import { useStrings } from '../../i18n/strings';
 import { useIsFocused } from '../../navigation/focus';
+import { useNavigation } from '../../navigation/use-navigation';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { FormField } from '../../ui/form-field';
-import { Row } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
+import { useConfirm } from '../../ui/overlays';
 import { Sheet } from '../../ui/sheet';
 import { Skeleton } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
@@ -34,9 +36,12 @@ const noteForm = z.object({ note: buyerNote });
 /** Changes one recipient's line: who gets it, its variant and its note. */
 export function LineSheet({ line, onClose }: { line: LineEntry; onClose: () => void }): ReactNode {
   const t = useStrings(cartStrings);
+  const confirm = useConfirm();
+  const { navigate } = useNavigation();
   const pickRecipients = useRecipientPicker();
+  const { address } = line;
   const [skuId, setSkuId] = useState<string | undefined>(line.skuId);
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(noteForm),
     defaultValues: { note: line.note },
   });
@@ -54,20 +59,35 @@ export function LineSheet({ line, onClose }: { line: LineEntry; onClose: () => v
     }),
   );
 
+  async function askToClose(): Promise<void> {
+    if (await confirm(t.discardNote)) onClose();
+  }
+
   return (
     <EditSheet
-      title={line.address ? contactOf(line.address) : line.sku.title}
+      title={address ? contactOf(address) : line.sku.title}
       lines={[line]}
       change={change}
       onSave={skuId === undefined ? undefined : save}
+      onDismiss={formState.isDirty ? askToClose : onClose}
       onClose={onClose}
     >
-      <Row>
-        <Text variant="caption" color="muted" grow>
-          {line.address && formatAddress(line.address)}
-        </Text>
-        <Button small variant="soft" label={t.changeRecipient} onPress={readdress} />
-      </Row>
+      {address && (
+        <Column gap="none">
+          <Text variant="caption" color="muted">
+            {formatAddress(address)}
+          </Text>
+          <Row wrap>
+            <Button small variant="soft" label={t.changeRecipient} onPress={readdress} />
+            <Button
+              small
+              variant="soft"
+              label={t.editAddress}
+              onPress={() => navigate('EditAddress', { addressId: address.id })}
+            />
+          </Row>
+        </Column>
+      )}
       <Variants of={line.sku} skuId={skuId} onChange={setSkuId} />
       <FormField control={control} name="note" label={t.note} />
     </EditSheet>
@@ -106,11 +126,21 @@ interface EditSheetProps {
   change: { busy: boolean; error: string | undefined };
   /** Left out while there is nothing that could be saved. */
   onSave: Press | undefined;
+  /** Runs in place of `onClose` when she leaves without saving. */
+  onDismiss?: Press;
   onClose: () => void;
   children: ReactNode;
 }
 
-function EditSheet({ title, lines, change, onSave, onClose, children }: EditSheetProps): ReactNode {
+function EditSheet({
+  title,
+  lines,
+  change,
+  onSave,
+  onClose,
+  onDismiss = onClose,
+  children,
+}: EditSheetProps): ReactNode {
   const t = useStrings(cartStrings);
   const focused = useIsFocused();
   const actions = useCartActions();
@@ -124,7 +154,7 @@ function EditSheet({ title, lines, change, onSave, onClose, children }: EditShee
     <Sheet
       title={title}
       visible={focused}
-      onClose={onClose}
+      onClose={onDismiss}
       footer={
         <>
           {change.error && <Banner tone="red" message={change.error} />}
