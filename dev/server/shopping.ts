@@ -33,3 +33,15 @@ export async function buy(buyer: Visitor, lines: Lines): Promise<Output<'confirm
   if (paymentState !== 'paid') throw new Error(`The payment is ${paymentState}`);
   return confirmed;
 }
+
+/** Holds a place in a new group on a SKU, or in an open group. It is not paid yet. */
+export async function holdPlace(
+  buyer: Visitor,
+  place: Input<'quoteGroupPlace'>,
+): Promise<Output<'joinGroupBuy'>> {
+  const { fingerprint } = await buyer.call('quoteGroupPlace', place);
+  return buyer.call('groupId' in place ? 'joinGroupBuy' : 'startGroupBuy', {
+    ...place,
+    fingerprint,
+  });
+}

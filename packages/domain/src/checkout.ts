@@ -67,7 +67,7 @@ export function nextPaymentCheck(expiresAt: Date, now: Date): Date | null {
 interface CheckoutActions {
   pay: 'allowed' | 'expiring' | 'paid' | 'cancelled';
   cancel: 'allowed' | 'paid' | 'cancelled';
-  putBack: 'allowed' | 'notCancelled' | 'alreadyPutBack';
+  putBack: 'allowed' | 'notCancelled' | 'alreadyPutBack' | 'groupPlace';
 }
 
 const actionsByStage: Record<CheckoutStage, CheckoutActions> = {
@@ -79,9 +79,10 @@ const actionsByStage: Record<CheckoutStage, CheckoutActions> = {
 
 /** What the buyer may do with a checkout now, and the reason for each thing that she may not. */
 export function checkoutActions(
-  checkout: CheckoutTimes & { putBackAt: Date | null },
+  checkout: CheckoutTimes & { putBackAt: Date | null; groupId: string | null },
   now: Date,
 ): CheckoutActions {
   const actions = actionsByStage[checkoutStage(checkout, now)];
+  if (checkout.groupId) return { ...actions, putBack: 'groupPlace' };
   return checkout.putBackAt ? { ...actions, putBack: 'alreadyPutBack' } : actions;
 }

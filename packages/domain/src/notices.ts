@@ -31,6 +31,9 @@ export const NOTICES = {
   order_refunded: notice('order', 'good', 'Refund arrived', '退款已到账'),
   checkout_expired: notice('checkout', 'bad', 'Not paid in time', '超时未付款，订单已取消'),
   payment_refunded: notice('checkout', 'good', 'Payment refunded', '付款已退回'),
+  group_joined: notice('group', 'good', 'Somebody joined your group', '有人加入了你的拼团'),
+  group_succeeded: notice('group', 'good', 'Group succeeded', '拼团成功'),
+  group_failed: notice('group', 'bad', 'Group failed: you get a refund', '拼团未成功，款项将退回'),
 };
 
 export type NoticeKind = keyof typeof NOTICES;

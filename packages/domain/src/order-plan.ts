@@ -42,7 +42,8 @@ export function planOrders<Line extends PricedLine>(lines: readonly Line[]): Pla
   return [...parcels.values()].map(planOrder);
 }
 
-function planOrder<Line extends PricedLine>(lines: NonEmpty<Line>): PlannedOrder<Line> {
+/** Prices lines that have one merchant and one recipient. */
+export function planOrder<Line extends PricedLine>(lines: NonEmpty<Line>): PlannedOrder<Line> {
   const [{ sku, address }] = lines;
   const shippingFee = lines.every(shipsFree) ? 0 : sku.remoteFee;
   return {

@@ -1,5 +1,4 @@
 import type { Address } from '@huoyuan/contract/address';
-import type { CartSku } from '@huoyuan/contract/endpoints/cart';
 import type { CartLine } from '@huoyuan/domain/cart';
 import { unique } from '@huoyuan/domain/collections';
 import { resalePrice } from '@huoyuan/domain/markup';
@@ -7,12 +6,7 @@ import { selectAddresses } from '../addresses/select-addresses';
 import type { Db } from '../database/database';
 import { anyOf } from '../database/rows';
 import { thumbnailPath } from '../media/media-paths';
-
-/** A SKU as one reseller would buy it now, with all that an order copies from it. */
-export interface OfferedSku extends CartSku {
-  itemCode: string;
-  imageKey: string;
-}
+import type { OfferedSku } from '../order-state/new-order';
 
 /** Her lines, oldest first: all of them, or those with the given ids or SKUs. */
 export function loadLines(

@@ -4,7 +4,8 @@ import { removeLines } from '../cart/remove-lines';
 import { newId } from '../database/rows';
 import type { Handler } from '../kernel/handler';
 import { isRefusal, refuse } from '../kernel/refusal';
-import { type NewOrder, placeOrders } from '../order-state/place-orders';
+import type { NewOrder } from '../order-state/new-order';
+import { placeOrders } from '../order-state/place-orders';
 import { type MovedUnits, reserveStock } from '../stock/move-stock';
 import { openCheckout } from './open-checkout';
 import { quoteLines } from './quote-checkout';
@@ -17,11 +18,11 @@ export const confirmCheckout: Handler<'confirmCheckout'> = async (work, input) =
   if (isRefusal(quote)) return quote;
   if (quote.fingerprint !== input.fingerprint) return refuse('quoteChanged', { quote });
 
-  const purchase = await openCheckout(work, buyer, quote.total);
+  const purchase = await openCheckout(work, buyer, { total: quote.total });
   if (isRefusal(purchase)) return purchase;
 
-  const orders = quote.orders.map((order) => ({ ...order, id: newId() }));
-  await placeOrders(work, purchase, orders);
+  const orders = quote.orders.map((order) => ({ ...order, id: newId(), purchase }));
+  await placeOrders(work, orders);
   await removeLines(work.db, buyer, input.lineIds);
 
   // Last, because other buyers wait for these SKUs from here until the commit.

@@ -1,12 +1,27 @@
 import type { Tx } from '../database/database';
+import { lockGroup } from '../groups/lock-group';
+import type { GroupRow } from '../groups/tables';
 import type { CheckoutRow } from './tables';
 
-/** Payment, cancellation and expiry all take this lock, so only one of them wins. */
-export function lockCheckout(db: Tx, checkoutId: string): Promise<CheckoutRow | undefined> {
-  return db
-    .selectFrom('checkouts')
-    .selectAll()
-    .where('id', '=', checkoutId)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
+export interface LockedCheckout extends CheckoutRow {
+  /** The group in which it buys a place, also locked. */
+  group?: GroupRow;
+}
+
+/**
+ * Payment, cancellation and expiry all take this lock, so only one of them wins. A group is locked
+ * before any of its checkouts, so whoever holds the group may end them all.
+ */
+export async function lockCheckout(
+  db: Tx,
+  checkoutId: string,
+): Promise<LockedCheckout | undefined> {
+  const checkout = db.selectFrom('checkouts').selectAll().where('id', '=', checkoutId);
+  const ordinary = await checkout.where('groupId', 'is', null).forNoKeyUpdate().executeTakeFirst();
+  if (ordinary) return ordinary;
+
+  const groupId = (await checkout.executeTakeFirst())?.groupId;
+  if (!groupId) return undefined;
+  const group = await lockGroup(db, groupId);
+  return { ...(await checkout.forNoKeyUpdate().executeTakeFirstOrThrow()), group };
 }

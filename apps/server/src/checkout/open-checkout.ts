@@ -5,13 +5,13 @@ import type { LockedUser } from '../accounts/lock-user';
 import { newId } from '../database/rows';
 import { type Refusal, refuse } from '../kernel/refusal';
 import type { Work } from '../kernel/work';
-import type { Purchase } from '../order-state/place-orders';
+import type { Purchase } from '../order-state/new-order';
 
 /** Starts the 30 minutes in which the buyer may pay this total. */
 export async function openCheckout(
   { db, now }: Work,
   { id: userId, senderName, senderPhone }: LockedUser,
-  total: Cents,
+  { total, groupId }: { total: Cents; groupId?: string },
 ): Promise<Purchase | Refusal<'senderPhoneMissing' | 'totalTooHigh' | 'tooManyUnpaid', undefined>> {
   if (senderPhone === null) return refuse('senderPhoneMissing');
   if (total > MAX_CHECKOUT_TOTAL) return refuse('totalTooHigh');
@@ -32,6 +32,7 @@ export async function openCheckout(
       id: checkoutId,
       userId,
       total,
+      groupId,
       createdAt: now,
       expiresAt: after(now, PAYMENT_WINDOW),
     })

@@ -12,6 +12,7 @@ export const putBackInCart: Handler<'putBackInCart'> = async (work, { checkoutId
   if (checkout?.userId !== buyer.id) return refuse('notFound');
 
   const { putBack } = checkoutActions(checkout, now);
+  if (putBack === 'groupPlace') return refuse('notFound');
   if (putBack !== 'allowed') return refuse(putBack);
 
   const lines = await db

@@ -10,7 +10,7 @@ import type { Db } from '../database/database';
 import { fingerprintOf } from '../kernel/fingerprint';
 import type { Handler, RefusalOf } from '../kernel/handler';
 import { refuse } from '../kernel/refusal';
-import type { SoldLine } from '../order-state/place-orders';
+import type { SoldLine } from '../order-state/new-order';
 
 type QuotedOrder = PlannedOrder<CartLine & SoldLine>;
 
@@ -54,7 +54,8 @@ function hasRecipient(line: CartLine): line is CartLine & { addressId: string } 
 }
 
 /** What the buyer agrees to. Stock, pictures and her own markup may change under a quote. */
-function agreedTerms({ address, shippingFee, dispatchHours, lines }: QuotedOrder): unknown {
+export function agreedTerms(order: PlannedOrder<SoldLine>): unknown {
+  const { address, shippingFee, dispatchHours, lines } = order;
   return [
     postalAddressSchema.parse(address),
     shippingFee,

@@ -4,6 +4,8 @@ import type { Cents } from '@huoyuan/domain/money';
 export interface CheckoutRow {
   id: string;
   userId: string;
+  /** Set where it buys a place in a group, and not cart lines. */
+  groupId: string | null;
   total: Cents;
   createdAt: Date;
   expiresAt: Date;

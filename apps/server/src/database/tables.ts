@@ -3,6 +3,7 @@ import type { AddressesTables } from '../addresses/tables';
 import type { CartTables } from '../cart/tables';
 import type { CatalogueTables } from '../catalogue/tables';
 import type { CheckoutTables } from '../checkout/tables';
+import type { GroupsTables } from '../groups/tables';
 import type { InboxTables } from '../inbox/tables';
 import type { KernelTables } from '../kernel/tables';
 import type { ListingTables } from '../listing/tables';
@@ -22,6 +23,7 @@ export interface Tables
     CartTables,
     CatalogueTables,
     CheckoutTables,
+    GroupsTables,
     InboxTables,
     KernelTables,
     ListingTables,

@@ -1,34 +1,15 @@
-import { type Address, postalAddressSchema } from '@huoyuan/contract/address';
+import { postalAddressSchema } from '@huoyuan/contract/address';
 import { unique } from '@huoyuan/domain/collections';
-import { type PlannedOrder, unitResalePrice } from '@huoyuan/domain/order-plan';
+import { unitResalePrice } from '@huoyuan/domain/order-plan';
 import { formatBeijing } from '@huoyuan/domain/time';
 import type { Insertable } from 'kysely';
 import { customAlphabet } from 'nanoid';
-import type { OfferedSku } from '../cart/load-cart';
 import { insertRows, newId } from '../database/rows';
 import { phonesOf } from '../kernel/topics';
 import type { Work } from '../kernel/work';
 import { writeHistory } from './move-orders';
+import type { NewOrder, SoldLine } from './new-order';
 import type { OrderTables } from './tables';
-
-export interface SoldLine {
-  qty: number;
-  note: string;
-  sku: OfferedSku;
-  address: Address;
-}
-
-export interface NewOrder extends PlannedOrder<SoldLine> {
-  id: string;
-}
-
-/** What all the orders of one checkout have in common. */
-export interface Purchase {
-  checkoutId: string;
-  userId: string;
-  senderName: string;
-  senderPhone: string;
-}
 
 /** Without 0, 1, I, L and O, which are mistaken for each other. */
 const randomPart = customAlphabet('23456789ABCDEFGHJKMNPQRSTUVWXYZ', 9);
@@ -39,14 +20,10 @@ function newOrderNumber(day: string): string {
 }
 
 /** Writes orders that await payment. The caller reserves their stock. */
-export async function placeOrders(
-  work: Work,
-  purchase: Purchase,
-  orders: NewOrder[],
-): Promise<void> {
+export async function placeOrders(work: Work, orders: NewOrder[]): Promise<void> {
   const day = formatBeijing(work.now, 'YYMMDD');
   const rows = orders.map((order) => ({
-    ...purchase,
+    ...order.purchase,
     id: order.id,
     number: newOrderNumber(day),
     merchantId: order.merchantId,
@@ -64,7 +41,7 @@ export async function placeOrders(
   await insertRows(work.db, 'orders', rows);
   await insertRows(work.db, 'orderLines', lines);
   await writeHistory(work, rows, 'buyer');
-  work.publish(phonesOf(purchase.userId), { type: 'ordersChanged' });
+  for (const { userId } of rows) work.publish(phonesOf(userId), { type: 'ordersChanged' });
 }
 
 function copyLine(orderId: string, line: SoldLine): Insertable<OrderTables['orderLines']> {

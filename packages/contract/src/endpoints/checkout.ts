@@ -47,14 +47,14 @@ export const checkoutSchema = z.object({
   actions: z.object({
     pay: allowedUnless(['expiring', 'paid', 'cancelled']),
     cancel: allowedUnless(['paid', 'cancelled']),
-    putBack: allowedUnless(['notCancelled', 'alreadyPutBack']),
+    putBack: allowedUnless(['notCancelled', 'alreadyPutBack', 'groupPlace']),
   }),
 });
 export type Checkout = z.output<typeof checkoutSchema>;
 
 export const byCheckoutId = z.object({ checkoutId: id });
 
-export const outOfStock = {
+const outOfStock = {
   message: 'There is not enough stock',
   details: z.object({
     shortages: z.array(z.object({ skuId: id, wanted: z.int(), available: z.int() })),

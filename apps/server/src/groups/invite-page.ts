@@ -1,0 +1,79 @@
+import { type Invitation, invitationSchema } from '@huoyuan/contract/endpoints/groups';
+import { id } from '@huoyuan/contract/fields';
+import { groupStateAt } from '@huoyuan/domain/group-buy';
+import { formatYuan } from '@huoyuan/domain/money';
+import { formatBeijing } from '@huoyuan/domain/time';
+import { html } from '@remix-run/html-template';
+import { z } from 'zod';
+import type { PageLanguage, PublicPage } from '../http/page-shell';
+import type { PageRoute } from '../http/serve-page';
+import { mediaPath } from '../media/media-paths';
+import type { Settings } from '../settings';
+import { selectGroups } from './select-groups';
+
+const WORDS = {
+  en: {
+    groupPrice: 'Group price',
+    open: (places: number): string => `${places} ${places === 1 ? 'place' : 'places'} left`,
+    until: (time: string): string => `Until ${time}, Beijing time`,
+    succeeded: 'This group is full',
+    failed: 'This group has ended',
+    join: 'Join in the app',
+    hint: 'In WeChat, tap ··· and open this page in the browser first.',
+  },
+  zh: {
+    groupPrice: '拼团价',
+    open: (places: number): string => `还差 ${places} 人成团`,
+    until: (time: string): string => `${time} 截止`,
+    succeeded: '这个团已满员',
+    failed: '这个团已结束',
+    join: '打开 App 参团',
+    hint: '在微信里，请先点右上角 ··· 选择在浏览器中打开。',
+  },
+};
+
+const CSS = `
+img { width: 100%; aspect-ratio: 1; object-fit: cover; border-radius: 12px }
+h1 { font-size: 18px }
+.price { color: var(--red); font-size: 28px }
+.hint { text-align: center }
+`;
+
+export function inviteUrl({ publicUrl }: Settings, groupId: string): string {
+  return `${publicUrl}/p/group/${groupId}`;
+}
+
+export const invitePage: PageRoute<{ groupId: string }> = {
+  path: '/p/group/:groupId',
+  input: z.object({ groupId: id }),
+  async render({ db, now, language }, { groupId }) {
+    const group = await selectGroups(db).where('groupBuys.id', '=', groupId).executeTakeFirst();
+    if (!group) return null;
+
+    const invitation = invitationSchema.parse({
+      ...group,
+      state: groupStateAt(group, group.members.length, now),
+      imagePath: mediaPath(group.imageKey),
+      placesLeft: group.targetSize - group.members.length,
+    });
+    return draw(invitation, language);
+  },
+};
+
+function draw(invitation: Invitation, language: PageLanguage): PublicPage {
+  const { id, title, variant, imagePath, groupPrice, state, placesLeft, expiresAt } = invitation;
+  const t = WORDS[language];
+  const wayIn = html`<p class="muted">${t.until(formatBeijing(expiresAt, 'MM-DD HH:mm'))}</p>
+    <a class="button" href="huoyuan://group/${id}">${t.join}</a>
+    <p class="muted hint">${t.hint}</p>`;
+
+  const body = html`<img src="${imagePath}" alt="" />
+    <section class="card">
+      <h1>${title}</h1>
+      <p class="muted">${variant}</p>
+      <p>${t.groupPrice} <strong class="price">${formatYuan(groupPrice)}</strong></p>
+      <h2>${state === 'open' ? t.open(placesLeft) : t[state]}</h2>
+      ${state === 'open' ? wayIn : null}
+    </section>`;
+  return { title, body, css: CSS };
+}
