@@ -2,6 +2,7 @@ import type { DevServer } from '../server/dev-server';
 import { loadAddresses } from './addresses';
 import { loadCart } from './cart';
 import { signInDemoUser } from './demo-users';
+import { loadGroups } from './groups';
 import { loadCatalogue } from './listing';
 import { loadOrders } from './shipping';
 
@@ -11,6 +12,7 @@ export async function loadDemo(server: DevServer): Promise<void> {
   const { customers } = await loadAddresses(reseller);
   const products = await loadCatalogue(server);
   await loadOrders(server, reseller, products, customers);
+  await loadGroups(server, products, customers);
   // Last, because each purchase above checks out her whole cart.
   await loadCart(reseller, products, customers);
 }

@@ -1,0 +1,32 @@
+import type { MallOffer } from '@huoyuan/contract/endpoints/groups';
+import type { ReactNode } from 'react';
+import { usePorts } from '../../data/ports';
+import { useStrings } from '../../i18n/strings';
+import { Badge } from '../../ui/badge';
+import { Column, Row } from '../../ui/layout';
+import { Picture } from '../../ui/picture';
+import { OriginalPrice, Price } from '../../ui/price';
+import { Text } from '../../ui/text';
+import { groupStrings } from './strings';
+
+/** What an offer or a group is for, with its price beside the usual one. */
+export function GroupGoods({ goods }: { goods: MallOffer & { variant?: string } }): ReactNode {
+  const t = useStrings(groupStrings);
+  const { backend } = usePorts();
+  return (
+    <Row gap="md">
+      <Picture uri={backend.url(goods.thumbnailPath)} size={84} />
+      <Column gap="xs" grow>
+        <Text numberOfLines={2}>{goods.title}</Text>
+        <Row gap="xs" wrap>
+          <Badge small tone="red" label={t.size(goods.targetSize)} />
+          {goods.variant ? <Badge small label={goods.variant} /> : null}
+        </Row>
+        <Row align="baseline" wrap>
+          <Price amount={goods.groupPrice} />
+          {goods.price > goods.groupPrice && <OriginalPrice amount={goods.price} />}
+        </Row>
+      </Column>
+    </Row>
+  );
+}

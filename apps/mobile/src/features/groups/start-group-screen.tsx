@@ -1,0 +1,67 @@
+import type { Output } from '@huoyuan/contract/calls';
+import { HOUR } from '@huoyuan/domain/time';
+import Users from 'lucide-react-native/icons/users';
+import { type ReactNode, useState } from 'react';
+import { Loaded } from '../../data/loaded';
+import { useResource } from '../../data/use-resource';
+import { formatDuration } from '../../i18n/format';
+import { useLanguage } from '../../i18n/language';
+import { useStrings } from '../../i18n/strings';
+import { useNavigation } from '../../navigation/use-navigation';
+import { Card } from '../../ui/card';
+import { Chip, Chips } from '../../ui/chip';
+import { EmptyState } from '../../ui/empty-state';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { GroupGoods } from './group-goods';
+import { PlaceForm } from './place-form';
+import type { GroupsRoutes } from './routes';
+import { groupStrings } from './strings';
+
+export function StartGroupScreen({ productId }: GroupsRoutes['StartGroup']): ReactNode {
+  const t = useStrings(groupStrings);
+  const language = useLanguage();
+  const { navigate, replace } = useNavigation();
+  const resource = useResource('getProduct', { productId });
+  const [chosenId, choose] = useState<string>();
+
+  const product = resource.data;
+  const offered = (product?.skus ?? []).flatMap(({ groupOffer, ...sku }) =>
+    groupOffer && sku.stock > 0 ? [{ ...sku, offer: groupOffer }] : [],
+  );
+  const sku = offered.find(({ id }) => id === chosenId) ?? offered[0];
+  if (!product || !sku) {
+    return (
+      <Screen title={t.start}>
+        <Loaded resource={resource} refusals={{ notFound: t.refusals.notOnSale }}>
+          {() => <EmptyState icon={Users} title={t.refusals.notOnSale} />}
+        </Loaded>
+      </Screen>
+    );
+  }
+
+  /** Leaves the group under Pay, so that she comes back to Invite. */
+  function payFor({ groupId, checkoutId }: Output<'startGroupBuy'>): void {
+    replace('Group', { groupId });
+    navigate('Pay', { checkoutId });
+  }
+
+  const { price: groupPrice, size: targetSize, hours } = sku.offer;
+  return (
+    <PlaceForm title={t.start} target={{ skuId: sku.id }} onHeld={payFor}>
+      <Card>
+        <GroupGoods goods={{ ...product, ...sku, productId, groupPrice, targetSize }} />
+        {offered.length > 1 && (
+          <Chips label={t.variant}>
+            {offered.map(({ id, variant }) => (
+              <Chip key={id} label={variant} selected={id === sku.id} onPress={() => choose(id)} />
+            ))}
+          </Chips>
+        )}
+        <Text variant="caption" color="muted">
+          {t.openFor(formatDuration(hours * HOUR, language))}
+        </Text>
+      </Card>
+    </PlaceForm>
+  );
+}
