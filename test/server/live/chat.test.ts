@@ -84,7 +84,7 @@ test('posts and likes are rate-limited', async () => {
 
   world.clock.advance(10 * SECOND);
   expect(await viewer.say('慢')).toBe(9);
-  expect(viewer.status().likes).toBe(10);
+  await until(viewer.status).toMatchObject({ likes: 10 });
 });
 
 test('the host mutes and unmutes, and a mute outlasts the connection', async () => {

@@ -13,9 +13,9 @@ import { addLikes, saveAudience } from './room-records';
 import { RoomView } from './room-view';
 
 // A frame costs one write for each viewer, so a crowd gets fewer, fuller frames.
+const WRITES_PER_MS = 30;
+const LONGEST_ROUND_MS = 250;
 const SHORTEST_PAUSE_MS = 50;
-const LONGEST_PAUSE_MS = 200;
-const VIEWERS_PER_PAUSE_MS = 20;
 
 /** Everything is read this often anyway, which covers lost events and changes of price. */
 const CHECK_EVERY_MS = 2 * SECOND;
@@ -66,9 +66,9 @@ export class Room {
 
     while (!this.audience.isEmpty) {
       try {
+        const pace = sleep(Math.min(this.listeners.size / WRITES_PER_MS, LONGEST_ROUND_MS));
         await this.round();
-        const pause = Math.max(this.listeners.size / VIEWERS_PER_PAUSE_MS, SHORTEST_PAUSE_MS);
-        await sleep(Math.min(pause, LONGEST_PAUSE_MS));
+        await Promise.all([pace, sleep(SHORTEST_PAUSE_MS)]);
       } catch (error) {
         fail(error);
         await sleep(CHECK_EVERY_MS);
@@ -77,14 +77,13 @@ export class Room {
 
     onEmpty();
     for (const unsubscribe of subscriptions) unsubscribe();
-    await this.save().catch(fail);
+    await Promise.all([this.saveAudience(), this.saveLikes()]).catch(fail);
   }
 
   private async round(): Promise<void> {
     const now = performance.now();
     const isCheckDue = now >= this.checkDueAt;
-    const { unsavedLikes, latestParticipation } = this.audience;
-    if (isCheckDue || unsavedLikes > 0 || latestParticipation) await this.save();
+    if (isCheckDue || this.audience.latestParticipation) await this.saveAudience();
 
     const { isStirred, hasChanged = false, participation } = this.news;
     this.news = {};
@@ -95,18 +94,24 @@ export class Room {
 
     if (events.length > 0 || now >= this.heartbeatDueAt) this.broadcast(events);
     this.admitNewcomers();
+    // Last, so that no message waits for this write.
+    await this.saveLikes();
   }
 
-  private async save(): Promise<void> {
+  private async saveAudience(): Promise<void> {
     const { services, sessionId, audience } = this;
-    const { viewers, unsavedLikes, latestParticipation } = audience;
+    const { viewers, latestParticipation } = audience;
     audience.latestParticipation = null;
     await saveAudience(services, { sessionId, roomId: this.id, viewers });
-    if (unsavedLikes > 0) await addLikes(services.db, sessionId, unsavedLikes);
-    audience.unsavedLikes -= unsavedLikes;
-    if (unsavedLikes > 0 || latestParticipation) {
-      services.events.publish(roomStirred(sessionId), latestParticipation);
-    }
+    if (latestParticipation) services.events.publish(roomStirred(sessionId), latestParticipation);
+  }
+
+  private async saveLikes(): Promise<void> {
+    const likes = this.audience.unsavedLikes;
+    if (likes === 0) return;
+    await addLikes(this.services.db, this.sessionId, likes);
+    this.audience.unsavedLikes -= likes;
+    this.services.events.publish(roomStirred(this.sessionId), null);
   }
 
   private broadcast(events: RoomEvent[]): void {
