@@ -9,8 +9,14 @@ import { OriginalPrice, Price } from '../../ui/price';
 import { Text } from '../../ui/text';
 import { groupStrings } from './strings';
 
+interface GroupGoodsProps {
+  goods: MallOffer & { variant?: string };
+  /** What a tap on the card does. */
+  prompt?: string;
+}
+
 /** What an offer or a group is for, with its price beside the usual one. */
-export function GroupGoods({ goods }: { goods: MallOffer & { variant?: string } }): ReactNode {
+export function GroupGoods({ goods, prompt }: GroupGoodsProps): ReactNode {
   const t = useStrings(groupStrings);
   const { backend } = usePorts();
   return (
@@ -22,9 +28,12 @@ export function GroupGoods({ goods }: { goods: MallOffer & { variant?: string } 
           <Badge small tone="red" label={t.size(goods.targetSize)} />
           {goods.variant ? <Badge small label={goods.variant} /> : null}
         </Row>
-        <Row align="baseline" wrap>
-          <Price amount={goods.groupPrice} />
-          {goods.price > goods.groupPrice && <OriginalPrice amount={goods.price} />}
+        <Row wrap>
+          <Row align="baseline" wrap grow>
+            <Price amount={goods.groupPrice} />
+            {goods.price > goods.groupPrice && <OriginalPrice amount={goods.price} />}
+          </Row>
+          {prompt ? <Badge tone="solid" label={prompt} /> : null}
         </Row>
       </Column>
     </Row>

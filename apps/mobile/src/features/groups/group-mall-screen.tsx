@@ -43,7 +43,7 @@ function Offers(): ReactNode {
       renderItem={({ item }) => (
         <Touchable onPress={() => navigate('StartGroup', { productId: item.productId })}>
           <Card>
-            <GroupGoods goods={item} />
+            <GroupGoods goods={item} prompt={t.startOne} />
           </Card>
         </Touchable>
       )}
