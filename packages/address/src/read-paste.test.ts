@@ -26,7 +26,8 @@ const anyPaste = fc.oneof(
   soupOf([...FIELD_PIECES, ...LAYOUT_PIECES]),
   fc.string({ unit: 'binary' }),
 );
-const lettersOf = (text) => (text.match(/[\u4e00-\u9fffa-z\d]/gi) ?? []).sort().join('');
+const lettersOf = (text) =>
+  (text.normalize('NFC').match(/[\u4e00-\u9fffa-z\d]/gi) ?? []).sort().join('');
 const runs = { numRuns: 400 };
 
 test('any text is read without throwing, with products or without', () => {

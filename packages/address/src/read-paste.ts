@@ -8,7 +8,7 @@ import { tokenise } from './tokens/tokenise';
 /** In characters: about 4,000 recipients. */
 export const MAX_PASTE_LENGTH = 200_000;
 
-export interface ReadPaste {
+interface ReadPaste {
   text: Spellings;
   people: Person[];
   /** The unread text that comes before the first person. */

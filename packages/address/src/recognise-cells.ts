@@ -4,7 +4,7 @@ import { normalise } from './text/normalise';
 import { NAME_LENGTH } from './words/likeness';
 
 /** A spreadsheet row. It may give the whole `address`, its parts, or both. */
-export interface RecipientCells {
+interface RecipientCells {
   name?: string;
   phone?: string;
   address?: string;

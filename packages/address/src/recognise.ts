@@ -1,7 +1,7 @@
 import { readPaste } from './read-paste';
 import type { Recipient } from './recipient';
 
-export interface Recognition {
+interface Recognition {
   recipients: Recipient[];
   /** The parts that are about no one, such as a list's title, a line each. */
   unread: string;

@@ -29,7 +29,7 @@ export interface RegionNames {
   district: string;
 }
 
-export interface CheckedRegion extends RegionNames {
+interface CheckedRegion extends RegionNames {
   provinceCode: string;
   cityCode: string;
   /** Null only in a city without districts. */

@@ -4,7 +4,7 @@ import { RECEIVES } from '../words/attached-names';
 import { isChatter, NAME_LENGTH, nameLikeness } from '../words/likeness';
 import { isDetail, isInsideAddress } from './detail';
 
-export interface ChosenName {
+interface ChosenName {
   name: string;
   token: Token | null;
   candidates: string[];

@@ -3,7 +3,7 @@ import { agreed } from '../places/find-places';
 import { WEIGHTS } from '../places/mention';
 import { GAPS, isLabel, ofKind, type Token, type TokenOf } from '../tokens/token';
 
-export interface ChosenPlace {
+interface ChosenPlace {
   /** The group, in which a bare region name has become a place if there was no surer one. */
   tokens: readonly Token[];
   /** The tokens that name the region, in order. */

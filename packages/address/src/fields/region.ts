@@ -9,7 +9,7 @@ import {
 } from '../data/region-table';
 import type { RegionNames } from '../regions';
 
-export interface ReadRegion {
+interface ReadRegion {
   names: RegionNames;
   needsDistrict: boolean;
   candidates: RegionNames[];

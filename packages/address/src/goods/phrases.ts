@@ -9,13 +9,13 @@ import { findTerms, type Term } from './terms';
 
 /** What may stand between the terms of one phrase. */
 export const JOINER =
-  /^(?:[ \t,、/+()[\]:;*-]|[的款码号色要和加再来还有买拍发]|或者?|还是|[改换][成为]?){0,5}$/;
+  /^(?:[ \t,、/+()[\]:;*-]|[的款装码号色要和加再来还有买拍发]|或者?|还是|[改换][成为]?){0,5}$/;
 const ASKING = /(?:我?[想还再]?[要来买拍订]|发)$/;
 const ADDRESS_END =
   /(?:\d|[\d一二三四五六七八九十][号室楼栋幢层座组房]|单元|驿站|公司|小区|超市|门口)$/;
 const AWAITS_NUMBER = /(?:[路街巷弄道栋幢座楼层元厦区苑园]|block|tower|building|unit|zone|room) ?$/;
 const REFUSING = /(?:不要|不是|别发|没有|就.)$/;
-const PARTICLE = /[的款]/;
+const PARTICLE = /[的款装]/;
 const REMARK = new RegExp(REMARK_OPENING, 'y');
 
 const textOf = (text: string, { start, end }: Span): string => text.slice(start, end);
@@ -25,9 +25,7 @@ const textBefore = (text: string, { start }: Span): string =>
 /** A term that is rarely anything but goods: 红色, XL, 38码, 两件, an item code. */
 function isTelling(term: Term, text: string): boolean {
   const words = textOf(text, term);
-  if (/^\d+$/.test(words)) return false;
-  if (term.kind === 'product') return term.by === 'code' || words.length > 2;
-  return words.length > 1;
+  return term.kind === 'product' ? term.isTelling : words.length > 1 && /\D/.test(words);
 }
 
 /** Whether a phrase can begin with a term that has a space or a mark before it. */

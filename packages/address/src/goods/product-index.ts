@@ -2,7 +2,7 @@ import { addTo } from '../text/multimap';
 import { normalise } from '../text/normalise';
 import { dimensionOf, stemOf } from './vocabulary';
 
-export interface GoodsProduct {
+interface GoodsProduct {
   id: string;
   title: string;
   itemCode?: string | null;

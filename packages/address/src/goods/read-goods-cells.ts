@@ -6,7 +6,7 @@ import { COUNT, parseCount, UNIT } from './vocabulary';
 import { sortIntoWishes } from './wishes';
 
 /** A spreadsheet row's cells about what is ordered. */
-export interface GoodsCells {
+interface GoodsCells {
   /** An item code or a title, perhaps with the variant. */
   goods?: string;
   variant?: string;

@@ -11,7 +11,7 @@ import type { IndexedProduct, ProductIndex } from './product-index';
 import { findTerms, type Term } from './terms';
 import { sortIntoWishes } from './wishes';
 
-export interface PastedOrder {
+interface PastedOrder {
   /** Its `leftover` holds only what is neither goods nor note. */
   recipient: Recipient;
   /** At least one. */
@@ -19,7 +19,7 @@ export interface PastedOrder {
   note: string;
 }
 
-export interface PastedOrders {
+interface PastedOrders {
   orders: PastedOrder[];
   /** The parts that are about no one, such as a list's title, a line each. */
   unread: string;

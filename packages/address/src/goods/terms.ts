@@ -7,7 +7,7 @@ type Sense =
   | { kind: 'quantity'; count: number; scope: 'item' | 'each' | 'total' }
   /** Digits alone, which count goods only where nothing else can be meant. */
   | { kind: 'number'; count: number }
-  | { kind: 'product'; products: IndexedProduct[]; by: 'code' | 'title' };
+  | { kind: 'product'; products: IndexedProduct[]; by: 'code' | 'title'; isTelling: boolean };
 
 /** A word that may be about goods. Whether it is depends on its neighbours. */
 export type Term = Span & Sense;
@@ -50,7 +50,8 @@ function listedTerm(text: string, start: number, index: ProductIndex): Term | nu
     const products = index.itemCodes.get(word);
     const choice = index.choices.get(word);
     if ((products ?? choice) && splitsWord(text, end)) continue;
-    if (products) return { start, end, kind: 'product', products, by: 'code' };
+    if (products)
+      return { start, end, kind: 'product', products, by: 'code', isTelling: /\D/.test(word) };
     if (choice) return { start, end, kind: 'choice', ...choice };
   }
   return null;
@@ -66,8 +67,11 @@ function titleTerm(text: string, start: number, index: ProductIndex): Term | nul
     products = products.filter(({ title }) => title.includes(words));
     const isWords =
       words === words.trim() && /[^ -~]|[a-z]{3}/.test(words) && !splitsWord(text, end);
-    if (products.length > 0 && isWords)
-      term = { start, end, kind: 'product', products, by: 'title' };
+    if (products.length === 0 || !isWords) continue;
+    // Two characters say little, unless they end the title's phrase and so name the thing: 围巾.
+    const isTelling =
+      words.length > 2 || products.some(({ title }) => `${title} `.includes(`${words} `));
+    term = { start, end, kind: 'product', products, by: 'title', isTelling };
   }
   return term;
 }

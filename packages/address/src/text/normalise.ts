@@ -61,7 +61,7 @@ const foldedCharacter = remembered((character) =>
 );
 
 export function normalise(text: string): Spellings {
-  const source = text.replace(INVISIBLE, '');
+  const source = text.replace(INVISIBLE, '').normalize('NFC');
   const plain = source.replace(EMOJI, '  ').replace(UNUSUAL, plainCharacter);
   const folded = plain.replace(/[A-Z\u00c0-\u024f\u4e00-\u9fff]/g, foldedCharacter);
   return { source, plain, folded };

@@ -13,7 +13,7 @@ function label(sure: string, common: string): RegExp {
   return new RegExp(
     `${anyOf(sure)}(?:${CLOSE}|[是为](?![省市县])|写)?|` +
       `(?<![a-z])${anyOf(common)}(?:${CLOSE}|[是为.]?(?=${CLAIMED}))|` +
-      `${WORD_START}${anyOf(common)}[是为.]?(?=\\s|$)`,
+      `${WORD_START}${anyOf(common)}[是为.]?(?![^\\s,;|"])`,
     'g',
   );
 }
@@ -61,7 +61,7 @@ const LABELS: readonly [LabelField, RegExp][] = [
   [
     'goods',
     label(
-      '(?:商品|产品|规格)(?:名称|信息|编码) 颜色分类',
+      '(?:商品|产品|规格)(?:名称|信息|编码) 颜色分类 (?:[货款]号|尺码|数量)(?=[a-z\\d])',
       '商品 产品 货号 款号 款式 规格 颜色 尺码 尺寸 码数 型号 数量 件数 size colou?r qty quantity item',
     ),
   ],

@@ -29,7 +29,8 @@ const COLUMN =
   anyOf(
     '[序编单货]号 姓名 名字 人 电话 手机号?码? 方式 省份? 城?市 区县? 地址 商品 名称 规格 颜色 尺码 数量 备注 邮编 name phone address',
   );
-const TABLE_HEADER = new RegExp(`^[ |]{0,4}(?:${COLUMN}(?:[ \\t,|]{1,9}|$)){3,20}$`, 'gm');
+const COLUMN_TITLE = new RegExp(`(?<![a-z${HAN}])${COLUMN}(?![a-z${HAN}])`, 'g');
+const LINE_WITHOUT_DIGITS = /^[^\n\d:]{8,200}$/gm;
 
 const NUMERAL = '(?:\\d{1,4}|[一二三四五六七八九十]{1,3})';
 const NOT_A_UNIT = '(?![号栋幢楼室层弄组件个套双条]|单元)';
@@ -53,6 +54,12 @@ function speakerIn(match: RegExpExecArray, isTimed: boolean): Meaning {
   return { kind: 'speaker', speaker: { start, end: start + nickname.length }, isTimed };
 }
 
+/** Mostly column titles; a line that alternates labels and values is only half. */
+function isTableHeader(line: string): boolean {
+  const titles = line.match(COLUMN_TITLE)?.length ?? 0;
+  return titles >= 3 && 2 * titles > line.split(/[\s,;|"]+/).filter(Boolean).length;
+}
+
 export function claimHeaders(scanner: Scanner): void {
   scanner.claim(ATTACHMENT, { kind: 'aside' });
   if (/\d:\d\d/.test(scanner.rest)) {
@@ -61,7 +68,7 @@ export function claimHeaders(scanner: Scanner): void {
   if (!scanner.rest.includes('\n')) return;
   scanner.claim(RULE, { kind: 'bullet' });
   scanner.claim(SAMPLE_ENTRY, { kind: 'aside' });
-  scanner.claim(TABLE_HEADER, { kind: 'aside' });
+  scanner.claim(LINE_WITHOUT_DIGITS, ([line]) => (isTableHeader(line) ? { kind: 'aside' } : null));
 }
 
 /** Runs after the labels are claimed, so that whatever else ends in a colon is someone speaking. */

@@ -47,7 +47,7 @@ export const isChatter = (word: string): boolean => CHATTER.test(word) && !isPer
 
 /** Goods that no product list has named: 牛仔裤, 草莓2斤. */
 export const isMerchandise = (word: string): boolean =>
-  /(?:[裙裤衣衫鞋靴袜帽恤]子?|外套|[\d一两二三四五六七八九十半](?:公?斤|[箱盒袋瓶]|kg)装?)$/.test(
+  /(?:(?:[裙裤衣衫鞋靴袜帽恤]子?|外套)(?:\d{1,3}[件双条])?|[\d一两二三四五六七八九十半](?:公?斤|[箱盒袋瓶]|kg)装?)$/.test(
     word,
   );
 
