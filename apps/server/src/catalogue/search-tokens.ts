@@ -23,7 +23,7 @@ const MAX_WORD_TOKENS = 8;
 const SPAN_WIDTHS: Cents[] = Array.from({ length: 14 }, (_, level) => 4 ** level);
 
 function hashAll(tokens: string[]): number[] {
-  return [...new Set(tokens)].map((token) => crc32(token) | 0);
+  return [...new Set(tokens.map((token) => crc32(token) | 0))];
 }
 
 /** Upper case, because lowering a Greek sigma depends on its neighbours. */
@@ -53,11 +53,10 @@ function spanToken(price: Cents, width: Cents): string {
 }
 
 export function productTokens(words: string[], facets: Facets, prices: Cents[]): number[] {
-  return hashAll([
-    ...words.flatMap((word) => [...word, ...pairsOf(word)]),
-    ...facetTokens(facets),
-    ...prices.flatMap((price) => SPAN_WIDTHS.map((width) => spanToken(price, width))),
-  ]);
+  const tokens = facetTokens(facets);
+  for (const word of words) tokens.push(...word, ...pairsOf(word));
+  for (const price of prices) tokens.push(...SPAN_WIDTHS.map((width) => spanToken(price, width)));
+  return hashAll(tokens);
 }
 
 /** A product that holds these words and passes these filters has all of these tokens. */
