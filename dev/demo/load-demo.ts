@@ -3,6 +3,7 @@ import { loadAddresses } from './addresses';
 import { loadCart } from './cart';
 import { signInDemoUser } from './demo-users';
 import { loadGroups } from './groups';
+import { readOldNotices } from './inbox';
 import { loadCatalogue } from './listing';
 import { loadOrders } from './shipping';
 
@@ -13,6 +14,8 @@ export async function loadDemo(server: DevServer): Promise<void> {
   const products = await loadCatalogue(server);
   await loadOrders(server, reseller, products, customers);
   await loadGroups(server, products, customers);
+  await readOldNotices(reseller);
+  await readOldNotices(await signInDemoUser(server, 'merchant'));
   // Last, because each purchase above checks out her whole cart.
   await loadCart(reseller, products, customers);
 }

@@ -33,6 +33,15 @@ const labelLoaders: Partial<Record<NoticeSubject, LoadLabels>> = {
       .execute();
     return checkouts.map(({ id, total }) => ({ id, label: formatYuan(total) }));
   },
+
+  group: (db, ids) =>
+    db
+      .selectFrom('groupBuys')
+      .innerJoin('skus', 'skus.id', 'groupBuys.skuId')
+      .innerJoin('products', 'products.id', 'skus.productId')
+      .select(['groupBuys.id', 'title as label'])
+      .where('groupBuys.id', '=', anyOf(ids))
+      .execute(),
 };
 
 /** Loads the labels of these subjects, and gives a function that looks one up. */

@@ -17,6 +17,8 @@ import { Text } from '../../ui/text';
 import type { Color, Tone } from '../../ui/theme';
 import { ordersStrings } from './strings';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const TONES: Partial<Record<OrderState, Tone>> = {
   pending_payment: 'red',
   shipped: 'green',
@@ -42,9 +44,10 @@ export function OrderNews({ order }: { order: Order }): ReactNode {
   function whereabouts(): LineProps {
     if (cancelReason) return { icon: CircleX, text: t.cancelReasons[cancelReason] };
     if (latestStep) {
+      const time = formatDateTime(latestStep.time, language).replaceAll(' ', NO_BREAK_SPACE);
       return {
         icon: Truck,
-        text: `${stepPhrase(latestStep, language)} · ${formatDateTime(latestStep.time, language)}`,
+        text: `${stepPhrase(latestStep, language)} · ${time}`,
         color: latestStep.kind === 'problem' ? 'amber' : 'text',
       };
     }

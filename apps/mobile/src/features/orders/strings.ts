@@ -2,7 +2,7 @@ import { defineStrings } from '../../i18n/strings';
 
 export const ordersStrings = defineStrings({
   en: {
-    search: 'Name, phone, goods or number',
+    search: 'Name, phone, goods',
     tabs: {
       all: 'All',
       unpaid: 'Unpaid',

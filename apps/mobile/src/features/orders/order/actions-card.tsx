@@ -103,12 +103,6 @@ function Changes({ order }: { order: OrderDetail }): ReactNode {
   return (
     <>
       <ListRow
-        icon={PackageCheck}
-        title={t.confirmReceipt}
-        onPress={confirmReceipt}
-        {...offered(actions.confirmReceipt, { allowed: autoDelivery })}
-      />
-      <ListRow
         icon={MapPin}
         title={correctAddress}
         onPress={() => navigate('CorrectAddress', { orderId })}
@@ -120,6 +114,12 @@ function Changes({ order }: { order: OrderDetail }): ReactNode {
         title={t.cancel}
         onPress={cancel}
         {...offered(actions.cancel, { accepted: t.cancelLater })}
+      />
+      <ListRow
+        icon={PackageCheck}
+        title={t.confirmReceipt}
+        onPress={confirmReceipt}
+        {...offered(actions.confirmReceipt, { allowed: autoDelivery })}
       />
     </>
   );

@@ -29,8 +29,10 @@ export function OrderScreen({ orderId }: OrdersRoutes['Order']): ReactNode {
           <>
             <StatusCard order={order} />
             <GoodsCard order={order} />
-            <ProgressCard order={order} />
+            {/* Until it ships she comes to change the order, and after that to follow it. */}
+            {order.latestStep && <ProgressCard order={order} />}
             <ActionsCard order={order} />
+            {!order.latestStep && <ProgressCard order={order} />}
           </>
         )}
       </Loaded>
@@ -63,9 +65,9 @@ function ShareFooter({ order: { id: orderId, actions } }: { order: Order }): Rea
   return (
     <Row>
       <Button
-        grow
         variant="soft"
-        label={t.copyTracking}
+        label={t.copy}
+        accessibilityLabel={t.copyTracking}
         busy={copy.busy}
         onPress={() => copy.run({ orderId })}
       />
