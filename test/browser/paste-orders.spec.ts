@@ -81,7 +81,9 @@ test('she settles the doubtful orders of a chat, and the unfinished one stays', 
 
   await tap(card(page, '陈静'), '× 1');
   await tap(page, 'Add another variant');
-  await page.getByRole('radio', { name: '蓝色 / S' }).last().click();
+  for (const name of ['蓝色', 'S']) {
+    await page.getByRole('radio', { name, exact: true }).last().click();
+  }
   await shot(page, 'paste-goods');
   await tap(page, 'Done');
 

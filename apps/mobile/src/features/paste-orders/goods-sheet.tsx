@@ -6,7 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useStrings } from '../../i18n/strings';
 import { Button } from '../../ui/button';
-import { Chip, Chips } from '../../ui/chip';
+import { Chip } from '../../ui/chip';
 import { IconButton } from '../../ui/icon-button';
 import { Column, Divider, Row } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
@@ -15,6 +15,7 @@ import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { SourceText } from '../addresses/draft-sheet';
 import { addressStrings } from '../addresses/strings';
+import { VariantPicker } from '../cart/variant-picker';
 import type { OrderRow } from './order-list-store';
 import { ProductSheet } from './product-sheet';
 import { itemOf, withItem } from './read-goods';
@@ -35,10 +36,10 @@ export function GoodsSheet({ row, origin, shelf, onClose }: GoodsSheetProps): Re
   const words = useStrings(addressStrings);
   const [edited, setEdited] = useState(row);
   const { items, note } = edited;
+  const lastProduct = shelf.product(items.at(-1)?.productId);
 
   function addItem(): void {
-    const productId = items.at(-1)?.productId ?? null;
-    setEdited({ ...edited, items: [...items, { productId, skuId: null, qty: 1, candidates: [] }] });
+    if (lastProduct) setEdited({ ...edited, items: [...items, itemOf(lastProduct, 1)] });
   }
 
   function removeItem(item: ItemDraft): void {
@@ -54,7 +55,8 @@ export function GoodsSheet({ row, origin, shelf, onClose }: GoodsSheetProps): Re
       <SourceText origin={origin} text={row.recipient.source} />
       {items.map((item, position) => (
         <ItemEditor
-          key={position}
+          // A picker keeps its own choice, so all start afresh when items change places.
+          key={`${position}/${items.length}`}
           item={item}
           shelf={shelf}
           onChange={(changes) => setEdited(withItem(edited, position, changes))}
@@ -62,7 +64,14 @@ export function GoodsSheet({ row, origin, shelf, onClose }: GoodsSheetProps): Re
         />
       ))}
       <Row>
-        <Button label={t.addItem} icon={Plus} variant="text" small onPress={addItem} />
+        <Button
+          label={t.addItem}
+          icon={Plus}
+          variant="text"
+          small
+          disabled={!lastProduct}
+          onPress={addItem}
+        />
       </Row>
       <TextField
         label={t.note}
@@ -99,17 +108,14 @@ function ItemEditor({ item, shelf, onChange, onRemove }: ItemEditorProps): React
           <IconButton icon={Trash} variant="muted" label={t.removeItem} onPress={onRemove} />
         )}
       </Row>
-      <Chips label={t.variant}>
-        {product?.skus.map(({ id, variant, stock }) => (
-          <Chip
-            key={id}
-            label={variant || t.onlyKind}
-            selected={id === item.skuId}
-            disabled={stock === 0}
-            onPress={() => onChange({ skuId: id })}
-          />
-        ))}
-      </Chips>
+      {product && (
+        <VariantPicker
+          key={product.id}
+          skus={product.skus}
+          skuId={item.skuId ?? undefined}
+          onChange={(skuId) => onChange({ skuId: skuId ?? null })}
+        />
+      )}
       <Row justify="space-between">
         <Text color={item.qty ? 'text' : 'amber'}>{t.quantity}</Text>
         <Stepper

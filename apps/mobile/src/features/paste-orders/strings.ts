@@ -59,7 +59,6 @@ export const pasteStrings = defineStrings({
     removeRepeats: 'Remove them',
 
     goods: 'Goods',
-    variant: 'Variant',
     onlyKind: 'Standard',
     quantity: 'Quantity',
     addItem: 'Add another variant',
@@ -123,7 +122,6 @@ export const pasteStrings = defineStrings({
     removeRepeats: '删除重复',
 
     goods: '商品',
-    variant: '规格',
     onlyKind: '默认',
     quantity: '数量',
     addItem: '再加一个规格',
