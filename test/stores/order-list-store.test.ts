@@ -82,6 +82,16 @@ describe('the review', () => {
     expect(order === null).toBe(doubt !== null);
   });
 
+  test('asks when a message names another of her products than the chosen one', () => {
+    const text = ['红色M', '连衣裙 红色M', 'B202 红色M', '双面呢大衣 红色M'].map((goods, n) =>
+      message(n, goods),
+    );
+    const { orders } = readPastedOrders(text.join('\n'), shelf.products, dress);
+    const clear = { skuId: dress.skus[1].id };
+    const asked = { productId: null, candidates: [coat.id, dress.id] };
+    expect(orders.flatMap(({ items }) => items)).toMatchObject([clear, clear, asked, asked]);
+  });
+
   test('holds back a product that was withdrawn since the paste', async () => {
     const { list } = await listOf(message(1));
     expect(createReviewer(createShelf([coat]), [])(list.rows)).toMatchObject([

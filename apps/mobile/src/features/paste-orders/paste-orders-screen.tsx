@@ -74,7 +74,7 @@ const Steps = observer(function Steps({
   const { text = '', isEdit = false } = box ?? {};
 
   function read(pasted: string): boolean {
-    const reading = readPastedOrders(pasted, chosen ? [chosen] : products);
+    const reading = readPastedOrders(pasted, products, chosen);
     if (reading.orders.length === 0) return false;
     if (isEdit ? list.replacePasted(reading) : list.add(reading)) setBox(undefined);
     else toast(t.listFull);

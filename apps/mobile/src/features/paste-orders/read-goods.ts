@@ -8,13 +8,28 @@ import {
   type ItemDraft,
   type Orderable,
 } from '@huoyuan/contract/order-draft';
+import { unique } from '@huoyuan/domain/collections';
 import type { OrderRow, Reading } from './order-list-store';
 
-export function readPastedOrders(text: string, products: Orderable[]): Reading {
-  const { orders, unread } = readOrders(text, indexOrderables(products));
+function itemsIn(message: string, index: ProductIndex): ItemDraft[] {
+  return readOrders(message, index).orders[0]?.items.map(itemDraft) ?? [];
+}
+
+/** The items of a message that names a product besides the chosen one, each with that question. */
+function itemsInDispute(message: string, all: ProductIndex, chosenId: string): ItemDraft[] | null {
+  const items = itemsIn(message, all);
+  const candidates = unique([...items.flatMap(({ productId }) => productId ?? []), chosenId]);
+  if (candidates.length === 1) return null;
+  return items.map(({ qty }) => ({ productId: null, skuId: null, qty, candidates }));
+}
+
+export function readPastedOrders(text: string, products: Orderable[], chosen?: Orderable): Reading {
+  const all = indexOrderables(products);
+  const narrowed = products.length > 1 ? chosen : undefined;
+  const { orders, unread } = readOrders(text, narrowed ? indexOrderables([narrowed]) : all);
   const drafts = orders.map(({ recipient, items, note }) => ({
     recipient: recognisedDraft(recipient),
-    items: items.map(itemDraft),
+    items: (narrowed && itemsInDispute(recipient.source, all, narrowed.id)) ?? items.map(itemDraft),
     note,
     sheet: null,
   }));
@@ -28,7 +43,7 @@ export function itemOf({ id, skus }: Orderable, qty: number | null): ItemDraft {
 }
 
 function readAgain({ sheet, recipient }: OrderRow, index: ProductIndex): ItemDraft[] {
-  if (!sheet) return readOrders(recipient.source, index).orders[0]?.items.map(itemDraft) ?? [];
+  if (!sheet) return itemsIn(recipient.source, index);
   const { goods, variant, quantity } = sheet.cells;
   return readGoodsCells({ variant: variant || goods, quantity }, index).map(itemDraft);
 }
