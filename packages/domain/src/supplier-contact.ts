@@ -1,5 +1,5 @@
 export const contactKinds = ['shopName', 'phone', 'wechat', 'link'] as const;
-export type ContactKind = (typeof contactKinds)[number];
+type ContactKind = (typeof contactKinds)[number];
 
 const INVISIBLE = /[\p{Cf}\p{Mn}\p{Me}]/gu;
 const NOT_A_LETTER_OR_DIGIT = /[^\p{L}\p{N}]/gu;

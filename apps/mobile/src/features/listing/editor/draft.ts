@@ -10,7 +10,7 @@ const contentShape = productFormShape.extend({
 });
 
 /** All that the editor shows. */
-export type Content = z.output<typeof contentShape>;
+type Content = z.output<typeof contentShape>;
 
 /** Only the fields that she changed are kept, so the others follow edits made on another phone. */
 export const draftShape = z.object({ title: z.string(), changes: contentShape.partial() });
