@@ -2,6 +2,7 @@ import { id } from '@huoyuan/contract/fields';
 import { idsOf } from '@huoyuan/domain/collections';
 import { normaliseLogin } from '@huoyuan/domain/login';
 import { z } from 'zod';
+import { expireShopGroups } from '../groups/expire-groups';
 import { sessionsEnded } from '../kernel/topics';
 import type { Work } from '../kernel/work';
 import { takeOffSale } from '../listing/publish-product';
@@ -56,6 +57,7 @@ async function markShop(
 async function closeShop(work: Work, merchantId: string): Promise<string> {
   const shopName = await markShop(work, merchantId, work.now);
   await cutStream(work, { merchantId });
+  await expireShopGroups(work, merchantId);
   const refunded = await cancelShopOrders(work, merchantId);
   const onSale = await work.db
     .selectFrom('products')
