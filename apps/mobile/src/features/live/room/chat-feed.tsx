@@ -90,7 +90,7 @@ function Bubble({ name, text, children }: BubbleProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  feed: { flexGrow: 0, maxHeight: '42%' },
+  feed: { flexGrow: 0, maxHeight: '35%' },
   bubble: {
     alignSelf: 'flex-start',
     maxWidth: '84%',

@@ -21,7 +21,7 @@ export function LiveVideo({ uri, muted }: { uri: string; muted: boolean }): Reac
   const [attempt, setAttempt] = useState(0);
   const [playingAttempt, setPlayingAttempt] = useState(-1);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const position = useRef(0);
+  const player = useRef({ position: 0, hasFailed: false });
 
   const rejoinIn = useCallback((delay: number) => {
     clearTimeout(timer.current);
@@ -29,12 +29,24 @@ export function LiveVideo({ uri, muted }: { uri: string; muted: boolean }): Reac
   }, []);
 
   useEffect(() => {
-    position.current = 0;
+    player.current = { position: 0, hasFailed: false };
     rejoinIn(LONGEST_STALL_MS);
     return () => clearTimeout(timer.current);
   }, [attempt, rejoinIn]);
 
   useEffect(() => foreground.subscribe((active) => active && rejoinIn(0)), [foreground, rejoinIn]);
+
+  function noteProgress(position: number): void {
+    if (player.current.hasFailed || position === player.current.position) return;
+    player.current.position = position;
+    setPlayingAttempt(attempt);
+    rejoinIn(LONGEST_STALL_MS);
+  }
+
+  function retry(): void {
+    player.current.hasFailed = true;
+    rejoinIn(attempt - playingAttempt < QUICK_RETRIES ? QUICK_RETRY_MS : SLOW_RETRY_MS);
+  }
 
   return (
     <View style={styles.frame}>
@@ -44,15 +56,8 @@ export function LiveVideo({ uri, muted }: { uri: string; muted: boolean }): Reac
         muted={muted}
         resizeMode="contain"
         ignoreSilentSwitch="ignore"
-        onProgress={({ currentTime }) => {
-          if (currentTime === position.current) return;
-          position.current = currentTime;
-          setPlayingAttempt(attempt);
-          rejoinIn(LONGEST_STALL_MS);
-        }}
-        onError={() =>
-          rejoinIn(attempt - playingAttempt < QUICK_RETRIES ? QUICK_RETRY_MS : SLOW_RETRY_MS)
-        }
+        onProgress={({ currentTime }) => noteProgress(currentTime)}
+        onError={retry}
         style={StyleSheet.absoluteFill}
       />
       {playingAttempt !== attempt && (
