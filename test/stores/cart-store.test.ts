@@ -1,4 +1,5 @@
 import { idsOf } from '@huoyuan/domain/collections';
+import { autorun } from 'mobx';
 import { describe, expect, test } from 'vitest';
 import { storeOf } from '../../apps/mobile/src/data/store';
 import { CartStore } from '../../apps/mobile/src/features/cart/cart-store';
@@ -27,6 +28,16 @@ describe('changes', () => {
     expect(cart).toMatchObject({ isSaving: false, lines: [{ qty: 4 }] });
     expect(server.lines).toEqual(cart.lines);
     expect(backend.handled).toEqual(['changeCartLine']);
+  });
+
+  test('a quantity leaves the outline alone, so that the list is not laid out again', async () => {
+    const { cart, lineId } = await openCart();
+    const lengths = [];
+    const stop = autorun(() => lengths.push(cart.outline.length));
+    await cart.setQuantity({ lineId, qty: 2 });
+    await cart.remove([lineId]);
+    stop();
+    expect(lengths).toEqual([5, 0]);
   });
 
   test('each failed call gives its problem and leaves the cart as it was', async () => {

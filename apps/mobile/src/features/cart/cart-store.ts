@@ -6,7 +6,7 @@ import { action, computed, makeObservable, observableRef, runInAction } from 'mo
 import type { AnyProblem } from '../../data/problem-text';
 import { type QueryKey, refreshQueries, valueOf } from '../../data/queries';
 import type { UserScope } from '../../data/user-scope';
-import { type CartView, viewOf } from './cart-view';
+import { type CartRow, type CartView, viewOf } from './cart-view';
 
 const queryKey: QueryKey = ['getCart', 'resource', {}];
 
@@ -46,6 +46,8 @@ export class CartStore {
       lines: computed,
       count: computed,
       view: computed,
+      outline: computed({ equals: haveSameIds }),
+      rowsById: computed,
       problem: computed,
       isSaving: computed,
       setLoaded: action,
@@ -65,6 +67,15 @@ export class CartStore {
   /** `undefined` until the cart has been loaded once on this phone. */
   get view(): CartView | undefined {
     return this.saved && viewOf({ ...this.saved, lines: this.lines });
+  }
+
+  /** Which rows there are. It stays the same through a change of quantity, so the list does too. */
+  get outline(): Pick<CartRow, 'id' | 'kind'>[] {
+    return this.view?.rows ?? [];
+  }
+
+  get rowsById(): ReadonlyMap<string, CartRow> {
+    return new Map(this.view?.rows.map((row) => [row.id, row]));
   }
 
   /** Why the latest load failed. */
@@ -162,4 +173,8 @@ export class CartStore {
 function applyEdit(lines: CartLine[], { lineIds, qty }: Edit): CartLine[] {
   if (qty === 0) return lines.filter((line) => !lineIds.has(line.id));
   return lines.map((line) => (lineIds.has(line.id) ? { ...line, qty } : line));
+}
+
+function haveSameIds(some: { id: string }[], others: { id: string }[]): boolean {
+  return some.length === others.length && some.every(({ id }, index) => id === others[index]?.id);
 }
