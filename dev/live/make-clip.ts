@@ -1,4 +1,4 @@
-// Draws clip.flv, the loop that the stand-in encoder sends. Run it with tsx; it needs ffmpeg.
+// `npm run clip` draws clip.flv, the loop that the stand-in encoder sends. It needs ffmpeg.
 import { execFileSync } from 'node:child_process';
 import sharp from 'sharp';
 import { CLIP_MS, CLIP_PATH } from './clip';
