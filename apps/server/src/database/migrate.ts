@@ -13,6 +13,7 @@ import { payments } from './migrations/0010-payments';
 import { inbox } from './migrations/0011-inbox';
 import { shipping } from './migrations/0012-shipping';
 import { live } from './migrations/0013-live';
+import { forwarding } from './migrations/0014-forwarding';
 import { groups } from './migrations/0016-groups';
 
 /** Run in the order of their names. A released script never changes: add another. */
@@ -30,6 +31,7 @@ const scripts: Record<string, string> = {
   '0011-inbox': inbox,
   '0012-shipping': shipping,
   '0013-live': live,
+  '0014-forwarding': forwarding,
   '0016-groups': groups,
 };
 

@@ -3,6 +3,7 @@ import type { AddressesTables } from '../addresses/tables';
 import type { CartTables } from '../cart/tables';
 import type { CatalogueTables } from '../catalogue/tables';
 import type { CheckoutTables } from '../checkout/tables';
+import type { ForwardingTables } from '../forwarding/tables';
 import type { GroupsTables } from '../groups/tables';
 import type { InboxTables } from '../inbox/tables';
 import type { KernelTables } from '../kernel/tables';
@@ -15,6 +16,7 @@ import type { RefundsTables } from '../refunds/tables';
 import type { SelectionTables } from '../selection/tables';
 import type { ShippingTables } from '../shipping/tables';
 import type { StockTables } from '../stock/tables';
+import type { StorefrontTables } from '../storefront/tables';
 
 export interface Tables
   extends
@@ -23,6 +25,7 @@ export interface Tables
     CartTables,
     CatalogueTables,
     CheckoutTables,
+    ForwardingTables,
     GroupsTables,
     InboxTables,
     KernelTables,
@@ -34,4 +37,5 @@ export interface Tables
     RefundsTables,
     SelectionTables,
     ShippingTables,
-    StockTables {}
+    StockTables,
+    StorefrontTables {}

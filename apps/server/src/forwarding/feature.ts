@@ -1,5 +1,8 @@
 import type { Feature } from '../kernel/feature';
+import { listForwards } from './list-forwards';
+import { prepareForward } from './prepare-forward';
+import { recordForward } from './record-forward';
 
 export const forwarding = {
-  handlers: {},
+  handlers: { prepareForward, recordForward, listForwards },
 } satisfies Feature;

@@ -8,7 +8,7 @@ export function productFolder(productId: string): string {
   return `${PUBLIC_FOLDER}/${productId}`;
 }
 
-function thumbnailKey(imageKey: string): string {
+export function thumbnailKey(imageKey: string): string {
   return imageKey.replace(/\.jpg$/, '.thumb.jpg');
 }
 

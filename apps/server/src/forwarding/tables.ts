@@ -1,0 +1,5 @@
+import type { Forward } from '@huoyuan/contract/endpoints/forwarding';
+
+export interface ForwardingTables {
+  forwardRecords: Forward & { id: string; userId: string; createdAt: Date };
+}
