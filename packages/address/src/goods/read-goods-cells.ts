@@ -25,7 +25,10 @@ function quantityIn(cell: string): number | null {
 function isNamed(terms: readonly Term[], cell: string): boolean {
   if (terms.some((term) => term.kind === 'product' && term.by === 'code')) return true;
   const letters = (text: string): number => text.replace(/[ -/:-@[-`]/g, '').length;
-  const known = terms.reduce((sum, { start, end }) => sum + letters(cell.slice(start, end)), 0);
+  // The digits of an unknown code (A101) say nothing about this product.
+  const known = terms
+    .filter(({ kind }) => kind !== 'number')
+    .reduce((sum, { start, end }) => sum + letters(cell.slice(start, end)), 0);
   return known >= 0.75 * letters(cell);
 }
 
