@@ -14,6 +14,7 @@ import { inbox } from './migrations/0011-inbox';
 import { shipping } from './migrations/0012-shipping';
 import { live } from './migrations/0013-live';
 import { forwarding } from './migrations/0014-forwarding';
+import { returns } from './migrations/0015-returns';
 import { groups } from './migrations/0016-groups';
 
 /** Run in the order of their names. A released script never changes: add another. */
@@ -32,6 +33,7 @@ const scripts: Record<string, string> = {
   '0012-shipping': shipping,
   '0013-live': live,
   '0014-forwarding': forwarding,
+  '0015-returns': returns,
   '0016-groups': groups,
 };
 

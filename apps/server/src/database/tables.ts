@@ -13,6 +13,7 @@ import type { MediaTables } from '../media/tables';
 import type { OrderTables } from '../order-state/tables';
 import type { PaymentsTables } from '../payments/tables';
 import type { RefundsTables } from '../refunds/tables';
+import type { ReturnsTables } from '../returns/tables';
 import type { SelectionTables } from '../selection/tables';
 import type { ShippingTables } from '../shipping/tables';
 import type { StockTables } from '../stock/tables';
@@ -35,6 +36,7 @@ export interface Tables
     OrderTables,
     PaymentsTables,
     RefundsTables,
+    ReturnsTables,
     SelectionTables,
     ShippingTables,
     StockTables,

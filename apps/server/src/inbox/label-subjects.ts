@@ -12,17 +12,28 @@ interface Labelled {
 
 type LoadLabels = (db: Db, ids: string[]) => Promise<Labelled[]>;
 
-/** Merchants read an order's label too, so it holds only what both sides may see. */
-const labelLoaders: Partial<Record<NoticeSubject, LoadLabels>> = {
+/** Merchants read it too, so it holds only what both sides may see. */
+const saleLabel = sql<string>`address_snapshot->>'name' || ' · ' || title`.as('label');
+
+const labelLoaders: Record<NoticeSubject, LoadLabels> = {
   order: (db, ids) =>
     db
       .selectFrom('orders')
       .innerJoin('orderLines', 'orderLines.orderId', 'orders.id')
       .distinctOn('orders.id')
-      .select(['orders.id', sql<string>`address_snapshot->>'name' || ' · ' || title`.as('label')])
+      .select(['orders.id', saleLabel])
       .where('orders.id', '=', anyOf(ids))
       .orderBy('orders.id')
       .orderBy('orderLines.id')
+      .execute(),
+
+  return: (db, ids) =>
+    db
+      .selectFrom('returnRequests')
+      .innerJoin('orders', 'orders.id', 'returnRequests.orderId')
+      .innerJoin('orderLines', 'orderLines.id', 'returnRequests.lineId')
+      .select(['returnRequests.id', saleLabel])
+      .where('returnRequests.id', '=', anyOf(ids))
       .execute(),
 
   async checkout(db, ids) {
@@ -51,8 +62,8 @@ export async function labelSubjects(
 ): Promise<(id: string) => Labelled> {
   const labels = new Map<string, string>();
   for (const [subject, alike] of groupBy(subjects, (each) => each.subject)) {
-    const loaded = await labelLoaders[subject]?.(db, idsOf(alike));
-    for (const { id, label } of loaded ?? []) labels.set(id, label);
+    const loaded = await labelLoaders[subject](db, idsOf(alike));
+    for (const { id, label } of loaded) labels.set(id, label);
   }
   return (id) => ({ id, label: labels.get(id) ?? '' });
 }

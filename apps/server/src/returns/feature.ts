@@ -1,5 +1,36 @@
 import type { Feature } from '../kernel/feature';
+import { autoApproveReturns, autoReceiveReturns, lapseReturns } from './deadline-jobs';
+import { getOrderReturns, getReturn } from './get-returns';
+import { countOpenReturns, listReturns } from './list-returns';
+import { exportExchanges, printExchangeLabels } from './print-exchanges';
+import { requestReturn, requestReturnUpload } from './request-return';
+import { addExchangeTracking, sendExchange, sendReturn } from './send-parcels';
+import {
+  approveReturn,
+  receiveReturn,
+  refundReturn,
+  rejectReturn,
+  withdrawReturn,
+} from './take-step';
 
 export const returns = {
-  handlers: {},
+  handlers: {
+    getOrderReturns,
+    getReturn,
+    listReturns,
+    countOpenReturns,
+    requestReturnUpload,
+    requestReturn,
+    withdrawReturn,
+    sendReturn,
+    approveReturn,
+    rejectReturn,
+    receiveReturn,
+    refundReturn,
+    sendExchange,
+    addExchangeTracking,
+    exportExchanges,
+    printExchangeLabels,
+  },
+  jobs: { autoApproveReturns, lapseReturns, autoReceiveReturns },
 } satisfies Feature;

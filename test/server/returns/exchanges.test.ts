@@ -1,0 +1,98 @@
+import { HOUR } from '@huoyuan/domain/time';
+import { expect, test } from 'vitest';
+import { inboxOf } from '../../actors/inbox';
+import { editProduct } from '../../actors/listing';
+import {
+  advanceReturn,
+  askReturn,
+  deliveredOrder,
+  exchangeAt,
+  returnInputFor,
+} from '../../actors/returns';
+import { levelsOf } from '../../support/books';
+import { worldForFile } from '../../support/world-for-file';
+
+const world = worldForFile();
+
+test('an exchange holds stock from approval, ships, and refunds and restocks nothing', async () => {
+  const { merchant, reseller, orderId, returnId, skuId, otherSkuId } = await exchangeAt(
+    world,
+    'approved',
+  );
+  expect(await levelsOf(world, otherSkuId)).toEqual({ stock: 99, reserved: 1 });
+  const send = (trackingNo) => merchant.outcome('sendExchange', { returnId, trackingNo });
+  expect(await send('YT7599000000001')).toBe('returnMoved');
+
+  await merchant.call('receiveReturn', { returnId });
+  expect([await send('YT7599000000001'), await send('YT7599000000002')]).toEqual(['ok', 'ok']);
+  await merchant.call('addExchangeTracking', { returnId, text: '快件已签收' });
+  expect(await send('YT7599000000003')).toBe('returnMoved');
+
+  expect(await reseller.call('getReturn', { returnId })).toMatchObject({
+    state: 'exchanged',
+    exchangeParcel: { trackingNo: 'YT7599000000002' },
+    events: [{ kind: 'delivered' }],
+  });
+  expect(await levelsOf(world, otherSkuId)).toEqual({ stock: 99, reserved: 0 });
+  expect(await levelsOf(world, skuId)).toEqual({ stock: 97, reserved: 0 });
+  expect(await reseller.call('getOrder', { orderId })).toMatchObject({
+    state: 'delivered',
+    refunds: [],
+  });
+});
+
+test('of two exchanges for the last unit, one becomes a refund', async () => {
+  const sale = await deliveredOrder(world, { skus: [{}, { stock: 1 }] });
+  const { reseller, orderId, otherSkuId: exchangeSkuId } = sale;
+  const exchange = async () =>
+    advanceReturn(sale, await askReturn(reseller, orderId, { exchangeSkuId }), 'received');
+  await Promise.all([exchange(), exchange()]);
+
+  const { requests } = await reseller.call('getOrderReturns', { orderId });
+  expect(requests.map(({ kind, state }) => `${kind} ${state}`).sort()).toEqual([
+    'exchange received',
+    'refund refunded',
+  ]);
+  expect(await levelsOf(world, exchangeSkuId)).toEqual({ stock: 0, reserved: 1 });
+  expect((await inboxOf(reseller)).map(({ kind }) => kind)).toContain('exchange_no_stock');
+});
+
+test('an exchange is for a variant of the same price that names no supplier', async () => {
+  const { merchant, reseller, orderId, product } = await deliveredOrder(world, {
+    skus: [{}, {}, { price: 6900 }],
+  });
+  const skus = (await merchant.call('getMerchantProduct', { productId: product.id })).skus.map(
+    (sku) => ({ ...sku, stockSeen: sku.stock }),
+  );
+  await merchant.call('unpublishProduct', { productId: product.id });
+  const planted = { ...skus[0], attrs: { 颜色: '红色', 尺码: '13700009999' }, stockSeen: 0 };
+  await editProduct(merchant, product.id, { skus: [...skus, planted] });
+
+  const { lines } = await reseller.call('getOrderReturns', { orderId });
+  expect(lines[0].variants.map(({ variant }) => variant)).toEqual(['红色 / M', '红色 / L']);
+  const dearer = await returnInputFor(reseller, orderId, { exchangeSkuId: skus[2].id });
+  expect(await reseller.outcome('requestReturn', dearer)).toBe('variantNotOffered');
+});
+
+test.each([
+  ['approved', 'reseller', 'withdrawReturn', 100],
+  ['returning', 'merchant', 'rejectReturn', 100],
+  ['received', 'merchant', 'refundReturn', 99],
+])(
+  'an exchange that ends once %s, by the %s with %s, holds no stock',
+  async (state, party, step, stock) => {
+    const sale = await exchangeAt(world, state);
+    await sale[party].call(step, { returnId: sale.returnId, reason: '寄回的不是原商品' });
+    expect(await levelsOf(world, sale.otherSkuId)).toEqual({ stock, reserved: 0 });
+  },
+);
+
+test('the buyer can take a refund once the exchange is late, and not before', async () => {
+  const { reseller, returnId, checkoutId, otherSkuId } = await exchangeAt(world, 'received');
+  expect(await reseller.outcome('refundReturn', { returnId })).toBe('returnMoved');
+  world.clock.advance(49 * HOUR);
+  await reseller.call('refundReturn', { returnId });
+  await world.runJobs('sendRefunds');
+  expect(world.cashier.refundedOf(checkoutId)).toBe(5900);
+  expect(await levelsOf(world, otherSkuId)).toEqual({ stock: 100, reserved: 0 });
+});
