@@ -2,7 +2,6 @@ import type { Output } from '@huoyuan/contract/calls';
 import { CARRIER_NAMES } from '@huoyuan/domain/carriers';
 import { formatYuan } from '@huoyuan/domain/money';
 import { formatAddress } from '@huoyuan/domain/postal-address';
-import { TRACKING_PHRASES } from '@huoyuan/domain/tracking';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { usePorts } from '../../../data/ports';
@@ -16,7 +15,7 @@ import { Column, Divider, Row } from '../../../ui/layout';
 import { useToast } from '../../../ui/overlays';
 import { Price } from '../../../ui/price';
 import { Text } from '../../../ui/text';
-import { Timeline } from '../../../ui/timeline';
+import { ParcelTimeline } from '../../logistics/parcel-timeline';
 import { GoodsRow, OrderBadges } from '../order-parts';
 import { shippingStrings } from '../strings';
 import { CorrectButton } from './order-buttons';
@@ -130,24 +129,14 @@ export function GoodsCard({ order }: OrderProps): ReactNode {
 export function ProgressCard({ order: { events, history } }: OrderProps): ReactNode {
   const t = useStrings(orderStrings);
   const { states } = useStrings(shippingStrings);
-  const language = useLanguage();
-  const wasSignedFor = events.some(({ kind }) => kind === 'delivered');
-  const entries = [
-    ...events.map(({ kind, time, location, text }) => ({
-      time,
-      title: TRACKING_PHRASES[kind][language],
-      detail: [location, text].filter(Boolean).join(' · '),
-    })),
-    ...history
-      .filter(({ state }) => !(state === 'delivered' && wasSignedFor))
-      .map(({ state, time }) => ({ time, title: state === 'paid' ? t.paid : states[state] })),
-  ].sort((one, other) => Date.parse(other.time) - Date.parse(one.time));
-
+  const milestones = history.map(({ state, time }) => ({
+    time,
+    title: state === 'paid' ? t.paid : states[state],
+    isDelivery: state === 'delivered',
+  }));
   return (
     <Card title={t.progress}>
-      <Timeline
-        entries={entries.map((entry) => ({ ...entry, time: formatDateTime(entry.time, language) }))}
-      />
+      <ParcelTimeline events={events} milestones={milestones} />
     </Card>
   );
 }
