@@ -12,6 +12,8 @@ interface TextStyle {
   /** The largest size, in millimetres. Text that would overflow its box is set smaller. */
   size: number;
   align?: keyof typeof ALIGNMENT;
+  /** Differs on every label. Remembering such text costs 100 MB over 5,000 labels. */
+  unique?: boolean;
 }
 
 export interface LabelCanvas {
@@ -69,17 +71,16 @@ export function createLabelCanvas(document: PDFKit.PDFDocument): LabelCanvas {
     return lines;
   }
 
-  function text(content: string, box: Box, { size, align = 'left' }: TextStyle): void {
+  function text(content: string, box: Box, { size, align = 'left', unique }: TextStyle): void {
     const lines = wrap(content, box.width / size);
     if (lines.length * size * LINE_HEIGHT > box.height) {
-      return text(content, box, { size: size * SHRINK_STEP, align });
+      return text(content, box, { size: size * SHRINK_STEP, align, unique });
     }
+    // pdfkit keeps every word that it has shaped, unless features are given.
+    const features = unique ? [] : undefined;
     document.fontSize(size);
     lines.forEach((line, index) => {
       const x = box.x + (box.width - line.ems * size) * ALIGNMENT[align];
-      // pdfkit keeps every word that it has shaped, unless features are given. Lines with numbers
-      // seldom recur, and keeping them costs 100 MB over 5,000 labels.
-      const features = /\d\d/.test(line.text) ? [] : undefined;
       document.text(line.text, x, box.y + index * size * LINE_HEIGHT, {
         lineBreak: false,
         features,
