@@ -8,6 +8,7 @@ import { hostConfig, proxyTo } from './host-config';
 import { devDatabaseUrl, ensureDatabase } from './server/databases';
 import { serveDevRoutes } from './server/dev-routes';
 import { startDevServer } from './server/dev-server';
+import { restoreStandIns } from './server/restore-stand-ins';
 
 const HOST = '127.0.0.1';
 const port = Number(process.env.PORT ?? 5173);
@@ -32,6 +33,7 @@ const server = await startDevServer({
   settings: { databaseUrl: devDatabaseUrl, mediaDir, publicUrl },
   extend: serveDevRoutes,
 });
+await restoreStandIns(server);
 
 const host = await createServer({
   ...hostConfig(),
