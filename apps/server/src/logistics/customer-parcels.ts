@@ -1,6 +1,7 @@
 import { type CustomerParcel, customerParcelSchema } from '@huoyuan/contract/endpoints/logistics';
 import type { Db } from '../database/database';
 import type { Reading } from '../kernel/handler';
+import { exchangeParcels } from '../returns/exchange-parcels';
 import { loadLines, type OrderRow } from '../shipping/merchant-orders';
 import { loadTrackingEvents } from '../shipping/tracking-events';
 import { ownParcel, type ShippedParcel } from './parcel';
@@ -9,7 +10,11 @@ import { trackingLink } from './tracking-link';
 
 /** Everything that was shipped for an order. */
 async function parcelsOf(db: Db, order: OrderRow): Promise<ShippedParcel[]> {
-  return ownParcel(order, await loadLines(db, [order]));
+  const [lines, exchanges] = await Promise.all([
+    loadLines(db, [order]),
+    exchangeParcels(db, order.id),
+  ]);
+  return [...ownParcel(order, lines), ...exchanges];
 }
 
 export function recipientOf({ addressSnapshot }: OrderRow): CustomerParcel['recipient'] {

@@ -20,8 +20,8 @@ import { Segmented } from '../../ui/segmented';
 import { Bone, Skeleton } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
 import { radius } from '../../ui/theme';
+import { ImageButtons, TextButtons } from '../sharing/share-buttons';
 import type { LogisticsRoutes } from './routes';
-import { ImageButtons, TextButtons } from './share-buttons';
 import { logisticsStrings } from './strings';
 import { useCardImage } from './use-card-image';
 

@@ -2,6 +2,11 @@ import { defineStrings } from '../../i18n/strings';
 
 export const sharingStrings = defineStrings({
   en: {
+    copy: 'Copy',
+    share: 'Share',
+    save: 'Save to Photos',
+    saved: 'Saved to Photos',
+    notHandedOver: 'That did not work. Please try again.',
     copied: 'Copied',
     openWeChat: 'Open WeChat',
     noWeChat: 'WeChat is not installed',
@@ -12,6 +17,11 @@ export const sharingStrings = defineStrings({
     notNow: 'Not now',
   },
   zh: {
+    copy: '复制',
+    share: '分享',
+    save: '保存到相册',
+    saved: '已保存到相册',
+    notHandedOver: '操作未成功，请重试。',
     copied: '已复制',
     openWeChat: '打开微信',
     noWeChat: '未安装微信',

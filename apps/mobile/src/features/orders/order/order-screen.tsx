@@ -10,6 +10,7 @@ import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { logisticsStrings } from '../../logistics/strings';
 import { useCopyTracking } from '../../logistics/use-copy-tracking';
+import { sharingStrings } from '../../sharing/strings';
 import { PayButton } from '../pay-button';
 import type { OrdersRoutes } from '../routes';
 import { ordersStrings } from '../strings';
@@ -47,6 +48,7 @@ function mainAction(order: Order): ReactNode {
 
 function ShareFooter({ order: { id: orderId, actions } }: { order: Order }): ReactNode {
   const t = useStrings(logisticsStrings);
+  const sharing = useStrings(sharingStrings);
   const { obstacles } = useStrings(ordersStrings);
   const { navigate } = useNavigation();
   const copy = useCopyTracking();
@@ -66,7 +68,7 @@ function ShareFooter({ order: { id: orderId, actions } }: { order: Order }): Rea
     <Row>
       <Button
         variant="soft"
-        label={t.copy}
+        label={sharing.copy}
         accessibilityLabel={t.copyTracking}
         busy={copy.busy}
         onPress={() => copy.run({ orderId })}

@@ -1,30 +1,17 @@
-import { type ReactNode, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { usePorts } from '../../data/ports';
 import { useStrings } from '../../i18n/strings';
 import type { LocalFile } from '../../ports/files';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
-import { useToast } from '../../ui/overlays';
-import { useCopy, useOfferWeChat } from '../sharing/use-copy';
-import { useSaveToPhotos } from '../sharing/use-save-to-photos';
-import { logisticsStrings } from './strings';
-
-/** Runs one hand-over to the system at a time, so that a double tap saves once, and says if it fails. */
-function useHandOver(): (handOver: () => Promise<unknown>) => Promise<void> {
-  const t = useStrings(logisticsStrings);
-  const toast = useToast();
-  const isRunning = useRef(false);
-  return async (handOver) => {
-    if (isRunning.current) return;
-    isRunning.current = true;
-    await handOver().catch(() => toast(t.notHandedOver));
-    isRunning.current = false;
-  };
-}
+import { sharingStrings } from './strings';
+import { useCopy, useOfferWeChat } from './use-copy';
+import { useHandOver } from './use-hand-over';
+import { useSaveToPhotos } from './use-save-to-photos';
 
 /** WeChat on iOS takes no text from the share sheet, so Copy stands beside Share. */
 export function TextButtons({ text }: { text: string }): ReactNode {
-  const t = useStrings(logisticsStrings);
+  const t = useStrings(sharingStrings);
   const { share } = usePorts();
   const copy = useCopy();
   const handOver = useHandOver();
@@ -37,7 +24,7 @@ export function TextButtons({ text }: { text: string }): ReactNode {
 }
 
 export function ImageButtons({ file }: { file: LocalFile | undefined }): ReactNode {
-  const t = useStrings(logisticsStrings);
+  const t = useStrings(sharingStrings);
   const { share } = usePorts();
   const saveToPhotos = useSaveToPhotos();
   const offerWeChat = useOfferWeChat();
