@@ -1,6 +1,7 @@
 import type { Services } from '../kernel/services';
 import { transact } from '../kernel/work';
 import { cutStreamCommand, listReports, listStreams } from '../live/operator-commands';
+import { exportStatements } from '../reports/operator-commands';
 import { type Command, OperatorError } from './command';
 import { flagBrand, flagDeal, unflagBrand, unflagDeal } from './flags';
 import { listDeals, listProducts, listUsers } from './look-ups';
@@ -13,6 +14,7 @@ const commands = new Map<string, Command>([
   ['users', listUsers],
   ['streams', listStreams],
   ['reports', listReports],
+  ['statements', exportStatements],
   ['flag-deal', flagDeal],
   ['unflag-deal', unflagDeal],
   ['flag-brand', flagBrand],

@@ -1,5 +1,8 @@
 import type { Feature } from '../kernel/feature';
+import { exportStatement } from './export-statement';
+import { getEarnings } from './get-earnings';
+import { getStatement } from './get-statement';
 
 export const reports = {
-  handlers: {},
+  handlers: { getStatement, exportStatement, getEarnings },
 } satisfies Feature;

@@ -1,0 +1,50 @@
+import { MAX_EARNING_PRODUCTS } from '@huoyuan/contract/endpoints/reports';
+import { sumBy } from '@huoyuan/domain/collections';
+import type { Cents } from '@huoyuan/domain/money';
+import { boundsOf, resolvePeriod } from '@huoyuan/domain/periods';
+import { sql } from 'kysely';
+import type { Handler } from '../kernel/handler';
+import { thumbnailPath } from '../media/media-paths';
+import { inBeijing } from './beijing-time';
+
+/** A day's sums, or a product's. */
+type Sums = { units: number; sales: Cents; margin: Cents; title: string; imageKey: string } & (
+  { day: string; id: null } | { day: null; id: string }
+);
+
+/**
+ * A margin counts on the day of its payment, and a refund takes it off that same day. What she
+ * bought for herself was copied with its price as the resale price, so it is left out.
+ */
+export const getEarnings: Handler<'getEarnings'> = async ({ db, now, caller }, input) => {
+  const period = resolvePeriod(input.period, now);
+  const { start, end } = boundsOf(period);
+  const { rows } = await sql<Sums>`
+    select day, product_id as id, max(title) as title, max(image_key) as image_key,
+      sum(kept) as units,
+      sum(kept * resale_price) as sales,
+      sum(kept * (resale_price - unit_price)) as margin
+    from orders
+      join order_lines as line on line.order_id = orders.id,
+      lateral (
+        select ${inBeijing('paidAt')}::date as day, line.qty - coalesce(sum(request.qty), 0) as kept
+        from return_requests as request
+        where request.order_id = orders.id and line_id = line.id and request.state = 'refunded'
+      ) as net
+    where user_id = ${caller.userId} and paid_at >= ${start} and paid_at < ${end}
+      and state <> 'cancelled' and resale_price <> unit_price and kept > 0
+    group by grouping sets (day, product_id)
+    order by day, margin desc, product_id
+  `.execute(db);
+
+  const days = rows.filter((row) => row.day !== null);
+  const products = rows.filter((row) => row.day === null).slice(0, MAX_EARNING_PRODUCTS);
+  return {
+    period,
+    margin: sumBy(days, ({ margin }) => margin),
+    sales: sumBy(days, ({ sales }) => sales),
+    units: sumBy(days, ({ units }) => units),
+    days,
+    products: products.map((product) => ({ ...product, image: thumbnailPath(product.imageKey) })),
+  };
+};

@@ -1,0 +1,45 @@
+import { beijingDay, DAY } from '@huoyuan/domain/time';
+import { expect, test } from 'vitest';
+import { buy, checkOut } from '../../../dev/server/shopping';
+import { addRecipient } from '../../actors/addresses';
+import { listProduct } from '../../actors/listing';
+import { advanceReturn, askReturn, deliveredOrder } from '../../actors/returns';
+import { worldForFile } from '../../support/world-for-file';
+
+const world = worldForFile();
+
+test('earnings are net of returns, cancellations, unpaid orders and her own purchases', async () => {
+  const [sale] = await Promise.all([deliveredOrder(world, { qty: 4 }), deliveredOrder(world)]);
+  const { merchant, reseller, orderId, line, otherSkuId: exchangeSkuId } = sale;
+  const dayOf = async (orderId) =>
+    beijingDay((await reseller.call('getOrder', { orderId })).paidAt);
+  world.clock.advance(2 * DAY);
+
+  await advanceReturn(sale, await askReturn(reseller, orderId), 'received');
+  await advanceReturn(sale, await askReturn(reseller, orderId, { exchangeSkuId }), 'exchanged');
+  await askReturn(reseller, orderId);
+
+  const bag = await listProduct(merchant, { title: '手提包', price: 20_000 });
+  const [bagOrder] = (await buy(reseller, [{ ...line, skuId: bag.skus[0].id, qty: 1 }])).orderIds;
+  await reseller.call('cancelOrder', { orderId: (await buy(reseller, [line])).orderIds[0] });
+  await buy(reseller, [{ ...line, addressId: (await addRecipient(reseller, { isOwn: true })).id }]);
+  await checkOut(reseller, [line]);
+
+  const [first, third] = [await dayOf(orderId), await dayOf(bagOrder)];
+  expect(await reseller.call('getEarnings', { period: 'last7Days' })).toMatchObject({
+    margin: 3 * 1180 + 4000,
+    sales: 3 * 7080 + 24_000,
+    units: 4,
+    days: [
+      { day: first, margin: 3 * 1180 },
+      { day: third, margin: 4000 },
+    ],
+    products: [
+      { title: '手提包', units: 1, margin: 4000 },
+      { title: '法式碎花连衣裙', units: 3, margin: 3 * 1180 },
+    ],
+  });
+  const within = (from, to) => reseller.attempt('getEarnings', { period: { from, to } });
+  expect((await within(first, first)).value.margin).toBe(3 * 1180);
+  expect((await within(third, first)).problem.code).toBe('invalidInput');
+});
