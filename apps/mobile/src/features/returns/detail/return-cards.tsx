@@ -1,0 +1,142 @@
+import type { ReturnDetail } from '@huoyuan/contract/endpoints/returns';
+import { CARRIER_NAMES } from '@huoyuan/domain/carriers';
+import { formatAddress, type PostalAddress } from '@huoyuan/domain/postal-address';
+import Copy from 'lucide-react-native/icons/copy';
+import Package from 'lucide-react-native/icons/package';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Truck from 'lucide-react-native/icons/truck';
+import { type ReactNode, useState } from 'react';
+import { usePorts } from '../../../data/ports';
+import { formatPhone } from '../../../i18n/format';
+import { useLanguage } from '../../../i18n/language';
+import { useStrings } from '../../../i18n/strings';
+import { useNavigation } from '../../../navigation/use-navigation';
+import { Banner } from '../../../ui/banner';
+import { Card } from '../../../ui/card';
+import { IconButton } from '../../../ui/icon-button';
+import { Column, Row } from '../../../ui/layout';
+import { ListRow } from '../../../ui/list-row';
+import { useToast } from '../../../ui/overlays';
+import { Text } from '../../../ui/text';
+import { useAccount } from '../../account/use-account';
+import { ParcelTimeline } from '../../logistics/parcel-timeline';
+import { shippingStrings } from '../../shipping/strings';
+import { ReturnSummary } from '../return-summary';
+import { ParcelSheet } from '../steps/step-sheets';
+import { returnsStrings } from '../strings';
+import { ReturnPhotos } from './return-photos';
+import { detailStrings } from './strings';
+
+interface DetailProps {
+  request: ReturnDetail;
+}
+
+export function RequestCard({ request }: DetailProps): ReactNode {
+  const t = useStrings(detailStrings);
+  const { kind, exchangeVariant, reason, rejectionReason, photos } = request;
+  return (
+    <Card>
+      <ReturnSummary request={request}>
+        {reason !== '' && <Text selectable>{t.reason(reason)}</Text>}
+        {photos.length > 0 && <ReturnPhotos paths={photos} />}
+      </ReturnSummary>
+      {kind === 'refund' && exchangeVariant !== null && <Banner message={t.noStock} />}
+      {rejectionReason !== null && <Banner tone="red" message={t.rejectedFor(rejectionReason)} />}
+    </Card>
+  );
+}
+
+interface AddressCardProps {
+  title: string;
+  address: PostalAddress;
+  children: ReactNode;
+}
+
+export function AddressCard({ title, address, children }: AddressCardProps): ReactNode {
+  const t = useStrings(detailStrings);
+  const { copied } = useStrings(shippingStrings);
+  const toast = useToast();
+  const { clipboard } = usePorts();
+  const phone = [address.phone, address.phoneExtension].filter(Boolean).join('-');
+
+  async function copy(): Promise<void> {
+    await clipboard.write(`${address.name} ${phone} ${formatAddress(address)}`);
+    toast(copied);
+  }
+
+  return (
+    <Card title={title}>
+      <Row>
+        <Column grow gap="none">
+          <Text>
+            {address.name} {formatPhone(phone)}
+          </Text>
+          <Text color="muted">{formatAddress(address)}</Text>
+        </Column>
+        <IconButton variant="muted" icon={Copy} label={t.copyAddress} onPress={copy} />
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+/** The numbers of both parcels, and the way to the order. */
+export function NumbersCard({ request }: DetailProps): ReactNode {
+  const t = useStrings(detailStrings);
+  const { correctNumber } = useStrings(shippingStrings);
+  const language = useLanguage();
+  const { navigate } = useNavigation();
+  const orderRoute = useAccount().role === 'merchant' ? 'MerchantOrder' : 'Order';
+  const [correcting, setCorrecting] = useState(false);
+  const { orderId, actions } = request;
+  const parcels = [
+    { title: t.exchangeParcel, parcel: request.exchangeParcel, correct: actions.sendExchange },
+    { title: t.returnParcel, parcel: request.returnParcel, correct: actions.sendBack },
+  ].flatMap(({ parcel, ...row }) => (parcel ? { ...row, ...parcel } : []));
+
+  return (
+    <>
+      <Card rows>
+        {parcels.map(({ title, carrier, trackingNo, correct }) => (
+          <ListRow
+            key={title}
+            icon={Truck}
+            title={title}
+            subtitle={`${CARRIER_NAMES[carrier][language]} ${trackingNo}`}
+            control={
+              correct === 'allowed' && (
+                <IconButton
+                  variant="soft"
+                  icon={Pencil}
+                  label={correctNumber}
+                  onPress={() => setCorrecting(true)}
+                />
+              )
+            }
+          />
+        ))}
+        <ListRow
+          icon={Package}
+          title={t.order}
+          subtitle={`${request.recipient.name} · ${request.number}`}
+          onPress={() => navigate(orderRoute, { orderId })}
+        />
+      </Card>
+      {correcting && <ParcelSheet request={request} onClose={() => setCorrecting(false)} />}
+    </>
+  );
+}
+
+export function ProgressCard({ request: { history, events } }: DetailProps): ReactNode {
+  const t = useStrings(detailStrings);
+  const { states } = useStrings(returnsStrings);
+  const milestones = history.map(({ state, actor, time }) => ({
+    time,
+    title: actor === 'system' ? t.byClock(states[state]) : states[state],
+  }));
+  return (
+    <Card title={t.progress}>
+      <ParcelTimeline events={events} milestones={milestones} />
+    </Card>
+  );
+}

@@ -1,0 +1,83 @@
+import type { ReturnDetail } from '@huoyuan/contract/endpoints/returns';
+import { type ReactNode, useState } from 'react';
+import { Loaded } from '../../../data/loaded';
+import { useAction } from '../../../data/use-action';
+import { useResource } from '../../../data/use-resource';
+import { useStrings } from '../../../i18n/strings';
+import { useNavigation } from '../../../navigation/use-navigation';
+import { Banner } from '../../../ui/banner';
+import { Button } from '../../../ui/button';
+import { Screen } from '../../../ui/screen';
+import { logisticsStrings } from '../../logistics/strings';
+import { orderStrings } from '../../shipping/order/strings';
+import { TrackingEventSheet } from '../../shipping/order/tracking-event-sheet';
+import type { ReturnsRoutes } from '../routes';
+import { PrintButtons } from '../steps/print-buttons';
+import { nextSteps, StepButtons } from '../steps/step-buttons';
+import { useReturnMoved } from '../steps/use-return-actions';
+import { AddressCard, NumbersCard, ProgressCard, RequestCard } from './return-cards';
+import { detailStrings } from './strings';
+
+/** One request, for either party. */
+export function ReturnScreen({ returnId }: ReturnsRoutes['Return']): ReactNode {
+  const t = useStrings(detailStrings);
+  const resource = useResource('getReturn', { returnId }, { refreshOn: ['ordersChanged'] });
+  return (
+    <Screen title={t.title} footer={resource.data && mainAction(resource.data)}>
+      <Loaded resource={resource}>
+        {(request) => (
+          <>
+            <RequestCard request={request} />
+            {request.returnAddress && request.actions.sendBack === 'allowed' && (
+              <AddressCard title={t.returnAddress} address={request.returnAddress}>
+                <Banner message={t.keepSecret} />
+              </AddressCard>
+            )}
+            {request.actions.print === 'allowed' && (
+              <AddressCard title={t.exchangeAddress} address={request.recipient}>
+                <PrintButtons returnId={returnId} />
+              </AddressCard>
+            )}
+            <NumbersCard request={request} />
+            <ProgressCard request={request} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function mainAction(request: ReturnDetail): ReactNode {
+  const { id, orderId, actions } = request;
+  if (actions.share === 'allowed') return <ShareButton orderId={orderId} parcelId={id} />;
+  if (actions.trackExchange === 'allowed') return <TrackButton returnId={id} />;
+  return nextSteps(request).length > 0 && <StepButtons request={request} />;
+}
+
+function ShareButton(parcel: { orderId: string; parcelId: string }): ReactNode {
+  const t = useStrings(logisticsStrings);
+  const { navigate } = useNavigation();
+  return <Button label={t.shareLogistics} onPress={() => navigate('ShareLogistics', parcel)} />;
+}
+
+function TrackButton({ returnId }: { returnId: string }): ReactNode {
+  const { addEvent } = useStrings(orderStrings);
+  const [open, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  const add = useAction('addExchangeTracking', {
+    refusals: { returnMoved: useReturnMoved(), eventInFuture: null },
+    onDone: close,
+  });
+  return (
+    <>
+      <Button label={addEvent} onPress={() => setOpen(true)} />
+      {open && (
+        <TrackingEventSheet
+          busy={add.busy}
+          onAdd={(event) => add.run({ returnId, ...event })}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { defineStrings } from '../../../i18n/strings';
+
+export const detailStrings = defineStrings({
+  en: {
+    title: 'Return request',
+    noStock: 'The exchange was out of stock, so this became a refund.',
+    rejectedFor: (reason: string) => `The shop's reason: ${reason}`,
+    reason: (reason: string) => `Reason: ${reason}`,
+    photo: (place: number) => `Photo ${place}`,
+    returnAddress: 'Send the goods to',
+    keepSecret:
+      'This address reveals your supplier. Book the pickup yourself to keep it from your customer.',
+    exchangeAddress: 'Send the exchange to',
+    copyAddress: 'Copy address',
+    returnParcel: 'Return parcel',
+    exchangeParcel: 'Exchange parcel',
+    deliverMessage: 'Its number and tracking cannot be changed afterwards.',
+    order: 'View order',
+    progress: 'Progress',
+    byClock: (state: string) => `${state} (automatic)`,
+  },
+  zh: {
+    title: '售后详情',
+    noStock: '要换的商品缺货，已改为退货退款。',
+    rejectedFor: (reason) => `拒绝原因：${reason}`,
+    reason: (reason) => `申请原因：${reason}`,
+    photo: (place) => `照片 ${place}`,
+    returnAddress: '退货地址',
+    keepSecret: '此地址会暴露货源。不想让顾客看到，可由你预约上门取件。',
+    exchangeAddress: '换货寄往',
+    copyAddress: '复制地址',
+    returnParcel: '退货快递',
+    exchangeParcel: '换货快递',
+    deliverMessage: '确认后不能再修改单号或添加物流动态。',
+    order: '查看订单',
+    progress: '售后进度',
+    byClock: (state) => `${state}（系统自动）`,
+  },
+});

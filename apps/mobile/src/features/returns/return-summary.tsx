@@ -1,0 +1,60 @@
+import type { ReturnRequest } from '@huoyuan/contract/endpoints/returns';
+import { formatYuan } from '@huoyuan/domain/money';
+import type { ReturnState } from '@huoyuan/domain/returns';
+import type { ReactNode } from 'react';
+import { formatDateTime } from '../../i18n/format';
+import { useLanguage } from '../../i18n/language';
+import { useStrings } from '../../i18n/strings';
+import { Badge } from '../../ui/badge';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import type { Tone } from '../../ui/theme';
+import { GoodsRow } from '../shipping/order-parts';
+import { returnsStrings } from './strings';
+
+const TONES: Record<ReturnState, Tone> = {
+  requested: 'amber',
+  approved: 'amber',
+  returning: 'amber',
+  received: 'amber',
+  refunded: 'green',
+  exchanged: 'green',
+  rejected: 'red',
+  withdrawn: 'neutral',
+  lapsed: 'neutral',
+};
+
+/** What is asked for, how far it has come and what the clock will do. `children` follow the goods. */
+export function ReturnSummary({
+  request,
+  children,
+}: {
+  request: ReturnRequest;
+  children?: ReactNode;
+}): ReactNode {
+  const t = useStrings(returnsStrings);
+  const language = useLanguage();
+  const { kind, state, exchangeVariant, amount, dueAt } = request;
+  const deadlines: Partial<Record<ReturnState, (time: string) => string>> = t.deadlines;
+  return (
+    <Column>
+      <Row>
+        <Text grow bold>
+          {kind === 'refund'
+            ? t.refundOf(formatYuan(amount))
+            : t.exchangeFor(exchangeVariant ?? '')}
+        </Text>
+        <Badge tone={TONES[state]} label={t.states[state]} />
+      </Row>
+      <GoodsRow goods={request.goods}>
+        <Text color="muted">× {request.qty}</Text>
+      </GoodsRow>
+      {children}
+      {dueAt !== null && (
+        <Text variant="caption" color="amber">
+          {deadlines[state]?.(formatDateTime(dueAt, language))}
+        </Text>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,37 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Printer from 'lucide-react-native/icons/printer';
+import type { ReactNode } from 'react';
+import { useStrings } from '../../../i18n/strings';
+import { Button } from '../../../ui/button';
+import { Row } from '../../../ui/layout';
+import { returnsStrings } from '../strings';
+import { useExchangePrintout } from './use-return-actions';
+
+/** The carrier's export and the label of one exchange or, without an id, of all that wait. */
+export function PrintButtons({ returnId }: { returnId?: string }): ReactNode {
+  const t = useStrings(returnsStrings);
+  const printouts = [
+    { icon: FileSpreadsheet, label: t.export, ...useExchangePrintout('exportExchanges') },
+    {
+      icon: Printer,
+      label: returnId ? t.label : t.labels,
+      ...useExchangePrintout('printExchangeLabels'),
+    },
+  ];
+  return (
+    <Row>
+      {printouts.map(({ icon, label, busy, run }) => (
+        <Button
+          key={label}
+          grow
+          small={returnId !== undefined}
+          variant="soft"
+          icon={icon}
+          label={label}
+          busy={busy}
+          onPress={() => run({ returnId })}
+        />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,81 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  MAX_RETURN_REASON,
+  rejectionInput,
+  type ReturnRequest,
+} from '@huoyuan/contract/endpoints/returns';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useAction } from '../../../data/use-action';
+import { useStrings } from '../../../i18n/strings';
+import { Banner } from '../../../ui/banner';
+import { Button } from '../../../ui/button';
+import { FormField } from '../../../ui/form-field';
+import { Sheet } from '../../../ui/sheet';
+import { shippingStrings } from '../../shipping/strings';
+import { TrackingNumberSheet } from '../../shipping/tracking-number-sheet';
+import { returnsStrings } from '../strings';
+import { useReturnMoved } from './use-return-actions';
+
+export interface StepSheetProps {
+  request: ReturnRequest;
+  onClose: () => void;
+}
+
+export function RejectSheet({ request, onClose }: StepSheetProps): ReactNode {
+  const t = useStrings(returnsStrings);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(rejectionInput),
+    defaultValues: { reason: '' },
+  });
+  const reject = useAction('rejectReturn', {
+    inline: true,
+    refusals: { returnMoved: useReturnMoved() },
+    onDone: onClose,
+  });
+  const submit = handleSubmit(({ reason }) => reject.run({ returnId: request.id, reason }));
+  return (
+    <Sheet
+      title={t.rejectTitle}
+      onClose={onClose}
+      footer={<Button label={t.reject} busy={reject.busy} onPress={submit} />}
+    >
+      <FormField
+        control={control}
+        name="reason"
+        label={t.rejectReason}
+        hint={t.rejectHint}
+        invalid={t.reasonNeeded}
+        maxLength={MAX_RETURN_REASON}
+        autoFocus
+        multiline
+      />
+      {reject.error ? <Banner tone="red" message={reject.error} /> : null}
+    </Sheet>
+  );
+}
+
+/** Gives or corrects the number of the caller's parcel: the buyer's return, or the shop's exchange. */
+export function ParcelSheet({ request, onClose }: StepSheetProps): ReactNode {
+  const t = useStrings(returnsStrings);
+  const { correctNumber, sharedNumber } = useStrings(shippingStrings);
+  const { name, title, current } =
+    request.actions.sendBack === 'otherParty'
+      ? { name: 'sendExchange' as const, title: t.sendExchange, current: request.exchangeParcel }
+      : { name: 'sendReturn' as const, title: t.sendBack, current: request.returnParcel };
+  const send = useAction(name, {
+    inline: true,
+    refusals: { returnMoved: useReturnMoved(), sharedNumber },
+    onDone: onClose,
+  });
+  return (
+    <TrackingNumberSheet
+      title={current ? correctNumber : title}
+      submitLabel={t.saveNumber}
+      current={current ?? undefined}
+      error={send.error}
+      onSubmit={(number) => send.run({ returnId: request.id, ...number })}
+      onClose={onClose}
+    />
+  );
+}
