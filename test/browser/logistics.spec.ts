@@ -46,7 +46,7 @@ test('acceptance 8: a tracking number ships the order, and its card names no mer
     expect(await clipboard()).not.toMatch(supplier);
   });
 
-  await test.step('the image card goes to the share sheet', async () => {
+  await test.step('the image card goes to the share sheet and to Photos', async () => {
     await page.getByRole('radio', { name: 'Image' }).click();
     await page.getByRole('img', { name: 'YT7512345678901' }).waitFor();
     await shot(page, 'share-logistics');
@@ -55,6 +55,9 @@ test('acceptance 8: a tracking number ships the order, and its card names no mer
     const sheet = page.getByRole('dialog', { name: 'Share' });
     await expect(sheet.getByRole('img')).toHaveJSProperty('naturalWidth', 1080);
     await tap(sheet, 'Done');
+    await tap(page, 'Save to Photos');
+    await tap(page.getByRole('dialog', { name: 'Save to Photos' }), 'Done');
+    await expect(page.getByText('Saved to Photos')).toBeVisible();
   });
 
   await test.step('the link opens the tracking page', async () => {
