@@ -1,4 +1,4 @@
-import { type BasisPoints, type Cents, percentOf } from './money';
+import { type BasisPoints, type Cents, formatPercent, formatYuan, percentOf } from './money';
 
 export const markupTypes = ['pct', 'fixed'] as const;
 
@@ -15,6 +15,11 @@ export const MAX_MARKUP: BasisPoints = 100_000;
 
 export function percentMarkup(rate: BasisPoints): Markup {
   return { markupType: 'pct', markupValue: rate };
+}
+
+/** "20%" or "¥15". */
+export function formatMarkup({ markupType, markupValue }: Markup): string {
+  return markupType === 'pct' ? `${formatPercent(markupValue)}%` : formatYuan(markupValue);
 }
 
 /** What the reseller earns on one unit. */

@@ -44,7 +44,7 @@ test('nothing that a customer can fetch holds the shop, the wholesale price or a
 
   const found = await crawl(await open(reseller));
   const bytes = [...found].join();
-  for (const shown of ['小美优选', '¥71.24 起', '¥74.08', '红色 / L', '自用茶壶', '价格请私聊']) {
+  for (const shown of ['小美优选', '¥71.24', '¥74.08', '红色 / L', '自用茶壶', '价格请私聊']) {
     expect(bytes).toContain(shown);
   }
   const imageNames = dress.imageKeys.map((key) => basename(key, '.jpg'));

@@ -5,7 +5,7 @@ import { type AnyProblem, useProblemText, type Worded } from './problem-text';
 import type { Resource } from './use-resource';
 
 interface LoadedProps<Value, Failure> {
-  resource: Resource<Value, Failure>;
+  resource: Pick<Resource<Value, Failure>, 'data' | 'problem' | 'refresh'>;
   skeleton?: ReactNode;
   children: (data: Value) => ReactNode;
 }

@@ -15,6 +15,7 @@ import type { ReportsRoutes } from '../features/reports/routes';
 import type { ReturnsRoutes } from '../features/returns/routes';
 import type { SelectionRoutes } from '../features/selection/routes';
 import type { ShippingRoutes } from '../features/shipping/routes';
+import type { StorefrontRoutes } from '../features/storefront/routes';
 
 /** Every screen, with the ids that it is opened on. */
 export type Routes = AccountRoutes &
@@ -33,4 +34,5 @@ export type Routes = AccountRoutes &
   ReportsRoutes &
   ReturnsRoutes &
   SelectionRoutes &
-  ShippingRoutes;
+  ShippingRoutes &
+  StorefrontRoutes;

@@ -16,6 +16,7 @@ import { reportsScreens } from '../features/reports/screens';
 import { returnsScreens } from '../features/returns/screens';
 import { selectionScreens } from '../features/selection/screens';
 import { shippingScreens } from '../features/shipping/screens';
+import { storefrontScreens } from '../features/storefront/screens';
 import type { Routes } from '../navigation/routes';
 
 /** A screen's props are its route's parameters. */
@@ -43,4 +44,5 @@ export const screens: Partial<Screens> = {
   ...returnsScreens,
   ...selectionScreens,
   ...shippingScreens,
+  ...storefrontScreens,
 };

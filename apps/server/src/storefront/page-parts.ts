@@ -8,7 +8,7 @@ export const WORDS = {
     empty: 'Nothing here yet. Please look again later.',
     more: 'More goods',
     all: 'All goods',
-    from: (price: string): string => `from ${price}`,
+    from: (price: string): SafeHtml => html`<small>from</small> ${price}`,
     askPrice: 'Ask for the price',
     soldOut: 'Sold out',
     freeShipping: 'Free shipping',
@@ -22,7 +22,7 @@ export const WORDS = {
     empty: '还没有上架商品，晚点再来看看吧。',
     more: '更多商品',
     all: '全部商品',
-    from: (price: string): string => `${price} 起`,
+    from: (price: string): SafeHtml => html`${price} <small>起</small>`,
     askPrice: '价格请私聊',
     soldOut: '已售罄',
     freeShipping: '包邮',
@@ -36,6 +36,7 @@ export const WORDS = {
 export const SHARED_CSS = `
 img { display: block; width: 100%; background: var(--line) }
 .price { color: var(--red); font-size: 18px }
+small { font-size: 12px }
 .tag { padding: 2px 6px; border-radius: 6px; background: #f1eeeb; color: var(--muted); font-size: 12px; white-space: nowrap }
 `;
 

@@ -4,10 +4,11 @@ import { type ReactNode, useState } from 'react';
 import { useStrings } from '../../i18n/strings';
 import { FocusContext, useIsFocused } from '../../navigation/focus';
 import { useNavigation } from '../../navigation/use-navigation';
-import { Screen } from '../../ui/screen';
 import { SearchButton } from '../../ui/search-field';
 import { TopTabs } from '../../ui/top-tabs';
+import { ResumeBanner } from '../forwarding/queue/resume-banner';
 import { HeaderButtons } from '../inbox/header-buttons';
+import { BrowsingScreen } from './browsing-screen';
 import { Feed } from './feed';
 import { catalogueStrings } from './strings';
 
@@ -18,11 +19,11 @@ export function HomeScreen(): ReactNode {
   const [shown, setShown] = useState<Section>('new');
 
   return (
-    <Screen
+    <BrowsingScreen
       header={<SearchButton label={t.search} onPress={() => navigate('Search')} />}
       action={<HeaderButtons />}
-      scroll={false}
     >
+      <ResumeBanner />
       <TopTabs
         tabs={sections.map((key) => ({ key, label: t.sections[key] }))}
         value={shown}
@@ -33,6 +34,6 @@ export function HomeScreen(): ReactNode {
           </FocusContext>
         )}
       />
-    </Screen>
+    </BrowsingScreen>
   );
 }

@@ -1,58 +1,73 @@
 import type { ProductCard } from '@huoyuan/contract/endpoints/catalogue';
-import { margin, percentMarkup } from '@huoyuan/domain/markup';
-import Share2 from 'lucide-react-native/icons/share-2';
+import { margin } from '@huoyuan/domain/markup';
+import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePorts } from '../../data/ports';
+import { useProvided } from '../../data/use-provided';
 import { useLanguage } from '../../i18n/language';
 import { useStrings } from '../../i18n/strings';
 import { useNavigation } from '../../navigation/use-navigation';
 import { Badge } from '../../ui/badge';
-import { IconButton } from '../../ui/icon-button';
+import { CheckMark } from '../../ui/checkbox';
 import { Column, Row } from '../../ui/layout';
 import { Picture } from '../../ui/picture';
 import { Earn, OriginalPrice, Price } from '../../ui/price';
 import { Text } from '../../ui/text';
 import { colors, radius, space } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
-import { useAccount } from '../account/use-account';
+import { ForwardButton } from '../forwarding/forward-button';
+import { AddButton } from '../selection/add-button';
+import { Pickable } from '../selection/pickable';
+import { useMarkup } from '../selection/use-markup';
 import { DiscountBadge } from './discount-badge';
+import { PicksContext } from './picks-context';
 import { catalogueStrings } from './strings';
-import { useForwardBlock } from './use-forward-block';
 
 /** The narrowest screen on which the buttons fit beside what she earns. */
 const ROOMY_WIDTH = { en: 385, zh: 360 };
 
 /** A product in a feed. Its buttons lie over it, since one control may not hold another. */
 export function ProductTile({ product }: { product: ProductCard }): ReactNode {
-  const t = useStrings(catalogueStrings);
   const { navigate } = useNavigation();
-  const forwardBlock = useForwardBlock(product);
+  const picks = useProvided(PicksContext);
   const { width, fontScale } = useWindowDimensions();
   const roomy = width >= ROOMY_WIDTH[useLanguage()] * fontScale;
 
   return (
     <View style={styles.tile}>
-      <Touchable onPress={() => navigate('Product', { productId: product.id })} style={styles.fill}>
+      <Pickable
+        product={product}
+        picks={picks}
+        onPress={() => navigate('Product', { productId: product.id })}
+        style={styles.fill}
+      >
         <TileFace product={product} roomy={roomy} />
-      </Touchable>
-      <View style={[styles.buttons, roomy ? styles.besideEarn : styles.onPicture]}>
-        <IconButton
-          icon={Share2}
-          variant="primary"
-          label={t.forwardOf(product.title)}
-          disabled={forwardBlock !== null}
-          onPress={() => navigate('Forward', { productIds: [product.id] })}
-        />
-      </View>
+        {picks.isOpen && (
+          <View style={styles.tick}>
+            <CheckMark checked={picks.has(product)} />
+          </View>
+        )}
+      </Pickable>
+      {!picks.isOpen && (
+        <View style={[styles.buttons, roomy ? styles.besideEarn : styles.onPicture]}>
+          <AddButton product={product} style={styles.add} />
+          <ForwardButton product={product} />
+        </View>
+      )}
     </View>
   );
 }
 
-function TileFace({ product, roomy }: { product: ProductCard; roomy: boolean }): ReactNode {
+const TileFace = observer(function TileFace({
+  product,
+  roomy,
+}: {
+  product: ProductCard;
+  roomy: boolean;
+}): ReactNode {
   const t = useStrings(catalogueStrings);
   const { backend } = usePorts();
-  const markup = percentMarkup(useAccount().defaultMarkupBp);
+  const markup = useMarkup(product.id);
   return (
     <>
       <Picture uri={backend.url(product.thumbnailPath)} radius={0} />
@@ -82,7 +97,7 @@ function TileFace({ product, roomy }: { product: ProductCard; roomy: boolean }):
       </View>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {
@@ -93,6 +108,7 @@ const styles = StyleSheet.create({
   },
   fill: { flexGrow: 1 },
   corner: { position: 'absolute', top: space.sm, left: space.sm },
+  tick: { position: 'absolute', top: space.sm, right: space.sm },
   words: { flexGrow: 1, padding: space.sm, paddingBottom: 13 },
   title: { fontSize: 14 },
   terms: { gap: 3, marginRight: -6 },
@@ -106,6 +122,7 @@ const styles = StyleSheet.create({
     paddingBottom: 2,
     pointerEvents: 'box-none',
   },
+  add: { alignItems: 'flex-end' },
   besideEarn: { bottom: 0 },
   onPicture: { top: 0, aspectRatio: 1 },
 });

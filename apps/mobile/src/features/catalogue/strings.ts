@@ -20,8 +20,6 @@ export const catalogueStrings = defineStrings({
     sevenDay: '7-day',
     hours: (hours: number) => `${hours} h`,
     soldOut: 'Sold out',
-    forward: 'Forward',
-    forwardOf: (title: string) => `Forward ${title}`,
 
     product: 'Product',
     withdrawn: 'This product is no longer on sale',
@@ -31,7 +29,7 @@ export const catalogueStrings = defineStrings({
     videoFailed: 'The video could not be played. Tap to try again.',
     supplierPrice: 'Supplier price',
     suggestedRetail: 'Suggested retail',
-    yourPrice: (markup: string) => `Your price at ${markup}%`,
+    yourPrice: (markup: string) => `Your price at ${markup}`,
     itemCode: (code: string) => `Item code ${code}`,
     variants: 'Variants',
     onlyVariant: 'Standard',
@@ -54,8 +52,6 @@ export const catalogueStrings = defineStrings({
     noGroupOffer: 'The supplier offers no group price on this product',
     groupSoldOut: 'The variants with a group price are sold out',
     groupOffline: 'Starting a group needs a connection',
-    forwardForbidden: 'The supplier does not allow forwarding this product',
-    forwardOffline: 'Forwarding needs a connection',
 
     search: 'Search goods',
     recent: 'Recent searches',
@@ -96,8 +92,6 @@ export const catalogueStrings = defineStrings({
     sevenDay: '7天退换',
     hours: (hours) => `${hours}h发`,
     soldOut: '已售罄',
-    forward: '转发',
-    forwardOf: (title) => `转发${title}`,
 
     product: '商品详情',
     withdrawn: '该商品已下架',
@@ -107,7 +101,7 @@ export const catalogueStrings = defineStrings({
     videoFailed: '视频无法播放，点按重试。',
     supplierPrice: '供货价',
     suggestedRetail: '建议零售价',
-    yourPrice: (markup) => `加价 ${markup}% 后售价`,
+    yourPrice: (markup) => `加价 ${markup} 后售价`,
     itemCode: (code) => `货号 ${code}`,
     variants: '规格',
     onlyVariant: '默认规格',
@@ -130,8 +124,6 @@ export const catalogueStrings = defineStrings({
     noGroupOffer: '商家未给这件商品设置拼团价',
     groupSoldOut: '可拼团的规格已售罄',
     groupOffline: '联网后才能发起拼团',
-    forwardForbidden: '商家不允许转发这件商品',
-    forwardOffline: '联网后才能转发',
 
     search: '搜索商品',
     recent: '最近搜索',

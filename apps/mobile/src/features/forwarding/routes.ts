@@ -1,3 +1,4 @@
 export interface ForwardingRoutes {
-  Forward: { productIds: string[] };
+  Forward: { productId: string };
+  ForwardQueue: undefined;
 }

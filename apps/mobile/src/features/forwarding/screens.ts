@@ -1,1 +1,4 @@
-export const forwardingScreens = {};
+import { ForwardScreen } from './forward-screen';
+import { QueueScreen } from './queue/queue-screen';
+
+export const forwardingScreens = { Forward: ForwardScreen, ForwardQueue: QueueScreen };

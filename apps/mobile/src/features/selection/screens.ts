@@ -1,1 +1,3 @@
-export const selectionScreens = {};
+import { SelectionScreen } from './selection-screen';
+
+export const selectionScreens = { Selection: SelectionScreen };

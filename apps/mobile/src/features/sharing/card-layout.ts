@@ -7,7 +7,7 @@ import { renderImage } from './render-image';
 // In pixels, three to a point.
 export const WIDTH = 1080;
 export const MARGIN = 72;
-const QR_MODULE = 7;
+const SMALL_CODE = 264;
 
 export interface CardImage {
   png: Uint8Array;
@@ -18,6 +18,7 @@ interface TextLook {
   size: number;
   color?: Color;
   bold?: boolean;
+  center?: boolean;
   indent?: number;
 }
 
@@ -32,10 +33,10 @@ export class Layout {
   }
 
   /** Wraps within the margins, and moves down past the text. */
-  write(text: string, { size, color = 'text', bold = false, indent = 0 }: TextLook): void {
-    const { Skia, FontWeight, fontFamilies } = this.kit;
+  write(text: string, { size, color = 'text', bold = false, center, indent = 0 }: TextLook): void {
+    const { Skia, FontWeight, TextAlign, fontFamilies } = this.kit;
     const paragraph = this.kit
-      .paragraphBuilder({})
+      .paragraphBuilder({ textAlign: center ? TextAlign.Center : TextAlign.Left })
       .pushStyle({
         color: Skia.Color(colors[color]),
         fontFamilies,
@@ -69,6 +70,18 @@ export class Layout {
     });
   }
 
+  /** A QR code in the middle of a square on the present line, in whole pixels so that it is sharp. */
+  code(link: string, left: number, side: number): void {
+    const { data, size } = encode(link, { ecc: 'M', border: 0 });
+    const unit = Math.floor(side / size);
+    const inset = Math.floor((side - unit * size) / 2);
+    const dark = data.flatMap((row, y) => row.flatMap((isDark, x) => (isDark ? { x, y } : [])));
+    this.fill(
+      'text',
+      dark.map(({ x, y }) => [left + inset + x * unit, inset + y * unit, unit, unit]),
+    );
+  }
+
   rule(): void {
     this.fill('line', [[MARGIN, 40, WIDTH - 2 * MARGIN, 3]]);
     this.top += 80;
@@ -87,16 +100,9 @@ export class Layout {
 
 /** The picture goes out of date, so it carries the way to the page that does not. */
 export function addQrCode(layout: Layout, link: string, hint: string): void {
-  const { data, size } = encode(link, { ecc: 'M', border: 0 });
-  const dark = data.flatMap((row, y) => row.flatMap((isDark, x) => (isDark ? { x, y } : [])));
-  layout.fill(
-    'text',
-    dark.map(({ x, y }) => [MARGIN + x * QR_MODULE, y * QR_MODULE, QR_MODULE, QR_MODULE]),
-  );
-
-  const side = size * QR_MODULE;
-  const bottom = layout.top + side;
-  layout.top += Math.round(side / 2) - 28;
-  layout.write(hint, { size: 39, color: 'muted', indent: side + 48 });
+  layout.code(link, MARGIN, SMALL_CODE);
+  const bottom = layout.top + SMALL_CODE;
+  layout.top += Math.round(SMALL_CODE / 2) - 28;
+  layout.write(hint, { size: 39, color: 'muted', indent: SMALL_CODE + 48 });
   layout.top = bottom;
 }

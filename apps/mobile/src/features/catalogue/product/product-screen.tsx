@@ -14,9 +14,11 @@ import { Bone, Skeleton } from '../../../ui/skeleton';
 import { Text } from '../../../ui/text';
 import { AddToCartSheet } from '../../cart/add-to-cart-sheet';
 import { cartStrings } from '../../cart/strings';
+import { forwardingStrings } from '../../forwarding/strings';
+import { useForwardBlock } from '../../forwarding/use-forward-block';
+import { AddButton } from '../../selection/add-button';
 import { DealClock } from '../deal-clock';
 import { catalogueStrings } from '../strings';
-import { useForwardBlock } from '../use-forward-block';
 import { Gallery } from './gallery';
 import { Summary } from './summary';
 import { Terms } from './terms';
@@ -63,6 +65,7 @@ function Actions({ product }: { product: Product }): ReactNode {
   const t = useStrings(catalogueStrings);
   const { navigate } = useNavigation();
   const { addToCart } = useStrings(cartStrings);
+  const { forward } = useStrings(forwardingStrings);
   const [adding, setAdding] = useState(false);
   const forwardBlock = useForwardBlock(product);
   return (
@@ -73,6 +76,7 @@ function Actions({ product }: { product: Product }): ReactNode {
         </Text>
       )}
       <Row>
+        <AddButton labelled product={product} />
         <Button
           grow
           variant="soft"
@@ -82,9 +86,9 @@ function Actions({ product }: { product: Product }): ReactNode {
         />
         <Button
           grow
-          label={t.forward}
+          label={forward}
           disabled={forwardBlock !== null}
-          onPress={() => navigate('Forward', { productIds: [product.id] })}
+          onPress={() => navigate('Forward', { productId: product.id })}
         />
       </Row>
       {adding && <AddToCartSheet product={product} onClose={() => setAdding(false)} />}

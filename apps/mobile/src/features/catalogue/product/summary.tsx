@@ -1,6 +1,7 @@
 import type { Product } from '@huoyuan/contract/endpoints/catalogue';
-import { margin, percentMarkup, resalePrice } from '@huoyuan/domain/markup';
-import { formatPercent, formatYuan } from '@huoyuan/domain/money';
+import { formatMarkup, margin, resalePrice } from '@huoyuan/domain/markup';
+import { formatYuan } from '@huoyuan/domain/money';
+import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../../i18n/strings';
 import { Badge } from '../../../ui/badge';
@@ -8,15 +9,14 @@ import { Card } from '../../../ui/card';
 import { Column, Divider, Row } from '../../../ui/layout';
 import { Earn, OriginalPrice, Price } from '../../../ui/price';
 import { Text } from '../../../ui/text';
-import { useAccount } from '../../account/use-account';
+import { useMarkup } from '../../selection/use-markup';
 import { DiscountBadge } from '../discount-badge';
 import { catalogueStrings } from '../strings';
 
 /** What it is, what it costs her, and what she would sell it for. */
-export function Summary({ product }: { product: Product }): ReactNode {
+export const Summary = observer(function Summary({ product }: { product: Product }): ReactNode {
   const t = useStrings(catalogueStrings);
-  const { defaultMarkupBp } = useAccount();
-  const markup = percentMarkup(defaultMarkupBp);
+  const markup = useMarkup(product.id);
   const { price, section, itemCode } = product;
 
   return (
@@ -49,7 +49,7 @@ export function Summary({ product }: { product: Product }): ReactNode {
       <Row wrap gap="lg">
         <Figure label={t.suggestedRetail} value={formatYuan(product.suggestedPrice)} />
         <Figure
-          label={t.yourPrice(formatPercent(defaultMarkupBp))}
+          label={t.yourPrice(formatMarkup(markup))}
           value={formatYuan(resalePrice(price, markup))}
         >
           <Earn amount={margin(price, markup)} />
@@ -57,7 +57,7 @@ export function Summary({ product }: { product: Product }): ReactNode {
       </Row>
     </Card>
   );
-}
+});
 
 interface FigureProps {
   label: string;

@@ -8,9 +8,9 @@ import { useStrings } from '../../../i18n/strings';
 import { useIsFocused } from '../../../navigation/focus';
 import { Card } from '../../../ui/card';
 import { EmptyState } from '../../../ui/empty-state';
-import { Screen } from '../../../ui/screen';
 import { SearchField } from '../../../ui/search-field';
 import { space } from '../../../ui/theme';
+import { BrowsingScreen } from '../browsing-screen';
 import { ProductGrid } from '../product-grid';
 import { catalogueStrings } from '../strings';
 import { CategoryChips } from './category-chips';
@@ -33,8 +33,7 @@ export function SearchScreen(): ReactNode {
   }, [focused]);
 
   return (
-    <Screen
-      scroll={false}
+    <BrowsingScreen
       header={
         <SearchField
           label={t.search}
@@ -63,7 +62,7 @@ export function SearchScreen(): ReactNode {
           </Card>
         </ScrollView>
       )}
-    </Screen>
+    </BrowsingScreen>
   );
 }
 

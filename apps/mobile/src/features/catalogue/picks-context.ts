@@ -1,0 +1,6 @@
+import type { ProductCard } from '@huoyuan/contract/endpoints/catalogue';
+import { createContext } from 'react';
+import type { Picks } from '../../data/use-picks';
+
+/** The products ticked on a screen. They stay ticked from one feed or search to the next. */
+export const PicksContext = createContext<Picks<ProductCard> | null>(null);

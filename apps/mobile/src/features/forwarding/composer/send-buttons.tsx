@@ -1,0 +1,55 @@
+import type { Forward } from '@huoyuan/contract/endpoints/forwarding';
+import type { ReactNode } from 'react';
+import { useStrings } from '../../../i18n/strings';
+import type { LocalFile } from '../../../ports/files';
+import { Button } from '../../../ui/button';
+import { Row } from '../../../ui/layout';
+import { ProgressBar } from '../../../ui/progress-bar';
+import { Text } from '../../../ui/text';
+import { sharingStrings } from '../../sharing/strings';
+import { forwardingStrings } from '../strings';
+import { useSending } from './use-sending';
+
+/** What follows once a product is sent. */
+export interface Onward {
+  label: string;
+  go: () => void;
+}
+
+interface SendButtonsProps {
+  forward: Forward;
+  /** Empty until they are ready. */
+  files: LocalFile[];
+  disabled: boolean;
+  onward: Onward;
+}
+
+export function SendButtons({ forward, files, disabled, onward }: SendButtonsProps): ReactNode {
+  const t = useStrings(forwardingStrings);
+  const words = useStrings(sharingStrings);
+  const { savedCount, share, save, openWeChat } = useSending(forward, files, onward.go);
+  const unready = disabled || files.length === 0;
+
+  if (savedCount > 0 && savedCount === files.length) {
+    return (
+      <>
+        <Text role="status" variant="caption" color="green" center>
+          {t.saved(savedCount)}
+        </Text>
+        <Row>
+          <Button grow variant="soft" label={onward.label} onPress={onward.go} />
+          <Button grow label={words.openWeChat} onPress={openWeChat} />
+        </Row>
+      </>
+    );
+  }
+  return (
+    <>
+      {savedCount > 0 && <ProgressBar label={t.saving} value={savedCount / files.length} />}
+      <Row>
+        <Button grow variant="soft" label={t.saveToPhotos} disabled={unready} onPress={save} />
+        <Button grow label={t.share} disabled={unready} onPress={share} />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { useResource } from '../../data/use-resource';
+import { useStrings } from '../../i18n/strings';
+import { useNavigation } from '../../navigation/use-navigation';
+import { Composer } from './composer/composer';
+import { Unloaded } from './composer/unloaded';
+import { forwardingStrings } from './strings';
+
+export function ForwardScreen({ productId }: { productId: string }): ReactNode {
+  const t = useStrings(forwardingStrings);
+  const { finish } = useNavigation();
+  const goods = useResource('prepareForward', { productIds: [productId] });
+  const item = goods.data?.items[0];
+  if (!item) return <Unloaded goods={goods} />;
+  return <Composer item={item} goods={goods} onward={{ label: t.done, go: finish }} />;
+}

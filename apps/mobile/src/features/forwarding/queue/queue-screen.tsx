@@ -1,0 +1,93 @@
+import {
+  countMarked,
+  type ForwardQueue,
+  moveOn,
+  nextIn,
+  placeIn,
+} from '@huoyuan/domain/forward-queue';
+import { observer } from 'mobx-react-lite';
+import { type ReactNode, useState } from 'react';
+import { useStore } from '../../../data/store';
+import { useResource } from '../../../data/use-resource';
+import { useStrings } from '../../../i18n/strings';
+import { useNavigation } from '../../../navigation/use-navigation';
+import { Banner } from '../../../ui/banner';
+import { Button } from '../../../ui/button';
+import { Chip } from '../../../ui/chip';
+import { Screen } from '../../../ui/screen';
+import { Sheet } from '../../../ui/sheet';
+import { Composer } from '../composer/composer';
+import { Unloaded } from '../composer/unloaded';
+import { ForwardStore } from '../forward-store';
+import { forwardingStrings } from '../strings';
+import { QueueList } from './queue-list';
+
+export const QueueScreen = observer(function QueueScreen(): ReactNode {
+  const { queue } = useStore(ForwardStore);
+  return queue && <Queue queue={queue} />;
+});
+
+/** Forward, for one product after another, and at the end what became of each. */
+function Queue({ queue }: { queue: ForwardQueue }): ReactNode {
+  const t = useStrings(forwardingStrings);
+  const { finish } = useNavigation();
+  const store = useStore(ForwardStore);
+  const [listing, setListing] = useState(false);
+  const productIds = queue.entries.map(({ productId }) => productId);
+  const goods = useResource('prepareForward', { productIds });
+  if (!goods.data) return <Unloaded goods={goods} />;
+
+  function goTo(currentId: string): void {
+    store.setQueue({ ...queue, currentId });
+    setListing(false);
+  }
+
+  function end(): void {
+    finish();
+    store.setQueue(null);
+  }
+
+  const { items } = goods.data;
+  const place = placeIn(queue);
+  const item = items[place];
+  const list = <QueueList queue={queue} items={items} onPick={goTo} />;
+  if (!item) {
+    const outcome = t.outcome(countMarked(queue, 'sent'), countMarked(queue, 'skipped'));
+    return (
+      <Screen title={t.queue} scroll={false} footer={<Button label={t.done} onPress={end} />}>
+        <Banner flush tone="green" message={outcome} />
+        {list}
+      </Screen>
+    );
+  }
+
+  const nextId = nextIn(queue);
+  const goOn = (): void => store.updateQueue(moveOn);
+  return (
+    <>
+      <Composer
+        key={item.product.id}
+        item={item}
+        goods={goods}
+        onward={{ label: t.next, go: goOn }}
+        next={items.find(({ product }) => product.id === nextId)}
+        isSent={queue.entries[place]?.mark === 'sent'}
+        action={
+          <>
+            <Button variant="text" label={t.skip} onPress={goOn} />
+            <Chip menu label={t.place(place + 1, items.length)} onPress={() => setListing(true)} />
+          </>
+        }
+      />
+      <Sheet
+        visible={listing}
+        title={t.queue}
+        scroll={false}
+        onClose={() => setListing(false)}
+        footer={<Button variant="soft" label={t.endQueue} onPress={end} />}
+      >
+        {list}
+      </Sheet>
+    </>
+  );
+}

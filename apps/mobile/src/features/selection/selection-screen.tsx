@@ -1,0 +1,106 @@
+import type { ProductCard } from '@huoyuan/contract/endpoints/catalogue';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import { observer } from 'mobx-react-lite';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { Loaded } from '../../data/loaded';
+import { usePorts } from '../../data/ports';
+import { useStore } from '../../data/store';
+import { usePicks } from '../../data/use-picks';
+import { useStrings } from '../../i18n/strings';
+import { FocusContext, useIsFocused } from '../../navigation/focus';
+import { useNavigation } from '../../navigation/use-navigation';
+import { Button } from '../../ui/button';
+import { Screen } from '../../ui/screen';
+import { TopTabs } from '../../ui/top-tabs';
+import { ForwardHistory } from '../forwarding/forward-history';
+import { ForwardStore } from '../forwarding/forward-store';
+import { ResumeBanner } from '../forwarding/queue/resume-banner';
+import { storefrontStrings } from '../storefront/strings';
+import { EVERYTHING, narrow } from './filters';
+import { ItemList } from './item-list';
+import { PickedItemsBar } from './picked-bars';
+import { SelectionStore } from './selection-store';
+import { selectionStrings } from './strings';
+
+const TABS = ['products', 'history'] as const;
+
+export const SelectionScreen = observer(function SelectionScreen(): ReactNode {
+  const t = useStrings(selectionStrings);
+  const storefront = useStrings(storefrontStrings).title;
+  const { navigate } = useNavigation();
+  const focused = useIsFocused();
+  const selection = useFreshSelection();
+  const picks = usePicks<ProductCard>();
+  const [tab, setTab] = useState<(typeof TABS)[number]>('products');
+  const [narrowing, setNarrowing] = useState(EVERYTHING);
+  const { items, problem, refresh } = selection;
+  const listed = useMemo(() => narrow(items ?? [], narrowing), [items, narrowing]);
+
+  const footer = picks.isOpen ? (
+    <PickedItemsBar
+      picks={picks}
+      picked={picks.items.flatMap(({ id }) => selection.itemOf(id) ?? [])}
+      listed={listed}
+    />
+  ) : (
+    <Button label={t.pickSeveral} onPress={() => picks.set([])} />
+  );
+
+  return (
+    <Screen
+      title={t.title}
+      scroll={false}
+      action={
+        <Button
+          variant="text"
+          icon={QrCode}
+          label={storefront}
+          onPress={() => navigate('Storefront')}
+        />
+      }
+      footer={tab === 'products' && Boolean(items?.length) && footer}
+    >
+      <ResumeBanner />
+      <TopTabs
+        tabs={TABS.map((key) => ({ key, label: t[key] }))}
+        value={tab}
+        onChange={setTab}
+        renderTab={(key) =>
+          key === 'history' ? (
+            <FocusContext value={focused && tab === key}>
+              <ForwardHistory />
+            </FocusContext>
+          ) : (
+            <Loaded resource={{ data: items, problem, refresh }} refusals={{}}>
+              {(all) => (
+                <ItemList
+                  items={all}
+                  listed={listed}
+                  picks={picks}
+                  narrowing={narrowing}
+                  onNarrow={setNarrowing}
+                />
+              )}
+            </Loaded>
+          )
+        }
+      />
+    </Screen>
+  );
+});
+
+/** Loads it again when it comes into view, when she returns to the app, and after a forward. */
+function useFreshSelection(): SelectionStore {
+  const selection = useStore(SelectionStore);
+  const { unrecordedCount } = useStore(ForwardStore);
+  const { foreground } = usePorts();
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (!focused) return;
+    void selection.refresh();
+    return foreground.subscribe((active) => {
+      if (active) void selection.refresh();
+    });
+  }, [selection, foreground, focused, unrecordedCount]);
+  return selection;
+}

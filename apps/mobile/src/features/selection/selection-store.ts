@@ -1,0 +1,121 @@
+import type { Input, Result } from '@huoyuan/contract/calls';
+import type { SelectionItem } from '@huoyuan/contract/endpoints/selection';
+import { QueryObserver, type QueryObserverResult } from '@tanstack/react-query';
+import { action, computed, makeObservable, observableRef } from 'mobx';
+import type { AnyProblem } from '../../data/problem-text';
+import { type QueryKey, refreshQueries, valueOf } from '../../data/queries';
+import type { UserScope } from '../../data/user-scope';
+
+const queryKey: QueryKey = ['getSelection', 'resource', {}];
+
+interface Selection {
+  items: SelectionItem[];
+}
+
+/** Her selection. The server's answer to a change is merged in, so a long one is not fetched again. */
+export class SelectionStore {
+  private loaded: QueryObserverResult<Selection>;
+  private adding: readonly ReadonlySet<string>[] = [];
+  private readonly scope: UserScope;
+  private readonly query: QueryObserver<Selection>;
+
+  constructor(scope: UserScope) {
+    this.scope = scope;
+    this.query = new QueryObserver<Selection>(scope.queries, {
+      queryKey,
+      queryFn: async () => valueOf(await scope.api('getSelection', {})),
+      gcTime: Infinity,
+      meta: { offline: true, steady: true },
+      // She comes back from WeChat after every post, and only My Selection needs it fresh then.
+      refetchOnWindowFocus: false,
+    });
+    this.loaded = this.query.getCurrentResult();
+    makeObservable<this, 'loaded' | 'adding' | 'byProduct' | 'setLoaded' | 'setAdding'>(this, {
+      loaded: observableRef,
+      adding: observableRef,
+      items: computed,
+      byProduct: computed({ keepAlive: true }),
+      problem: computed,
+      setLoaded: action,
+      setAdding: action,
+    });
+    scope.onClose(this.query.subscribe((loaded) => this.setLoaded(loaded)));
+  }
+
+  /** Latest added first. `undefined` until it has been loaded once on this phone. */
+  get items(): SelectionItem[] | undefined {
+    return this.loaded.data?.items;
+  }
+
+  /** Why the latest load failed. */
+  get problem(): AnyProblem | undefined {
+    return this.loaded.error?.problem;
+  }
+
+  itemOf(productId: string): SelectionItem | undefined {
+    return this.byProduct.get(productId);
+  }
+
+  /** True from her tap on Add, and false again if that fails. */
+  has(productId: string): boolean {
+    return this.byProduct.has(productId) || this.adding.some((ids) => ids.has(productId));
+  }
+
+  refresh = (): Promise<unknown> => this.query.refetch();
+
+  add = async (items: Input<'addToSelection'>['items']): Promise<Result<'addToSelection'>> => {
+    const productIds = new Set(items.map(({ productId }) => productId));
+    this.setAdding([...this.adding, productIds]);
+    const result = await this.scope.api('addToSelection', { items });
+    this.settle(result.ok && ((held) => merged(held, result.value.items)));
+    this.setAdding(this.adding.filter((others) => others !== productIds));
+    return result;
+  };
+
+  update = async (change: Input<'updateSelection'>): Promise<Result<'updateSelection'>> => {
+    const result = await this.scope.api('updateSelection', change, { subject: 'terms' });
+    this.settle(result.ok && ((held) => merged(held, result.value.items)));
+    return result;
+  };
+
+  remove = async (productIds: string[]): Promise<Result<'removeFromSelection'>> => {
+    const result = await this.scope.api('removeFromSelection', { productIds });
+    const removed = new Set(productIds);
+    this.settle(result.ok && ((held) => held.filter(({ product }) => !removed.has(product.id))));
+    return result;
+  };
+
+  private get byProduct(): Map<string, SelectionItem> {
+    return byProduct(this.items ?? []);
+  }
+
+  /** Applies a change that the server has made. After a failure, only a load tells what it holds. */
+  private settle(change: false | ((held: SelectionItem[]) => SelectionItem[])): void {
+    const { queries } = this.scope;
+    const { items } = this;
+    if (change && items) queries.setQueryData(queryKey, { items: change(items) });
+    // A load that is under way may have read the selection before this change.
+    if (!change || !items || this.loaded.isFetching) refreshQueries(queries, ['getSelection']);
+  }
+
+  private setLoaded(loaded: QueryObserverResult<Selection>): void {
+    this.loaded = loaded;
+  }
+
+  private setAdding(adding: readonly ReadonlySet<string>[]): void {
+    this.adding = adding;
+  }
+}
+
+function byProduct(items: SelectionItem[]): Map<string, SelectionItem> {
+  return new Map(items.map((item) => [item.product.id, item]));
+}
+
+/** New items go first, and the others keep their places. */
+function merged(held: SelectionItem[], changed: SelectionItem[]): SelectionItem[] {
+  const [before, after] = [byProduct(held), byProduct(changed)];
+  return [
+    ...changed.filter(({ product }) => !before.has(product.id)),
+    ...held.map((item) => after.get(item.product.id) ?? item),
+  ];
+}

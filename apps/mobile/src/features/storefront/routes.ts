@@ -1,0 +1,3 @@
+export interface StorefrontRoutes {
+  Storefront: undefined;
+}

@@ -1,0 +1,3 @@
+import { StorefrontScreen } from './storefront-screen';
+
+export const storefrontScreens = { Storefront: StorefrontScreen };
