@@ -44,7 +44,8 @@ async function lookUp(payments: PaymentProvider, attempt: Attempt): Promise<Paym
   const outcome = await payments.lookUp(reference);
   const isAboutAnother =
     outcome.status === 'paid' &&
-    (outcome.reference !== reference || outcome.checkoutId !== attempt.checkoutId);
+    (outcome.reference !== reference ||
+      (outcome.checkoutId !== null && outcome.checkoutId !== attempt.checkoutId));
   if (isAboutAnother) throw new Error(`Asked about ${reference}, the provider described another`);
   return outcome;
 }

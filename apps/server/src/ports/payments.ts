@@ -14,7 +14,8 @@ export interface PaymentRequest {
 export interface Capture {
   status: 'paid';
   reference: string;
-  checkoutId: string;
+  /** Null where the provider's answer leaves it out. */
+  checkoutId: string | null;
   amount: Cents;
   providerRef: string;
 }
