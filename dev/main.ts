@@ -1,4 +1,3 @@
-import { fileURLToPath } from 'node:url';
 import { jobs } from '@huoyuan/server/features';
 import { startScheduler } from '@huoyuan/server/kernel/scheduler';
 import { createServer } from 'vite';
@@ -8,12 +7,12 @@ import { hostConfig, proxyTo } from './host-config';
 import { devDatabaseUrl, ensureDatabase } from './server/databases';
 import { serveDevRoutes } from './server/dev-routes';
 import { startDevServer } from './server/dev-server';
+import { devMediaDir } from './server/dev-settings';
 import { restoreStandIns } from './server/restore-stand-ins';
 
 const HOST = '127.0.0.1';
 const port = Number(process.env.PORT ?? 5173);
 const publicUrl = `http://${HOST}:${port}`;
-const mediaDir = fileURLToPath(new URL('../.data/media', import.meta.url));
 
 function quit(advice: string): (error: NodeJS.ErrnoException) => never {
   return (error) => {
@@ -30,7 +29,7 @@ await ensureDatabase(devDatabaseUrl).catch(
 const interrupted = new Promise((resolve) => process.on('SIGINT', resolve));
 
 const server = await startDevServer({
-  settings: { databaseUrl: devDatabaseUrl, mediaDir, publicUrl },
+  settings: { databaseUrl: devDatabaseUrl, mediaDir: devMediaDir, publicUrl },
   extend: serveDevRoutes,
 });
 await restoreStandIns(server);

@@ -13,6 +13,7 @@ import { pino } from 'pino';
 import { type Actor, createActor } from './actor';
 import { Cashier } from './cashier';
 import { ensureDatabase } from './databases';
+import { devSecret } from './dev-settings';
 import { MovableClock } from './movable-clock';
 import { Outbox } from './outbox';
 
@@ -46,7 +47,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const cashier = new Cashier();
   const outbox = new Outbox();
   const settings: Settings = {
-    secret: 'known to everyone, so only for development',
+    secret: devSecret,
     publicUrl: '',
     trustedProxies: [],
     ...options.settings,

@@ -92,8 +92,8 @@ test('the command line shuts a user out of a running server at once, with her sh
   const merchant = await world.newMerchant();
   const phone = await listenAs(merchant);
   const { stdout } = await promisify(execFile)(
-    process.execPath,
-    ['--import', 'tsx', 'apps/server/src/operator/main.ts', 'suspend-user', merchant.account.login],
+    'npm',
+    ['run', 'operator', 'suspend-user', merchant.account.login],
     { env: { ...process.env, DATABASE_URL: world.services.settings.databaseUrl } },
   );
 

@@ -15,7 +15,13 @@ pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 pg.types.setTypeParser(pg.types.builtins.DATE, String);
 
 const POOL_SIZE = 10;
-const CONNECT_TIMEOUT_MS = 20_000;
+
+/** Keep-alive probes find a database that went away without closing its connections. */
+const TIMING = {
+  connectionTimeoutMillis: 20_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
 
 /** A connection that breaks also fails its next query, which is where the failure is handled. */
 function ignoreBrokenConnection(): void {}
@@ -24,7 +30,7 @@ export function createPool(databaseUrl: string): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: POOL_SIZE,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    ...TIMING,
     // Compiling a plan takes longer than any of our queries runs.
     options: '-c jit=off',
   });
@@ -37,8 +43,7 @@ export function createPool(databaseUrl: string): pg.Pool {
 export async function connect(databaseUrl: string): Promise<pg.Client> {
   const client = new pg.Client({
     connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    keepAlive: true,
+    ...TIMING,
   });
   client.on('error', ignoreBrokenConnection);
   await client.connect();

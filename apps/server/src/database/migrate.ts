@@ -45,12 +45,25 @@ function toMigration(script: string): Migration {
   };
 }
 
-/** Brings the database up to date, in one transaction, under a lock that other processes wait for. */
+/**
+ * Makes processes take turns at changing the schema. The migrators' own locks begin only once they
+ * have inspected it and made their bookkeeping tables.
+ */
+export function withSchemaLock<Result>(db: Db, change: () => Promise<Result>): Promise<Result> {
+  return db.transaction().execute(async (holder) => {
+    await sql`select pg_advisory_xact_lock(hashtext('huoyuan schema'))`.execute(holder);
+    return change();
+  });
+}
+
+/** Brings the database up to date, in one transaction. */
 export async function migrate(db: Db): Promise<void> {
   const migrations = Object.fromEntries(
     Object.entries(scripts).map(([name, script]) => [name, toMigration(script)]),
   );
   const provider = { getMigrations: () => Promise.resolve(migrations) } satisfies MigrationProvider;
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  const { error } = await withSchemaLock(db, () =>
+    new Migrator({ db, provider }).migrateToLatest(),
+  );
   if (error) throw new Error('The database could not be migrated', { cause: error });
 }

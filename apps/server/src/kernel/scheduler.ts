@@ -1,3 +1,5 @@
+import type { RunnerOptions } from 'graphile-worker';
+import { withSchemaLock } from '../database/migrate';
 import type { Job } from './jobs';
 import type { Services } from './services';
 import { jobWanted } from './topics';
@@ -16,7 +18,7 @@ export async function startScheduler(
   const reportAs = (source: string) => (error: unknown) => services.report(error, { source });
   const entries = Object.entries(jobs);
 
-  const runner = await run({
+  const options: RunnerOptions = {
     pgPool: services.pool,
     concurrency: JOBS_AT_ONCE,
     noHandleSignals: true,
@@ -29,7 +31,9 @@ export async function startScheduler(
     parsedCronItems: parseCronItems(
       entries.map(([task, job]) => ({ task, match: job.schedule, options: { jobKey: task } })),
     ),
-  });
+  };
+  // It migrates its own tables as it starts.
+  const runner = await withSchemaLock(services.db, () => run(options));
   runner.promise.catch(reportAs('scheduler'));
 
   const unsubscribe = services.events.subscribe(jobWanted, (name) => {

@@ -31,14 +31,14 @@ const commands = new Map<string, Command>([
 const USAGE_WIDTH = 30;
 
 export const help = [
-  'Usage: npm run operator COMMAND [ARGUMENT...]',
+  'Usage: operator COMMAND [ARGUMENT...]',
   '',
   ...[...commands].map(
     ([name, { usage, summary }]) => `  ${`${name} ${usage}`.padEnd(USAGE_WIDTH)}${summary}`,
   ),
   '',
   'PRODUCT and STREAM are ids. USER is an id, a phone number or an e-mail address.',
-  'DAY is a calendar day in Beijing, such as 2027-01-08. DATABASE_URL names the database.',
+  "DAY is a calendar day in Beijing, such as 2027-01-08. The settings are the server's.",
 ].join('\n');
 
 /** Runs one command line of the operator's, and returns what to print. */
