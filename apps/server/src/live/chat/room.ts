@@ -13,8 +13,8 @@ import { addLikes, saveAudience } from './room-records';
 import { RoomView } from './room-view';
 
 // A frame costs one write for each viewer, so a crowd gets fewer, fuller frames.
-const WRITES_PER_MS = 30;
-const LONGEST_ROUND_MS = 250;
+const WRITES_PER_MS = 15;
+const LONGEST_ROUND_MS = 200;
 const SHORTEST_PAUSE_MS = 50;
 
 /** Everything is read this often anyway, which covers lost events and changes of price. */
