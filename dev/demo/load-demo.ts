@@ -5,6 +5,7 @@ import { signInDemoUser } from './demo-users';
 import { loadGroups } from './groups';
 import { readOldNotices } from './inbox';
 import { loadCatalogue } from './listing';
+import { loadSelection } from './selection';
 import { loadOrders } from './shipping';
 
 /** Fills an empty database with a small market, through the product's own endpoints. */
@@ -14,6 +15,7 @@ export async function loadDemo(server: DevServer): Promise<void> {
   const products = await loadCatalogue(server);
   await loadOrders(server, reseller, products, customers);
   await loadGroups(server, products, customers);
+  await loadSelection(reseller, products);
   await readOldNotices(reseller);
   await readOldNotices(await signInDemoUser(server, 'merchant'));
   // Last, because each purchase above checks out her whole cart.

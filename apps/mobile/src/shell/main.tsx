@@ -3,6 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 import { useCartCount } from '../features/cart/use-cart-count';
+import { useOpenReturns } from '../features/returns/inbox/use-open-returns';
 import { useStrings } from '../i18n/strings';
 import { Layer } from '../navigation/layer';
 import type { IncomingLinks } from '../navigation/links';
@@ -24,7 +25,11 @@ interface MainProps {
 export const Main = observer(function Main({ role, links }: MainProps): ReactNode {
   const t = useStrings(shellStrings);
   const navigator = useNavigator({ role, links });
-  const cartCount = useCartCount();
+  const { toAnswer, toSend } = useOpenReturns();
+  const badges: Partial<Record<keyof typeof tabIcons, number>> = {
+    Cart: useCartCount(),
+    ReturnsInbox: toAnswer + toSend,
+  };
   const { tabs, activeTab, stack } = navigator;
 
   return (
@@ -42,7 +47,7 @@ export const Main = observer(function Main({ role, links }: MainProps): ReactNod
             key,
             label: t.tabs[key],
             icon: tabIcons[key],
-            badge: key === 'Cart' ? cartCount : 0,
+            badge: badges[key],
           }))}
           value={activeTab as keyof typeof tabIcons}
           onChange={(name) => navigator.navigate(name)}

@@ -125,7 +125,7 @@ function Sum({ label, amount }: { label: string; amount: number }): ReactNode {
   return (
     <Row justify="space-between">
       <Text>{label}</Text>
-      <Price size="small" color="text" amount={amount} />
+      <Text bold>{formatYuan(amount)}</Text>
     </Row>
   );
 }

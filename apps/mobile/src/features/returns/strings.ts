@@ -5,7 +5,7 @@ export const returnsStrings = defineStrings({
     title: 'Returns',
     section: 'Returns and exchanges',
     request: 'Return',
-    openUntil: (time: string) => `Open until ${time}. No reason needed.`,
+    openUntil: (time: string) => `Open until ${time}`,
     endedAt: (time: string) => `It ended ${time}, 7 days after delivery.`,
     obstacles: {
       notDelivered: 'Returns open on delivery, for 7 days',
@@ -55,7 +55,7 @@ export const returnsStrings = defineStrings({
       `The buyer gets ${amount} back, and the units held for the exchange are written off.`,
     buyerTakesRefund: (amount: string) => `The exchange is late, so you can take ${amount} back.`,
     sendExchange: 'Send exchange',
-    sendBack: 'Add return tracking',
+    sendBack: 'Add tracking',
     saveNumber: 'Save number',
     withdraw: 'Withdraw',
     withdrawTitle: 'Withdraw this request?',
@@ -78,7 +78,7 @@ export const returnsStrings = defineStrings({
     title: '售后',
     section: '退换货',
     request: '申请退换',
-    openUntil: (time) => `${time} 前可无理由退换`,
+    openUntil: (time) => `${time} 前可退换`,
     endedAt: (time) => `已于 ${time} 截止（签收后 7 天）`,
     obstacles: {
       notDelivered: '签收后 7 天内可申请退换',

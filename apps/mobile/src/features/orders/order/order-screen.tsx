@@ -11,6 +11,7 @@ import { Text } from '../../../ui/text';
 import { logisticsStrings } from '../../logistics/strings';
 import { useCopyTracking } from '../../logistics/use-copy-tracking';
 import { sharingStrings } from '../../sharing/strings';
+import { OrderReturns } from '../../returns/order-returns';
 import { PayButton } from '../pay-button';
 import type { OrdersRoutes } from '../routes';
 import { ordersStrings } from '../strings';
@@ -30,6 +31,7 @@ export function OrderScreen({ orderId }: OrdersRoutes['Order']): ReactNode {
           <>
             <StatusCard order={order} />
             <GoodsCard order={order} />
+            {order.state !== 'cancelled' && <OrderReturns orderId={orderId} />}
             {/* Until it ships she comes to change the order, and after that to follow it. */}
             {order.latestStep && <ProgressCard order={order} />}
             <ActionsCard order={order} />
