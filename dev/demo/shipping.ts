@@ -26,7 +26,7 @@ const SALES: Sale[] = [
 
 const NUMBER_PREFIXES = ['YT75123456', '781234567', 'JT31234567', 'SF14234567', '4331234567'];
 
-interface Step {
+export interface Step {
   ago: number;
   take: () => Promise<unknown>;
 }
@@ -105,10 +105,15 @@ export async function loadOrders(
     );
   });
 
+  await replay(server, steps);
+  await server.runJobs('flagLateOrders', 'sendRefunds');
+}
+
+/** Takes the steps whose time has come, oldest first, each with the clock turned back to it. */
+export async function replay(server: DevServer, steps: Step[]): Promise<void> {
   const past = steps.filter(({ ago }) => ago > 0).sort((one, other) => other.ago - one.ago);
   for (const { ago, take } of past) {
     server.clock.advance(-ago);
     await take().finally(() => server.clock.advance(ago));
   }
-  await server.runJobs('flagLateOrders', 'sendRefunds');
 }

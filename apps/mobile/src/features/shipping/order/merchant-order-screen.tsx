@@ -5,6 +5,7 @@ import { useResource } from '../../../data/use-resource';
 import { useStrings } from '../../../i18n/strings';
 import { Button } from '../../../ui/button';
 import { Screen } from '../../../ui/screen';
+import { OrderReturns } from '../../returns/order-returns';
 import type { ShippingRoutes } from '../routes';
 import { usePrintout } from '../use-order-actions';
 import { CancelButton, ShipButtons, TrackButton } from './order-buttons';
@@ -43,6 +44,7 @@ export function MerchantOrderScreen({ orderId }: ShippingRoutes['MerchantOrder']
         {(order) => (
           <>
             <StatusCard order={order} />
+            {order.trackingNo !== null && <OrderReturns orderId={orderId} />}
             <RecipientCard order={order} />
             <GoodsCard order={order} />
             <ProgressCard order={order} />

@@ -21,12 +21,19 @@ import { orderStrings } from './strings';
 
 interface TrackingEventSheetProps {
   busy: boolean;
+  /** What delivery sets off, where that is not an order's return window. */
+  deliverMessage?: string;
   onAdd: (event: TrackingEventInput) => Promise<unknown>;
   onClose: () => void;
 }
 
 /** Adds an event to any parcel: by one tap on its kind, or from the carrier's pasted text. */
-export function TrackingEventSheet({ busy, onAdd, onClose }: TrackingEventSheetProps): ReactNode {
+export function TrackingEventSheet({
+  busy,
+  deliverMessage,
+  onAdd,
+  onClose,
+}: TrackingEventSheetProps): ReactNode {
   const t = useStrings(orderStrings);
   const language = useLanguage();
   const confirm = useConfirm();
@@ -41,7 +48,7 @@ export function TrackingEventSheet({ busy, onAdd, onClose }: TrackingEventSheetP
     return handleSubmit(async (event) => {
       const question = {
         title: t.deliverTitle,
-        message: t.deliverMessage,
+        message: deliverMessage ?? t.deliverMessage,
         confirmLabel: t.markDelivered,
       };
       if (kind !== 'delivered' || (await confirm(question))) await onAdd({ ...event, kind });
