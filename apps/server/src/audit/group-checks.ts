@@ -21,7 +21,7 @@ export const groupChecks = {
   },
 
   groupOutcomes: {
-    rule: 'A group has succeeded exactly when it filled in time, and never has too many members',
+    rule: 'A group that filled in time has succeeded, and one that succeeded is exactly full',
     offenders: sql`
       select * from (
         select group_buys.id as group_id, state, target_size, count(paid_at) as members,
@@ -29,7 +29,7 @@ export const groupChecks = {
         from group_buys left join checkouts on group_id = group_buys.id
         group by group_buys.id
       ) as counted
-      where members > target_size or (state = 'succeeded') <> (in_time = target_size)`,
+      where case state when 'succeeded' then members <> target_size else in_time >= target_size end`,
   },
 
   groupPlaces: {

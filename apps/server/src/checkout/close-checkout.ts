@@ -10,7 +10,7 @@ import type { LockedCheckout } from './lock-checkout';
 export async function closeAsPaid(work: Work, checkout: LockedCheckout): Promise<void> {
   await endCheckouts(work, [checkout], 'paidAt');
   if (checkout.group) await seatMember(work, checkout.group, checkout.id);
-  else await payOrders(work, await lockOrders(work.db, { checkoutId: checkout.id }));
+  else await payOrders(work, { checkoutId: checkout.id });
 }
 
 /** Ends an unpaid checkout without money, and frees what it held. */

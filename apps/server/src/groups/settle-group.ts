@@ -4,7 +4,6 @@ import type { NoticeKind } from '@huoyuan/domain/notices';
 import { endCheckouts } from '../checkout/end-checkouts';
 import { addNotices } from '../inbox/add-notices';
 import type { Work } from '../kernel/work';
-import { lockOrders } from '../order-state/lock-orders';
 import type { NewOrder } from '../order-state/new-order';
 import { payOrders } from '../order-state/pay-orders';
 import { placeOrders } from '../order-state/place-orders';
@@ -41,7 +40,7 @@ export async function settleGroup(work: Work, group: GroupRow): Promise<void> {
 /** Each order takes over the unit that its place reserved. Dispatch hours start now. */
 async function orderForMembers(work: Work, sales: NewOrder[]): Promise<void> {
   await placeOrders(work, sales);
-  await payOrders(work, await lockOrders(work.db, { ids: idsOf(sales) }));
+  await payOrders(work, { ids: idsOf(sales) });
 }
 
 function refundMembers(work: Work, sales: NewOrder[]): Promise<void> {

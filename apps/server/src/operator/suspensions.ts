@@ -55,9 +55,10 @@ async function markShop(
 }
 
 async function closeShop(work: Work, merchantId: string): Promise<string> {
+  // Groups first, as in a payment, which holds its group while it waits for the shop.
+  await expireShopGroups(work, merchantId);
   const shopName = await markShop(work, merchantId, work.now);
   await cutStream(work, { merchantId });
-  await expireShopGroups(work, merchantId);
   const refunded = await cancelShopOrders(work, merchantId);
   const onSale = await work.db
     .selectFrom('products')

@@ -1,5 +1,4 @@
-import { idsOf } from '@huoyuan/domain/collections';
-import { awaitsShipping, type CancelReason, type OrderActor } from '@huoyuan/domain/order-states';
+import type { CancelReason, OrderActor } from '@huoyuan/domain/order-states';
 import type { Work } from '../kernel/work';
 import { refundOrders } from '../refunds/owe-refunds';
 import { settleStock } from '../stock/move-stock';
@@ -37,18 +36,10 @@ export async function cancelOrders(
 
 /**
  * Refunds the unshipped orders of a shop that this transaction has suspended, and returns how many.
- * Its unpaid orders are locked too: a payment in flight then either lands first and is refunded
- * here, or waits and finds the shop suspended.
+ * No more can become paid meanwhile, because `payOrders` waits for the shop's lock.
  */
-export async function cancelShopOrders(work: Work, merchantId: string): Promise<number> {
-  const live = await work.db
-    .selectFrom('orders')
-    .select('id')
-    .where('merchantId', '=', merchantId)
-    .where('state', 'in', ['pending_payment', 'paid', 'accepted'])
-    .execute();
-  const orders = await lockOrders(work.db, { ids: idsOf(live) });
-  const unshipped = orders.filter((order) => awaitsShipping(order.state));
+export async function cancelShopOrders(work: Work, sellerId: string): Promise<number> {
+  const unshipped = await lockOrders(work.db, { sellerId, states: ['paid', 'accepted'] });
   await cancelOrders(work, unshipped, 'shop_suspended');
   return unshipped.length;
 }

@@ -1,15 +1,18 @@
-import { idsOf, unique } from '@huoyuan/domain/collections';
 import { after, HOUR } from '@huoyuan/domain/time';
+import type { Tx } from '../database/database';
 import { anyOf } from '../database/rows';
 import type { Work } from '../kernel/work';
 import { cancelOrders } from './cancel-orders';
-import type { LockedOrder } from './lock-orders';
+import { lockOrders } from './lock-orders';
 import { moveOrders } from './move-orders';
 import { tellMerchants } from './order-effects';
 
+type Which = { checkoutId: string } | { ids: string[] };
+
 /** Starts the dispatch clock. An order whose shop was suspended meanwhile is refunded at once. */
-export async function payOrders(work: Work, orders: LockedOrder[]): Promise<void> {
-  const paid = await moveOrders(work, orders, {
+export async function payOrders(work: Work, which: Which): Promise<void> {
+  const suspendedShops = await holdShops(work.db, which);
+  const paid = await moveOrders(work, await lockOrders(work.db, which), {
     to: 'paid',
     by: 'system',
     changes: ({ dispatchHours }) => ({
@@ -19,12 +22,25 @@ export async function payOrders(work: Work, orders: LockedOrder[]): Promise<void
   });
   await tellMerchants(work, 'order_new', paid);
 
-  const suspendedShops = await work.db
-    .selectFrom('merchants')
-    .select('id')
-    .where('id', '=', anyOf(unique(paid.map((order) => order.merchantId))))
-    .where('suspendedAt', 'is not', null)
-    .execute();
-  const stranded = paid.filter((order) => idsOf(suspendedShops).includes(order.merchantId));
+  const stranded = paid.filter((order) => suspendedShops.includes(order.merchantId));
   await cancelOrders(work, stranded, 'shop_suspended');
+}
+
+/**
+ * Gives those of the orders' shops that are suspended. Shops are locked after a group or checkout
+ * and before any order, so a suspension either is seen here or waits and finds the orders paid.
+ */
+async function holdShops(db: Tx, which: Which): Promise<string[]> {
+  const sellers = db
+    .selectFrom('orders')
+    .select('merchantId')
+    .where((row) => ('ids' in which ? row('id', '=', anyOf(which.ids)) : row.and(which)));
+  const shops = await db
+    .selectFrom('merchants')
+    .select(['id', 'suspendedAt'])
+    .where('id', 'in', sellers)
+    .orderBy('id')
+    .forShare()
+    .execute();
+  return shops.flatMap(({ id, suspendedAt }) => (suspendedAt ? id : []));
 }

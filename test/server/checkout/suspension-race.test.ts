@@ -1,0 +1,34 @@
+import { transact } from '@huoyuan/server/kernel/work';
+import { suspendShop } from '@huoyuan/server/operator/suspensions';
+import { expect, test, vi } from 'vitest';
+import { checkOut, pay } from '../../../dev/server/shopping';
+import { newSale } from '../../actors/checkout';
+import { ordersOf } from '../../support/books';
+import { worldForFile } from '../../support/world-for-file';
+
+const world = worldForFile();
+
+async function somebodyWaitsForALock() {
+  const { rowCount } = await world.services.pool.query(
+    `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+  );
+  return rowCount > 0;
+}
+
+test('an order that is both placed and paid while its shop is being suspended is refunded', async () => {
+  const { merchant, reseller, line } = await newSale(world);
+
+  const { checkoutId, total, payment } = await transact(world.services, async (work) => {
+    await suspendShop.run(work, [merchant.account.id]);
+    const checkout = await checkOut(reseller, [line]);
+    let isBooked = false;
+    const payment = pay(reseller, checkout.checkoutId).finally(() => (isBooked = true));
+    await vi.waitUntil(() => isBooked || somebodyWaitsForALock(), { timeout: 30_000 });
+    return { ...checkout, payment };
+  });
+  await payment;
+
+  expect(await ordersOf(world, checkoutId)).toMatchObject([
+    { state: 'cancelled', cancelReason: 'shop_suspended', refundTotal: total },
+  ]);
+});
