@@ -4,6 +4,7 @@ import { addRecipient, someAddress } from '../../actors/addresses';
 import { newSale, paidOrder, unpaidOrder } from '../../actors/checkout';
 import { draftProduct } from '../../actors/listing';
 import { cartInWords, listTeapot } from '../../actors/order-import';
+import { select } from '../../actors/selection';
 import { worldForFile } from '../../support/world-for-file';
 
 const world = worldForFile();
@@ -46,6 +47,21 @@ test('offers the products of her cart and those asked for, but no draft', async 
   const productIds = asked.map(({ id }) => id);
   const { products } = await reseller.call('getPasteContext', { productIds });
   expect(products.map(({ title }) => title)).toEqual(['景德镇陶瓷茶壶', '法式碎花连衣裙']);
+});
+
+test("matches the title that she gave a selected product, and not another reseller's", async () => {
+  const teapot = await listTeapot(await world.newMerchant());
+  const [reseller, other] = await Promise.all([world.newReseller(), world.newReseller()]);
+  await select(reseller, [teapot], { customTitle: '青花小壶' });
+  await select(other, [teapot]);
+  const source = { pasted: '收件人,电话,地址,商品\n李明,13800001234,杭州西湖区文三路1号,青花小壶' };
+  const itemsOf = async (actor) => (await actor.call('readOrderSheet', { source })).orders[0].items;
+
+  expect(await itemsOf(reseller)).toMatchObject([{ skuId: teapot.skus[0].id }]);
+  expect(await itemsOf(other)).toMatchObject([{ skuId: null }]);
+  expect((await reseller.call('getPasteContext', {})).products).toMatchObject([
+    { id: teapot.id, customTitle: '青花小壶' },
+  ]);
 });
 
 test('a cancelled order is no reason to warn of a repeat', async () => {

@@ -14,7 +14,7 @@ const ASKING = /(?:我?[想还再]?[要来买拍订]|发)$/;
 const ADDRESS_END =
   /(?:\d|[\d一二三四五六七八九十][号室楼栋幢层座组房]|单元|驿站|公司|小区|超市|门口)$/;
 const AWAITS_NUMBER = /(?:[路街巷弄道栋幢座楼层元厦区苑园]|block|tower|building|unit|zone|room) ?$/;
-const REFUSING = /(?:不要|不是|别发|没有|就.)$/;
+const REFUSING = /(?:不要|不是|不喜欢|除了|别发|没有|就.)$/;
 const PARTICLE = /[的款装]/;
 const REMARK = new RegExp(REMARK_OPENING, 'y');
 
@@ -23,7 +23,7 @@ const textBefore = (text: string, { start }: Span): string =>
   text.slice(Math.max(0, start - 9), start);
 
 /** A term that is rarely anything but goods: 红色, XL, 38码, 两件, an item code. */
-function isTelling(term: Term, text: string): boolean {
+export function isTelling(term: Term, text: string): boolean {
   const words = textOf(text, term);
   return term.kind === 'product' ? term.isTelling : words.length > 1 && /\D/.test(words);
 }

@@ -52,6 +52,9 @@ describe('for a chosen product', () => {
     ['\t红色\tM\t2', '红色M×2', ''],
     ['\n颜色：红色\n尺码：M\n数量：30', '红色M×30', ''],
     ['\n备注：红色L码2件，不要放价格单', '红色L×2', '不要放价格单'],
+    [' 红色M 俩', '红色M×2', ''],
+    [' 红色M 15号发', '红色M×1', '15号发'],
+    [' 红色M 身高165 下午5点后送', '红色M×1', '身高165 下午5点后送'],
     [' 红色M 加绒', '红色M×1', '加绒'],
     [' 红色M 没有红色就发蓝色', '红色M×1', '没有红色就发蓝色'],
     [' 红色 M 2件 L 1件', '红色M×2 红色L×1', ''],
@@ -77,6 +80,8 @@ describe('for a chosen product', () => {
     ['绿色M', ['红色M', '雾霾蓝M']],
     ['L码', ['红色L', '雾霾蓝L']],
     ['红色XL', ['红色S', '红色M', '红色L', '红色XXL']],
+    ['红色M 算了要蓝色吧', ['红色M', '雾霾蓝S', '雾霾蓝M', '雾霾蓝L', '雾霾蓝XXL']],
+    ['上次买的红色M小了，这次要L', ['红色M', '红色L']],
     ['红色M或者L', ['红色M', '红色L']],
     ['红色M 改成蓝色M', ['红色M', '雾霾蓝M']],
   ])('asks which variant %s is', (goods, skuCandidates) => {
@@ -91,6 +96,11 @@ describe('for a chosen product', () => {
     [' 红色M 128', '红色M×?'],
     ['旁3栋2012件 红色M', '红色M×?'],
     [' 红色M 不要了', '红色M×?'],
+    [' 红色M 2-3件', '红色M×?'],
+    [' 红色M 两三件', '红色M×?'],
+    [' 红色M 买二送一', '红色M×?'],
+    [' 红色M 帮我朋友也带一件', '红色M×?'],
+    [' 红色M 1件 衣架4个', '红色M×1 ?×?'],
   ])('asks how many %j is', (goods, items) => {
     expect(summary(only(`张三 ${REST}${goods}`).items)).toBe(items);
   });
@@ -103,6 +113,19 @@ describe('for a chosen product', () => {
       expect(summary(items)).toBe('雾霾蓝S×1');
     },
   );
+
+  test.each([
+    ['卫衣 红色M', true],
+    ['红色M的牛仔裤一条', true],
+    ['红色M 还有跑步鞋一双', true],
+    ['B205 红色M', true],
+    ['货号C331 红色M', true],
+    ['A102 红色M', false],
+    ['那条裙子 红色M', false],
+    ['碎花裙 红色M 周末送', false],
+  ])('whether %s names other goods: %s', (goods, expected) => {
+    expect(only(`张三 ${REST} ${goods}`).namesOtherGoods).toBe(expected);
+  });
 
   test('a name made of colours is not ordered', () => {
     const { recipient, items } = only(`蓝色S，黄红，${REST}`);
@@ -160,6 +183,8 @@ describe('among several products', () => {
     ['连衣裙红色M', '红色M×1'],
     [' 货号A102 红色 尺码M 数量2', '红色M×2'],
     [' 红色M 连衣裙 黑38 小白鞋', '红色M×1 黑色38×1'],
+    [' 连衣裙红M 坚果原味1kg 2盒', '红色M×1 原味1kg×2'],
+    [' 小白鞋 黑色37.5', '?×1'],
     [' 坚果 原味500g 两盒', '原味500g×2'],
   ])('reads %j', (goods, items) => {
     const order = only(`张三 ${REST}${goods}`, several);

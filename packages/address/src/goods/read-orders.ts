@@ -5,8 +5,16 @@ import type { Recipient } from '../recipient';
 import { normalise, type Spellings } from '../text/normalise';
 import { GAPS, type Token } from '../tokens/token';
 import { isChatter } from '../words/likeness';
+import {
+  CONDITIONAL,
+  COUNT_IN_DETAIL,
+  mayHoldCount,
+  namesOtherGoods,
+  UNDECIDED,
+  UNSURE_COUNT,
+} from './doubts';
 import { type GoodsItem, matchWish, offers } from './match-wish';
-import { JOINER } from './phrases';
+import { isTelling, JOINER } from './phrases';
 import type { IndexedProduct, ProductIndex } from './product-index';
 import { findTerms, type Term } from './terms';
 import { sortIntoWishes } from './wishes';
@@ -17,6 +25,8 @@ interface PastedOrder {
   /** At least one. */
   items: GoodsItem[];
   note: string;
+  /** It also names goods that are not among the products, so `items` may be for those. */
+  namesOtherGoods: boolean;
 }
 
 interface PastedOrders {
@@ -38,12 +48,10 @@ interface ReadToken {
 /** Above this, digits alone are as likely a price or a body weight as a count. */
 const MOST_BARE_COUNT = 10;
 const COUNT_LABEL = /(?:数量|件数|qty|quantity)[\]: ]{0,3}$/;
-/** A count that cannot be told from the address's last number: 3栋2012件, "100号 2". */
-const COUNT_IN_DETAIL = /\d件$|[号室],? \d$/;
-const CANCELLED = /不要了|取消|退掉/;
-const UNDECIDED = /或|还是|[改换][成为]/;
 
 const namesProduct = (term: Term): boolean => term.kind === 'product' && term.end - term.start > 2;
+
+const isName = (token: Token): boolean => token.kind === 'word' && token.asName >= 2;
 
 function coverAll(terms: readonly Term[], words: string): boolean {
   const gaps = terms.map((term, at) => words.slice(terms[at - 1]?.end ?? 0, term.start));
@@ -51,17 +59,21 @@ function coverAll(terms: readonly Term[], words: string): boolean {
   return terms.length > 0 && gaps.every((gap) => JOINER.test(gap.replace(/^我想?/, '')));
 }
 
-/** A stray word counts when it is all terms (蓝, 38, 2), or names a product outright. */
+/** A stray word counts when it is all terms (蓝, 38, 2), or names a product or a variant outright. */
 function readToken(token: Token, folded: string, index: ProductIndex): ReadToken {
   const words = folded.slice(token.start, token.end);
   const isCount = COUNT_LABEL.test(folded.slice(Math.max(0, token.start - 12), token.start));
-  const found = token.kind === 'goods' || token.kind === 'word' ? findTerms(words, index) : [];
+  const found = token.kind === 'place' ? [] : findTerms(words, index);
   const terms = found.map((term): Term =>
     isCount && term.kind === 'number' ? { ...term, kind: 'quantity', scope: 'item' } : term,
   );
-  if (coverAll(terms, words)) return { token, words, terms, isSpent: true };
-  const counts = (term: Term): boolean =>
-    token.kind === 'goods' ? term.kind !== 'number' : namesProduct(term);
+  if (token.kind !== 'remark' && coverAll(terms, words))
+    return { token, words, terms, isSpent: true };
+  const counts = (term: Term): boolean => {
+    if (token.kind === 'goods') return term.kind !== 'number';
+    if (term.kind !== 'choice') return token.kind === 'word' && namesProduct(term);
+    return isTelling(term, words) && !CONDITIONAL.test(words);
+  };
   return { token, words, terms: terms.filter(counts), isSpent: false };
 }
 
@@ -76,6 +88,10 @@ function noteTokens(read: readonly ReadToken[]): Token[] {
     return isNote && !isSpent ? [token] : [];
   });
 }
+
+/** Inside a sentence (算了要蓝色吧, 用黑色袋子装), a variant may be ordered or only mentioned. */
+const mentionsVariant = ({ token, terms, isSpent }: ReadToken): boolean =>
+  token.kind !== 'goods' && !isSpent && terms.some(({ kind }) => kind === 'choice');
 
 /** "M或者L" and "红色改成蓝色" are one item, and the reseller picks which. */
 function asOneQuestion(items: readonly GoodsItem[]): GoodsItem {
@@ -105,9 +121,18 @@ function readOrder(
     terms.filter((term) => term.kind === 'number' && (isCounted || term.count > MOST_BARE_COUNT)),
   );
   const wishes = sortIntoWishes(terms.filter((term) => !oddNumbers.has(term)));
+  const unread = read
+    .filter(({ token, isSpent }) => !isSpent && token.kind !== 'remark')
+    .map(({ words }) => words)
+    .join(' ');
+  const said = joinTokens(leftover, text).toLowerCase();
+  const mayBeCounted =
+    oddNumbers.size > 0 ||
+    COUNT_IN_DETAIL.test(recipient.detail) ||
+    read.some(({ token, words, isSpent }) => !isSpent && !isName(token) && mayHoldCount(words));
   for (const wish of wishes) {
-    if (oddNumbers.size > 0 || COUNT_IN_DETAIL.test(recipient.detail)) wish.quantity ??= null;
-    if (CANCELLED.test(recipient.leftover)) wish.quantity = null;
+    if (mayBeCounted) wish.quantity ??= null;
+    if (UNSURE_COUNT.test(said)) wish.quantity = null;
   }
 
   // A colour asked of a product that has none is for the merchant to read.
@@ -120,9 +145,9 @@ function readOrder(
   const rest = read.filter(({ token, isSpent }) => !isSpent && !note.includes(token));
 
   const items = wishes.map((wish) => matchWish(wish, unnamed));
-  const isUndecided = read.some(
-    ({ token, words }) => token.kind !== 'remark' && UNDECIDED.test(words),
-  );
+  const wavers = read.some(({ token, words }) => token.kind !== 'remark' && UNDECIDED.test(words));
+  const isUndecided =
+    (wavers && items.length > 1) || (unoffered.length === 0 && read.some(mentionsVariant));
   return {
     recipient: {
       ...recipient,
@@ -131,8 +156,13 @@ function readOrder(
         text,
       ),
     },
-    items: isUndecided && items.length > 1 ? [asOneQuestion(items)] : items,
+    items: isUndecided ? [asOneQuestion(items)] : items,
     note: joinTokens(note, text),
+    namesOtherGoods: namesOtherGoods(
+      unread,
+      recipient.detail,
+      wishes.flatMap(({ products }) => products ?? unnamed),
+    ),
   };
 }
 

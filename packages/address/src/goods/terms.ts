@@ -14,14 +14,14 @@ export type Term = Span & Sense;
 
 const COMMON_TERM = new RegExp(
   `(${COLOUR})|(${SIZE})|` +
-    `(各|一共|总共|共计?|合计)?(?:[x×*] ?(\\d{1,4})${UNIT}?(?!\\d)|(?<!\\d)(${COUNT}) ?${UNIT}(?!套))|` +
+    `(各|一共|总共|共计?|合计)?(?:(?:[x×*]|乘以?) ?(\\d{1,4})${UNIT}?(?!\\d)|(?<!\\d)(${COUNT}) ?${UNIT}(?!套)|(?<![我你他她咱们])([俩仨]))|` +
     '(各)?(?<!\\d)(\\d{1,3})(?!\\d)',
   'g',
 );
 const LONGEST_TITLE = 120;
 
 function commonTerm(match: RegExpExecArray): Term {
-  const [text, colour, size, scopeWord, times, counted, each, digits] = match;
+  const [text, colour, size, scopeWord, times, counted, spoken, each, digits] = match;
   const [start, end] = [match.index, match.index + text.length];
   if (colour ?? size) {
     return {
@@ -32,7 +32,7 @@ function commonTerm(match: RegExpExecArray): Term {
       stem: stemOf(text),
     };
   }
-  const count = parseCount(times ?? counted ?? digits ?? '');
+  const count = parseCount(times ?? counted ?? spoken ?? digits ?? '');
   if (digits && !each) return { start, end, kind: 'number', count };
   if ((scopeWord ?? each) === '各') return { start, end, kind: 'quantity', count, scope: 'each' };
   return { start, end, kind: 'quantity', count, scope: scopeWord ? 'total' : 'item' };

@@ -15,23 +15,31 @@ export const COLOUR = anyOf(`
   (?<![a-z])${anyOf([...ENGLISH_COLOURS.keys()].join(' '))}(?![a-z])`);
 
 export const SIZE = anyOf(`
-  (?<![a-z'])(?:[2-7]x[sl]|x{0,5}[sl]|m)(?:[码号]|(?![a-wyz]|x(?!\\s?\\d))) 均码 \\d{2,3}(?:\\.5)?码 (?:加大|[大中小])[码号]`);
+  (?<![a-z'])(?:[2-7]x[sl]|x{0,5}[sl]|m)(?:[码号]|(?![a-wyz]|x(?!\\s?\\d))) 均码 \\d{2,3}(?:\\.5)?码 (?<!\\d)[34]\\d\\.5(?![\\d元]) (?:加大|[大中小])[码号]`);
 
 export const COUNT =
   '(?:\\d{1,4}|[一二两三四五六七八九]?十[一二三四五六七八九]?|[一二两俩三四五六七八九])';
 export const UNIT = '(?:[件个套双条箱盒包瓶袋份只台罐支把顶张对副本提]|(?:pcs?|pieces?)(?![a-z]))';
 
+/** The characters that end the names of common goods, and the names that end otherwise. */
+export const GOODS_NOUN = '[裙裤衣衫鞋靴袜帽恤袄巾杯壶毯伞]';
+export const GOODS_WORD = anyOf(`
+  外套 羽绒服 [棉西]服 [西套]装 马甲 背心 夹克 吊带 文胸 (?:手提|[单双]肩|挎|[背书钱包])包 [皮腰]带
+  项链 手[链镯表套] 耳[环钉] 面[膜霜] 口红 香水 四件套 被子 枕头`);
+
 export function parseCount(count: string): number {
   if (/^\d/.test(count)) return Number(count);
   const digit = (character = ''): number =>
-    character ? '一二三四五六七八九'.indexOf(character.replace(/[两俩]/, '二')) + 1 : 0;
+    character
+      ? '一二三四五六七八九'.indexOf(character.replace(/[两俩]/, '二').replace('仨', '三')) + 1
+      : 0;
   const [tens, ones] = count.split('十');
   return ones === undefined ? digit(tens) : 10 * (digit(tens) || 1) + digit(ones);
 }
 
 /** One spelling for a folded variant value: 红色, 红 and red agree, as do XXL码 and 2XL. */
 export function stemOf(value: string): string {
-  const bare = value.replace(/(?<=.) ?[([].*$/, '').replace(/(?<=.)[色码号]$/, '');
+  const bare = value.replace(/(?<=.) ?[([].*$/, '').replace(/(?<=.)[色码号]$|(?<=\d.+)装$/, '');
   return ENGLISH_COLOURS.get(bare) ?? bare.replace(/^x{2,}(?=[sl]$)/, (xs) => `${xs.length}x`);
 }
 

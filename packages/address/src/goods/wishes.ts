@@ -47,8 +47,9 @@ function isUnclear(wishes: readonly Wish[], total: number | undefined): boolean 
   if (total !== undefined)
     return total !== wishes.reduce((sum, wish) => sum + (wish.quantity ?? 1), 0);
   // "红色M 蓝色L 2件" may be two in all, two of each, or two of the last.
-  const counted = wishes.filter(({ quantity }) => quantity !== undefined);
-  return wishes.length > 1 && counted[0] === wishes.at(-1) && counted[0]?.quantity !== 1;
+  const counted = wishes.find(({ quantity }) => quantity !== undefined);
+  const isOnlyLastCounted = wishes.length > 1 && counted === wishes.at(-1);
+  return isOnlyLastCounted && counted?.quantity !== 1 && !counted?.products;
 }
 
 export function sortIntoWishes(terms: readonly Term[]): Wish[] {
@@ -68,8 +69,10 @@ export function sortIntoWishes(terms: readonly Term[]): Wish[] {
   if (wishes.length === 1) wish.quantity ??= total;
   const unclear = isUnclear(wishes, total);
   wishes.forEach((each, at) => {
+    // In "茶壶1个 盖子4个", nothing that is known says what the four are.
+    const isBareCount = at > 0 && !each.products && each.choices.length === 0;
     each.products ??= wishes[at - 1]?.products ?? null;
-    if (unclear || each.quantity === 0) each.quantity = null;
+    if (unclear || isBareCount || each.quantity === 0) each.quantity = null;
   });
   return wishes;
 }

@@ -11,16 +11,23 @@ type Choice = Partial<Sku['attrs']>;
 interface VariantPickerProps {
   skus: Sku[];
   skuId: string | undefined;
+  /** Without a SKU, the options that these agree on start chosen. */
+  likely?: Sku[];
   /** Gets `undefined` while an option is still open. */
   onChange: (skuId: string | undefined) => void;
 }
 
 /** A row of chips for each option, such as colour and size. What is sold out is dimmed. */
-export function VariantPicker({ skus, skuId, onChange }: VariantPickerProps): ReactNode {
+export function VariantPicker({
+  skus,
+  skuId,
+  likely = skus,
+  onChange,
+}: VariantPickerProps): ReactNode {
   const names = unique(skus.flatMap((sku) => Object.keys(sku.attrs)));
   const valuesOf = (name: string): string[] => unique(skus.flatMap((sku) => sku.attrs[name] ?? []));
   const [choice, setChoice] = useState<Choice>(
-    () => skus.find((sku) => sku.id === skuId)?.attrs ?? sharedBy(skus),
+    () => skus.find((sku) => sku.id === skuId)?.attrs ?? sharedBy(likely),
   );
 
   function toggle(name: string, value: string): void {

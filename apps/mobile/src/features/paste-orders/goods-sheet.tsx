@@ -18,7 +18,7 @@ import { addressStrings } from '../addresses/strings';
 import { VariantPicker } from '../cart/variant-picker';
 import type { OrderRow } from './order-list-store';
 import { ProductSheet } from './product-sheet';
-import { itemOf, withItem } from './read-goods';
+import { isCandidate, itemOf, withItem } from './read-goods';
 import { type Shelf, shortTitle } from './shelf';
 import { pasteStrings } from './strings';
 
@@ -113,6 +113,7 @@ function ItemEditor({ item, shelf, onChange, onRemove }: ItemEditorProps): React
           key={product.id}
           skus={product.skus}
           skuId={item.skuId ?? undefined}
+          likely={product.skus.filter((sku) => isCandidate(item, sku))}
           onChange={(skuId) => onChange({ skuId: skuId ?? null })}
         />
       )}

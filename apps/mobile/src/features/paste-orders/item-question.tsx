@@ -10,7 +10,7 @@ import { Question } from '../addresses/draft-card';
 import { addressStrings } from '../addresses/strings';
 import type { OrderRow } from './order-list-store';
 import { ProductSheet } from './product-sheet';
-import { withItem, withProduct } from './read-goods';
+import { isCandidate, withItem, withProduct } from './read-goods';
 import type { ItemDoubt } from './review';
 import { type Shelf, shortTitle } from './shelf';
 import { pasteStrings } from './strings';
@@ -39,8 +39,6 @@ export function ItemQuestion(props: ItemQuestionProps): ReactNode {
   const product = shelf.product(item.productId);
   const goods = shelf.sku(item.skuId)?.variant || (product ? shortTitle(product) : '');
 
-  const isCandidate = ({ id }: { id: string }): boolean =>
-    item.candidates.length === 0 || item.candidates.includes(id);
   const setProduct = (picked: Orderable): void =>
     onAnswer((rows) => withProduct(rows, picked, (_, at) => at === position));
   const set = (changes: Partial<ItemDraft>): void =>
@@ -48,13 +46,15 @@ export function ItemQuestion(props: ItemQuestionProps): ReactNode {
 
   function likelyAnswers(): { label: string; onPress: () => void }[] {
     if (!product) {
-      const likely = shelf.products.filter(isCandidate).slice(0, MOST_PRODUCTS);
+      const likely = shelf.products
+        .filter((each) => isCandidate(item, each))
+        .slice(0, MOST_PRODUCTS);
       return likely.map((each) => ({ label: shortTitle(each), onPress: () => setProduct(each) }));
     }
     if (doubt === 'quantity') {
       return USUAL_QUANTITIES.map((qty) => ({ label: `× ${qty}`, onPress: () => set({ qty }) }));
     }
-    const skus = product.skus.filter((sku) => sku.stock > 0 && isCandidate(sku));
+    const skus = product.skus.filter((sku) => sku.stock > 0 && isCandidate(item, sku));
     if (doubt === 'soldOut' || skus.length > MAX_GOODS_CANDIDATES) return [];
     return skus.map(({ id, variant }) => ({
       label: variant || t.onlyKind,

@@ -23,16 +23,26 @@ function itemsInDispute(message: string, all: ProductIndex, chosenId: string): I
   return items.map(({ qty }) => ({ productId: null, skuId: null, qty, candidates }));
 }
 
+/** Asks whether an item is for the product that it was read as. */
+function withProductInDoubt(item: ItemDraft): ItemDraft {
+  const { productId, qty } = item;
+  return productId ? { productId: null, skuId: null, qty, candidates: [productId] } : item;
+}
+
 export function readPastedOrders(text: string, products: Orderable[], chosen?: Orderable): Reading {
   const all = indexOrderables(products);
   const narrowed = products.length > 1 ? chosen : undefined;
   const { orders, unread } = readOrders(text, narrowed ? indexOrderables([narrowed]) : all);
-  const drafts = orders.map(({ recipient, items, note }) => ({
-    recipient: recognisedDraft(recipient),
-    items: (narrowed && itemsInDispute(recipient.source, all, narrowed.id)) ?? items.map(itemDraft),
-    note,
-    sheet: null,
-  }));
+  const drafts = orders.map(({ recipient, items, note, namesOtherGoods }) => {
+    const disputed = narrowed && itemsInDispute(recipient.source, all, narrowed.id);
+    const read = items.map(itemDraft);
+    return {
+      recipient: recognisedDraft(recipient),
+      items: disputed ?? (namesOtherGoods ? read.map(withProductInDoubt) : read),
+      note,
+      sheet: null,
+    };
+  });
   return { orders: drafts, unread };
 }
 
@@ -66,6 +76,11 @@ export function withProduct(
     );
     return { ...row, items };
   });
+}
+
+/** Whether an unclear item could be this product or SKU. */
+export function isCandidate({ candidates }: ItemDraft, { id }: { id: string }): boolean {
+  return candidates.length === 0 || candidates.includes(id);
 }
 
 export function withItem(row: OrderRow, position: number, changes: Partial<ItemDraft>): OrderRow {
