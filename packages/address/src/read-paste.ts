@@ -1,3 +1,4 @@
+import { joinCorrections } from './fields/corrections';
 import { DITTO } from './fields/detail';
 import { type Person, readPerson } from './fields/read-person';
 import type { ProductIndex } from './goods/product-index';
@@ -42,7 +43,8 @@ function withDitto(person: Person, before: Person | undefined): Person {
 export function readPaste(paste: string, products: ProductIndex | null): ReadPaste {
   const tooLong = paste.length > MAX_PASTE_LENGTH;
   const text = normalise(tooLong ? '' : paste);
-  const groups = groupByPerson(tokenise(text.folded, products), text.folded);
+  const tokens = tokenise(text.folded, products);
+  const groups = joinCorrections(groupByPerson(tokens, text.folded), text.folded);
   // A bracket that opens a group's first token goes with that group.
   const starts = groups.map(([first], index) => {
     const start = first && index > 0 ? first.start : 0;

@@ -55,6 +55,10 @@ test.each([
   `糖糖:\n张三\n\n糖糖:\n${PHONE}\n\n糖糖:\n${ADDRESS}`,
   `张三 ${PHONE} 文三路100号 西湖区 杭州市 浙江省`,
   `浙江省杭州市 张三 ${PHONE} 西湖区文三路100号`,
+  `姓名(Name)：张三 电话/Tel：${PHONE} 地址（必填）：${ADDRESS}`,
+  `姓：张 名：三 手机：${PHONE} 地址：${ADDRESS}`,
+  `收件人写我老公 张三 ${PHONE} ${ADDRESS}[偷笑] @小美`,
+  `地址改一下 ${ADDRESS} 张三 ${PHONE}`,
 ])('reads the layout of %j', (paste) => {
   expect(only(paste)).toMatchObject(ZHANG);
 });
@@ -122,6 +126,8 @@ describe('names', () => {
     '迪丽热巴',
     '爱吃草莓的喵',
     'Amy Wang',
+    'David 李',
+    '才让卓玛',
     '王*明',
     '陳小明',
   ])('reads %s', (name) => {
@@ -143,11 +149,54 @@ describe('names', () => {
     });
   });
 
+  test.each(['新号码', '生日礼物', '稍等', '不好意思', '补发'])('%s is nobody', (talk) => {
+    expect(only(`${talk} ${PHONE} ${ADDRESS}`).missing).toEqual(['name']);
+  });
+
+  test('only offers a nickname that reads as talk', () => {
+    expect(only(`不吃香菜 ${PHONE} ${ADDRESS}`)).toMatchObject({
+      name: '',
+      candidates: { name: ['不吃香菜'] },
+    });
+  });
+
   test('offers two equally likely names', () => {
     expect(only(`张三 ${PHONE} 李四 ${ADDRESS}`)).toMatchObject({
       missing: ['name'],
       candidates: { name: ['张三', '李四'] },
     });
+  });
+});
+
+describe('corrections', () => {
+  const OTHER = '15900002211';
+
+  test.each([
+    `张三 ${PHONE} ${ADDRESS}\n\n电话写错了 是159 0000 2211`,
+    `张三 旧号${PHONE}不用了 新号${OTHER} ${ADDRESS}`,
+  ])('asks which phone %j means', (paste) => {
+    expect(only(paste)).toMatchObject({
+      missing: ['phone'],
+      candidates: { phone: [OTHER, PHONE] },
+    });
+  });
+
+  test('a new address replaces the old one, which is shown', () => {
+    const recipient = only(`张三 ${PHONE} 宁波市海曙区中山西路5号\n\n改寄${ADDRESS}`);
+    expect(recipient).toMatchObject(ZHANG);
+    expect(recipient.leftover).toContain('宁波市海曙区中山西路5号');
+  });
+
+  test('a new room number leaves the detail to be filled in', () => {
+    const recipient = only(`糖糖 10:21\n张三 ${PHONE} ${ADDRESS}201\n糖糖 10:25\n门牌写错了 是302`);
+    expect(recipient.missing).toEqual(['detail']);
+    expect(recipient.leftover).toBe('文三路100号201 门牌写错了 是302');
+  });
+
+  test("leaves alone a change of goods, and the next person's address", () => {
+    expect(only(`张三 ${PHONE} ${ADDRESS} 红色改成蓝色`)).toMatchObject(ZHANG);
+    const paste = `张三 ${PHONE} ${ADDRESS}\n换个地址 李四 ${OTHER} 宁波市海曙区中山西路5号`;
+    expect(recognise(paste).recipients).toMatchObject([ZHANG, { name: '李四', missing: [] }]);
   });
 });
 

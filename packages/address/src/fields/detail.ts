@@ -1,6 +1,6 @@
 import type { Spellings } from '../text/normalise';
 import { GAPS, isLabel, type Token, type TokenOf } from '../tokens/token';
-import { isChatter, isMerchandise } from '../words/likeness';
+import { isChatter, isMerchandise, readsAsTalk } from '../words/likeness';
 
 /** Written in place of an address that is the same as the one before. */
 export const DITTO = '同上';
@@ -27,14 +27,22 @@ function carriesOn(word: TokenOf<'word'>, text: string, opensDetail: boolean): b
   if (word.asDetail < 2 && isChatter(text)) return false;
   if (opensDetail) return true;
   if (word.gap >= GAPS.stop) return word.asDetail > 0;
-  return word.asName < 3 && !isMerchandise(text);
+  return word.asName < 3 && !isMerchandise(text) && !(text.length === 1 && readsAsTalk(text));
+}
+
+/** Whether a word only leads up to the address (地址改一下 杭州市…) or to goods (上次买的红色M). */
+function leadsElsewhere(index: number, tokens: readonly Token[], hasNumber: boolean): boolean {
+  const [word, next] = tokens.slice(index, index + 2);
+  if (word?.gap !== GAPS.none) return hasNumber && next?.kind === 'goods' && next.gap === GAPS.none;
+  const firstPlace = tokens.findIndex(({ kind }) => kind === 'place');
+  return isLabel(tokens[index - 1], 'address') && firstPlace > index;
 }
 
 /** The tokens of the detail: what follows the region, and whatever else can only be an address. */
 export function chooseDetail(
   tokens: readonly Token[],
   places: readonly Token[],
-  name: Token | null,
+  name: readonly Token[],
   folded: string,
 ): Token[] {
   const detail: Token[] = [];
@@ -44,15 +52,17 @@ export function chooseDetail(
       isInAddress = true;
       return;
     }
-    if (token.kind === 'word' && token !== name) {
+    if (token.kind === 'word' && !name.includes(token)) {
       const text = folded.slice(token.start, token.end);
       const opensDetail = detail.length === 0 || isLabel(tokens[index - 1], 'address');
       // Once the house has its number, a small one in a column or on a line of its own counts goods.
       const hasNumber = detail.some((part) => part.kind === 'word' && part.hasDigit);
       const isCount = hasNumber && token.gap >= GAPS.stop && /^\d\d?$/.test(text);
       const isPartOfOther = token.gap === GAPS.none && tokens[index - 1]?.kind === 'place';
+      const isTalk =
+        (token.asDetail === 0 || text.endsWith('的')) && leadsElsewhere(index, tokens, hasNumber);
       isInAddress = isInAddress
-        ? (carriesOn(token, text, opensDetail) && !isCount && text !== DITTO) ||
+        ? (carriesOn(token, text, opensDetail) && !isCount && !isTalk && text !== DITTO) ||
           isInsideAddress(index, tokens)
         : token.asDetail === 2 && !isPartOfOther && !isChatter(text);
     } else isInAddress &&= token.kind === 'place' && token.gap < GAPS.line;

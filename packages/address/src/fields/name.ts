@@ -1,12 +1,12 @@
 import type { Span, Spellings } from '../text/normalise';
 import { GAPS, isLabel, isPhoneLike, type Token, type TokenOf } from '../tokens/token';
 import { RECEIVES } from '../words/attached-names';
-import { isChatter, NAME_LENGTH, nameLikeness } from '../words/likeness';
+import { isChatter, NAME_LENGTH, nameLikeness, readsAsTalk } from '../words/likeness';
 import { isDetail, isInsideAddress } from './detail';
 
 interface ChosenName {
   name: string;
-  token: Token | null;
+  tokens: Token[];
   candidates: string[];
 }
 
@@ -24,9 +24,11 @@ const ENOUGH = 1.3;
 /** Two words closer than this are equally likely, and the reseller is asked. */
 const CLEAR_LEAD = 0.45;
 
+const closeUp = (name: string): string => name.replace(/(?<=[\u3400-\u9fff]) +/g, '');
+
 /** A shop or a firm is the recipient when the phone alone parts it from a complete address. */
 function standsInForName(word: Token, tokens: readonly Token[], text: string): boolean {
-  if (/\d/.test(text) || isChatter(text)) return false;
+  if (/\d/.test(text) || isChatter(text) || readsAsTalk(text)) return false;
   const [first, phone, place, detail] = tokens.filter(
     ({ kind }) => kind !== 'label' && kind !== 'bullet',
   );
@@ -35,7 +37,10 @@ function standsInForName(word: Token, tokens: readonly Token[], text: string): b
 
 function scoreWord(word: TokenOf<'word'>, tokens: readonly Token[], text: string): number {
   const label = tokens[tokens.indexOf(word) - 1];
-  if (isLabel(label, 'name')) return EVIDENCE.labelled + word.asName;
+  // In "收件人写我老公 赵国强" the label is followed by who it is, and only then by the name.
+  const next = tokens[tokens.indexOf(word) + 1];
+  const introduces = isChatter(text) && next?.kind === 'word' && next.asName >= 2.5;
+  if (isLabel(label, 'name') && !introduces) return EVIDENCE.labelled + word.asName;
   if (word.asName < 0.5) return standsInForName(word, tokens, text) ? ENOUGH : word.asName;
 
   const fields = tokens.filter(({ kind }) => kind !== 'label' && kind !== 'extension');
@@ -67,7 +72,20 @@ function scoreSpeaker({ isTimed }: TokenOf<'speaker'>, text: string): number {
   return likeness >= 2.5 && !isTimed ? ENOUGH : Math.min(likeness, 0.5);
 }
 
+/** A form may ask for the two halves apart: "姓:张 名:三", "First name: Lei, Last name: Feng". */
+function nameInHalves(tokens: readonly Token[], plain: string): ChosenName | null {
+  const halves = tokens.filter(
+    ({ kind }, index) => kind === 'word' && isLabel(tokens[index - 1], 'halfName'),
+  );
+  if (halves.length !== 2) return null;
+  const words = halves.map(({ start, end }) => plain.slice(start, end));
+  return { name: closeUp(words.join(' ')), tokens: halves, candidates: [] };
+}
+
 export function chooseName(tokens: readonly Token[], { plain, folded }: Spellings): ChosenName {
+  const inHalves = nameInHalves(tokens, plain);
+  if (inHalves) return inHalves;
+
   const options: { token: Token; name: string; score: number }[] = [];
   for (const token of tokens) {
     if (token.kind !== 'word' && token.kind !== 'speaker') continue;
@@ -75,10 +93,7 @@ export function chooseName(tokens: readonly Token[], { plain, folded }: Spelling
     const text = folded.slice(start, end);
     const score =
       token.kind === 'word' ? scoreWord(token, tokens, text) : scoreSpeaker(token, text);
-    const name = plain
-      .slice(start, end)
-      .replace(RECEIVES, '')
-      .replace(/(?<=[\u3400-\u9fff]) +/g, '');
+    const name = closeUp(plain.slice(start, end).replace(RECEIVES, ''));
     const fits = name.length >= NAME_LENGTH.min && name.length <= NAME_LENGTH.max;
     if (score > 0 && fits) options.push({ token, name, score });
   }
@@ -86,7 +101,7 @@ export function chooseName(tokens: readonly Token[], { plain, folded }: Spelling
   const [best] = options.sort((a, b) => b.score - a.score);
   const rival = options.find(({ name, score }) => name !== best?.name && score >= 2);
   if (best && best.score >= ENOUGH && best.score - (rival?.score ?? 0) >= CLEAR_LEAD) {
-    return { name: best.name, token: best.token, candidates: [] };
+    return { name: best.name, tokens: [best.token], candidates: [] };
   }
-  return { name: '', token: null, candidates: [...new Set(options.map(({ name }) => name))] };
+  return { name: '', tokens: [], candidates: [...new Set(options.map(({ name }) => name))] };
 }

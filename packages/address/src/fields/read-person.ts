@@ -2,6 +2,7 @@ import type { Recipient, RecipientField } from '../recipient';
 import type { Spellings } from '../text/normalise';
 import { isLabel, isPhoneLike, ofKind, type Token } from '../tokens/token';
 import { isChatter } from '../words/likeness';
+import { findWithdrawn } from './corrections';
 import { chooseDetail, isDetail, joinTokens } from './detail';
 import { chooseName } from './name';
 import { choosePlace } from './place';
@@ -41,11 +42,15 @@ export function readPerson(
   text: Spellings,
   source: string,
 ): Person | null {
-  const { tokens, places, readings } = choosePlace(group);
+  const withdrawn = findWithdrawn(group, text.folded);
+  const { tokens, places, readings } = choosePlace(
+    group.filter((each) => !withdrawn.includes(each)),
+  );
+  const written = [...tokens, ...withdrawn].sort((a, b) => a.start - b.start);
   const named = chooseName(tokens, text);
-  if (!isAboutSomeone(tokens, named.name !== '', text.folded)) return null;
+  if (!isAboutSomeone(written, named.name !== '', text.folded)) return null;
 
-  const detailTokens = chooseDetail(tokens, places, named.token, text.folded);
+  const detailTokens = chooseDetail(tokens, places, named.tokens, text.folded);
   const detail = joinTokens(detailTokens, text);
   const region = readRegion(readings, detail);
 
@@ -60,10 +65,10 @@ export function readPerson(
 
   // A name with several readings (Taizhou) fills no level, and so is left over.
   const isPlaced = Object.values(region.names).some(Boolean);
-  const used = new Set([...(isPlaced ? places : []), ...detailTokens, named.token]);
+  const used = new Set([...(isPlaced ? places : []), ...detailTokens, ...named.tokens]);
   for (const token of dialled)
     if (!token.extension || token.extension === extension) used.add(token);
-  const unused = tokens.filter(
+  const unused = written.filter(
     (token) => !used.has(token) && token.kind !== 'label' && token.kind !== 'bullet',
   );
   const leftover = unused.filter(({ kind }) => TEXT_KINDS.includes(kind));
@@ -88,9 +93,13 @@ export function readPerson(
   return { recipient, leftover };
 }
 
-/** Mobile numbers that were given as something else, such as a WeChat id. */
+/** Mobile numbers that are in doubt, or were given as something else, such as a WeChat id. */
 function phoneCandidates(tokens: readonly Token[], folded: string): string[] {
-  return tokens.flatMap(
-    ({ start, end }) => folded.slice(start, end).match(/(?<!\d)1[3-9]\d{9}(?!\d)/g) ?? [],
+  const phones = tokens.flatMap((token) =>
+    token.kind === 'phone'
+      ? token.phone
+      : (folded.slice(token.start, token.end).match(/(?<!\d)1[3-9]\d{9}(?!\d)/g) ?? []),
   );
+  // A correction comes after what it corrects.
+  return [...new Set(phones.reverse())];
 }

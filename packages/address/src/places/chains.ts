@@ -8,7 +8,7 @@ import {
   type RegionNode,
 } from '../data/region-table';
 import type { Span } from '../text/normalise';
-import { anyOf, isBreak, matchAt } from '../text/patterns';
+import { anyOf, CLAIMED, isBreak, matchAt } from '../text/patterns';
 import { COMMON_SURNAMES, PINYIN_SURNAMES } from '../words/name-characters';
 import { chineseMentionsAt } from './chinese-mentions';
 import { hasRank, type Mention, WEIGHTS } from './mention';
@@ -39,7 +39,7 @@ const LONE_SURNAME = new RegExp(`(?:^|[^a-z ]) ?${anyOf(PINYIN_SURNAMES)} $`);
 
 const mentionsAt = (text: string, position: number): Mention[] => {
   const character = text.charAt(position);
-  if (character >= '\u3400') return chineseMentionsAt(text, position);
+  if (character >= '\u3400' && character !== CLAIMED) return chineseMentionsAt(text, position);
   return character >= 'a' && character <= 'z' ? romanisedMentionsAt(text, position) : [];
 };
 

@@ -2,7 +2,9 @@ import { anyOf, CLAIMED, HAN } from '../text/patterns';
 import type { Scanner } from './scanner';
 import type { LabelField } from './token';
 
-const CLOSE = ' ?\\d? ?[\\]"]? ?[:=]|\\]';
+/** Forms gloss their labels: 姓名(Name):, 电话/Tel:, 地址(必填):. */
+const GLOSS = '(?:\\((?:[a-z .]{2,16}|[必选]填|省市区)\\)|/ ?[a-z]{3,9})?';
+const CLOSE = ` ?\\d?${GLOSS} ?[\\]"]? ?[:=]|\\]`;
 const WORD_START = `(?<![a-z${HAN}])`;
 
 /**
@@ -11,7 +13,8 @@ const WORD_START = `(?<![a-z${HAN}])`;
  */
 function label(sure: string, common: string): RegExp {
   return new RegExp(
-    `${anyOf(sure)}(?:${CLOSE}|[是为](?![省市县])|写)?|` +
+    `(?:and )?my ${anyOf(common)} is\\b|` +
+      `${anyOf(sure)}(?:${CLOSE}|[是为](?![省市县])|就?[写填])?|` +
       `(?<![a-z])${anyOf(common)}(?:${CLOSE}|[是为.]?(?=${CLAIMED}))|` +
       `${WORD_START}${anyOf(common)}[是为.]?(?![^\\s,;|"])`,
     'g',
@@ -33,7 +36,7 @@ const LABELS: readonly [LabelField, RegExp][] = [
     'phone',
     label(
       `(?:${RECEIVING}|备用|虚拟|隐私)${PHONE} 手机号码? 电话号码`,
-      '(?:移动|固定)?电\\s{0,4}话 手\\s{0,4}机 座机 固话 微信 vx 号码 虚拟号 (?:mobile|cell|tele)?\\s?phone(?:\\s(?:number|no))? mobile tel mob',
+      '(?:移动|固定)?电\\s{0,4}话 手\\s{0,4}机 座机 固话 联系 有事打 微信 vx 号码 虚拟号 (?:mobile|cell|tele)?\\s?phone(?:\\s(?:number|no))? mobile tel mob',
     ),
   ],
   [
@@ -82,13 +85,19 @@ const OTHER_FACT = new RegExp(
 
 /** The parts of an address form. A place runs on through them. */
 const PART_LABEL = new RegExp(
-  `${WORD_START}(?:所在)?${anyOf('省份? 城?市 区/?县 县/?区 地区 区域? 县 街道 乡镇 详情 门牌号? province city district street')}"? ?:`,
+  `${WORD_START}(?:所在)?${anyOf('省份? 城?市 区/?县 县/?区 地区 区域? 县 街道 乡镇 详情 小区(?:名称)? (?:楼栋|楼号|单元|门牌|房间?){1,3}号? province city district street')}"? ?:`,
+  'g',
+);
+
+const HALF_NAME = new RegExp(
+  `${WORD_START}(?:(?:first|last|given|family) ?name|surname|姓氏?|名) ?:`,
   'g',
 );
 
 export function claimLabels(scanner: Scanner): void {
   scanner.claim(OTHER_FACT, { kind: 'aside' });
   scanner.claim(LABELS_IN_A_ROW, { kind: 'label', field: 'addressee' });
+  scanner.claim(HALF_NAME, { kind: 'label', field: 'halfName' });
   for (const [field, pattern] of LABELS) scanner.claim(pattern, { kind: 'label', field });
   scanner.claim(PART_LABEL, { kind: 'label', field: 'address' });
 }

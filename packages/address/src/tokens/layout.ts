@@ -18,8 +18,9 @@ const HEADERS = [
 ];
 const RULE =
   /^ {0,9}(?:[-=_*~]{3,80}[ \d/.年月日]{0,24}(?:-[\d ]{1,4}){0,2}[-=_*~]{0,80}|20\d\d[-/.年]\d\d?[-/.月]\d\d?日?) {0,9}$/gm;
+/** A picture, an emoticon by its name, or an @ for someone's attention. */
 const ATTACHMENT = new RegExp(
-  `\\[${anyOf('图片 语音 视频 表情 动画表情 文件 链接 红包 转账 位置 玫瑰 微笑 呲牙 愉快 抱拳 握手 爱心 捂脸 强 ok photo image')}\\]`,
+  `\\[${anyOf('图片 语音 视频 表情 动画表情 文件 链接 红包 转账 位置 玫瑰 微笑 呲牙 愉快 抱拳 握手 爱心 捂脸 强 ok photo image .{1,3}[笑哭] 害羞 可爱 亲亲 拥抱 合十 胜利 庆祝 加油 调皮 得意 旺柴 耶')}\\]|(?<!\\S)@[^\\s\\d,。]{1,16}(?!\\S)`,
   'g',
 );
 /** WeChat opens a 接龙 with a sample entry. */

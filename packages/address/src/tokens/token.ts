@@ -4,7 +4,8 @@ import type { Span } from '../text/normalise';
 /** What stands between a token and the one before it, from nothing to an empty line. */
 export const GAPS = { none: 0, space: 1, comma: 2, stop: 3, line: 4, blankLine: 5 } as const;
 
-export type LabelField = 'name' | 'addressee' | 'phone' | 'address' | 'note' | 'goods' | 'sender';
+export type LabelField =
+  'name' | 'halfName' | 'addressee' | 'phone' | 'address' | 'note' | 'goods' | 'sender';
 
 export type Meaning =
   | { kind: 'label'; field: LabelField }

@@ -11,9 +11,10 @@ const END = `(?![^${BREAKS}])`;
 const LATIN = "[a-z\\d#'./&()-]{1,40}";
 const WORD = new RegExp(
   [
-    // English keeps its spaces, and so does a name that is spaced out: 张 三.
+    // English keeps its spaces, and so does a name that is spaced out: 张 三, David 李.
     `(?=[\\d#./ -]{0,12}[a-z]{2})${LATIN}(?: ${LATIN}){1,30}${END}`,
     `[${COMMON_SURNAMES}] {1,3}[${HAN}](?: ?[${HAN}])?${END}`,
+    `[a-z]{3,12} [${COMMON_SURNAMES}]${END}`,
     `[^${BREAKS}]+(?: (?:先生|女士|小姐)${END})?(?: \\(?收\\)?${END})?`,
   ].join('|'),
   'g',

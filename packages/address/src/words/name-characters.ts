@@ -35,10 +35,14 @@ export const GIVEN_NAME_CHARACTERS =
   '渊湛溪滨漫炯熠猛献珺琰瑄璞甫皎盈盼祎禄秦穗竞笛筱粉绮绪翰育艾芊芹苹茵荃莺菡萃葵蓓蔓蝶行裕誉贺' +
   '赛轶通郁野钟锁闯雷霄霏霜韶飘';
 
+/** The verbs and particles that talk is made of, and nicknames seldom are. */
+export const TALK_CHARACTERS =
+  '不没有是要把被给就也都还再才又别请等发寄送打托联系补改换买看问说写用在到去找让跟帮转付退拿放取过刚先很太能会该些么啥哪咋你他她它们急';
+
 /** What Uyghur, Tibetan and Mongolian names are spelt with. */
 export const TRANSCRIPTION_CHARACTERS =
   '阿艾巴白拜布次措达德登迪顿多额尔格古哈汗合吉加江杰卡克库拉兰勒里力丽玛马买麦曼梅孟米姆木娜尼' +
-  '努帕平其琪曲热仁日如肉萨桑沙斯苏塔特提图吐娃旺乌西夏亚央依伊玉扎孜卓宗';
+  '努帕平其琪曲热仁日如肉萨桑沙斯苏塔特提图吐娃旺乌西夏亚央依伊玉扎孜卓宗才让央珠仓周旦增洛朗';
 
 export const PINYIN_SURNAMES = `
   wang li zhang liu chen yang huang zhao wu zhou xu sun ma zhu hu guo he gao lin luo zheng liang xie
