@@ -5,6 +5,7 @@ import { signInDemoUser } from './demo-users';
 import { loadGroups } from './groups';
 import { readOldNotices } from './inbox';
 import { loadCatalogue } from './listing';
+import { loadReturns } from './returns';
 import { loadSelection } from './selection';
 import { loadOrders } from './shipping';
 
@@ -14,6 +15,7 @@ export async function loadDemo(server: DevServer): Promise<void> {
   const { customers } = await loadAddresses(reseller);
   const products = await loadCatalogue(server);
   await loadOrders(server, reseller, products, customers);
+  await loadReturns(server, reseller, products);
   await loadGroups(server, products, customers);
   await loadSelection(reseller, products);
   await readOldNotices(reseller);

@@ -1,22 +1,16 @@
 import type { ReturnDetail } from '@huoyuan/contract/endpoints/returns';
 import { CARRIER_NAMES } from '@huoyuan/domain/carriers';
-import { formatAddress, type PostalAddress } from '@huoyuan/domain/postal-address';
-import Copy from 'lucide-react-native/icons/copy';
 import Package from 'lucide-react-native/icons/package';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Truck from 'lucide-react-native/icons/truck';
 import { type ReactNode, useState } from 'react';
-import { usePorts } from '../../../data/ports';
-import { formatPhone } from '../../../i18n/format';
 import { useLanguage } from '../../../i18n/language';
 import { useStrings } from '../../../i18n/strings';
 import { useNavigation } from '../../../navigation/use-navigation';
 import { Banner } from '../../../ui/banner';
 import { Card } from '../../../ui/card';
 import { IconButton } from '../../../ui/icon-button';
-import { Column, Row } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
-import { useToast } from '../../../ui/overlays';
 import { Text } from '../../../ui/text';
 import { useAccount } from '../../account/use-account';
 import { ParcelTimeline } from '../../logistics/parcel-timeline';
@@ -42,40 +36,6 @@ export function RequestCard({ request }: DetailProps): ReactNode {
       </ReturnSummary>
       {kind === 'refund' && exchangeVariant !== null && <Banner message={t.noStock} />}
       {rejectionReason !== null && <Banner tone="red" message={t.rejectedFor(rejectionReason)} />}
-    </Card>
-  );
-}
-
-interface AddressCardProps {
-  title: string;
-  address: PostalAddress;
-  children: ReactNode;
-}
-
-export function AddressCard({ title, address, children }: AddressCardProps): ReactNode {
-  const t = useStrings(detailStrings);
-  const { copied } = useStrings(shippingStrings);
-  const toast = useToast();
-  const { clipboard } = usePorts();
-  const phone = [address.phone, address.phoneExtension].filter(Boolean).join('-');
-
-  async function copy(): Promise<void> {
-    await clipboard.write(`${address.name} ${phone} ${formatAddress(address)}`);
-    toast(copied);
-  }
-
-  return (
-    <Card title={title}>
-      <Row>
-        <Column grow gap="none">
-          <Text>
-            {address.name} {formatPhone(phone)}
-          </Text>
-          <Text color="muted">{formatAddress(address)}</Text>
-        </Column>
-        <IconButton variant="muted" icon={Copy} label={t.copyAddress} onPress={copy} />
-      </Row>
-      {children}
     </Card>
   );
 }

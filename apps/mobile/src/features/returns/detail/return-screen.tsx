@@ -7,15 +7,17 @@ import { useStrings } from '../../../i18n/strings';
 import { useNavigation } from '../../../navigation/use-navigation';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
+import { Card } from '../../../ui/card';
 import { Screen } from '../../../ui/screen';
 import { logisticsStrings } from '../../logistics/strings';
+import { CopyableAddress } from '../../shipping/order/copyable-address';
 import { orderStrings } from '../../shipping/order/strings';
 import { TrackingEventSheet } from '../../shipping/order/tracking-event-sheet';
 import type { ReturnsRoutes } from '../routes';
 import { PrintButtons } from '../steps/print-buttons';
 import { nextSteps, StepButtons } from '../steps/step-buttons';
 import { useReturnMoved } from '../steps/use-return-actions';
-import { AddressCard, NumbersCard, ProgressCard, RequestCard } from './return-cards';
+import { NumbersCard, ProgressCard, RequestCard } from './return-cards';
 import { detailStrings } from './strings';
 
 /** One request, for either party. */
@@ -29,14 +31,16 @@ export function ReturnScreen({ returnId }: ReturnsRoutes['Return']): ReactNode {
           <>
             <RequestCard request={request} />
             {request.returnAddress && request.actions.sendBack === 'allowed' && (
-              <AddressCard title={t.returnAddress} address={request.returnAddress}>
+              <Card title={t.returnAddress}>
+                <CopyableAddress address={request.returnAddress} />
                 <Banner message={t.keepSecret} />
-              </AddressCard>
+              </Card>
             )}
             {request.actions.print === 'allowed' && (
-              <AddressCard title={t.exchangeAddress} address={request.recipient}>
+              <Card title={t.exchangeAddress}>
+                <CopyableAddress address={request.recipient} />
                 <PrintButtons returnId={returnId} />
-              </AddressCard>
+              </Card>
             )}
             <NumbersCard request={request} />
             <ProgressCard request={request} />
@@ -61,6 +65,7 @@ function ShareButton(parcel: { orderId: string; parcelId: string }): ReactNode {
 }
 
 function TrackButton({ returnId }: { returnId: string }): ReactNode {
+  const { deliverMessage } = useStrings(detailStrings);
   const { addEvent } = useStrings(orderStrings);
   const [open, setOpen] = useState(false);
   const close = (): void => setOpen(false);
@@ -74,6 +79,7 @@ function TrackButton({ returnId }: { returnId: string }): ReactNode {
       {open && (
         <TrackingEventSheet
           busy={add.busy}
+          deliverMessage={deliverMessage}
           onAdd={(event) => add.run({ returnId, ...event })}
           onClose={close}
         />

@@ -11,7 +11,6 @@ export const detailStrings = defineStrings({
     keepSecret:
       'This address reveals your supplier. Book the pickup yourself to keep it from your customer.',
     exchangeAddress: 'Send the exchange to',
-    copyAddress: 'Copy address',
     returnParcel: 'Return parcel',
     exchangeParcel: 'Exchange parcel',
     deliverMessage: 'Its number and tracking cannot be changed afterwards.',
@@ -28,7 +27,6 @@ export const detailStrings = defineStrings({
     returnAddress: '退货地址',
     keepSecret: '此地址会暴露货源。不想让顾客看到，可由你预约上门取件。',
     exchangeAddress: '换货寄往',
-    copyAddress: '复制地址',
     returnParcel: '退货快递',
     exchangeParcel: '换货快递',
     deliverMessage: '确认后不能再修改单号或添加物流动态。',

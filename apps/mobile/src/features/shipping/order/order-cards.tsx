@@ -1,23 +1,19 @@
 import type { Output } from '@huoyuan/contract/calls';
 import { CARRIER_NAMES } from '@huoyuan/domain/carriers';
 import { formatYuan } from '@huoyuan/domain/money';
-import { formatAddress } from '@huoyuan/domain/postal-address';
-import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
-import { usePorts } from '../../../data/ports';
-import { formatDateTime, formatPhone } from '../../../i18n/format';
+import { formatDateTime } from '../../../i18n/format';
 import { useLanguage } from '../../../i18n/language';
 import { useStrings } from '../../../i18n/strings';
 import { Banner } from '../../../ui/banner';
 import { Card } from '../../../ui/card';
-import { IconButton } from '../../../ui/icon-button';
 import { Column, Divider, Row } from '../../../ui/layout';
-import { useToast } from '../../../ui/overlays';
 import { Price } from '../../../ui/price';
 import { Text } from '../../../ui/text';
 import { ParcelTimeline } from '../../logistics/parcel-timeline';
 import { GoodsRow, OrderBadges } from '../order-parts';
 import { shippingStrings } from '../strings';
+import { CopyableAddress } from './copyable-address';
 import { CorrectButton } from './order-buttons';
 import { orderStrings } from './strings';
 
@@ -59,29 +55,9 @@ export function RecipientCard({
   order: { recipient, senderName, senderPhone },
 }: OrderProps): ReactNode {
   const t = useStrings(orderStrings);
-  const { copied } = useStrings(shippingStrings);
-  const toast = useToast();
-  const { clipboard } = usePorts();
-  const phone = [recipient.phone, recipient.phoneExtension]
-    .filter(Boolean)
-    .join(` ${t.extension} `);
-
-  async function copy(): Promise<void> {
-    await clipboard.write(`${recipient.name} ${phone} ${formatAddress(recipient)}`);
-    toast(copied);
-  }
-
   return (
     <Card>
-      <Row>
-        <Column grow gap="xs">
-          <Text bold>
-            {recipient.name} {formatPhone(phone)}
-          </Text>
-          <Text color="muted">{formatAddress(recipient)}</Text>
-        </Column>
-        <IconButton variant="muted" icon={Copy} label={t.copyAddress} onPress={copy} />
-      </Row>
+      <CopyableAddress address={recipient} />
       <Divider />
       <Column gap="none">
         <Text variant="caption">{t.sender(`${senderName} ${senderPhone}`)}</Text>
