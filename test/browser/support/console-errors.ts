@@ -8,8 +8,9 @@ export class ConsoleErrors {
   private readonly allowed = [...EXPECTED];
 
   watch(context: BrowserContext) {
+    // A DOMException comes with an empty stack.
     context.on('weberror', (thrown) =>
-      this.seen.push(thrown.error().stack ?? String(thrown.error())),
+      this.seen.push(thrown.error().stack || String(thrown.error())),
     );
     context.on('console', (line) => {
       if (line.type() === 'error') this.seen.push(`${line.text()} at ${line.location().url}`);
