@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Db } from '../database/database';
+import type { Db, Tx } from '../database/database';
 import { groupChecks } from './group-checks';
 import { moneyChecks } from './money-checks';
 import { orderChecks } from './order-checks';
@@ -21,18 +21,20 @@ export interface Finding {
 /** Runs every check on one snapshot. It locks no row, so it can run while the shop is open. */
 export function audit(db: Db): Promise<Finding[]> {
   const snapshot = db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only');
-  return snapshot.execute(async (tx) => {
-    const findings: Finding[] = [];
-    for (const [check, { rule, offenders }] of Object.entries(checks)) {
-      const { rows } = await sql<{ offender: object; count: number }>`
-        select to_json(offender) as offender, count(*) over () as count
-        from (${offenders}) as offender
-        limit ${MAX_ROWS_SHOWN}`.execute(tx);
-      const count = rows[0]?.count ?? 0;
-      findings.push({ check, rule, count, rows: rows.map(({ offender }) => offender) });
-    }
-    return findings;
-  });
+  return snapshot.execute(runChecks);
+}
+
+export async function runChecks(db: Tx): Promise<Finding[]> {
+  const findings: Finding[] = [];
+  for (const [check, { rule, offenders }] of Object.entries(checks)) {
+    const { rows } = await sql<{ offender: object; count: number }>`
+      select to_json(offender) as offender, count(*) over () as count
+      from (${offenders}) as offender
+      limit ${MAX_ROWS_SHOWN}`.execute(db);
+    const count = rows[0]?.count ?? 0;
+    findings.push({ check, rule, count, rows: rows.map(({ offender }) => offender) });
+  }
+  return findings;
 }
 
 export function isBroken({ count }: Finding): boolean {
