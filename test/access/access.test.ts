@@ -3,10 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { z } from 'zod';
 import { createVisitor } from '../../dev/server/actor';
 import { worldForFile } from '../support/world-for-file';
-import type { AccessCases } from './access-case';
-
-const caseFiles = import.meta.glob('./cases/*.ts', { eager: true, import: 'cases' });
-const cases: AccessCases = Object.assign({}, ...Object.values(caseFiles));
+import { cases } from './every-case';
 
 const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
 const world = worldForFile();
