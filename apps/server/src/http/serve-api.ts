@@ -15,6 +15,7 @@ import { runOnce } from '../kernel/idempotency';
 import { isRefusal, type Refusal, refuse } from '../kernel/refusal';
 import type { Services } from '../kernel/services';
 import { transact } from '../kernel/work';
+import { networkOf } from './network-of';
 import { invalidInput, sendRefusal } from './refusals';
 
 interface Api {
@@ -67,7 +68,7 @@ async function answer(api: Api, name: EndpointName, request: FastifyRequest): Pr
       return handle({ db, settings, tokens, now: clock.now() });
     }
     case 'action':
-      return handle({ ...services, ip: request.ip });
+      return handle({ ...services, ip: networkOf(request.ip) });
     case 'command': {
       // A key belongs to a user, so no command is public.
       if (!caller) return refuse('signedOut');
