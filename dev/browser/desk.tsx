@@ -1,5 +1,6 @@
 import { type ReactNode, useRef } from 'react';
 import { LANGUAGE_KEY, TOKEN_KEY } from '../../apps/mobile/src/features/account/storage-keys';
+import { CONSENT_KEY, NOTICE_VERSION } from '../../apps/mobile/src/features/privacy/consent';
 import { askServer } from './ask-server';
 import './desk.css';
 import { ServerControls } from './server-controls';
@@ -16,6 +17,7 @@ export function Desk(): ReactNode {
     const storage = createStorage('plain');
     const lastUsers = (await storage.keys()).filter((key) => key !== LANGUAGE_KEY);
     await Promise.all(lastUsers.map((key) => storage.remove(key)));
+    await storage.set(CONSENT_KEY, NOTICE_VERSION);
     await createStorage('secure').set(TOKEN_KEY, token);
     restart();
   }

@@ -6,12 +6,31 @@ import { type Ports, PortsContext } from './data/ports';
 import { LanguageSetting } from './features/account/language-setting';
 import { SessionStore } from './features/account/session-store';
 import { SessionContext } from './features/account/use-account';
+import { ConsentGate } from './features/privacy/consent-gate';
 import { IncomingLinks } from './navigation/links';
 import { ErrorBoundary } from './shell/error-boundary';
 import { SessionGate } from './shell/session-gate';
 
 /** The whole app. An entry point makes the ports once and hands them in. */
 export function App({ ports }: { ports: Ports }): ReactNode {
+  return (
+    <PortsContext value={ports}>
+      <SafeAreaProvider>
+        <StatusBar barStyle="dark-content" />
+        <LanguageSetting>
+          <ErrorBoundary>
+            <ConsentGate>
+              <ConnectedApp ports={ports} />
+            </ConsentGate>
+          </ErrorBoundary>
+        </LanguageSetting>
+      </SafeAreaProvider>
+    </PortsContext>
+  );
+}
+
+/** All that talks to the server. */
+function ConnectedApp({ ports }: { ports: Ports }): ReactNode {
   const [session] = useState(() => new SessionStore(ports));
   const [links] = useState(() => new IncomingLinks());
 
@@ -27,17 +46,8 @@ export function App({ ports }: { ports: Ports }): ReactNode {
   }, [ports, session]);
 
   return (
-    <PortsContext value={ports}>
-      <SessionContext value={session}>
-        <SafeAreaProvider>
-          <StatusBar barStyle="dark-content" />
-          <LanguageSetting>
-            <ErrorBoundary>
-              <SessionGate links={links} />
-            </ErrorBoundary>
-          </LanguageSetting>
-        </SafeAreaProvider>
-      </SessionContext>
-    </PortsContext>
+    <SessionContext value={session}>
+      <SessionGate links={links} />
+    </SessionContext>
   );
 }

@@ -4,6 +4,7 @@ import { serveDevRoutes } from '../../../dev/server/dev-routes';
 import type { ScratchOptions } from '../../../dev/server/scratch-server';
 import { startWorld, type World } from '../../support/world';
 import { ConsoleErrors } from './console-errors';
+import { preparePhone } from './prepare-phone';
 import { serveHost } from './serve-host';
 
 interface PhoneOptions {
@@ -12,6 +13,8 @@ interface PhoneOptions {
   height?: number;
   /** A `huoyuan://` link that starts the app. */
   link?: string;
+  /** Begins at the privacy notice. */
+  isFirstStart?: boolean;
 }
 
 interface Fixtures {
@@ -45,7 +48,8 @@ export const test = base.extend<Fixtures>({
     const host = await serveHost(world.url);
     const phones: BrowserContext[] = [];
 
-    await use(async (actor, { language = 'en', width = 390, height = 800, link } = {}) => {
+    await use(async (actor, options = {}) => {
+      const { language = 'en', width = 390, height = 800, link, isFirstStart } = options;
       const locale = language === 'zh' ? 'zh-CN' : 'en-US';
       const permissions = ['clipboard-read', 'clipboard-write'];
       const phone = await browser.newContext({ locale, permissions, viewport: { width, height } });
@@ -53,7 +57,7 @@ export const test = base.extend<Fixtures>({
       consoleErrors.watch(phone);
 
       const page = findingOnlyWhatIsVisible(await phone.newPage());
-      if (actor) await page.addInitScript(storeToken, actor.token);
+      if (!isFirstStart) await preparePhone(page, actor?.token);
       await page.goto(link ? `${host.url}?${new URLSearchParams({ link })}` : host.url);
       await page.getByRole('tab').or(page.getByRole('button')).first().waitFor();
       return page;
@@ -63,12 +67,6 @@ export const test = base.extend<Fixtures>({
     await host.close();
   },
 });
-
-/** Only at the first load, so that a reload is a restart of the app, also after a sign-out. */
-function storeToken(token: string) {
-  if (!sessionStorage.installed)
-    Object.assign(sessionStorage, { 'secure:token': token, installed: true });
-}
 
 /** Covered screens stay in the page. `getByRole` skips them, and this makes the others do so. */
 function findingOnlyWhatIsVisible(page: Page) {

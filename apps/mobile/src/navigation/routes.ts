@@ -11,6 +11,7 @@ import type { LiveRoutes } from '../features/live/routes';
 import type { LogisticsRoutes } from '../features/logistics/routes';
 import type { OrdersRoutes } from '../features/orders/routes';
 import type { PasteOrdersRoutes } from '../features/paste-orders/routes';
+import type { PrivacyRoutes } from '../features/privacy/routes';
 import type { ReportsRoutes } from '../features/reports/routes';
 import type { ReturnsRoutes } from '../features/returns/routes';
 import type { SelectionRoutes } from '../features/selection/routes';
@@ -31,6 +32,7 @@ export type Routes = AccountRoutes &
   LogisticsRoutes &
   OrdersRoutes &
   PasteOrdersRoutes &
+  PrivacyRoutes &
   ReportsRoutes &
   ReturnsRoutes &
   SelectionRoutes &

@@ -12,6 +12,7 @@ import { liveScreens } from '../features/live/screens';
 import { logisticsScreens } from '../features/logistics/screens';
 import { ordersScreens } from '../features/orders/screens';
 import { pasteOrdersScreens } from '../features/paste-orders/screens';
+import { privacyScreens } from '../features/privacy/screens';
 import { reportsScreens } from '../features/reports/screens';
 import { returnsScreens } from '../features/returns/screens';
 import { selectionScreens } from '../features/selection/screens';
@@ -40,6 +41,7 @@ export const screens: Partial<Screens> = {
   ...logisticsScreens,
   ...ordersScreens,
   ...pasteOrdersScreens,
+  ...privacyScreens,
   ...reportsScreens,
   ...returnsScreens,
   ...selectionScreens,

@@ -17,6 +17,9 @@ export interface AccountsTables {
     defaultMarkupBp: BasisPoints;
     createdAt: Date;
     suspendedAt: Date | null;
+    /** The row stays, emptied, because her orders refer to it. */
+    deletedAt: Date | null;
+    eraseAgainAt: Date | null;
   };
   merchants: {
     id: string;

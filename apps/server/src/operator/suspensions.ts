@@ -54,7 +54,7 @@ async function markShop(
   return shopName;
 }
 
-async function closeShop(work: Work, merchantId: string): Promise<string> {
+export async function closeShop(work: Work, merchantId: string): Promise<string> {
   // Groups first, as in a payment, which holds its group while it waits for the shop.
   await expireShopGroups(work, merchantId);
   const shopName = await markShop(work, merchantId, work.now);

@@ -2,7 +2,8 @@ import { language as languageSchema } from '@huoyuan/contract/fields';
 import { createContext, type ReactNode, useEffect, useState } from 'react';
 import { usePorts } from '../../data/ports';
 import { useProvided } from '../../data/use-provided';
-import { type Language, LanguageContext } from '../../i18n/language';
+import { type Language, LanguageContext, useLanguage } from '../../i18n/language';
+import { Button } from '../../ui/button';
 import { LANGUAGE_KEY } from './storage-keys';
 
 /** Each in its own words, so that it can be found from the other. */
@@ -38,4 +39,11 @@ export function LanguageSetting({ children }: { children: ReactNode }): ReactNod
 
 export function useChooseLanguage(): (language: Language) => Promise<void> {
   return useProvided(ChooseContext);
+}
+
+/** For the screens that come before Settings can be reached. */
+export function OtherLanguageButton(): ReactNode {
+  const other = useLanguage() === 'zh' ? 'en' : 'zh';
+  const choose = useChooseLanguage();
+  return <Button variant="text" label={languageNames[other]} onPress={() => choose(other)} />;
 }

@@ -89,7 +89,6 @@ export class SessionStore {
     const onSignedOut = (): void => void this.end(token);
     const scope = await openUserScope(this.ports, { userId: account.id, token, onSignedOut });
     this.ports.monitoring.setUser(account.id);
-    this.ports.monitoring.start();
     this.setState({ status: 'signedIn', token, account, scope });
     await this.ports.storage.set(ACCOUNT_KEY, JSON.stringify(account));
   }

@@ -14,6 +14,7 @@ import { ListRow } from '../../ui/list-row';
 import { useConfirm } from '../../ui/overlays';
 import { Screen } from '../../ui/screen';
 import { Segmented } from '../../ui/segmented';
+import { PrivacyRows } from '../privacy/privacy-rows';
 import { languageNames, useChooseLanguage } from './language-setting';
 import { ProfileCard } from './profile-card';
 import type { AccountRoutes } from './routes';
@@ -56,6 +57,7 @@ export function SettingsScreen(): ReactNode {
           onChange={chooseLanguage}
         />
       </Card>
+      <PrivacyRows />
       <Card rows>
         <ListRow danger icon={LogOut} title={t.signOut} onPress={signOut} />
       </Card>

@@ -1,30 +1,21 @@
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLanguage } from '../../i18n/language';
 import { useStrings } from '../../i18n/strings';
-import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { colors, radius, space } from '../../ui/theme';
-import { languageNames, useChooseLanguage } from './language-setting';
+import { OtherLanguageButton } from './language-setting';
 import { SignInForm } from './sign-in-form';
 import { signInStrings } from './strings';
 
 export function SignInScreen(): ReactNode {
   const t = useStrings(signInStrings);
-  const other = useLanguage() === 'zh' ? 'en' : 'zh';
-  const chooseLanguage = useChooseLanguage();
 
   return (
-    <Screen
-      title={t.signIn}
-      action={
-        <Button variant="text" label={languageNames[other]} onPress={() => chooseLanguage(other)} />
-      }
-    >
+    <Screen title={t.signIn} action={<OtherLanguageButton />}>
       <Column align="center" gap="xs" style={styles.brand}>
         <View style={styles.mark}>
           <Icon icon={PackageOpen} size={34} color="white" />

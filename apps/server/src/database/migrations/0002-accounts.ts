@@ -9,8 +9,11 @@ export const accounts = `
     sender_phone text,
     default_markup_bp integer not null check (default_markup_bp >= 0),
     created_at timestamptz not null,
-    suspended_at timestamptz
+    suspended_at timestamptz,
+    deleted_at timestamptz,
+    erase_again_at timestamptz
   );
+  create index users_to_erase_again on users (erase_again_at) where erase_again_at is not null;
 
   create table merchants (
     id uuid primary key,

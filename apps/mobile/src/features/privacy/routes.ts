@@ -1,0 +1,4 @@
+export interface PrivacyRoutes {
+  PrivacyNotice: undefined;
+  DeleteAccount: undefined;
+}
