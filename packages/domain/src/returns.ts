@@ -90,7 +90,7 @@ export const RETURN_OBSTACLES = [
   'nothingLeft',
   'notReturnable',
 ] as const;
-export type ReturnVerdict = 'allowed' | (typeof RETURN_OBSTACLES)[number];
+type ReturnVerdict = 'allowed' | (typeof RETURN_OBSTACLES)[number];
 
 export function lineVerdict(
   line: { returnsAllowed: boolean; qtyLeft: number },
