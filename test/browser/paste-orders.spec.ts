@@ -53,7 +53,7 @@ const CHAT = `#接龙 今晚截单
 2. 王芳 13700008810 东莞塘厦镇花园街6号 蓝 S x1 周末送
 3. 陈静 13900005521 朝阳区建设街18号2-401 红色L
 4. 赵磊 18600004172 成都武侯区科华路88号 蓝色 两件
-5. 孙悦 上海浦东新区张杨路500弄12号 红色S`;
+5. 孙悦 上海浦东新区张杨路500弄12号 半身裙 红色S`;
 
 test('she settles the doubtful orders of a chat, and the unfinished one stays', async ({
   open,
@@ -113,6 +113,8 @@ test('she settles the doubtful orders of a chat, and the unfinished one stays', 
   await expect(field(page, 'Phone')).toBeFocused();
   await page.keyboard.type('15000007731');
   await tap(page, 'Done');
+  // She asked for a skirt, so the dress is only offered.
+  await tap(card(page, '孙悦'), 'A101 法式碎花连衣裙');
   await tap(page, 'Add 1 to cart');
   await expect.poll(() => cartInWords(reseller)).toContain('孙悦 红色 / S ×1');
 });

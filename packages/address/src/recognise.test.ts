@@ -56,6 +56,7 @@ test.each([
   `张三 ${PHONE} 文三路100号 西湖区 杭州市 浙江省`,
   `浙江省杭州市 张三 ${PHONE} 西湖区文三路100号`,
   `姓名(Name)：张三 电话/Tel：${PHONE} 地址（必填）：${ADDRESS}`,
+  `Recipient 收件人: 张三\nPhone 电话: ${PHONE}\nAddress 地址: ${ADDRESS}`,
   `姓：张 名：三 手机：${PHONE} 地址：${ADDRESS}`,
   `收件人写我老公 张三 ${PHONE} ${ADDRESS}[偷笑] @小美`,
   `地址改一下 ${ADDRESS} 张三 ${PHONE}`,

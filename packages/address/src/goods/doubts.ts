@@ -6,17 +6,17 @@ import { GOODS_NOUN, GOODS_WORD, UNIT } from './vocabulary';
 /** 2-3件, 两三件, 1.5箱, 几件, 一打, one more for a friend, or no order any more. */
 export const UNSURE_COUNT = new RegExp(
   anyOf(`
-    (?<![\\da-z])\\d[-~到至或.]\\d\\d?${UNIT} [一二两三四五六七八][两二三四五六七八九]${UNIT} 几${UNIT}
+    (?<![\\da-z])\\d[-~到至或.]\\d\\d?${UNIT} [一二两三四五六七八][两二三四五六七八九]${UNIT} [几半](?:斤|${UNIT})
     [半一两\\d]打(?!电) 也[要来带买拿] 不要了 取消 退掉`),
 );
 
-const NUMERAL = '[\\d一二两俩三仨四五六七八九十百半壹贰叁肆伍]';
+const NUMERAL = '[\\d一二两俩三仨四五六七八九十百壹贰叁肆伍]';
 /** Prices, dates, times and body measurements. */
 const NOT_A_COUNT = new RegExp(
   anyOf(`
     (?:[¥第周]|星期|礼拜|身高|体重|[胸腰臀]围|米).?[\\d.]{0,6}${NUMERAL}
-    [\\d.:]{0,6}${NUMERAL}{1,5}个?(?:[元块号日月天点岁年米]|小时|星期|cm) \\d\\d?:\\d\\d
-    (?:[4-9]\\d|\\d{3})(?:公?斤|kg) \\d{3}/\\d\\d 十分 (?<!${NUMERAL})[一1](?!${NUMERAL})`),
+    [\\d.:]{0,6}${NUMERAL}{1,5}个?(?:[元块号日月天点岁年米分]|小时|星期|cm) \\d\\d?:\\d\\d
+    (?:[4-9]\\d|\\d{3})(?:公?斤|kg) \\d{3}/\\d\\d (?<!${NUMERAL})[一1](?!${NUMERAL})`),
   'g',
 );
 const SOME_NUMERAL = new RegExp(NUMERAL);

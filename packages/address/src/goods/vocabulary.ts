@@ -24,7 +24,7 @@ export const UNIT = '(?:[件个套双条箱盒包瓶袋份只台罐支把顶张�
 /** The characters that end the names of common goods, and the names that end otherwise. */
 export const GOODS_NOUN = '[裙裤衣衫鞋靴袜帽恤袄巾杯壶毯伞]';
 export const GOODS_WORD = anyOf(`
-  外套 羽绒服 [棉西]服 [西套]装 马甲 背心 夹克 吊带 文胸 (?:手提|[单双]肩|挎|[背书钱包])包 [皮腰]带
+  外套 (?:羽绒|防晒|运动|家居|瑜伽|[棉西汉礼])服 [西套]装 马甲 背心 夹克 吊带 文胸 (?:手提|[单双]肩|挎|[背书钱包])包 [皮腰]带
   项链 手[链镯表套] 耳[环钉] 面[膜霜] 口红 香水 四件套 被子 枕头`);
 
 export function parseCount(count: string): number {

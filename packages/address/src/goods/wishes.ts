@@ -42,6 +42,13 @@ function shareBackwards(wishes: readonly Wish[], last: Wish): void {
   }
 }
 
+const stemsOf = ({ choices }: Wish): string => choices.map(({ stem }) => stem).join();
+
+/** "黑色S 两件都要S" says one thing twice, or orders it twice. */
+function restates(wish: Wish, before: Wish | undefined): boolean {
+  return before !== undefined && !wish.products && stemsOf(wish) === stemsOf(before);
+}
+
 /** Whether the counts leave it open how many of each are wanted. */
 function isUnclear(wishes: readonly Wish[], total: number | undefined): boolean {
   if (total !== undefined)
@@ -71,8 +78,10 @@ export function sortIntoWishes(terms: readonly Term[]): Wish[] {
   wishes.forEach((each, at) => {
     // In "茶壶1个 盖子4个", nothing that is known says what the four are.
     const isBareCount = at > 0 && !each.products && each.choices.length === 0;
+    if (unclear || isBareCount || restates(each, wishes[at - 1]) || each.quantity === 0) {
+      each.quantity = null;
+    }
     each.products ??= wishes[at - 1]?.products ?? null;
-    if (unclear || isBareCount || each.quantity === 0) each.quantity = null;
   });
   return wishes;
 }

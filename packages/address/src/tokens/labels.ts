@@ -13,12 +13,16 @@ const WORD_START = `(?<![a-z${HAN}])`;
  */
 function label(sure: string, common: string): RegExp {
   return new RegExp(
-    `(?:and )?my ${anyOf(common)} is\\b|` +
-      `${anyOf(sure)}(?:${CLOSE}|[是为](?![省市县])|就?[写填])?|` +
-      `(?<![a-z])${anyOf(common)}(?:${CLOSE}|[是为.]?(?=${CLAIMED}))|` +
-      `${WORD_START}${anyOf(common)}[是为.]?(?![^\\s,;|"])`,
+    `${anyOf(sure)}(?:${CLOSE}|[是为](?![省市县])|就?[写填])?|` +
+      `(?<![a-z])(?:(?:and )?my )?${anyOf(common)}` +
+      `(?:${CLOSE}|[是为.]?(?=${CLAIMED})| is\\b|([是为.]?)(?![^\\s,;|"]))`,
     'g',
   );
+}
+
+/** Whether a common word has space after it, but only ends a longer one: 小王手机. */
+function endsAnotherWord({ 1: beforeSpace, index, input }: RegExpExecArray): boolean {
+  return beforeSpace !== undefined && /[\u3400-\u9fff]/.test(input.charAt(index - 1));
 }
 
 const RECEIVING = '(?:收[货件]人?|联系人?|买家|客户|顾客)';
@@ -36,7 +40,7 @@ const LABELS: readonly [LabelField, RegExp][] = [
     'phone',
     label(
       `(?:${RECEIVING}|备用|虚拟|隐私)${PHONE} 手机号码? 电话号码`,
-      '(?:移动|固定)?电\\s{0,4}话 手\\s{0,4}机 座机 固话 联系 有事打 微信 vx 号码 虚拟号 (?:mobile|cell|tele)?\\s?phone(?:\\s(?:number|no))? mobile tel mob',
+      '(?:移动|固定)?电\\s{0,4}话 手\\s{0,4}机 座机 固话 联系 有事打 微信 vx 号码 虚拟号 (?:(?:mobile|cell|tele)\\s?)?phone(?:\\s(?:number|no))? mobile tel mob',
     ),
   ],
   [
@@ -64,7 +68,7 @@ const LABELS: readonly [LabelField, RegExp][] = [
   [
     'goods',
     label(
-      '(?:商品|产品|规格)(?:名称|信息|编码) 颜色分类 (?:[货款]号|尺码|数量)(?=[a-z\\d])',
+      '(?:商品|产品|规格)(?:名称|信息|编码) 颜色分类 (?:[货款]号|尺码|码数|数量)(?=[a-z\\d]) (?:颜色|尺码|码数|数量)[要选是]',
       '商品 产品 货号 款号 款式 规格 颜色 尺码 尺寸 码数 型号 数量 件数 size colou?r qty quantity item',
     ),
   ],
@@ -98,6 +102,8 @@ export function claimLabels(scanner: Scanner): void {
   scanner.claim(OTHER_FACT, { kind: 'aside' });
   scanner.claim(LABELS_IN_A_ROW, { kind: 'label', field: 'addressee' });
   scanner.claim(HALF_NAME, { kind: 'label', field: 'halfName' });
-  for (const [field, pattern] of LABELS) scanner.claim(pattern, { kind: 'label', field });
+  for (const [field, pattern] of LABELS) {
+    scanner.claim(pattern, (match) => (endsAnotherWord(match) ? null : { kind: 'label', field }));
+  }
   scanner.claim(PART_LABEL, { kind: 'label', field: 'address' });
 }
