@@ -1,5 +1,7 @@
+import { createRequire } from 'node:module';
 import { unzipSync, type Unzipped, zipSync } from 'fflate';
-import readXlsxFile from 'read-excel-file/universal';
+import { Piscina } from 'piscina';
+import type { Sheet } from 'read-excel-file/universal';
 import { refuse } from '../kernel/refusal';
 import { type Grid, toGrid } from './cells';
 import { SheetError } from './sheet-error';
@@ -12,6 +14,15 @@ const MAX_CELLS = 1_000_000;
 
 /** A spreadsheet keeps 15 significant digits of a number. */
 const KEPT_DIGITS = 15;
+
+/** The reader never yields, and a wide export keeps it busy for a second, so it gets its own thread. */
+const reader = new Piscina<Uint8Array, Sheet[]>({
+  filename: createRequire(import.meta.url).resolve('read-excel-file/universal'),
+  minThreads: 0,
+  maxThreads: 2,
+  // Ending the thread gives back all the memory that the file took.
+  idleTimeout: 500,
+});
 
 /** Each part inflates into a buffer of its declared size, so a false size gains nothing. */
 function inflateXmlParts(bytes: Uint8Array): Unzipped {
@@ -45,14 +56,14 @@ function rectangleSize(part: Uint8Array): number {
 }
 
 /** A number too long to be intact stays in exponent form, where it is seen to be destroyed. */
-function numberAsText(stored: string): string {
-  const value = Number(stored);
+function numberAsText(value: number): string {
   return Math.abs(value) < 10 ** KEPT_DIGITS
     ? String(Number(value.toPrecision(KEPT_DIGITS)))
     : value.toExponential();
 }
 
 function cellAsText(cell: unknown): string {
+  if (typeof cell === 'number') return numberAsText(cell);
   if (cell instanceof Date) return cell.toJSON()?.slice(0, 'YYYY-MM-DD'.length) ?? '';
   return typeof cell === 'string' || typeof cell === 'boolean' ? String(cell) : '';
 }
@@ -65,7 +76,7 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Grid[]> {
     if (cells > MAX_CELLS) throw new SheetError(refuse('sheetTooLarge'));
 
     // Packed again without compression, so the reader sees only what was measured.
-    const sheets = await readXlsxFile(zipSync(parts, { level: 0 }), { parseNumber: numberAsText });
+    const sheets = await reader.run(zipSync(parts, { level: 0 }));
     return sheets.map(({ sheet, data }) =>
       toGrid(
         sheet,
