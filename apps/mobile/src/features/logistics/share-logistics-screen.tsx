@@ -42,7 +42,7 @@ export function ShareLogisticsScreen(params: LogisticsRoutes['ShareLogistics']):
   const card = useCardImage(form === 'image' ? data : undefined);
 
   function buttons(parcel: CustomerParcel): ReactNode {
-    if (form === 'image') return <ImageButtons file={card.image?.file} />;
+    if (form === 'image') return <ImageButtons file={card.value?.file} />;
     return <TextButtons text={form === 'link' ? parcel.link : parcelText(parcel, language)} />;
   }
 
@@ -57,8 +57,8 @@ export function ShareLogisticsScreen(params: LogisticsRoutes['ShareLogistics']):
       );
     }
     if (card.failed) return <ErrorState message={t.notDrawn} onRetry={card.retry} />;
-    if (!card.image) return cardSkeleton;
-    const { file, aspectRatio } = card.image;
+    if (!card.value) return cardSkeleton;
+    const { file, aspectRatio } = card.value;
     return <Picture uri={file.uri} label={text} radius={radius.card} style={{ aspectRatio }} />;
   }
 
