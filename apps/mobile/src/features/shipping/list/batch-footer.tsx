@@ -1,9 +1,11 @@
+import type { MerchantOrder } from '@huoyuan/contract/endpoints/shipping';
 import { idsOf } from '@huoyuan/domain/collections';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import type { Picks } from '../../../data/use-picks';
 import { useStrings } from '../../../i18n/strings';
 import { useNavigation } from '../../../navigation/use-navigation';
 import { Button } from '../../../ui/button';
@@ -14,21 +16,21 @@ import { colors, dimmed, space, TOUCH } from '../../../ui/theme';
 import { type Press, Touchable } from '../../../ui/touchable';
 import { shippingStrings } from '../strings';
 import { useAcceptOrders, usePrintout } from '../use-order-actions';
-import type { Selection } from './use-selection';
 
 interface BatchFooterProps {
-  selection: Selection;
+  selection: Picks<MerchantOrder>;
   toShip: number;
 }
 
 /** The tools that work on the selected orders or, with none selected, on all that are to ship. */
-export function BatchFooter({ selection: { orders, clear }, toShip }: BatchFooterProps): ReactNode {
+export function BatchFooter({ selection, toShip }: BatchFooterProps): ReactNode {
   const t = useStrings(shippingStrings);
   const { navigate } = useNavigation();
   const accept = useAcceptOrders();
   const sheet = usePrintout('exportOrders');
   const labels = usePrintout('printLabels');
 
+  const orders = selection.items;
   const hasSelection = orders.length > 0;
   const batch = hasSelection ? { orderIds: idsOf(orders) } : {};
   const idle = !hasSelection && toShip === 0;
@@ -41,7 +43,7 @@ export function BatchFooter({ selection: { orders, clear }, toShip }: BatchFoote
           <Text grow bold>
             {t.selectedCount(orders.length)}
           </Text>
-          <Button variant="text" label={t.clearSelection} onPress={clear} />
+          <Button variant="text" label={t.clearSelection} onPress={selection.close} />
         </Row>
       )}
       <Row>

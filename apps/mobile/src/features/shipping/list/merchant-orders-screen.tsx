@@ -1,7 +1,8 @@
-import { MAX_ORDER_KEYWORD } from '@huoyuan/contract/endpoints/shipping';
+import { MAX_ORDER_KEYWORD, type MerchantOrder } from '@huoyuan/contract/endpoints/shipping';
 import { SHIPPING_STAGES, type ShippingStage } from '@huoyuan/domain/shipping-stages';
 import { type ReactNode, useState } from 'react';
 import { useResource } from '../../../data/use-resource';
+import { usePicks } from '../../../data/use-picks';
 import { useStrings } from '../../../i18n/strings';
 import { Screen } from '../../../ui/screen';
 import { SearchField } from '../../../ui/search-field';
@@ -12,18 +13,17 @@ import { shippingStrings } from '../strings';
 import { BatchFooter } from './batch-footer';
 import { SearchResults, StageList } from './order-lists';
 import { SummaryBar } from './summary-bar';
-import { useSelection } from './use-selection';
 
 export function MerchantOrdersScreen(): ReactNode {
   const t = useStrings(shippingStrings);
   const [stage, setStage] = useState<ShippingStage>('toShip');
   const [typed, setTyped] = useState('');
   const keyword = useDebounced(typed.trim());
-  const selection = useSelection();
+  const selection = usePicks<MerchantOrder>();
   const { data: summary } = useResource('getShippingSummary', {}, { refreshOn: ['ordersChanged'] });
   const toShip = summary?.toShip ?? 0;
   const showsWork = stage === 'toShip' && keyword === '';
-  const hasSelection = selection.orders.length > 0;
+  const hasSelection = selection.items.length > 0;
 
   return (
     <Screen
@@ -47,7 +47,7 @@ export function MerchantOrdersScreen(): ReactNode {
           value={stage}
           onChange={(next) => {
             setStage(next);
-            selection.clear();
+            selection.close();
           }}
           renderTab={(key) => (
             <StageList

@@ -6,15 +6,15 @@ import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { PagedList } from '../../../data/paged-list';
 import type { AnyProblem } from '../../../data/problem-text';
 import { type Paged, usePagedList } from '../../../data/use-paged-list';
+import type { Picks } from '../../../data/use-picks';
 import { useStrings } from '../../../i18n/strings';
 import { EmptyState } from '../../../ui/empty-state';
 import { ShipSheet } from '../ship-sheet';
 import { shippingStrings } from '../strings';
 import { OrderCard } from './order-card';
-import type { Selection } from './use-selection';
 
 interface ListProps {
-  selection: Selection;
+  selection: Picks<MerchantOrder>;
   /** False for a tab that is off screen. */
   shown: boolean;
   header?: ReactElement | null;
