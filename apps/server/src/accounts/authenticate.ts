@@ -1,5 +1,7 @@
+import { unique } from '@huoyuan/domain/collections';
 import DataLoader from 'dataloader';
 import { LRUCache } from 'lru-cache';
+import { prepare, type Slot } from '../database/prepared';
 import { anyOf } from '../database/rows';
 import type { Caller } from '../kernel/handler';
 import { type Refusal, refuse } from '../kernel/refusal';
@@ -14,6 +16,17 @@ type Session = Caller & { suspendedAt: Date | null };
 
 const REMEMBERED_SIGNATURES = 20_000;
 
+const selectSessions = prepare((db, slot: Slot<{ ids: string[]; now: Date }>) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .leftJoin('merchants', 'merchants.userId', 'users.id')
+    .select(['sessions.id as sessionId', 'sessions.userId', 'merchants.id as merchantId'])
+    .select(['users.role', 'users.suspendedAt'])
+    .where('sessions.id', '=', anyOf(slot('ids')))
+    .where('sessions.expiresAt', '>', slot('now')),
+);
+
 /**
  * A signature is checked once and remembered. The session's row is read for every request, so that
  * sign-out and suspension take effect at once in every process; requests that arrive together
@@ -27,15 +40,7 @@ export function createAuthenticate({ db, clock, tokens }: Services): Authenticat
   });
 
   async function loadSessions(ids: readonly string[]): Promise<(Session | undefined)[]> {
-    const rows = await db
-      .selectFrom('sessions')
-      .innerJoin('users', 'users.id', 'sessions.userId')
-      .leftJoin('merchants', 'merchants.userId', 'users.id')
-      .select(['sessions.id as sessionId', 'sessions.userId', 'merchants.id as merchantId'])
-      .select(['users.role', 'users.suspendedAt'])
-      .where('sessions.id', '=', anyOf([...new Set(ids)]))
-      .where('sessions.expiresAt', '>', clock.now())
-      .execute();
+    const rows = await selectSessions(db, { ids: unique(ids), now: clock.now() });
     const byId = new Map(rows.map((row) => [row.sessionId, row]));
     return ids.map((id) => byId.get(id));
   }

@@ -4,6 +4,7 @@ import { unique } from '@huoyuan/domain/collections';
 import { resalePrice } from '@huoyuan/domain/markup';
 import { selectAddresses } from '../addresses/select-addresses';
 import type { Db } from '../database/database';
+import { prepare, type Slot } from '../database/prepared';
 import { anyOf } from '../database/rows';
 import { thumbnailPath } from '../media/media-paths';
 import type { OfferedSku } from '../order-state/new-order';
@@ -36,25 +37,27 @@ export function loadRecipients(db: Db, userId: string, addressIds: string[]): Pr
   return selectAddresses(db, userId).where('id', '=', anyOf(addressIds)).execute();
 }
 
-/** Leaves out the SKUs of drafts, which only their merchant may know of. */
-export async function loadOffers(db: Db, userId: string, skuIds: string[]): Promise<OfferedSku[]> {
-  const rows = await db
+const selectOffers = prepare((db, slot: Slot<{ userId: string; skuIds: string[] }>) =>
+  db
     .selectFrom('skus')
     .innerJoin('products', 'products.id', 'skus.productId')
     .innerJoin('merchants', 'merchants.id', 'products.merchantId')
-    .innerJoin('users as buyer', (join) => join.on('buyer.id', '=', userId))
+    .innerJoin('users as buyer', (join) => join.on('buyer.id', '=', slot('userId')))
     .leftJoin('selectionItems as item', (join) =>
-      join.on('item.userId', '=', userId).onRef('item.productId', '=', 'products.id'),
+      join.on('item.userId', '=', slot('userId')).onRef('item.productId', '=', 'products.id'),
     )
     .select(['skus.id', 'skus.productId', 'skus.variant', 'skus.price', 'skus.stock'])
     .select(['skus.archivedAt', 'products.status', 'products.merchantId'])
     .select(['products.title', 'products.itemCode', 'products.imageKeys'])
     .select(['freeShipExcludedRegions', 'returnsAllowed', 'dispatchHours'])
     .select(['shopName', 'remoteFee', 'markupType', 'markupValue', 'defaultMarkupBp'])
-    .where('skus.id', '=', anyOf(skuIds))
-    .where('products.status', '!=', 'draft')
-    .execute();
+    .where('skus.id', '=', anyOf(slot('skuIds')))
+    .where('products.status', '!=', 'draft'),
+);
 
+/** Leaves out the SKUs of drafts, which only their merchant may know of. */
+export async function loadOffers(db: Db, userId: string, skuIds: string[]): Promise<OfferedSku[]> {
+  const rows = await selectOffers(db, { userId, skuIds });
   return rows.map(({ imageKeys: [imageKey = ''], ...row }) => ({
     ...row,
     imageKey,

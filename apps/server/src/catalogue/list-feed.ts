@@ -3,7 +3,7 @@ import type { Section } from '@huoyuan/domain/sections';
 import { after, beijingDay, DAY, startOfBeijingDay } from '@huoyuan/domain/time';
 import { type RawBuilder, sql } from 'kysely';
 import { PAGE_LIMIT, toPage } from '../database/paging';
-import { prepare, type Slot } from '../database/prepared';
+import { prepareList, type Slot } from '../database/prepared';
 import type { Handler } from '../kernel/handler';
 import { type CardRow, selectCards, toCard } from './product-cards';
 
@@ -30,7 +30,7 @@ function placeOf(productId: unknown): RawBuilder<unknown> {
   return sql`(select published_at, id from products where id = ${productId})`;
 }
 
-const selectPage = prepare<{ section: Section; isFirst: boolean }, FeedArgs, CardRow>(
+const selectPage = prepareList<{ section: Section; isFirst: boolean }, FeedArgs, CardRow>(
   (db, { section, isFirst }, slot) => {
     const newestFirst = sql`order by published_at desc, id desc`;
     // The page takes the table's name, so that SKUs are summed up for its products alone.

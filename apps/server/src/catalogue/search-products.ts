@@ -2,7 +2,7 @@ import type { Category } from '@huoyuan/domain/categories';
 import { type Cents, MAX_PRICE } from '@huoyuan/domain/money';
 import { sql } from 'kysely';
 import { PAGE_LIMIT, toPage } from '../database/paging';
-import { prepare } from '../database/prepared';
+import { prepareList } from '../database/prepared';
 import type { Handler } from '../kernel/handler';
 import { type CardRow, selectCards, toCard } from './product-cards';
 import { fold, priceRangeTokens, requiredTokens, wordsOf } from './search-tokens';
@@ -61,7 +61,7 @@ interface Search {
  * Walks the buckets from the newest, and stops once the page is full. A common word is thus sorted
  * within one bucket, and a rare one costs one index look-up for each.
  */
-const selectMatches = prepare<Narrowing, Search, CardRow & { position: number }>(
+const selectMatches = prepareList<Narrowing, Search, CardRow & { position: number }>(
   (db, { byRequired, byPrice }, slot) => {
     const keys = sql`in_bucket(tokens, bucket)`;
     const candidates = sql`

@@ -2,7 +2,7 @@ import { MAX_CHECKOUT_TOTAL, MAX_UNPAID_CHECKOUTS, PAYMENT_WINDOW } from '@huoyu
 import type { Cents } from '@huoyuan/domain/money';
 import { after } from '@huoyuan/domain/time';
 import type { LockedUser } from '../accounts/lock-user';
-import { newId } from '../database/rows';
+import { insertRows, newId } from '../database/rows';
 import { type Refusal, refuse } from '../kernel/refusal';
 import type { Work } from '../kernel/work';
 import type { Purchase } from '../order-state/new-order';
@@ -26,16 +26,9 @@ export async function openCheckout(
   if (unpaid.length >= MAX_UNPAID_CHECKOUTS) return refuse('tooManyUnpaid');
 
   const checkoutId = newId();
-  await db
-    .insertInto('checkouts')
-    .values({
-      id: checkoutId,
-      userId,
-      total,
-      groupId,
-      createdAt: now,
-      expiresAt: after(now, PAYMENT_WINDOW),
-    })
-    .execute();
+  const expiresAt = after(now, PAYMENT_WINDOW);
+  await insertRows(db, 'checkouts', [
+    { id: checkoutId, userId, groupId, total, createdAt: now, expiresAt },
+  ]);
   return { checkoutId, userId, senderName, senderPhone };
 }

@@ -1,6 +1,15 @@
 import { userInfo } from 'node:os';
-import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from 'kysely';
+import { MINUTE } from '@huoyuan/domain/time';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresAdapter,
+  PostgresIntrospector,
+  PostgresQueryCompiler,
+  type Transaction,
+} from 'kysely';
 import pg from 'pg';
+import { createDriver } from './driver';
 import type { Tables } from './tables';
 
 export type Db = Kysely<Tables>;
@@ -31,8 +40,11 @@ export function createPool(databaseUrl: string): pg.Pool {
     connectionString: databaseUrl,
     max: POOL_SIZE,
     ...TIMING,
-    // Compiling a plan takes longer than any of our queries runs.
-    options: '-c jit=off',
+    pipeline: true,
+    // A connection takes its prepared statements with it.
+    idleTimeoutMillis: 10 * MINUTE,
+    // Compiling a plan takes longer than any of our queries runs, and the disks do not spin.
+    options: '-c jit=off -c random_page_cost=1.1',
   });
   pool.on('error', ignoreBrokenConnection);
   pool.on('connect', (client) => client.on('error', ignoreBrokenConnection));
@@ -50,24 +62,18 @@ export async function connect(databaseUrl: string): Promise<pg.Client> {
   return client;
 }
 
-const pools = new WeakMap<Db, pg.Pool>();
-
 /**
  * Names are snake_case in SQL and camelCase here. Keys inside JSON are left alone, since some are
  * users' words: nest rows with `jsonBuildObject`, which keeps the keys that it is given.
  */
 export function createDb(pool: pg.Pool): Db {
-  const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+  return new Kysely<Tables>({
+    dialect: {
+      createDriver: () => createDriver(pool),
+      createAdapter: () => new PostgresAdapter(),
+      createIntrospector: (db) => new PostgresIntrospector(db),
+      createQueryCompiler: () => new PostgresQueryCompiler(),
+    },
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
-  pools.set(db, pool);
-  return db;
-}
-
-/** For what Kysely cannot send itself. */
-export function poolOf(db: Db): pg.Pool {
-  const pool = pools.get(db);
-  if (!pool) throw new Error('A transaction has no pool');
-  return pool;
 }

@@ -1,47 +1,60 @@
 import { CamelCasePlugin, type CompiledQuery, type Expression, type RawBuilder, sql } from 'kysely';
-import type pg from 'pg';
-import { type Db, poolOf } from './database';
+import type { Db } from './database';
 
-/** Stands in a query for one of the arguments that it is later run with. */
+// For the busiest statements, which take less time to run than Kysely takes to build them.
+
+/** Stands in a statement for one of the arguments that it is later run with. */
 export type Slot<Args> = <Name extends keyof Args>(name: Name) => RawBuilder<Args[Name]>;
 
 class Placeholder {
   constructor(readonly name: PropertyKey) {}
 }
 
-const camelCase = new CamelCasePlugin({ maintainNestedObjectKeys: true });
-let statementCount = 0;
+type Build<Shape, Args, Built> = (db: Db, shape: Shape, slot: Slot<Args>) => Built;
 
-/**
- * For the busiest reads, which take less time to run than to build and plan. Each shape of the
- * query is built once and planned once per connection, so there must be few shapes. Rows travel as
- * one JSON value, in which times are text. It cannot run inside a transaction.
- */
-export function prepare<Shape, Args, Row>(
-  build: (db: Db, shape: Shape, slot: Slot<Args>) => Expression<Row>,
-): (db: Db, shape: Shape, args: Args) => Promise<Row[]> {
-  const statements = new Map<string, CompiledQuery & { name: string }>();
+interface Compilable<Row> {
+  compile(db: Db): CompiledQuery<Row>;
+}
+
+/** Builds each shape of a statement once, so there must be few, and fills in its arguments. */
+export function template<Shape, Args, Row>(
+  build: Build<Shape, Args, Compilable<Row>>,
+): (db: Db, shape: Shape, args: Args) => CompiledQuery<Row> {
+  const statements = new Map<string, CompiledQuery<Row>>();
   const slot: Slot<Args> = (name) => sql`${new Placeholder(name)}`;
 
-  return async (db, shape, args) => {
+  return (db, shape, args) => {
     const key = JSON.stringify(shape);
-    let statement = statements.get(key);
-    if (!statement) {
-      const query = sql`select json_agg(found) as found from ${build(db, shape, slot)} as found`;
-      statement = { ...query.compile(db), name: `prepared_${++statementCount}` };
-      statements.set(key, statement);
-    }
-
-    const { name, sql: text, parameters, queryId } = statement;
-    const values = parameters.map((value) =>
+    const statement = statements.get(key) ?? build(db, shape, slot).compile(db);
+    statements.set(key, statement);
+    const parameters = statement.parameters.map((value) =>
       value instanceof Placeholder ? args[value.name as keyof Args] : value,
     );
-    const reply = await poolOf(db).query<{ found: pg.QueryResultRow[] | null }>({
-      name,
-      text,
-      values,
-    });
-    const result = { rows: reply.rows[0]?.found ?? [] };
-    return (await camelCase.transformResult({ result, queryId })).rows as Row[];
+    return { ...statement, parameters };
+  };
+}
+
+/** A statement of one shape, as a function that gives its rows. */
+export function prepare<Args, Row>(
+  build: (db: Db, slot: Slot<Args>) => Compilable<Row>,
+): (db: Db, args: Args) => Promise<Row[]> {
+  const fill = template((db, _shape: null, slot: Slot<Args>) => build(db, slot));
+  return async (db, args) => (await db.executeQuery(fill(db, null, args))).rows;
+}
+
+const camelCase = new CamelCasePlugin({ maintainNestedObjectKeys: true });
+
+/** A list whose rows travel as one JSON value, which is quicker to read. Times in it are text. */
+export function prepareList<Shape, Args, Row>(
+  build: Build<Shape, Args, Expression<Row>>,
+): (db: Db, shape: Shape, args: Args) => Promise<Row[]> {
+  const fill = template<Shape, Args, { found: Record<string, unknown>[] | null }>(
+    (...parts) => sql`select json_agg(found) as found from ${build(...parts)} as found`,
+  );
+
+  return async (db, shape, args) => {
+    const statement = fill(db, shape, args);
+    const result = { rows: (await db.executeQuery(statement)).rows[0]?.found ?? [] };
+    return (await camelCase.transformResult({ result, queryId: statement.queryId })).rows as Row[];
   };
 }

@@ -1,6 +1,8 @@
-import { type Insertable, type RawBuilder, sql, type Updateable } from 'kysely';
+import { type CompiledQuery, type Insertable, type RawBuilder, sql, type Updateable } from 'kysely';
 import { v7 } from 'uuid';
 import type { Db } from './database';
+import type { Statement } from './driver';
+import { type Slot, template } from './prepared';
 import type { Tables } from './tables';
 
 /** Ids ascend with time, so "newest first" is an order by id and inserts append to the index. */
@@ -9,22 +11,40 @@ export function newId(): string {
 }
 
 /** For `where(column, '=', anyOf(values))`: one parameter, and valid for an empty list too. */
-export function anyOf<Value>(values: readonly Value[]): RawBuilder<Value> {
+export function anyOf<Value>(values: readonly Value[] | RawBuilder<Value[]>): RawBuilder<Value> {
   return sql<Value>`any(${values})`;
 }
 
-function snakeCase(name: string): string {
-  return name.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
+/**
+ * Runs a write whose result nobody reads. In a transaction it travels with the next statement, or
+ * with the commit, and that is where a failure of it is thrown.
+ */
+export async function write(db: Db, query: CompiledQuery): Promise<void> {
+  const statement: Statement = { ...query, needsNoAnswer: true };
+  await db.executeQuery(statement);
 }
 
-/** Rows as one JSON parameter, so that the statement stays the same however many there are. */
-function asRecords(table: keyof Tables, fields: string[], rows: object[]): RawBuilder<unknown> {
-  const columns = fields.map((field) => [field, snakeCase(field)] as const);
-  const records = rows.map((row) =>
-    Object.fromEntries(columns.map(([field, column]) => [column, Reflect.get(row, field)])),
-  );
-  return sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})`;
+interface Shape {
+  table: keyof Tables;
+  fields: string[];
 }
+
+/** Rows go as one JSON parameter, so that the statement stays the same however many there are. */
+function asRecords(fields: string[], rows: object[]): string {
+  const columns = fields.map((field) => field.replace(/[A-Z]/g, '_$&').toLowerCase());
+  const records = rows.map((row) =>
+    Object.fromEntries(fields.map((field, at) => [columns[at], Reflect.get(row, field)])),
+  );
+  return JSON.stringify(records);
+}
+
+const insertion = template((_db, { table, fields }: Shape, slot: Slot<{ records: string }>) => {
+  const columns = sql.join(fields.map((field) => sql.ref(field)));
+  return sql`
+    insert into ${sql.table(table)} (${columns})
+    select ${columns} from json_populate_recordset(null::${sql.table(table)}, ${slot('records')})
+  `;
+});
 
 /** Inserts any number of rows in one statement. All have the fields of the first. */
 export async function insertRows<Table extends keyof Tables>(
@@ -34,12 +54,21 @@ export async function insertRows<Table extends keyof Tables>(
 ): Promise<void> {
   if (!rows[0]) return;
   const fields = Object.keys(rows[0]);
-  const columns = sql.join(fields.map((field) => sql.ref(field)));
-  await sql`
-    insert into ${sql.table(table)} (${columns})
-    select ${columns} from ${asRecords(table, fields, rows)}
-  `.execute(db);
+  await write(db, insertion(db, { table, fields }, { records: asRecords(fields, rows) }));
 }
+
+const update = template(
+  (_db, { table, fields }: Shape, slot: Slot<{ records: string; ids: string[] }>) => {
+    const assignments = fields
+      .filter((field) => field !== 'id')
+      .map((field) => sql`${sql.ref(field)} = ${sql.ref(`changed.${field}`)}`);
+    return sql`
+      update ${sql.table(table)} as stored set ${sql.join(assignments)}
+      from json_populate_recordset(null::${sql.table(table)}, ${slot('records')}) as changed
+      where stored.id = changed.id and stored.id = ${anyOf(slot('ids'))}
+    `;
+  },
+);
 
 /** Gives each row, found by id, its own new values in one statement. Lock the rows first. */
 export async function updateRows<Table extends keyof Tables>(
@@ -49,12 +78,6 @@ export async function updateRows<Table extends keyof Tables>(
 ): Promise<void> {
   if (!rows[0]) return;
   const fields = Object.keys(rows[0]);
-  const assignments = fields
-    .filter((field) => field !== 'id')
-    .map((field) => sql`${sql.ref(field)} = ${sql.ref(`changed.${field}`)}`);
-  await sql`
-    update ${sql.table(table)} as stored set ${sql.join(assignments)}
-    from ${asRecords(table, fields, rows)} as changed
-    where stored.id = changed.id and stored.id = ${anyOf(rows.map((row) => row.id))}
-  `.execute(db);
+  const args = { records: asRecords(fields, rows), ids: rows.map((row) => row.id) };
+  await write(db, update(db, { table, fields }, args));
 }

@@ -1,4 +1,5 @@
 import { after, DAY } from '@huoyuan/domain/time';
+import { write } from '../database/rows';
 import { fingerprintOf } from './fingerprint';
 import { EVERY_HOUR, type Job } from './jobs';
 import { isRefusal, refuse } from './refusal';
@@ -43,11 +44,11 @@ export async function runOnce(
 
   const outcome = await run();
   if (isRefusal(outcome)) return outcome;
-  await db
+  const keepReply = db
     .updateTable('requestKeys')
     .set({ reply: JSON.stringify(outcome) })
-    .where((row) => row.and({ userId, key }))
-    .execute();
+    .where((row) => row.and({ userId, key }));
+  await write(db, keepReply.compile());
   return outcome;
 }
 

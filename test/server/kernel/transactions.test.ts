@@ -1,0 +1,41 @@
+import { insertRows } from '@huoyuan/server/database/rows';
+import { refuse } from '@huoyuan/server/kernel/refusal';
+import { transact } from '@huoyuan/server/kernel/work';
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { worldForFile } from '../../support/world-for-file';
+
+const world = worldForFile();
+
+const addRow = (db, key: string) =>
+  insertRows(db, 'rateLimits', [{ key, used: 1, windowEndsAt: new Date() }]);
+const rowsOf = (db, key: string) =>
+  db.selectFrom('rateLimits').selectAll().where('key', '=', key).execute();
+
+test('a transaction reads its own waiting writes, and a refusal undoes them', async () => {
+  await transact(world.services, async ({ db }) => {
+    await addRow(db, 'refused');
+    expect(await rowsOf(db, 'refused')).toHaveLength(1);
+    await addRow(db, 'never sent');
+    return refuse('notFound');
+  });
+  expect(await rowsOf(world.services.db, 'refused')).toEqual([]);
+  expect(await rowsOf(world.services.db, 'never sent')).toEqual([]);
+});
+
+test('a write that fails on its way with the commit is thrown as itself, and nothing is committed', async () => {
+  const attempt = transact(world.services, async ({ db }) => {
+    for (const key of ['twice', 'twice', 'after']) await addRow(db, key);
+  });
+  await expect(attempt).rejects.toMatchObject({ constraint: 'rate_limits_pkey' });
+  expect(await rowsOf(world.services.db, 'twice')).toEqual([]);
+  expect(await rowsOf(world.services.db, 'after')).toEqual([]);
+});
+
+test('a prepared statement works again after another release has added a column', async () => {
+  const { db } = world.services;
+  await addRow(db, 'kept');
+  await rowsOf(db, 'kept');
+  await sql`alter table rate_limits add column added integer default 7`.execute(db);
+  await expect.poll(() => rowsOf(db, 'kept'), { timeout: 20_000 }).toMatchObject([{ added: 7 }]);
+});
