@@ -103,6 +103,23 @@ describe('a password', () => {
     expect(await user.outcome('getAccount', {})).toBe('ok');
   });
 
+  test('is replaced only by one who knows it or gets a code, and a retry is no refusal', async () => {
+    const user = await world.newReseller();
+    const { login } = user.account;
+    const change = (password, proof?) => user.outcome('setPassword', { password, proof });
+    await change('first horse');
+
+    expect(await change('second horse')).toBe('wrongPassword');
+    expect(await change('second horse', { password: 'a guess' })).toBe('wrongPassword');
+    expect(await change('second horse', { password: 'first horse' })).toBe('ok');
+
+    const code = await codeFor(login);
+    expect(await change('third horse', { code: otherThan(code) })).toBe('wrongCode');
+    expect(await change('third horse', { code })).toBe('ok');
+    expect(await change('third horse', { code })).toBe('ok');
+    expect(await visitor().outcome('auth', { login, password: 'third horse' })).toBe('ok');
+  });
+
   test('can be tried ten times in a quarter of an hour', async () => {
     const input = { login: 'nobody@example.com', password: 'a guess' };
     const outcomes = await Promise.all(

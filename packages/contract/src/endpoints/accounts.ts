@@ -18,6 +18,7 @@ export const login = text(254)
 
 export const signInCode = text(20).normalize('NFKC').length(CODE_LENGTH).regex(/^\d+$/);
 export const password = z.string().min(8).max(128);
+const enteredPassword = z.string().min(1).max(128);
 export const personName = text(20).min(1);
 export const shopName = text(30).min(2);
 export const senderPhone = text(30).overwrite(normaliseLogin).pipe(mobilePhone);
@@ -37,6 +38,11 @@ const accountSchema = z.object({
 });
 export type Account = z.output<typeof accountSchema>;
 
+const credentialRefusals = {
+  wrongCode: { message: 'The code is wrong or has expired' },
+  wrongPassword: { message: 'The account or password is wrong' },
+};
+
 export const accountsEndpoints = {
   requestCode: action({
     summary: 'Send a one-time code to a phone or e-mail address',
@@ -55,13 +61,10 @@ export const accountsEndpoints = {
     access: 'public',
     input: z.union([
       z.object({ login, code: signInCode }),
-      z.object({ login, password: z.string().min(1).max(128) }),
+      z.object({ login, password: enteredPassword }),
     ]),
     output: z.object({ token: z.string(), account: accountSchema }),
-    refusals: {
-      wrongCode: { message: 'The code is wrong or has expired' },
-      wrongPassword: { message: 'The account or password is wrong' },
-    },
+    refusals: credentialRefusals,
   }),
 
   getAccount: query({
@@ -99,8 +102,15 @@ export const accountsEndpoints = {
   setPassword: action({
     summary: 'Set the password, and sign every other phone out',
     access: 'member',
-    input: z.object({ password }),
+    input: z.object({
+      password,
+      proof: z
+        .union([z.object({ code: signInCode }), z.object({ password: enteredPassword })])
+        .optional()
+        .describe('To replace a password: that password, or a one-time code'),
+    }),
     output: accountSchema,
+    refusals: credentialRefusals,
   }),
 
   signOut: action({

@@ -12,6 +12,7 @@ import { Card } from '../../ui/card';
 import { FormField } from '../../ui/form-field';
 import { Segmented } from '../../ui/segmented';
 import { Text } from '../../ui/text';
+import { SendCodeButton } from './send-code-button';
 import { signInStrings } from './strings';
 import { useSession } from './use-account';
 import { useCodeSender } from './use-code-sender';
@@ -83,17 +84,7 @@ export function SignInForm(): ReactNode {
           autoComplete="one-time-code"
           onSubmitEditing={submit}
           suffix={
-            sent?.secondsLeft ? (
-              t.resendIn(sent.secondsLeft)
-            ) : (
-              <Button
-                variant="text"
-                small
-                label={t.sendCode}
-                busy={sender.busy}
-                onPress={sendCode}
-              />
-            )
+            <SendCodeButton secondsLeft={sent?.secondsLeft} busy={sender.busy} onPress={sendCode} />
           }
         />
       )}
