@@ -65,6 +65,16 @@ describe('changes', () => {
     expect(cart.lines).toMatchObject([{ qty: 2 }]);
   });
 
+  test('after she has removed what a lost add brought, the same add is a new one', async () => {
+    const { backend, cart, line, lineId } = await openCart();
+    backend.connection = 'losesReplies';
+    await cart.add([line]);
+    backend.connection = 'up';
+    await cart.remove([lineId]);
+    await cart.add([line]);
+    expect(cart.lines).toMatchObject([{ qty: 1 }]);
+  });
+
   test('a load that read the cart before a change does not undo it', async () => {
     const { backend, cart, lineId } = await openCart();
     const { call } = backend;

@@ -6,6 +6,27 @@ import type { UserStorage } from './user-storage';
 
 const intentSchema = z.object({ digest: z.string(), key: z.string() });
 
+/**
+ * Commands that take away the work of others. Success ends the open intents of those others: after
+ * a removal, the same add is a new wish, and under its old key it would be answered but not done.
+ */
+const reverses: Partial<Record<EndpointName, EndpointName[]>> = {
+  removeCartLines: ['addCartLines', 'addOrdersToCart'],
+  confirmCheckout: ['addCartLines', 'addOrdersToCart'],
+  cancelCheckout: ['startGroupBuy', 'joinGroupBuy'],
+  setAddressInBook: ['saveAddresses'],
+  addToSelection: ['removeFromSelection'],
+  removeFromSelection: ['addToSelection'],
+  openStorefront: ['closeStorefront'],
+  closeStorefront: ['openStorefront'],
+  publishProduct: ['unpublishProduct'],
+  unpublishProduct: ['publishProduct'],
+  withdrawReturn: ['requestReturn'],
+  endLiveSession: ['createLiveSession'],
+  blockViewer: ['unblockViewer'],
+  unblockViewer: ['blockViewer'],
+};
+
 type SendCommand = <Name extends EndpointName>(
   name: Name,
   input: Input<Name>,
@@ -24,7 +45,7 @@ export function createCommandSender(
 ): SendCommand {
   return async (name, input, subject) => {
     const digest = digestOf(input);
-    const slot = `intent/${name}/${subject ?? digest}`;
+    const slot = slotsOf(name) + (subject ?? digest);
     const open = storage.read(slot, intentSchema);
     const key = open?.digest === digest ? open.key : randomId();
     await storage.write(slot, { digest, key });
@@ -35,11 +56,26 @@ export function createCommandSender(
     const stillOpen =
       !result.ok && (isUndecided(result.problem) || result.problem.code === 'rateLimited');
     if (!stillOpen && storage.read(slot, intentSchema)?.key === key) await storage.remove(slot);
+    if (result.ok) await endIntents(storage, reverses[name] ?? []);
     return result;
   };
 }
 
-/** Equal for equal inputs, and short, so that neither a file nor an address is stored with a key. */
+function slotsOf(name: EndpointName): string {
+  return `intent/${name}/`;
+}
+
+async function endIntents(storage: UserStorage, names: EndpointName[]): Promise<void> {
+  const slots = names.flatMap((name) =>
+    storage.keys().filter((slot) => slot.startsWith(slotsOf(name))),
+  );
+  await Promise.all(slots.map((slot) => storage.remove(slot)));
+}
+
+/**
+ * Equal for equal inputs, and short, so that neither a file nor an address is stored with a key.
+ * A collision costs one more tap: the server compares whole inputs, and refuses the key's reuse.
+ */
 export function digestOf(input: unknown): string {
   return hash(JSON.stringify([input]));
 }
