@@ -24,6 +24,10 @@ export const cases: AccessCases = {
     const { caller, line } = await cartWithLine(world);
     return { caller, input: { lineIds: [line.id], skuId: line.skuId }, openIds: ['skuId'] };
   },
+  async restoreCartLines(world) {
+    const { caller, line } = await cartWithLine(world);
+    return { caller, input: { lines: [line] }, openIds: ['id', 'skuId'] };
+  },
   async removeCartLines(world) {
     const { caller, line } = await cartWithLine(world);
     return { caller, input: { lineIds: [line.id] } };

@@ -46,6 +46,17 @@ test('lines that take another variant keep their recipients, and join their twin
   ]);
 });
 
+test('removed lines are restored to their places', async () => {
+  const { reseller, line } = await newSale(world);
+  const notes = [...'abcdefgh'];
+  await reseller.call('addCartLines', { lines: notes.map((note) => ({ ...line, note })) });
+  const removed = (await reseller.call('getCart', {})).lines.filter((_, n) => n % 2 === 0);
+  await reseller.call('removeCartLines', { lineIds: idsOf(removed) });
+
+  await reseller.call('restoreCartLines', { lines: removed });
+  expect((await reseller.call('getCart', {})).lines.map(({ note }) => note)).toEqual(notes);
+});
+
 test('the resale price is rounded half up at her markup', async () => {
   const { reseller, line } = await newSale(world, { price: 2990 });
   await reseller.call('updateAccount', { defaultMarkupBp: 1500 });

@@ -115,4 +115,18 @@ export const cartEndpoints = {
     refusals: { notFound },
     maxBodyBytes: WHOLE_CART_BYTES,
   }),
+
+  restoreCartLines: command({
+    summary: 'Add removed lines again, under new ids, at the places that their former ids had',
+    access: 'reseller',
+    input: z.object({
+      lines: z
+        .array(newLineSchema.extend({ id: z.uuidv7() }))
+        .min(1)
+        .max(MAX_CART_LINES),
+    }),
+    output: nothing,
+    refusals: addLinesRefusals,
+    maxBodyBytes: WHOLE_CART_BYTES,
+  }),
 };

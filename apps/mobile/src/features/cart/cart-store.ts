@@ -93,6 +93,9 @@ export class CartStore {
   add = (lines: Input<'addCartLines'>['lines']): Promise<CartResult> =>
     this.rearrange(() => this.scope.api('addCartLines', { lines }, { changes: [] }));
 
+  restore = (lines: CartLine[]): Promise<CartResult> =>
+    this.rearrange(() => this.scope.api('restoreCartLines', { lines }, { changes: [] }));
+
   changeLine = (change: Input<'changeCartLine'>): Promise<CartResult> =>
     this.rearrange(() => this.sendChange(change));
 

@@ -38,8 +38,8 @@ export function useCartActions(): CartActions {
 
   /** These lines are nowhere else by now, so a failed Undo is offered again. */
   async function restore(lines: CartLine[]): Promise<void> {
-    const result = await cart.add(
-      lines.map(({ skuId, qty, addressId, note }) => ({ skuId, qty, addressId, note })),
+    const result = await cart.restore(
+      lines.map(({ id, skuId, qty, addressId, note }) => ({ id, skuId, qty, addressId, note })),
     );
     if (result.ok) return;
     toast(textOf(result.problem) ?? result.problem.message, { undo: () => restore(lines) });
