@@ -9,7 +9,7 @@ export function Layer({ shown, children }: { shown: boolean; children: ReactNode
     <View
       aria-hidden={!shown}
       collapsable={false}
-      style={[StyleSheet.absoluteFill, !shown && hidden]}
+      style={[StyleSheet.absoluteFill, styles.clip, !shown && hidden]}
     >
       <FocusContext value={focused}>{children}</FocusContext>
     </View>
@@ -18,3 +18,5 @@ export function Layer({ shown, children }: { shown: boolean; children: ReactNode
 
 /** `display: none` would lose the scroll position. `visibility` keeps a keyboard's focus out. */
 const hidden: object = { opacity: 0, pointerEvents: 'none', visibility: 'hidden' };
+
+const styles = StyleSheet.create({ clip: { overflow: 'hidden' } });

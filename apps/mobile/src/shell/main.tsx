@@ -5,6 +5,7 @@ import { BackHandler, Keyboard, Platform } from 'react-native';
 import { useCartCount } from '../features/cart/use-cart-count';
 import { useOpenReturns } from '../features/returns/inbox/use-open-returns';
 import { useStrings } from '../i18n/strings';
+import { Arrival } from '../navigation/arrival';
 import { Layer } from '../navigation/layer';
 import type { IncomingLinks } from '../navigation/links';
 import { Navigator } from '../navigation/navigator';
@@ -35,28 +36,32 @@ export const Main = observer(function Main({ role, links }: MainProps): ReactNod
   return (
     <>
       <Layer shown={stack.length === 0}>
-        <Column grow>
-          {tabs.map((entry) => (
-            <Layer key={entry.key} shown={entry.name === activeTab}>
-              <RouteScreen navigator={navigator} entry={entry} isTab />
-            </Layer>
-          ))}
-        </Column>
-        <TabBar
-          tabs={tabsByRole[role].map((key) => ({
-            key,
-            label: t.tabs[key],
-            icon: tabIcons[key],
-            badge: badges[key],
-          }))}
-          value={activeTab as keyof typeof tabIcons}
-          onChange={(name) => navigator.navigate(name)}
-        />
+        <Arrival isRoot>
+          <Column grow>
+            {tabs.map((entry) => (
+              <Layer key={entry.key} shown={entry.name === activeTab}>
+                <RouteScreen navigator={navigator} entry={entry} isTab />
+              </Layer>
+            ))}
+          </Column>
+          <TabBar
+            tabs={tabsByRole[role].map((key) => ({
+              key,
+              label: t.tabs[key],
+              icon: tabIcons[key],
+              badge: badges[key],
+            }))}
+            value={activeTab as keyof typeof tabIcons}
+            onChange={(name) => navigator.navigate(name)}
+          />
+        </Arrival>
       </Layer>
       {stack.map((entry) => (
         <Layer key={entry.key} shown={entry === stack.at(-1)}>
           <SwipeBack navigator={navigator}>
-            <RouteScreen navigator={navigator} entry={entry} />
+            <Arrival>
+              <RouteScreen navigator={navigator} entry={entry} />
+            </Arrival>
           </SwipeBack>
         </Layer>
       ))}
