@@ -20,6 +20,10 @@ const ordinaryTitles = [
   'Dr.Martens 风 No.5 马丁靴 1.5cm',
   '充电器 5V:2000mA',
   '2.5kg/袋 crop top',
+  'iphone15 手机壳',
+  'oversize 微信同款',
+  '一二三四五六七八九十 识字卡',
+  '三八节 五一 双十一 七分裤',
 ];
 
 test.each(ordinaryTitles)('"%s" gives nothing away', (title) => {
@@ -34,6 +38,13 @@ test.each([
   ['连衣裙 ①③⑧00001234', 'phone'],
   ['连衣裙 (0571) 8888 1234', 'phone'],
   ['连衣裙 400-820-8820', 'phone'],
+  ['连衣裙 一三八零零零零一二三四', 'phone'],
+  ['连衣裙 幺38 〇〇〇〇 壹贰叁肆一件代发', 'phone'],
+  ['连衣裙 13800001234五一特惠', 'phone'],
+  ['连衣裙 拿货联系 xiaoman88', 'wechat'],
+  ['连衣裙 🛰️xiaoman88', 'wechat'],
+  ['连衣裙 xiaoman88（微信）', 'wechat'],
+  ['连衣裙 扣扣八八六六一二三', 'wechat'],
   ['连衣裙 微信：xiaoman88', 'wechat'],
   ['连衣裙 加V xiaoman88', 'wechat'],
   ['连衣裙ＶＸ:xiaoman88', 'wechat'],

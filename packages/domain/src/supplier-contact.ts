@@ -21,11 +21,17 @@ const PHONES = [
 /** A WeChat id, or the QQ number that stands in for one. */
 const ACCOUNT = '(?:[a-z][a-z\\d_-]{5,19}|\\d{6,})';
 
+/** Ways of saying "get in touch", and the puns that sellers write for WeChat. */
+const INVITATIONS = '联系(?:方式)?|[咨详]询|私[聊信]|[加+➕找v]我|加好友|➕[微薇v]|绿泡泡|卫星号|🛰';
+
 const WECHAT_IDS = [
   `(?:微信|[薇威徽v]信|微x|[加+][微薇v]|扣扣)号?[^\\p{L}\\p{N}]{0,3}${ACCOUNT}`,
   // Model numbers begin with these letters too (VX2758, WX500), so something must set the id off.
   `(?<![a-z])(?:wechat|weixin|[wv]x|qq)(?:\\s?id)?[\\s号:=]{1,3}${ACCOUNT}`,
   `(?<![a-z\\d])[微薇v]\\s?:\\s?${ACCOUNT}`,
+  `${ACCOUNT}[^\\p{L}\\p{N}]{0,3}(?:同微信?|微信(?:同?号)?)(?!\\p{L})`,
+  // With no word around it an id reads like a model, such as "iphone15", so an invitation must lead it.
+  `(?:${INVITATIONS})[^\\p{L}\\p{N}]{0,3}${ACCOUNT}`,
   'wxid_[a-z\\d]+',
 ];
 
@@ -48,6 +54,29 @@ function plain(text: string): string {
   return text.normalize('NFKC').replace(INVISIBLE, '').toLowerCase();
 }
 
+/** The characters that spell each digit from 0 to 9. */
+const NUMERALS = [
+  '零〇',
+  '一壹幺',
+  '二贰两',
+  '三叁',
+  '四肆',
+  '五伍',
+  '六陆',
+  '七柒',
+  '八捌',
+  '九玖',
+];
+
+/** Before a measure word it is a count, as in 一件代发, and no part of the number that it follows. */
+const SPELLED_DIGIT = new RegExp(`[${NUMERALS.join('')}](?![件个套双条包折])`, 'g');
+
+function inDigits(text: string): string {
+  return text.replace(SPELLED_DIGIT, (numeral) =>
+    String(NUMERALS.findIndex((spellings) => spellings.includes(numeral))),
+  );
+}
+
 /** Spaces and punctuation inside the name do not hide it, but "Lee" is not found in "sleeve". */
 function holdsName(plainText: string, shopName: string): boolean {
   const name = plain(shopName).replace(NOT_A_LETTER_OR_DIGIT, '');
@@ -64,5 +93,7 @@ function holdsName(plainText: string, shopName: string): boolean {
 export function supplierContactIn(text: string, shopName: string): ContactKind | null {
   const plainText = plain(text);
   if (holdsName(plainText, shopName)) return 'shopName';
-  return patterns.find(([, pattern]) => pattern.test(plainText))?.[0] ?? null;
+  const readings = [plainText, inDigits(plainText)];
+  const found = patterns.find(([, pattern]) => readings.some((reading) => pattern.test(reading)));
+  return found?.[0] ?? null;
 }
