@@ -21,6 +21,10 @@ export const cases: AccessCases = {
     const product = await draftProduct(caller);
     return { caller, input: { ...productInput.parse(editOf(product)), productId: product.id } };
   },
+  async deleteDraft(world) {
+    const caller = await world.newMerchant();
+    return { caller, input: { productId: (await draftProduct(caller)).id } };
+  },
   publishProduct: onOwnProduct,
   unpublishProduct: onOwnProduct,
   getShop: withoutInput,

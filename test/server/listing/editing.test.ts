@@ -105,3 +105,15 @@ test('a merchant pages through her own products, by status and by words', async 
   }
   expect((await list({ status: 'draft', search: 'T恤' })).items).toEqual([]);
 });
+
+test('a draft can be deleted and saved back, but not once it has been on sale', async () => {
+  const merchant = await world.newMerchant();
+  const [draft, sold] = await Promise.all([draftProduct(merchant), listProduct(merchant)]);
+  await merchant.call('unpublishProduct', { productId: sold.id });
+  expect(await merchant.outcome('deleteDraft', { productId: sold.id })).toBe('notADraft');
+
+  const deleted = await merchant.call('deleteDraft', { productId: draft.id });
+  expect((await merchant.call('listMerchantProducts', {})).items).toMatchObject([{ id: sold.id }]);
+  expect(await merchant.outcome('publishProduct', { productId: draft.id })).toBe('imageMissing');
+  expect(await merchant.call('saveProduct', editOf(deleted))).toEqual(draft);
+});

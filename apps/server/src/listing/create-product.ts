@@ -1,9 +1,27 @@
+import type { ProductInput } from '@huoyuan/contract/endpoints/listing';
 import { HOUR } from '@huoyuan/domain/time';
 import { newId } from '../database/rows';
 import type { Handler } from '../kernel/handler';
 import { type RateLimit, spendAllowance } from '../kernel/rate-limit';
 
 const DEFAULT_DISPATCH_HOURS = 48;
+
+/** A draft that has not been saved, and so is in no list. */
+export const blankProduct: Omit<ProductInput, 'skus'> = {
+  title: '',
+  description: '',
+  itemCode: '',
+  category: 'other',
+  section: 'new',
+  imageKeys: [],
+  videoKey: null,
+  originalPrice: 0,
+  suggestedPrice: 0,
+  freeShipExcludedRegions: [],
+  returnsAllowed: true,
+  dispatchHours: DEFAULT_DISPATCH_HOURS,
+  forwardAllowed: true,
+};
 
 const newProducts: RateLimit = { name: 'newProducts', max: 2000, windowMs: HOUR };
 
@@ -15,23 +33,7 @@ export const createProduct: Handler<'createProduct'> = async (work) => {
   const productId = newId();
   await work.db
     .insertInto('products')
-    .values({
-      id: productId,
-      merchantId,
-      status: 'draft',
-      title: '',
-      description: '',
-      itemCode: '',
-      category: 'other',
-      section: 'new',
-      imageKeys: [],
-      originalPrice: 0,
-      suggestedPrice: 0,
-      freeShipExcludedRegions: [],
-      returnsAllowed: true,
-      dispatchHours: DEFAULT_DISPATCH_HOURS,
-      forwardAllowed: true,
-    })
+    .values({ ...blankProduct, id: productId, merchantId, status: 'draft' })
     .execute();
   return { productId };
 };

@@ -1,5 +1,6 @@
 import type { Feature } from '../kernel/feature';
 import { createProduct } from './create-product';
+import { deleteDraft } from './delete-draft';
 import { getMerchantProduct } from './get-merchant-product';
 import { listMerchantProducts } from './list-merchant-products';
 import { publishProduct, unpublishProduct } from './publish-product';
@@ -13,6 +14,7 @@ export const listing = {
     getMerchantProduct,
     createProduct,
     saveProduct,
+    deleteDraft,
     publishProduct,
     unpublishProduct,
     getShop,

@@ -6,7 +6,13 @@ import { productFolder } from '../media/media-paths';
 import { publishingObstacle } from './publishing-rules';
 import { saveSkus } from './save-skus';
 import { holdShop } from './shop';
-import { loadSkus, lockProduct, type StoredProduct, toMerchantProduct } from './stored-product';
+import {
+  loadSkus,
+  lockProduct,
+  mediaOf,
+  type StoredProduct,
+  toMerchantProduct,
+} from './stored-product';
 
 export const saveProduct: Handler<'saveProduct'> = async (work, input) => {
   const { db, now, caller } = work;
@@ -31,10 +37,6 @@ export const saveProduct: Handler<'saveProduct'> = async (work, input) => {
   await indexProducts(db, [productId]);
   return toMerchantProduct(product, skus, now);
 };
-
-function mediaOf({ imageKeys, videoKey }: StoredProduct): string[] {
-  return videoKey ? [...imageKeys, videoKey] : imageKeys;
-}
 
 /** The images of a product that has been on sale stay for good, because orders show them. */
 function droppedMedia(before: StoredProduct, after: StoredProduct): string[] {

@@ -32,6 +32,10 @@ export function loadSkus(db: Db, productId: string): Promise<StoredSku[]> {
     .execute();
 }
 
+export function mediaOf({ imageKeys, videoKey }: StoredProduct): string[] {
+  return videoKey ? [...imageKeys, videoKey] : imageKeys;
+}
+
 export function toMerchantProduct(
   product: StoredProduct,
   skus: StoredSku[],

@@ -193,6 +193,16 @@ export const listingEndpoints = {
       ...publishingRefusals,
     },
   }),
+  deleteDraft: command({
+    summary: 'Deletes a product that was never on sale. Saving the reply within a week undoes it',
+    access: 'merchant',
+    input: oneProduct,
+    output: merchantProductSchema,
+    refusals: {
+      notFound,
+      notADraft: { message: 'A product that has been on sale can only be unpublished' },
+    },
+  }),
   publishProduct: command({
     summary: 'Puts a product on sale',
     access: 'merchant',

@@ -15,6 +15,7 @@ import { Price } from '../../ui/price';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { DeleteDraftButton } from './delete-draft-button';
 import { StandingBadges } from './standing-badges';
 import { listingStrings } from './strings';
 import { usePublishing } from './use-publishing';
@@ -49,6 +50,7 @@ export function ProductRow({ product }: { product: MerchantProductRow }): ReactN
             <Badge tone="amber" label={stock === 0 ? t.allSoldOut : t.soldOut(soldOutSkus)} />
           )}
         </Row>
+        {product.status === 'draft' && <DeleteDraftButton product={product} />}
         <Button
           small
           variant={move === 'publish' ? 'soft' : 'neutral'}

@@ -2,6 +2,7 @@ import {
   groupOfferSchema,
   type MerchantProduct,
   productInput,
+  type SkuInput,
 } from '@huoyuan/contract/endpoints/listing';
 import { gridOf, optionsOf, variantOf, type VariantOption } from '@huoyuan/domain/variants';
 import type { UseFormReturn } from 'react-hook-form';
@@ -52,7 +53,7 @@ export function isUnsaved(product: MerchantProduct): boolean {
   return product.title === '';
 }
 
-export function savedSkus({ skus }: MerchantProduct): SkuValues[] {
+export function savedSkus({ skus }: MerchantProduct): SkuInput[] {
   return skus.map(({ attrs, price, stock, groupOffer }) => ({
     attrs,
     price,
