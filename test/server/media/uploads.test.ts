@@ -6,7 +6,16 @@ import { MAX_IMAGE_BYTES, MAX_VIDEO_BYTES } from '@huoyuan/contract/endpoints/me
 import { DAY, HOUR, MINUTE } from '@huoyuan/domain/time';
 import { grantUpload } from '@huoyuan/server/media/grant-upload';
 import { signedMediaPath } from '@huoyuan/server/media/serve-media';
-import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
+import { operate } from '@huoyuan/server/operator/operate';
+import {
+  ALL_FORMATS,
+  BufferSource,
+  BufferTarget,
+  Conversion,
+  Input,
+  Mp4OutputFormat,
+  Output,
+} from 'mediabunny';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { putFile, uploadToProduct } from '../../../dev/demo/media';
@@ -101,6 +110,36 @@ test('a video loses its location, keeps its sound and its turn, and is served by
   expect([part.status, part.body]).toEqual([206, body.subarray(100, 200)]);
 });
 
+test('a video loses the names of its tracks', async () => {
+  const { merchant, productId } = await newDraft();
+  const source = new BufferSource(await fixture('located.mov'));
+  const output = new Output({ format: new Mp4OutputFormat(), target: new BufferTarget() });
+  const naming = await Conversion.init({
+    input: new Input({ source, formats: ALL_FORMATS }),
+    output,
+    copy: { mode: 'forced', shiftTolerance: Infinity },
+  });
+  for (const track of output.tracks) track.metadata.name = '小满女装';
+  await naming.execute();
+  const named = Buffer.from(output.target.buffer);
+  expect(named.includes('小满女装')).toBe(true);
+
+  const key = await uploadToProduct(merchant, productId, named, 'video/mp4');
+  const { status, body } = await get(`/media/${key}`);
+  expect([status, body.includes('小满女装')]).toEqual([200, false]);
+});
+
+test('the files of a product are withheld for as long as it is taken down', async () => {
+  const { id, imageKeys, thumbnails } = await listProduct(await world.newMerchant());
+  const paths = [`/media/${imageKeys[0]}`, thumbnails[0]];
+  const statuses = () => Promise.all(paths.map(async (path) => (await get(path)).status));
+
+  await operate(world.services, 'take-down', id);
+  expect(await statuses()).toEqual([404, 404]);
+  await operate(world.services, 'restore-product', id);
+  expect(await statuses()).toEqual([200, 200]);
+});
+
 test('a file of another kind or past its limit gets no address', async () => {
   const { merchant, productId } = await newDraft();
   const ask = (type, size) =>
@@ -182,6 +221,9 @@ test('an upload that breaks off cannot be saved, and can be sent again', async (
 test('unused files are cleared after a week; those in use or once on sale stay', async () => {
   const merchant = await world.newMerchant();
   const [sold, draft] = await Promise.all([listProduct(merchant), draftProduct(merchant)]);
+  const deleted = await merchant.call('deleteDraft', {
+    productId: (await draftProduct(merchant)).id,
+  });
   const jpeg = await plainImage();
   const abandoned = await uploadToProduct(merchant, sold.id, jpeg);
   const inUse = await uploadToProduct(merchant, sold.id, jpeg);
@@ -190,6 +232,7 @@ test('unused files are cleared after a week; those in use or once on sale stay',
   const paths = [
     ...[inUse, sold.imageKeys[0], abandoned].map((key) => `/media/${key}`),
     draft.thumbnails[0],
+    deleted.thumbnails[0],
   ];
   async function statusesAfter(days: number) {
     world.clock.advance(days * DAY);
@@ -197,8 +240,8 @@ test('unused files are cleared after a week; those in use or once on sale stay',
     return Promise.all(paths.map(async (path) => (await get(path)).status));
   }
 
-  expect(await statusesAfter(6)).toEqual([200, 200, 200, 200]);
-  expect(await statusesAfter(1)).toEqual([200, 200, 404, 404]);
+  expect(await statusesAfter(6)).toEqual([200, 200, 200, 200, 200]);
+  expect(await statusesAfter(1)).toEqual([200, 200, 404, 404, 404]);
   expect(await merchant.outcome('saveProduct', editOf(sold, { imageKeys: [abandoned] }))).toBe(
     'uploadsMissing',
   );

@@ -2,7 +2,7 @@ import { basename, join } from 'node:path';
 import type { Settings } from '../settings';
 
 /** The one folder of the media volume that anybody may read. */
-export const PUBLIC_FOLDER = 'products';
+const PUBLIC_FOLDER = 'products';
 
 export function productFolder(productId: string): string {
   return `${PUBLIC_FOLDER}/${productId}`;

@@ -39,7 +39,7 @@ function isSystemError(error: unknown): boolean {
 
 /**
  * Copies the picture and the sound of an MP4 or QuickTime file into a new MP4, without decoding
- * them. Tags and data tracks stay behind, and with them the place where it was filmed.
+ * them. Tags, track names and data tracks stay behind, and with them who filmed it and where.
  */
 export async function processVideo(from: string, to: string): Promise<UploadRefusal | null> {
   const bunny = await import('mediabunny');
@@ -65,6 +65,7 @@ export async function processVideo(from: string, to: string): Promise<UploadRefu
       showWarnings: false,
     });
     if (conversion.discardedTracks.length > 0) return 'unplayableVideo';
+    for (const track of conversion.output.tracks) delete track.metadata.name;
     await conversion.execute();
     return null;
   } catch (error) {

@@ -1,12 +1,13 @@
-import { join, resolve } from 'node:path';
+import { resolve } from 'node:path';
 import { fastifyStatic } from '@fastify/static';
 import { DAY, HOUR, SECOND } from '@huoyuan/domain/time';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
+import type { Db } from '../database/database';
 import type { Reading } from '../kernel/handler';
 import type { Services } from '../kernel/services';
 import type { TokenKind } from '../kernel/tokens';
-import { mediaPath, PUBLIC_FOLDER } from './media-paths';
+import { mediaPath, productFolder } from './media-paths';
 
 const PRIVATE_PATH = '/media/private';
 
@@ -24,20 +25,35 @@ export async function signedMediaPath({ now, tokens }: Reading, key: string): Pr
   return `${PRIVATE_PATH}/${await tokens.sign(readToken, { key }, expiresAt)}`;
 }
 
+const publicFile = z.object({ productId: z.uuid(), name: z.string().regex(/^\w[\w.]*$/) });
+
+async function isTakenDown(db: Db, productId: string): Promise<boolean> {
+  const product = await db
+    .selectFrom('products')
+    .select('takenDownAt')
+    .where('id', '=', productId)
+    .executeTakeFirst();
+  return Boolean(product?.takenDownAt);
+}
+
 export async function serveMedia(
   app: FastifyInstance,
-  { settings, tokens }: Services,
+  { db, settings, tokens }: Services,
 ): Promise<void> {
-  const volume = resolve(settings.mediaDir);
   await app.register(fastifyStatic, {
-    root: join(volume, PUBLIC_FOLDER),
-    prefix: mediaPath(PUBLIC_FOLDER),
+    root: resolve(settings.mediaDir),
+    serve: false,
     index: false,
-    // A key is written once.
-    immutable: true,
-    maxAge: 365 * DAY,
     suppressWarning: true,
     setHeaders: (reply) => void reply.header('x-content-type-options', 'nosniff'),
+  });
+
+  app.get(mediaPath(`${productFolder(':productId')}/:name`), async (request, reply) => {
+    const file = publicFile.safeParse(request.params).data;
+    if (!file || (await isTakenDown(db, file.productId))) return reply.callNotFound();
+    // A key is written once.
+    const forGood = { immutable: true, maxAge: 365 * DAY };
+    return reply.sendFile(`${productFolder(file.productId)}/${file.name}`, forGood);
   });
 
   app.get<{ Params: { token: string } }>(`${PRIVATE_PATH}/:token`, async (request, reply) => {
@@ -45,6 +61,6 @@ export async function serveMedia(
     if (!file) return reply.callNotFound();
     return reply
       .header('cache-control', `private, max-age=${HOUR / SECOND}`)
-      .sendFile(file.key, volume, { cacheControl: false });
+      .sendFile(file.key, { cacheControl: false });
   });
 }
