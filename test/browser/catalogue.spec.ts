@@ -82,8 +82,12 @@ test('new arrivals wait behind a pill, also those missed offline', async ({ worl
   await shot(page, 'new-arrivals');
 
   await setAirplaneMode(page, true);
+  await page.reload();
   await listProduct(merchant, { title: '保温杯' });
+  await expect(card(page, '手提包')).toBeVisible();
   await setAirplaneMode(page, false);
+  await expect(button(page, '2 new arrivals')).toBeVisible();
+  expect(await card(page, '手提包').boundingBox()).toEqual(place);
   await tap(page, '2 new arrivals');
   await expect(card(page, '保温杯')).toBeInViewport();
   await expect(card(page, '跑步鞋')).toBeInViewport();
@@ -150,6 +154,8 @@ test('acceptance 11: offline, Home shows the cached feed under a banner, and Che
   await shot(page, 'product-offline');
   await tap(page, 'Back');
 
+  await openTab(page, 'Live');
+  await expect(page.getByText('Live needs a connection')).toBeVisible();
   await openTab(page, 'Cart');
   await expect(page.getByText('Checkout needs a connection')).toBeVisible();
   await expect(button(page, 'Checkout')).toBeDisabled();
@@ -157,6 +163,8 @@ test('acceptance 11: offline, Home shows the cached feed under a banner, and Che
   await setAirplaneMode(page, false);
   await expect(button(page, 'Checkout')).toBeEnabled();
   await expect(banner).toHaveCount(0);
+  await openTab(page, 'Live');
+  await expect(page.getByText('Nobody is live right now')).toBeVisible();
   await openTab(page, 'Home');
   await expect(button(page, `Forward ${product.title}`)).toBeEnabled();
 });

@@ -30,12 +30,17 @@ export interface Paged<Item, Failure, First = unknown> {
   refresh: () => Promise<unknown>;
 }
 
+interface Holdable {
+  /** Takes the pages in hand as current, and calls off the fetch that would replace them. */
+  hold: () => void;
+}
+
 /** The pages of a list, kept fresh while its screen is in view. `<PagedList>` draws it. */
 export function usePagedList<Name extends PagedName>(
   name: Name,
   input: Omit<Input<Name>, 'cursor'>,
   options: LoadOptions = {},
-): Paged<ItemOf<Name>, Problem<Name>, Output<Name>> {
+): Paged<ItemOf<Name>, Problem<Name>, Output<Name>> & Holdable {
   const { api, queries } = useUserScope();
   const pages = infiniteQueryOptions({
     ...useQueryOptions(options),
@@ -67,6 +72,11 @@ export function usePagedList<Name extends PagedName>(
     hasMore: query.hasNextPage,
     loadMore: () => setWantedCursor(nextCursor),
     retry: () => (query.isFetchNextPageError ? fetchNextPage() : query.refetch()),
+    hold() {
+      if (!data) return;
+      void queries.cancelQueries({ queryKey: pages.queryKey, exact: true });
+      queries.setQueryData(pages.queryKey, (held) => held);
+    },
     async refresh() {
       await queries.cancelQueries({ queryKey: pages.queryKey, exact: true });
       // A failure reaches the screen as `problem`, and leaves the pages as they were.

@@ -35,6 +35,16 @@ export function Feed({ section }: { section: Section }): ReactNode {
     if (focused) freshenAtTop();
   }, [focused]);
 
+  // A fetch that failed offline is repeated on reconnecting. New Arrivals has its pill instead.
+  const holdArrivals = useEffectEvent(() => {
+    if (section === 'new') list.hold();
+  });
+  const wasOnline = useRef(online);
+  useEffect(() => {
+    if (online && !wasOnline.current) holdArrivals();
+    wasOnline.current = online;
+  }, [online]);
+
   function showNewest(): Promise<unknown> {
     grid.current?.scrollToOffset({ offset: 0, animated: false });
     return list.refresh();
