@@ -13,5 +13,5 @@ export async function listenAs({ serverUrl, token }: Actor) {
 
   const events: PushEvent[] = [];
   socket.on('message', (data) => events.push(JSON.parse(String(data))));
-  return { events, closed, close: () => socket.close() };
+  return { events, closed, next: () => once(socket, 'message'), close: () => socket.close() };
 }
