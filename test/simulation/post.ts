@@ -15,7 +15,8 @@ export interface Answer {
 
 const PATIENCE_MS = 120_000;
 
-const agent = new Agent({ keepAlive: true });
+/** It drops an idle connection long before a server would, so that only a kill breaks one. */
+const agent = new Agent({ keepAlive: true, timeout: 10_000 });
 
 function open(origin: string, { path, headers }: Message) {
   const outgoing = request(origin + path, {

@@ -4,7 +4,27 @@ import type { Job } from './jobs';
 import type { Services } from './services';
 import { jobWanted } from './topics';
 
-const JOBS_AT_ONCE = 3;
+/** One more than there are jobs that call the payment provider, and so may all be waiting for it. */
+const JOBS_AT_ONCE = 4;
+
+/**
+ * A job that is asked for while it runs is run once more afterwards. Were it started again each
+ * minute, one slow job would soon hold every worker.
+ */
+function oneAtATime(run: () => Promise<void>): () => Promise<void> {
+  let isRunning = false;
+  let isWanted = false;
+  return async () => {
+    isWanted = true;
+    if (isRunning) return;
+    isRunning = true;
+    while (isWanted) {
+      isWanted = false;
+      await run();
+    }
+    isRunning = false;
+  };
+}
 
 /**
  * Runs each job on its schedule, and sooner when it is wanted. graphile-worker gives each run to
@@ -26,7 +46,10 @@ export async function startScheduler(
     logger: new Logger(() => () => {}),
     // A failed run is not queued again: its rows are still due at the next one.
     taskList: Object.fromEntries(
-      entries.map(([name, job]) => [name, () => job.run(services).catch(reportAs(name))]),
+      entries.map(([name, job]) => [
+        name,
+        oneAtATime(() => job.run(services).catch(reportAs(name))),
+      ]),
     ),
     parsedCronItems: parseCronItems(
       entries.map(([task, job]) => ({ task, match: job.schedule, options: { jobKey: task } })),
