@@ -26,13 +26,23 @@ test('acceptance 2: a deal at 70 of 100 is rejected with "Deal price exceeds 60%
 }) => {
   const merchant = await world.newMerchant();
   await setUpShop(merchant);
-  const { id: productId } = await draftProduct(merchant, { originalPrice: 10_000, skus: [{}, {}] });
+  const blue = Array.from({ length: 19 }, (_, size) => ({
+    attrs: { 颜色: '蓝色', 尺码: `${size}` },
+  }));
+  const skus = [{}, {}, ...blue];
+  const { id: productId } = await draftProduct(merchant, { originalPrice: 10_000, skus });
   await operate(world.services, 'flag-deal', productId);
 
   const page = await open(merchant);
   await openTab(page, 'Products');
+  await tap(page, 'Delete draft');
+  await expect(page.getByText('No products yet')).toBeVisible();
+  await tap(page, 'Undo');
+
   await tap(page, /法式碎花连衣裙/);
   await field(page, 'Price, 红色 / L').fill('70');
+  await page.getByRole('radio', { name: '蓝色' }).click();
+  await expect(group(page, '红色 / L')).toHaveCount(0);
   await tap(page, 'Publish');
 
   await expect(group(page, '红色 / L').getByRole('alert')).toHaveText('Deal price exceeds 60%');

@@ -1,7 +1,7 @@
 import type { MerchantProduct } from '@huoyuan/contract/endpoints/listing';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { observer } from 'mobx-react-lite';
-import { type ComponentRef, type ReactNode, useRef } from 'react';
+import { type ComponentRef, type ReactNode, useReducer, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from '../../data/store';
 import { useResource } from '../../data/use-resource';
@@ -48,13 +48,15 @@ function ProductEditor({ product }: { product: MerchantProduct }): ReactNode {
   const { form } = editor;
   const { scrollRef, reveal } = useReveal();
   const prices = useRef<ComponentRef<typeof View>>(null);
+  // The form's own count misses a submit that resets it, as the save before publishing does.
+  const [submitCount, countSubmit] = useReducer((count: number) => count + 1, 0);
 
   return (
     <Screen
       title={isUnsaved(product) ? newProduct : t.editProduct}
       scrollRef={scrollRef}
       action={<DiscardButton productId={product.id} onDiscard={() => editor.resetTo(product)} />}
-      footer={<EditorFooter product={product} editor={editor} />}
+      footer={<EditorFooter product={product} editor={editor} onSubmitted={countSubmit} />}
     >
       {!isUnsaved(product) && (
         <Card rows>
@@ -80,7 +82,7 @@ function ProductEditor({ product }: { product: MerchantProduct }): ReactNode {
       <DetailsCard form={form} />
       <VariantsCard form={form} saved={savedSkus(product)} />
       <View ref={prices}>
-        <PricesCard form={form} product={product} reveal={reveal} />
+        <PricesCard form={form} product={product} reveal={reveal} submitCount={submitCount} />
       </View>
       <TermsCard form={form} />
     </Screen>

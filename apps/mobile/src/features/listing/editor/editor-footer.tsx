@@ -15,18 +15,24 @@ import { useSave } from './use-save';
 interface EditorFooterProps {
   product: MerchantProduct;
   editor: Editor;
+  onSubmitted: () => void;
 }
 
-export function EditorFooter({ product: { id, status }, editor }: EditorFooterProps): ReactNode {
+export function EditorFooter({
+  product: { id, status },
+  editor,
+  onSubmitted,
+}: EditorFooterProps): ReactNode {
   const t = { ...useStrings(listingStrings), ...useStrings(editorStrings) };
   const { navigate } = useNavigation();
   const { errors } = useFormState({ control: editor.form.control });
   const { unpublish } = usePublishing();
   const save = useSave(id, editor);
 
-  function submit(publish: boolean): Promise<unknown> {
+  async function submit(publish: boolean): Promise<void> {
     save.reset();
-    return editor.form.handleSubmit(() => save.run({ publish }))();
+    await editor.form.handleSubmit(() => save.run({ publish }))();
+    onSubmitted();
   }
 
   function setUpShop(): void {

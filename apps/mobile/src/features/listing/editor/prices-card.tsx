@@ -1,7 +1,6 @@
 import type { MerchantProduct } from '@huoyuan/contract/endpoints/listing';
 import { formatYuan } from '@huoyuan/domain/money';
 import { brandFloor, dealCeiling } from '@huoyuan/domain/price-rules';
-import { variantOf } from '@huoyuan/domain/variants';
 import { type ReactNode, useState } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useStrings } from '../../../i18n/strings';
@@ -13,7 +12,8 @@ import { NumberField } from '../../../ui/number-field';
 import { Text } from '../../../ui/text';
 import { GroupOfferSheet } from './group-offer-sheet';
 import type { ProductForm } from './product-form';
-import { SkuColumns, SkuRow } from './sku-row';
+import { SkuColumns } from './sku-row';
+import { SkuTable } from './sku-table';
 import { editorStrings } from './strings';
 import type { Reveal } from './use-reveal';
 
@@ -21,9 +21,10 @@ interface PricesCardProps {
   form: ProductForm;
   product: MerchantProduct;
   reveal: Reveal;
+  submitCount: number;
 }
 
-export function PricesCard({ form, product, reveal }: PricesCardProps): ReactNode {
+export function PricesCard({ form, product, ...table }: PricesCardProps): ReactNode {
   const t = useStrings(editorStrings);
   const { control } = form;
   const { fields } = useFieldArray({ control, name: 'skus' });
@@ -66,17 +67,7 @@ export function PricesCard({ form, product, reveal }: PricesCardProps): ReactNod
           <Divider />
         </>
       )}
-      {/* Not keyed by the fields' ids, which change whenever all rows are filled at once. */}
-      {fields.map(({ attrs }, row) => (
-        <SkuRow
-          key={`${row} ${variantOf(attrs)}`}
-          form={form}
-          row={row}
-          reveal={reveal}
-          name={variantOf(attrs) || t.onlyVariant}
-          onGroupOffer={() => setOfferRow(row)}
-        />
-      ))}
+      <SkuTable {...table} form={form} skus={fields} onGroupOffer={setOfferRow} />
       {offerRow !== undefined && (
         <GroupOfferSheet
           form={form}
@@ -89,7 +80,10 @@ export function PricesCard({ form, product, reveal }: PricesCardProps): ReactNod
   );
 }
 
-function PriceLimits({ form: { control }, product }: Omit<PricesCardProps, 'reveal'>): ReactNode {
+function PriceLimits({
+  form: { control },
+  product,
+}: Pick<PricesCardProps, 'form' | 'product'>): ReactNode {
   const t = useStrings(editorStrings);
   const original = useWatch({ control, name: 'originalPrice' });
   if (!original) return null;
