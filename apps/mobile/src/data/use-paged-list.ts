@@ -1,10 +1,22 @@
 import type { Input, Output, Problem } from '@huoyuan/contract/calls';
 import type { EndpointName } from '@huoyuan/contract/endpoints';
-import { infiniteQueryOptions, noop, useInfiniteQuery } from '@tanstack/react-query';
+import { MINUTE } from '@huoyuan/domain/time';
+import {
+  CancelledError,
+  infiniteQueryOptions,
+  noop,
+  useInfiniteQuery,
+} from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { valueOf } from './queries';
 import { type LoadOptions, useQueryOptions } from './use-query-options';
 import { useUserScope } from './user-scope';
+
+/**
+ * A refresh fetches every loaded page in turn. Merely coming back to a list therefore waits this
+ * long for each page past the first. A command or a push event still outdates it at once.
+ */
+const FRESH_PER_PAGE = MINUTE;
 
 interface Page<Item = unknown> {
   items: Item[];
@@ -42,15 +54,20 @@ export function usePagedList<Name extends PagedName>(
   options: LoadOptions = {},
 ): Paged<ItemOf<Name>, Problem<Name>, Output<Name>> & Holdable {
   const { api, queries } = useUserScope();
+  const shared = useQueryOptions(options);
   const pages = infiniteQueryOptions({
-    ...useQueryOptions(options),
+    ...shared,
     queryKey: [name, 'list', input],
-    queryFn: async ({ pageParam }) => {
+    queryFn: async ({ pageParam, signal }) => {
+      // Unless its signal is read, a cancelled refresh goes on through all its pages.
+      if (signal.aborted) throw new CancelledError();
       const reply = await api(name, { ...input, cursor: pageParam ?? undefined } as Input<Name>);
       return valueOf(reply) as Page<ItemOf<Name>>;
     },
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
+    staleTime: ({ state }) =>
+      shared.staleTime + ((state.data?.pages.length ?? 1) - 1) * FRESH_PER_PAGE,
   });
   const query = useInfiniteQuery(pages);
   const { data, fetchNextPage } = query;
