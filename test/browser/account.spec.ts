@@ -128,6 +128,13 @@ test('a new password signs the other phone out, and then signs in', async ({ ope
   await tap(other, '登录');
   await expect(other.getByRole('tab', { name: '首页' })).toBeVisible();
 
+  await tap(page, 'Password Set');
+  await page.getByLabel('New password').fill('another horse');
+  await tap(page, 'Forgot it?');
+  await expect(page.getByText(`Code sent to ${login}`)).toBeVisible();
+  await field(page, 'Code').fill(world.outbox.latestCodeFor(login)!);
+  await tap(page, 'Save');
+
   await tap(page, 'Sign out');
   await tap(page.getByRole('dialog'), 'Sign out');
   await expect(field(page, 'Phone or e-mail')).toBeEmpty();

@@ -197,7 +197,7 @@ test('at five unpaid checkouts she cancels one, and sees its late payment refund
   await confirmCart(page);
   await expect(page.getByText('You can hold 5 unpaid checkouts.')).toBeVisible();
   await shot(page, 'unpaid');
-  await tap(page, /¥\s?59$/);
+  await tap(page, /^1 order · 李明.*¥\s?59$/);
   await tap(page, 'Pay ¥59');
   await expectStanding(page, 'Waiting for the result');
   await shot(page, 'pending');

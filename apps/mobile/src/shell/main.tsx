@@ -12,6 +12,7 @@ import { Navigator } from '../navigation/navigator';
 import { SwipeBack } from '../navigation/swipe-back';
 import { Column } from '../ui/layout';
 import { useConfirm, useToast } from '../ui/overlays';
+import { kitStrings } from '../ui/strings';
 import { TabBar } from '../ui/tab-bar';
 import { RouteScreen } from './route-screen';
 import { shellStrings } from './strings';
@@ -72,16 +73,17 @@ export const Main = observer(function Main({ role, links }: MainProps): ReactNod
 /** Makes the navigator and ties it to the device: links, the keyboard and Android's back. */
 function useNavigator({ role, links }: MainProps): Navigator {
   const t = useStrings(shellStrings);
+  const { discard } = useStrings(kitStrings);
   const toast = useToast();
   const confirm = useConfirm();
-  const question = useRef(t.discard);
+  const question = useRef(discard);
   const [navigator] = useState(
     () => new Navigator(tabsByRole[role], () => confirm(question.current)),
   );
 
   useEffect(() => {
-    question.current = t.discard;
-  }, [t]);
+    question.current = discard;
+  }, [discard]);
 
   useEffect(
     () =>

@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   words: { flex: 1 },
-  value: { maxWidth: '60%', textAlign: 'right' },
+  value: { maxWidth: '50%', textAlign: 'right' },
 });

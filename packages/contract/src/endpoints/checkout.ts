@@ -117,7 +117,15 @@ export const checkoutEndpoints = {
     access: 'reseller',
     input: nothing,
     output: z.object({
-      checkouts: z.array(z.object({ id, total: cents, orderCount: z.int(), expiresAt: timestamp })),
+      checkouts: z.array(
+        z.object({
+          id,
+          total: cents,
+          orderCount: z.int(),
+          recipientNames: z.array(z.string()),
+          expiresAt: timestamp,
+        }),
+      ),
     }),
   }),
 

@@ -20,6 +20,7 @@ import { Column, Row } from '../../ui/layout';
 import { useConfirm } from '../../ui/overlays';
 import { Sheet } from '../../ui/sheet';
 import { Skeleton } from '../../ui/skeleton';
+import { kitStrings } from '../../ui/strings';
 import { Text } from '../../ui/text';
 import type { Press } from '../../ui/touchable';
 import { contactOf } from '../addresses/contact-of';
@@ -36,6 +37,7 @@ const noteForm = z.object({ note: buyerNote });
 /** Changes one recipient's line: who gets it, its variant and its note. */
 export function LineSheet({ line, onClose }: { line: LineEntry; onClose: () => void }): ReactNode {
   const t = useStrings(cartStrings);
+  const { discard } = useStrings(kitStrings);
   const confirm = useConfirm();
   const { navigate } = useNavigation();
   const pickRecipients = useRecipientPicker();
@@ -60,7 +62,7 @@ export function LineSheet({ line, onClose }: { line: LineEntry; onClose: () => v
   );
 
   async function askToClose(): Promise<void> {
-    if (await confirm(t.discardNote)) onClose();
+    if (await confirm(discard)) onClose();
   }
 
   return (
@@ -89,7 +91,7 @@ export function LineSheet({ line, onClose }: { line: LineEntry; onClose: () => v
         </Column>
       )}
       <Variants of={line.sku} skuId={skuId} onChange={setSkuId} />
-      <FormField control={control} name="note" label={t.note} />
+      <FormField control={control} name="note" label={t.note} multiline />
     </EditSheet>
   );
 }

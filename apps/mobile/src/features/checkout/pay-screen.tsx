@@ -66,6 +66,7 @@ function UnpaidButtons({ checkout, payment }: { checkout: Checkout; payment: Pay
       {payment.error && <Banner tone="red" message={payment.error} />}
       <Row wrap>
         <Button
+          grow
           variant="neutral"
           label={t.cancel}
           busy={cancel.busy}

@@ -58,14 +58,18 @@ function QuotedLine({ line: { sku, qty, note } }: { line: Order['lines'][number]
     <Row>
       <Picture uri={backend.url(sku.thumbnailPath)} size={44} />
       <Column gap="none" grow>
-        <Text numberOfLines={1}>{sku.title}</Text>
+        <Row>
+          <Text numberOfLines={1} grow>
+            {sku.title}
+          </Text>
+          <Text variant="caption">
+            {formatYuan(sku.price)} × {qty}
+          </Text>
+        </Row>
         <Text variant="caption" color="muted">
           {details.filter(Boolean).join(' · ')}
         </Text>
       </Column>
-      <Text variant="caption">
-        {formatYuan(sku.price)} × {qty}
-      </Text>
     </Row>
   );
 }

@@ -29,6 +29,8 @@ export const checkoutStrings = defineStrings({
     awaiting: (count: number) => `${plural(count, 'checkout awaits', 'checkouts await')} payment`,
     payNow: 'Pay now',
     payBy: (time: string) => `Pay by ${time}`,
+    recipients: ([first = '', ...others]: string[]) =>
+      others.length > 0 ? `${first} and ${others.length} more` : first,
     groupPlace: 'Group buy place',
     unpaidLimit: `You can hold ${MAX_UNPAID_CHECKOUTS} unpaid checkouts. Pay or cancel one to make another.`,
     totalTooHigh: `A checkout is at most ${formatYuan(MAX_CHECKOUT_TOTAL)}. Remove some goods.`,
@@ -60,6 +62,8 @@ export const checkoutStrings = defineStrings({
     awaiting: (count) => `有 ${count} 笔结算待付款`,
     payNow: '去付款',
     payBy: (time) => `请在 ${time} 前付款`,
+    recipients: ([first = '', ...others]) =>
+      others.length > 0 ? `${first}等 ${others.length + 1} 人` : first,
     groupPlace: '拼团名额',
     unpaidLimit: `最多保留 ${MAX_UNPAID_CHECKOUTS} 笔待付款，请先支付或取消一笔。`,
     totalTooHigh: `单次结算最多 ${formatYuan(MAX_CHECKOUT_TOTAL)}，请减少商品。`,

@@ -53,7 +53,11 @@ export function UnpaidSheet({ onClose }: { onClose: () => void }): ReactNode {
   const row = (checkout: Output<'listUnpaidCheckouts'>['checkouts'][number]): ReactNode => (
     <ListRow
       key={checkout.id}
-      title={checkout.orderCount > 0 ? orders(checkout.orderCount) : t.groupPlace}
+      title={
+        checkout.orderCount > 0
+          ? `${orders(checkout.orderCount)} · ${t.recipients(checkout.recipientNames)}`
+          : t.groupPlace
+      }
       subtitle={t.payBy(formatTime(checkout.expiresAt))}
       value={<Price amount={checkout.total} size="small" />}
       onPress={() => {
