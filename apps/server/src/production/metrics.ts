@@ -8,7 +8,7 @@ const GAUGES = {
   oldest_refund_seconds: 'How long the oldest of those has been owed',
 };
 
-export type Levels = Record<keyof typeof GAUGES, number>;
+type Levels = Record<keyof typeof GAUGES, number>;
 
 /** No label takes a value that a user chose, so the number of series is bounded. */
 export interface Metrics {

@@ -32,7 +32,7 @@ export async function loadProvider<Provider>(
   const path = env[setting];
   if (!path) return null;
 
-  const loading: Promise<Record<string, Factory<Provider>>> = import(pathToFileURL(path).href);
+  const loading = import(pathToFileURL(path).href) as Promise<Record<string, Factory<Provider>>>;
   const create = (await loading.catch(blame(`${setting} cannot be loaded`)))[factory];
   if (typeof create !== 'function') throw new StartError(`${setting} must export ${factory}`);
 
