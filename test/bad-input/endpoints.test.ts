@@ -46,6 +46,18 @@ function malformed(name: EndpointName, input: unknown): Partial<RawRequest>[] {
   ].filter(Boolean);
 }
 
+/** An extreme value that was stored must not break what reads it. A failure reports itself. */
+async function readBack({ caller, input }) {
+  const hers = ['session', 'member', caller.account?.role];
+  for (const name of endpointNames) {
+    const { kind, access, input: schema } = endpoints[name];
+    const isRead = kind === 'query' && /^(get|list)/.test(name) && hers.includes(access);
+    if (isRead && schema.safeParse(input).success) {
+      await post(name, caller, { body: JSON.stringify(input) });
+    }
+  }
+}
+
 const isRefusal = (status: number) => status >= 400 && status < 500;
 
 test.each(endpointNames)('%s refuses bad input, and survives extreme input', async (name) => {
@@ -68,6 +80,7 @@ test.each(endpointNames)('%s refuses bad input, and survives extreme input', asy
     let { status } = await attempt(index);
     // An order ships once, so after one success the rest would get no further than its state.
     if (call.isUsed && status === 409) {
+      await readBack(call);
       call = await arrange();
       ({ status } = await attempt(index));
     }
@@ -78,6 +91,7 @@ test.each(endpointNames)('%s refuses bad input, and survives extreme input', asy
       faults.push(`${status} for ${brief(call.bodies[index])}`);
     }
   }
+  if (call.isUsed) await readBack(call);
 
   expect([...faults, ...world.takeErrors().map(String)]).toEqual([]);
 });
