@@ -20,8 +20,9 @@ const reader = new Piscina<Uint8Array, Sheet[]>({
   filename: createRequire(import.meta.url).resolve('read-excel-file/universal'),
   minThreads: 0,
   maxThreads: 2,
-  // Ending the thread gives back all the memory that the file took.
+  // A short life and a small nursery keep down what the thread adds to the server's memory.
   idleTimeout: 500,
+  resourceLimits: { maxYoungGenerationSizeMb: 3 },
 });
 
 /** Each part inflates into a buffer of its declared size, so a false size gains nothing. */
