@@ -8,11 +8,15 @@ import type { Journal } from './journal';
 import type { Ledger } from './ledger';
 import { type Answer, type Message, post, postHalf } from './post';
 
+interface User {
+  token: string;
+}
+
 const isOk = (answer: Answer | null) => answer?.status === 200;
 
 /** What lies between the phones and the servers. It loses and repeats requests and replies. */
 export class Network {
-  private readonly acknowledged: { message: Message; answer: Answer }[] = [];
+  private readonly acknowledged: { compose: () => Message; answer: Answer }[] = [];
 
   constructor(
     private readonly cluster: Cluster,
@@ -23,14 +27,19 @@ export class Network {
 
   /** Calls under one key until there is a definite answer, as the app does. Null is a refusal. */
   async call<Name extends EndpointName>(
-    { token }: { token: string },
+    user: User,
     name: Name,
     input: Input<Name>,
   ): Promise<Output<Name> | null> {
     const { kind, refusals = {} } = endpoints[name];
     const key = randomUUID();
-    const headers = { authorization: `Bearer ${token}`, [IDEMPOTENCY_HEADER]: key };
-    const message = { path: `/api/${name}`, headers, body: input };
+    // A repeat may come after this session has ended, so it takes the token that she has by then.
+    const compose = () => ({
+      path: `/api/${name}`,
+      headers: { authorization: `Bearer ${user.token}`, [IDEMPOTENCY_HEADER]: key },
+      body: input,
+    });
+    const message = compose();
 
     const answers = kind === 'query' ? [await this.insist(message)] : await this.mistreat(message);
     const answer = answers.find(isOk) ?? answers.at(-1);
@@ -44,7 +53,7 @@ export class Network {
     if (kind === 'command') {
       this.journal.count('command acknowledged');
       this.ledger.add(`key ${key}`);
-      this.acknowledged.push({ message, answer });
+      this.acknowledged.push({ compose, answer });
       for (const repeat of answers.slice(answers.indexOf(answer))) {
         this.expectSame(message, answer, repeat);
       }
@@ -56,10 +65,11 @@ export class Network {
   async repeatOldCommand() {
     const old = this.dice.pick(this.acknowledged);
     if (!old) return;
-    const repeat = await this.insist(old.message);
+    const message = old.compose();
+    const repeat = await this.insist(message);
     const hasExpired = JSON.parse(repeat.text).code === 'replyExpired';
     this.journal.count(`request repeated ${hasExpired ? 'after its reply expired' : 'much later'}`);
-    if (!hasExpired) this.expectSame(old.message, old.answer, repeat);
+    if (!hasExpired) this.expectSame(message, old.answer, repeat);
   }
 
   /** Sends until a server lives to answer. */

@@ -27,7 +27,10 @@ export type Steps = [weight: number, step: (scene: Scene) => Promise<unknown>][]
 
 export const IDLE = Symbol('There was nothing to do it to');
 
-/** So few that people collide on the same rows, and that older ones are left to their deadlines. */
+/** A condition that passes over one row in eight in each state, which is so left to its deadline. */
+export const notForgotten = (table: string) => `md5(${table}.id || ${table}.state) !~ '^[01]'`;
+
+/** So few that people collide on the same rows. */
 const NEWEST = 6;
 
 /** A step on one of the newest rows of a query. The row may have changed by the time it acts. */

@@ -1,6 +1,6 @@
 import { someAddress, URUMQI } from '../../actors/addresses';
 import { newTrackingNo } from '../../actors/shipping';
-import { onOneOf, type Steps } from '../scene';
+import { notForgotten, onOneOf, type Steps } from '../scene';
 
 const ordersThatAre = (...states: string[]) => `
   select orders.id, orders.user_id as buyer, merchants.user_id as seller, merchant_id
@@ -9,7 +9,7 @@ const ordersThatAre = (...states: string[]) => `
 
 const NEW = ordersThatAre('paid');
 const UNSHIPPED = ordersThatAre('paid', 'accepted');
-const ON_THE_WAY = ordersThatAre('shipped');
+const ON_THE_WAY = `${ordersThatAre('shipped')} and ${notForgotten('orders')}`;
 
 const accept = onOneOf(NEW, async ({ ledger, market, network }, { id, seller }) => {
   const reply = await network.call(market.user(seller), 'acceptOrders', { orderIds: [id] });

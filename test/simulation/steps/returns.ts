@@ -1,5 +1,5 @@
 import { newTrackingNo } from '../../actors/shipping';
-import { onOneOf, type Steps } from '../scene';
+import { notForgotten, onOneOf, type Steps } from '../scene';
 
 const request = onOneOf(
   `select orders.id, user_id, line.id as line_id, qty, product_id
@@ -25,7 +25,8 @@ const requestsThatAre = (states: string[]) => `
   from return_requests as request
   join orders on orders.id = order_id
   join merchants on merchants.id = request.merchant_id
-  where request.state in ('${states.join("', '")}')`;
+  where request.state in ('${states.join("', '")}')
+    and (request.state = 'received' or ${notForgotten('request')})`;
 
 /** One party takes a request from one of some states to the next. */
 function move(party: string, command: string, from: string[], to: string, details = {}) {
