@@ -55,6 +55,8 @@ test("a reseller's deletion leaves her transactions and nothing else", async () 
   const [booksBefore, his] = [await books(), await tablesHolding('his-')];
   expect(await tablesHolding('hers-')).toContain('request_keys');
   expect(isOnVolume(photoKey)).toBe(true);
+  const visitStorefront = () => fetch(new URL(storefront.link, world.url));
+  expect((await visitStorefront()).status).toBe(200);
 
   await reseller.call('deleteAccount', {});
   world.clock.advance(DAY);
@@ -70,7 +72,7 @@ test("a reseller's deletion leaves her transactions and nothing else", async () 
     'users',
   ]);
   expect(isOnVolume(photoKey)).toBe(false);
-  expect((await fetch(storefront.url)).status).toBe(404);
+  expect((await visitStorefront()).status).toBe(404);
   expect(await phone.closed).toBe(CLOSE_SIGNED_OUT);
   expect(await reseller.outcome('getAccount', {})).toBe('signedOut');
 
