@@ -1,33 +1,21 @@
 // Checks all of the phone build that needs neither Xcode nor the Android SDK.
-import { execFile } from 'node:child_process';
-import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { promisify } from 'node:util';
 import { z } from 'zod';
 import { devOnlyFiles, gradlePaths, packageFolders } from './check-native/faults';
-
-const PLATFORMS = ['android', 'ios'] as const;
-type Platform = (typeof PLATFORMS)[number];
-
-const SERVER_URL = 'https://native-check.example';
-const HERMESC: Partial<Record<NodeJS.Platform, string>> = {
-  darwin: 'osx-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe',
-};
-
-const root = path.join(import.meta.dirname, '..');
-const app = path.join(root, 'apps/mobile');
-const hermesc = path.join(
+import {
+  app,
+  fromRoot,
+  makeBundle,
+  type Platform,
+  PLATFORMS,
+  reactNative,
   root,
-  'node_modules/hermes-compiler/hermesc',
-  HERMESC[process.platform] ?? 'linux64-bin/hermesc',
-);
+  SERVER_URL,
+} from './check-native/release-bundle';
 
-const sourceMapSchema = z.object({
-  sections: z.array(z.object({ map: z.object({ sources: z.array(z.string()) }) })),
-});
 const autolinkingSchema = z.object({
   dependencies: z.record(
     z.string(),
@@ -35,34 +23,6 @@ const autolinkingSchema = z.object({
   ),
 });
 type Autolinking = z.output<typeof autolinkingSchema>;
-
-async function run(program: string, args: string[]): Promise<string> {
-  const env = { ...process.env, HUOYUAN_SERVER_URL: SERVER_URL, HUOYUAN_SENTRY_DSN: '' };
-  return (await promisify(execFile)(program, args, { cwd: app, env })).stdout;
-}
-
-function reactNative(args: string[]): Promise<string> {
-  return run(process.execPath, [path.join(root, 'node_modules/react-native/cli.js'), ...args]);
-}
-
-function fromRoot(file: string): string {
-  return path.relative(root, path.resolve(app, file)).replaceAll(path.sep, '/');
-}
-
-/** Makes the release bundle as Gradle and Xcode do, and gives the files that went into it. */
-async function makeBundle(platform: Platform, bundle: string): Promise<string[]> {
-  await reactNative([
-    'bundle',
-    `--platform=${platform}`,
-    '--entry-file=index.js',
-    '--dev=false',
-    '--minify=false',
-    `--bundle-output=${bundle}`,
-    `--sourcemap-output=${bundle}.map`,
-  ]);
-  const { sections } = sourceMapSchema.parse(JSON.parse(readFileSync(`${bundle}.map`, 'utf8')));
-  return sections.flatMap(({ map }) => map.sources).map(fromRoot);
-}
 
 function hasNativeCode(folder: string, platform: Platform): boolean {
   return readdirSync(path.join(root, folder)).some((entry) =>
@@ -76,8 +36,7 @@ async function checkPlatform(
   scratch: string,
 ): Promise<string[]> {
   const bundle = path.join(scratch, `${platform}.js`);
-  const files = await makeBundle(platform, bundle);
-  await run(hermesc, ['-emit-binary', '-O', '-w', '-out', `${bundle}.hbc`, bundle]);
+  const { files, bytecodeMegabytes } = await makeBundle(platform, bundle);
 
   const linked = Object.values(dependencies)
     .filter(({ platforms }) => platforms[platform])
@@ -87,7 +46,7 @@ async function checkPlatform(
     .filter((folder) => folder !== 'node_modules/react-native' && !linked.includes(folder))
     .filter((folder) => hasNativeCode(folder, platform));
 
-  const megabytes = (statSync(`${bundle}.hbc`).size / 1e6).toFixed(2);
+  const megabytes = bytecodeMegabytes.toFixed(2);
   console.log(
     `${platform}: ${megabytes} MB of Hermes bytecode, ${files.length} modules, ${linked.length} libraries linked`,
   );
