@@ -27,7 +27,7 @@ export function comingDealDays(dealDays: readonly string[], now: Date): string[]
 }
 
 export function sectionOf(product: Flags & { section: ListedSection }, now: Date): Section {
-  if (product.dealDays.includes(beijingDay(now))) return 'deal';
+  if (product.dealDays.some((day) => day === beijingDay(now))) return 'deal';
   return product.isBrand ? 'brand' : product.section;
 }
 

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStrings } from '../i18n/strings';
 import { Banner } from '../ui/banner';
@@ -10,6 +10,7 @@ import { type AnyProblem, useProblemText } from './problem-text';
 import { dataStrings } from './strings';
 import { useOnline } from './use-online';
 import type { Paged } from './use-paged-list';
+import { usePull } from './use-pull';
 
 interface PagedListProps<Item> extends Omit<CardListProps<Item>, 'data'> {
   list: Paged<Item, AnyProblem>;
@@ -28,13 +29,8 @@ export function PagedList<Item>({
   const t = useStrings(dataStrings);
   const online = useOnline();
   const textOf = useProblemText();
-  const [pulled, setPulled] = useState(false);
+  const pull = usePull(list.refresh);
   const error = list.problem && textOf(list.problem);
-
-  function pull(): void {
-    setPulled(true);
-    void list.refresh().finally(() => setPulled(false));
-  }
 
   function placeholder(): ReactElement {
     if (list.items) return empty;
@@ -49,8 +45,7 @@ export function PagedList<Item>({
       ) : null}
       <CardList
         data={list.items}
-        refreshing={pulled}
-        onRefresh={pull}
+        {...pull}
         onEndReached={list.loadMore}
         onEndReachedThreshold={1}
         ListEmptyComponent={placeholder()}

@@ -11,9 +11,9 @@ export const prepareForward: Handler<'prepareForward'> = async (reading, { produ
   if (items.length < productIds.length) return refuse('notFound');
 
   return {
-    items: items.map((item) => ({
+    items: items.map(({ imageKeys = [], ...item }) => ({
       ...item,
-      images: (canForward(item) ? item.imageKeys : []).map((key) => ({
+      images: (canForward(item) ? imageKeys : []).map((key) => ({
         path: mediaPath(key),
         thumbnailPath: thumbnailPath(key),
       })),

@@ -17,5 +17,5 @@ export const recordForward: Handler<'recordForward'> = async ({ db, now, caller 
     .insertInto('forwardRecords')
     .values({ ...forward, id: newId(), userId: caller.userId, createdAt: now })
     .execute();
-  return {};
+  return { lastForward: { time: now, supplierPrice: forward.supplierPrice } };
 };

@@ -1,7 +1,7 @@
 import { MAX_QUEUE_LENGTH } from '@huoyuan/domain/forward-queue';
 import { z } from 'zod';
 import { command, query } from '../endpoint';
-import { cents, id, nothing, pageOf, price, text, timestamp } from '../fields';
+import { cents, id, pageOf, price, text, timestamp } from '../fields';
 import { notFound } from '../problems';
 import { selectionItemSchema } from './selection';
 
@@ -50,7 +50,7 @@ export const forwardingEndpoints = {
     summary: 'Records that a product was handed to the share sheet or saved to Photos',
     access: 'reseller',
     input: forwardSchema,
-    output: nothing,
+    output: selectionItemSchema.pick({ lastForward: true }),
     refusals: {
       notFound,
       forwardNotAllowed: { message: 'The supplier does not allow forwarding this product' },

@@ -4,6 +4,7 @@ import { observer } from 'mobx-react-lite';
 import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from '../../data/store';
+import { usePull } from '../../data/use-pull';
 import { useStrings } from '../../i18n/strings';
 import { useNavigation } from '../../navigation/use-navigation';
 import { EmptyState } from '../../ui/empty-state';
@@ -19,13 +20,8 @@ export const CartList = observer(function CartList({ ref }: { ref: Ref<CartListR
   const t = useStrings(cartStrings);
   const { navigate } = useNavigation();
   const { outline, refresh } = useStore(CartStore);
-  const [pulled, setPulled] = useState(false);
+  const pull = usePull(refresh);
   const [openId, setOpenId] = useState<string>();
-
-  function pull(): void {
-    setPulled(true);
-    void refresh().finally(() => setPulled(false));
-  }
 
   if (outline.length === 0) {
     const browse = { label: t.browse, onPress: () => navigate('Home') };
@@ -41,8 +37,7 @@ export const CartList = observer(function CartList({ ref }: { ref: Ref<CartListR
         keyExtractor={({ id }) => id}
         getItemType={({ kind }) => kind}
         renderItem={({ item }) => <CurrentRow id={item.id} setOpenId={setOpenId} />}
-        refreshing={pulled}
-        onRefresh={pull}
+        {...pull}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}

@@ -5,7 +5,9 @@ import Store from 'lucide-react-native/icons/store';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { CardList, headerOfCards } from '../../data/card-list';
+import { useStore } from '../../data/store';
 import type { Picks } from '../../data/use-picks';
+import { usePull } from '../../data/use-pull';
 import { useStrings } from '../../i18n/strings';
 import { useNavigation } from '../../navigation/use-navigation';
 import { Card } from '../../ui/card';
@@ -15,6 +17,7 @@ import { SearchField } from '../../ui/search-field';
 import { space } from '../../ui/theme';
 import { EVERYTHING, filterNames, narrow, type Narrowing } from './filters';
 import { ItemRow } from './item-row';
+import { SelectionStore } from './selection-store';
 import { selectionStrings } from './strings';
 import { TermsSheet } from './terms-sheet';
 
@@ -32,6 +35,7 @@ interface ItemListProps extends NarrowingProps {
 export function ItemList({ listed, picks, ...controls }: ItemListProps): ReactNode {
   const t = useStrings(selectionStrings);
   const { navigate } = useNavigation();
+  const pull = usePull(useStore(SelectionStore).refresh);
   const [edited, setEdited] = useState<SelectionItem>();
 
   if (controls.items.length === 0) {
@@ -42,6 +46,7 @@ export function ItemList({ listed, picks, ...controls }: ItemListProps): ReactNo
     <>
       <CardList
         data={listed}
+        {...pull}
         keyExtractor={({ product }) => product.id}
         renderItem={({ item }) => (
           <ItemRow item={item} picks={picks} onEdit={() => setEdited(item)} />

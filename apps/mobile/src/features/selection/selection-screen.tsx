@@ -13,7 +13,6 @@ import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { TopTabs } from '../../ui/top-tabs';
 import { ForwardHistory } from '../forwarding/forward-history';
-import { ForwardStore } from '../forwarding/forward-store';
 import { ResumeBanner } from '../forwarding/queue/resume-banner';
 import { storefrontStrings } from '../storefront/strings';
 import { EVERYTHING, narrow } from './filters';
@@ -89,18 +88,17 @@ export const SelectionScreen = observer(function SelectionScreen(): ReactNode {
   );
 });
 
-/** Loads it again when it comes into view, when she returns to the app, and after a forward. */
+/** Freshens it when it comes into view, and when she returns to the app. */
 function useFreshSelection(): SelectionStore {
   const selection = useStore(SelectionStore);
-  const { unrecordedCount } = useStore(ForwardStore);
   const { foreground } = usePorts();
   const focused = useIsFocused();
   useEffect(() => {
     if (!focused) return;
-    void selection.refresh();
+    selection.freshen();
     return foreground.subscribe((active) => {
-      if (active) void selection.refresh();
+      if (active) selection.freshen();
     });
-  }, [selection, foreground, focused, unrecordedCount]);
+  }, [selection, foreground, focused]);
   return selection;
 }

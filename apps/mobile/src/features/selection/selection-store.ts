@@ -1,5 +1,6 @@
 import type { Input, Result } from '@huoyuan/contract/calls';
 import type { SelectionItem } from '@huoyuan/contract/endpoints/selection';
+import { MINUTE } from '@huoyuan/domain/time';
 import { QueryObserver, type QueryObserverResult } from '@tanstack/react-query';
 import { action, computed, makeObservable, observableRef } from 'mobx';
 import type { AnyProblem } from '../../data/problem-text';
@@ -7,6 +8,9 @@ import { type QueryKey, refreshQueries, valueOf } from '../../data/queries';
 import type { UserScope } from '../../data/user-scope';
 
 const queryKey: QueryKey = ['getSelection', 'resource', {}];
+
+/** A full selection is megabytes, and she comes back to it after every post. */
+const ITEMS_PER_FRESH_MINUTE = 500;
 
 interface Selection {
   items: SelectionItem[];
@@ -61,7 +65,20 @@ export class SelectionStore {
     return this.byProduct.has(productId) || this.adding.some((ids) => ids.has(productId));
   }
 
-  refresh = (): Promise<unknown> => this.query.refetch();
+  /** Joins a load that is already under way. */
+  refresh = (): Promise<unknown> => this.query.refetch({ cancelRefetch: false });
+
+  /** Loads it again, unless it is long and was loaded lately. */
+  freshen(): void {
+    const minutes = Math.floor((this.items?.length ?? 0) / ITEMS_PER_FRESH_MINUTE);
+    if (this.query.getCurrentQuery().isStaleByTime(minutes * MINUTE)) void this.refresh();
+  }
+
+  noteForward(productId: string, lastForward: SelectionItem['lastForward']): void {
+    this.settle((held) =>
+      held.map((item) => (item.product.id === productId ? { ...item, lastForward } : item)),
+    );
+  }
 
   add = async (items: Input<'addToSelection'>['items']): Promise<Result<'addToSelection'>> => {
     const productIds = new Set(items.map(({ productId }) => productId));
@@ -93,7 +110,9 @@ export class SelectionStore {
   private settle(change: false | ((held: SelectionItem[]) => SelectionItem[])): void {
     const { queries } = this.scope;
     const { items } = this;
-    if (change && items) queries.setQueryData(queryKey, { items: change(items) });
+    // The other items' prices are as old as before.
+    const age = { updatedAt: this.loaded.dataUpdatedAt };
+    if (change && items) queries.setQueryData(queryKey, { items: change(items) }, age);
     // A load that is under way may have read the selection before this change.
     if (!change || !items || this.loaded.isFetching) refreshQueries(queries, ['getSelection']);
   }
