@@ -43,6 +43,7 @@ export function Desk(): ReactNode {
           <h2>This phone</h2>
           <DeviceSwitch name="offline" label="Offline" />
           <DeviceSwitch name="photosDenied" label="Photos denied" />
+          <DeviceSwitch name="photosFull" label="Photos fills up halfway" />
           <button onClick={restart}>Restart the app</button>
         </section>
       </aside>

@@ -3,7 +3,7 @@ import type { DeviceControls } from './stand-ins/device';
 
 // The panel and the phone in its frame share the tab's sessionStorage. A switch kept there also
 // outlives a restart of the app, as airplane mode does.
-const switchNames = ['offline', 'photosDenied'] as const;
+const switchNames = ['offline', 'photosDenied', 'photosFull'] as const;
 export type SwitchName = (typeof switchNames)[number];
 
 export function isSwitchedOn(name: SwitchName): boolean {

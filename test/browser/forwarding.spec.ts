@@ -5,7 +5,7 @@ import { editProduct, listProduct } from '../actors/listing';
 import { copyProduct, select, selectedProduct, selectionOf } from '../actors/selection';
 import { test } from './support/fixtures';
 import { expectAccessible, shot } from './support/inspect';
-import { field, openTab, setAirplaneMode, tap } from './support/steps';
+import { field, openTab, setAirplaneMode, setSwitch, tap } from './support/steps';
 
 /** What stands in for the system's share sheet, Photos, Settings or WeChat. */
 const outside = (page: Page, name: string) => page.getByRole('dialog', { name, exact: true });
@@ -46,10 +46,36 @@ test('acceptance 7: Merged shares one 3×3 image, and the history records it', a
   await expect(page.getByText('Was ¥129, today ¥70.80!')).toBeVisible();
   expect((await reseller.call('listForwards', {})).items).toMatchObject([{ mode: 'merged' }]);
 
-  await test.step('forwarding again keeps her words, at the present price', async () => {
+  await test.step('forwarding again takes one tap, and keeps her words at the present price', async () => {
     await editProduct(merchant, dress.id, { everySku: { price: 6500 } });
     await tap(page, 'Forward again: Dress');
-    await expect(field(page, 'Caption')).toHaveValue('Was ¥129, today ¥78!');
+    await expect(outside(page, 'Share').getByRole('img')).toHaveCount(1);
+    expect(await clipboardOf(page)).toBe('Was ¥129, today ¥78!');
+    await tap(outside(page, 'Share'), 'Cancel');
+  });
+
+  await test.step('a save that fails halfway is no forward, and goes on with the rest', async () => {
+    const photos = outside(page, 'Save to Photos');
+    await page.getByRole('radio', { name: 'Nine images' }).click();
+    await setSwitch(page, 'photosFull', true);
+    await tap(page, 'Save to Photos');
+    await tap(photos, 'Done');
+    await expect(page.getByText('That did not work')).toBeVisible();
+
+    await setSwitch(page, 'photosFull', false);
+    await tap(page, 'Save 5 more');
+    await expect(photos.getByRole('img')).toHaveCount(5);
+    await expect(photos.getByRole('link').first()).toHaveAccessibleName('Download 5.jpg');
+    expect((await reseller.call('listForwards', {})).items).toHaveLength(1);
+    await tap(photos, 'Done');
+    await expect(page.getByText('9 images saved')).toBeVisible();
+    await tap(page, 'Done');
+  });
+
+  await test.step('from then on, forwarding again saves to Photos', async () => {
+    await expect(button(page, 'Forward again: Dress')).toHaveCount(2);
+    await button(page, 'Forward again: Dress').first().click();
+    await expect(outside(page, 'Save to Photos')).toBeVisible();
   });
 });
 

@@ -16,6 +16,7 @@ import { createStorage } from './storage';
 export interface DeviceControls {
   offline: IObservableValue<boolean>;
   photosDenied: IObservableValue<boolean>;
+  photosFull: IObservableValue<boolean>;
 }
 
 interface BrowserDevice {
@@ -29,12 +30,13 @@ interface BrowserDevice {
 export function createBrowserDevice(): BrowserDevice {
   const offline = observable.box(false);
   const photosDenied = observable.box(false);
+  const photosFull = observable.box(false);
   const handOvers = createHandOvers();
   const network = createNetwork(() => offline.get());
 
   const ports: DevicePorts = {
     share: createShare(handOvers),
-    photos: createPhotos(handOvers, photosDenied),
+    photos: createPhotos(handOvers, { denied: photosDenied, full: photosFull }),
     clipboard: {
       read: () => navigator.clipboard.readText(),
       write: (text) => navigator.clipboard.writeText(text),
@@ -60,5 +62,5 @@ export function createBrowserDevice(): BrowserDevice {
     return handOver ? createElement(HandOverSheet, { key: handOver.id, handOver }) : null;
   });
 
-  return { ports, controls: { offline, photosDenied }, Sheets };
+  return { ports, controls: { offline, photosDenied, photosFull }, Sheets };
 }

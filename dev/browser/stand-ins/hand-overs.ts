@@ -51,12 +51,18 @@ export function createShare(handOvers: HandOvers): SharePort {
   };
 }
 
-export function createPhotos(handOvers: HandOvers, denied: IObservableValue<boolean>): PhotosPort {
+export function createPhotos(
+  handOvers: HandOvers,
+  { denied, full }: Record<'denied' | 'full', IObservableValue<boolean>>,
+): PhotosPort {
   return {
     async save(images, onSaved) {
       // Cancel plays the part of "Don't Allow" in the system's prompt.
       if (denied.get() || !(await handOvers.show({ target: 'photos', images }))) return 'denied';
-      images.forEach((_image, index) => onSaved?.(index + 1));
+      for (let count = 1; count <= images.length; count++) {
+        if (full.get() && count > images.length / 2) throw new Error('Photos is full');
+        onSaved?.(count);
+      }
       return 'saved';
     },
     openSettings() {

@@ -16,8 +16,12 @@ export function openTab(page: Page, label: string) {
 
 /** The dev panel's Offline switch. Unlike the browser's own, it lets the app restart meanwhile. */
 export function setAirplaneMode(page: Page, on: boolean) {
-  return page.evaluate((value) => {
-    sessionStorage.setItem('switch:offline', value);
-    window.dispatchEvent(new Event('storage'));
-  }, String(on));
+  return setSwitch(page, 'offline', on);
+}
+
+export function setSwitch(page: Page, name: 'offline' | 'photosFull', on: boolean) {
+  return page.evaluate(`
+    sessionStorage.setItem('switch:${name}', '${on}');
+    dispatchEvent(new Event('storage'));
+  `);
 }

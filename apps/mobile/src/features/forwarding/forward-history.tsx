@@ -45,7 +45,7 @@ function RecordCard({ record }: { record: ForwardRecord }): ReactNode {
   function forwardAgain(): void {
     store.setMode(mode);
     store.setDraft(product.id, { text: caption, price: record.resalePrice });
-    navigate('Forward', { productId: product.id });
+    navigate('Forward', { productId: product.id, atOnce: true });
   }
 
   return (

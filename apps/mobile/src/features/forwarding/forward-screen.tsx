@@ -4,13 +4,16 @@ import { useStrings } from '../../i18n/strings';
 import { useNavigation } from '../../navigation/use-navigation';
 import { Composer } from './composer/composer';
 import { Unloaded } from './composer/unloaded';
+import type { ForwardingRoutes } from './routes';
 import { forwardingStrings } from './strings';
 
-export function ForwardScreen({ productId }: { productId: string }): ReactNode {
+export function ForwardScreen({ productId, atOnce }: ForwardingRoutes['Forward']): ReactNode {
   const t = useStrings(forwardingStrings);
   const { finish } = useNavigation();
   const goods = useResource('prepareForward', { productIds: [productId] });
   const item = goods.data?.items[0];
   if (!item) return <Unloaded goods={goods} />;
-  return <Composer item={item} goods={goods} onward={{ label: t.done, go: finish }} />;
+  return (
+    <Composer item={item} goods={goods} atOnce={atOnce} onward={{ label: t.done, go: finish }} />
+  );
 }

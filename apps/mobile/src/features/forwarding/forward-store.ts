@@ -14,12 +14,15 @@ import {
 } from '@huoyuan/domain/forward-queue';
 import { action, computed, makeObservable, observableRef } from 'mobx';
 import { z } from 'zod';
+import { storeOf } from '../../data/store';
 import type { UserScope } from '../../data/user-scope';
+import { SelectionStore } from '../selection/selection-store';
 
 const STORAGE_KEY = 'forwarding';
 
 const stateSchema = z.object({
   mode: z.enum(forwardModes),
+  way: z.enum(['share', 'save']),
   queue: z
     .object({
       entries: z.array(z.object({ productId: z.string(), mark: z.enum(queueMarks) })),
@@ -32,7 +35,7 @@ const stateSchema = z.object({
 });
 type State = z.output<typeof stateSchema>;
 
-const FRESH: State = { mode: 'nine', queue: null, drafts: [], unrecorded: [] };
+const FRESH: State = { mode: 'nine', way: 'share', queue: null, drafts: [], unrecorded: [] };
 
 /**
  * Where she is in her forwarding. All of it is kept on the phone, because every post takes her to
@@ -50,7 +53,6 @@ export class ForwardStore {
       state: observableRef,
       mode: computed,
       queue: computed,
-      unrecordedCount: computed,
       change: action,
     });
     scope.push.subscribe(({ type }) => {
@@ -64,12 +66,13 @@ export class ForwardStore {
     return this.state.mode;
   }
 
-  get queue(): ForwardQueue | null {
-    return this.state.queue;
+  /** How her last forward went out. */
+  get way(): State['way'] {
+    return this.state.way;
   }
 
-  get unrecordedCount(): number {
-    return this.state.unrecorded.length;
+  get queue(): ForwardQueue | null {
+    return this.state.queue;
   }
 
   draftOf(productId: string): WrittenCaption | undefined {
@@ -95,13 +98,14 @@ export class ForwardStore {
   }
 
   /** Notes a hand-over at once. The server is told as soon as it can be reached. */
-  record(forward: Forward): Promise<void> {
-    this.change({ unrecorded: [...this.state.unrecorded, forward] });
+  record(forward: Forward, way: State['way']): Promise<void> {
+    this.change({ way, unrecorded: [...this.state.unrecorded, forward] });
     this.updateQueue((queue) => withMark(queue, forward.productId, 'sent'));
     return this.upload();
   }
 
   private upload(): Promise<void> {
+    const selection = storeOf(this.scope, SelectionStore);
     this.lastUpload = this.lastUpload.then(async () => {
       for (const forward of this.state.unrecorded) {
         const result = await this.scope.api('recordForward', forward, {
@@ -110,6 +114,7 @@ export class ForwardStore {
         if (!result.ok && (isUndecided(result.problem) || result.problem.code === 'rateLimited'))
           return;
         this.change({ unrecorded: this.state.unrecorded.slice(1) });
+        if (result.ok) selection.noteForward(forward.productId, result.value.lastForward);
       }
     });
     return this.lastUpload;

@@ -1,4 +1,5 @@
 export interface ForwardingRoutes {
-  Forward: { productId: string };
+  /** `atOnce` sends it without a further tap, unless something needs her look first. */
+  Forward: { productId: string; atOnce?: boolean };
   ForwardQueue: undefined;
 }

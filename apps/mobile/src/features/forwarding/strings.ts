@@ -32,8 +32,7 @@ export const forwardingStrings = defineStrings({
       `There is no markup on this product, so your customers would see what you pay: ${price}.`,
     forwardAtCost: 'Forward at cost',
 
-    saveToPhotos: 'Save to Photos',
-    share: 'Share',
+    saveRest: (count: number) => `Save ${count} more`,
     shared: 'Handed over. The caption is copied.',
     saving: 'Saving to Photos',
     saved: (count: number) => `${plural(count, 'image')} saved. The caption is copied.`,
@@ -90,8 +89,7 @@ export const forwardingStrings = defineStrings({
     atCostMessage: (price) => `这件商品没有加价，顾客会看到你的进价 ${price}。`,
     forwardAtCost: '按进价转发',
 
-    saveToPhotos: '保存到相册',
-    share: '分享',
+    saveRest: (count) => `保存其余 ${count} 张`,
     shared: '已转发，文案已复制',
     saving: '正在保存到相册',
     saved: (count) => `已保存 ${count} 张图片，文案已复制`,

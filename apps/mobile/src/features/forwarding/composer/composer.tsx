@@ -29,6 +29,7 @@ interface ComposerProps {
   /** Where the item came from. Nothing is sent while that may be out of date. */
   goods: Goods;
   onward: Onward;
+  atOnce?: boolean;
   /** In a queue: the product after this one, whether this one is sent, and the header's buttons. */
   next?: ForwardItem;
   isSent?: boolean;
@@ -40,6 +41,7 @@ export const Composer = observer(function Composer({
   item,
   goods,
   onward,
+  atOnce = false,
   next,
   isSent = false,
   action,
@@ -90,6 +92,7 @@ export const Composer = observer(function Composer({
         }}
         files={images.value ?? []}
         disabled={block !== null || goods.fetching || goods.problem !== undefined}
+        atOnce={atOnce && !product.soldOut && !caption.warning}
         onward={{ ...onward, go: finish }}
       />
     </>

@@ -1,5 +1,5 @@
 import type { Forward } from '@huoyuan/contract/endpoints/forwarding';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { useStrings } from '../../../i18n/strings';
 import type { LocalFile } from '../../../ports/files';
 import { Button } from '../../../ui/button';
@@ -21,14 +21,36 @@ interface SendButtonsProps {
   /** Empty until they are ready. */
   files: LocalFile[];
   disabled: boolean;
+  /** Sends by itself when it first can. */
+  atOnce: boolean;
   onward: Onward;
 }
 
-export function SendButtons({ forward, files, disabled, onward }: SendButtonsProps): ReactNode {
+export function SendButtons({
+  forward,
+  files,
+  disabled,
+  atOnce,
+  onward,
+}: SendButtonsProps): ReactNode {
   const t = useStrings(forwardingStrings);
   const words = useStrings(sharingStrings);
-  const { savedCount, share, save, openWeChat } = useSending(forward, files, onward.go);
+  const { savedCount, share, save, sendAsBefore, openWeChat } = useSending(
+    forward,
+    files,
+    onward.go,
+  );
   const unready = disabled || files.length === 0;
+
+  // Only the first moment counts: after a cancelled share or a warning, the next move is hers.
+  const wasReady = useRef(false);
+  const becomeReady = useEffectEvent(() => {
+    if (atOnce && !wasReady.current) void sendAsBefore();
+    wasReady.current = true;
+  });
+  useEffect(() => {
+    if (!unready) becomeReady();
+  }, [unready]);
 
   if (savedCount > 0 && savedCount === files.length) {
     return (
@@ -47,8 +69,14 @@ export function SendButtons({ forward, files, disabled, onward }: SendButtonsPro
     <>
       {savedCount > 0 && <ProgressBar label={t.saving} value={savedCount / files.length} />}
       <Row>
-        <Button grow variant="soft" label={t.saveToPhotos} disabled={unready} onPress={save} />
-        <Button grow label={t.share} disabled={unready} onPress={share} />
+        <Button
+          grow
+          variant="soft"
+          label={savedCount > 0 ? t.saveRest(files.length - savedCount) : words.save}
+          disabled={unready}
+          onPress={save}
+        />
+        <Button grow label={words.share} disabled={unready} onPress={share} />
       </Row>
     </>
   );

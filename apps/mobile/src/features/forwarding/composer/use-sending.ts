@@ -17,6 +17,8 @@ interface Sending {
   savedCount: number;
   share: () => Promise<void>;
   save: () => Promise<void>;
+  /** Shares or saves, as she did last. */
+  sendAsBefore: () => Promise<void>;
   openWeChat: () => Promise<void>;
 }
 
@@ -48,7 +50,7 @@ export function useSending(forward: Forward, files: LocalFile[], onSent: () => v
   async function share(): Promise<void> {
     if (!(await begin())) return;
     if ((await ports.share.images(files, forward.caption)) === 'cancelled') return;
-    void store.record(forward);
+    void store.record(forward, 'share');
     onSent();
     toast(t.shared);
   }
@@ -59,7 +61,7 @@ export function useSending(forward: Forward, files: LocalFile[], onSent: () => v
     const outcome = await saveToPhotos(files.slice(savedCount), (count) =>
       setSaved({ files, count: savedCount + count }),
     );
-    if (outcome === 'saved') void store.record(forward);
+    if (outcome === 'saved') void store.record(forward, 'save');
   }
 
   async function openWeChat(): Promise<void> {
@@ -73,6 +75,7 @@ export function useSending(forward: Forward, files: LocalFile[], onSent: () => v
     savedCount,
     share: () => handOver(share),
     save: () => handOver(save),
+    sendAsBefore: () => handOver({ share, save }[store.way]),
     openWeChat: () => handOver(openWeChat),
   };
 }
