@@ -26,15 +26,15 @@ function drawHead(canvas: LabelCanvas, { carrier, trackingNo, number }: Waybill)
   canvas.text(carrier ? CARRIER_NAMES[carrier].zh : '发货单', band(3, 8), { size: 5.5 });
   canvas.text(trackingNo ? '运单号' : '订单号', band(5.5, 4), { size: 3, align: 'right' });
   canvas.barcode(trackingNo ?? number, band(14, 14));
-  canvas.text(trackingNo ?? number, band(28.3, 5.5), { size: 4, align: 'center', unique: true });
+  canvas.text(trackingNo ?? number, band(28.3, 5.5), { size: 4, align: 'center' });
 }
 
 function drawParties(canvas: LabelCanvas, { recipient, sender }: Waybill): void {
   canvas.text(formatRegions(recipient), band(36.3, 7), { size: 5, align: 'center' });
   canvas.text('收', band(46, 8), { size: 6 });
-  canvas.text(recipient.name, band(46.5, 6, INDENT), { size: 4.6, unique: true });
-  canvas.text(maskPhone(recipient), band(52.3, 6, INDENT), { size: 4.6, unique: true });
-  canvas.text(formatAddress(recipient), band(59, 18, INDENT), { size: 4, unique: true });
+  canvas.text(recipient.name, band(46.5, 6, INDENT), { size: 4.6 });
+  canvas.text(maskPhone(recipient), band(52.3, 6, INDENT), { size: 4.6 });
+  canvas.text(formatAddress(recipient), band(59, 18, INDENT), { size: 4 });
   canvas.text('寄', band(79, 7), { size: 5 });
   canvas.text(`${sender.name} ${sender.phone}`, band(80.2, 6.5, INDENT), { size: 3.5 });
 }
@@ -60,6 +60,6 @@ export function drawLabel(canvas: LabelCanvas, waybill: Waybill): void {
   drawHead(canvas, waybill);
   drawParties(canvas, waybill);
   drawItems(canvas, waybill);
-  canvas.text(`订单号 ${waybill.number}`, band(122, 4), { size: 3, unique: true });
+  canvas.text(`订单号 ${waybill.number}`, band(122, 4), { size: 3 });
   canvas.text(`共 ${unitCount(waybill)} 件`, band(122, 4), { size: 3, align: 'right' });
 }

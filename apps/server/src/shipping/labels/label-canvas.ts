@@ -12,8 +12,6 @@ interface TextStyle {
   /** The largest size, in millimetres. Text that would overflow its box is set smaller. */
   size: number;
   align?: keyof typeof ALIGNMENT;
-  /** Differs on every label. Remembering such text costs 100 MB over 5,000 labels. */
-  unique?: boolean;
 }
 
 export interface LabelCanvas {
@@ -43,7 +41,6 @@ interface Line {
 
 /** Draws in millimetres on the document's current page. */
 export function createLabelCanvas(document: PDFKit.PDFDocument): LabelCanvas {
-  // pdfkit's own wrapping shapes each word anew, and cannot shrink text to fit.
   const characterEms = new Map<string, number>();
 
   function measure(word: string): number {
@@ -56,6 +53,7 @@ export function createLabelCanvas(document: PDFKit.PDFDocument): LabelCanvas {
     return sum;
   }
 
+  // pdfkit's own wrapping cannot shrink text to fit.
   function wrap(text: string, maxEms: number): Line[] {
     const lines: Line[] = [];
     for (const word of text.replace(GAP, ' ').match(UNBREAKABLE) ?? []) {
@@ -71,20 +69,15 @@ export function createLabelCanvas(document: PDFKit.PDFDocument): LabelCanvas {
     return lines;
   }
 
-  function text(content: string, box: Box, { size, align = 'left', unique }: TextStyle): void {
+  function text(content: string, box: Box, { size, align = 'left' }: TextStyle): void {
     const lines = wrap(content, box.width / size);
     if (lines.length * size * LINE_HEIGHT > box.height) {
-      return text(content, box, { size: size * SHRINK_STEP, align, unique });
+      return text(content, box, { size: size * SHRINK_STEP, align });
     }
-    // pdfkit keeps every word that it has shaped, unless features are given.
-    const features = unique ? [] : undefined;
     document.fontSize(size);
     lines.forEach((line, index) => {
       const x = box.x + (box.width - line.ems * size) * ALIGNMENT[align];
-      document.text(line.text, x, box.y + index * size * LINE_HEIGHT, {
-        lineBreak: false,
-        features,
-      });
+      document.text(line.text, x, box.y + index * size * LINE_HEIGHT, { lineBreak: false });
     });
   }
 

@@ -1,14 +1,8 @@
-import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import { setImmediate } from 'node:timers/promises';
 import type { EncodedFile } from '@huoyuan/contract/fields';
 import type { Waybill } from '../waybill';
 import { drawLabel, LABEL_MM } from './draw-label';
-
-/** Medium, because thermal printers lose the hairlines of Regular. */
-const FONT = createRequire(import.meta.url).resolve(
-  '@expo-google-fonts/noto-sans-sc/500Medium/NotoSansSC_500Medium.ttf',
-);
 
 const POINTS_PER_MM = 72 / 25.4;
 const PAGE_SIZE = [LABEL_MM.width * POINTS_PER_MM, LABEL_MM.height * POINTS_PER_MM];
@@ -17,7 +11,10 @@ const PAGE_SIZE = [LABEL_MM.width * POINTS_PER_MM, LABEL_MM.height * POINTS_PER_
 export async function writeLabels(name: string, waybills: Waybill[]): Promise<EncodedFile> {
   const { default: PDFDocument } = await import('pdfkit');
   const { createLabelCanvas } = await import('./label-canvas');
-  const document = new PDFDocument({ autoFirstPage: false, font: FONT });
+  const { openLabelFont } = await import('./label-font');
+  // Remembering the layout of every address would cost 100 MB over 5,000 labels.
+  const document = new PDFDocument({ autoFirstPage: false, fontLayoutCache: false });
+  document.font(await openLabelFont());
   const bytes = buffer(document);
   const canvas = createLabelCanvas(document);
 
