@@ -1,6 +1,6 @@
 import type { EncodedFile } from '@huoyuan/contract/fields';
 import { XLSX_MEDIA_TYPE } from '@huoyuan/contract/sheets';
-import type { Cell } from 'write-excel-file/node';
+import { type Cell, writeWorkbook } from './write-workbook';
 
 /** A column's width is in Latin characters. Its kind is told by the function that it has. */
 export type SheetColumn<Item> = { header: string; width: number } & (
@@ -13,9 +13,9 @@ export type SheetColumn<Item> = { header: string; width: number } & (
 const TEXT_FORMAT = '@';
 
 function cellOf<Item>(column: SheetColumn<Item>, item: Item): Cell {
-  if ('text' in column) return { type: String, value: column.text(item), format: TEXT_FORMAT };
-  if ('count' in column) return { type: Number, value: column.count(item) };
-  return { type: Number, value: column.cents(item) / 100, format: '0.00' };
+  if ('text' in column) return { value: column.text(item), format: TEXT_FORMAT };
+  if ('count' in column) return { value: column.count(item) };
+  return { value: column.cents(item) / 100, format: '0.00' };
 }
 
 /** An xlsx file of one sheet: a frozen header, then a row for each item. `name` has no extension. */
@@ -24,12 +24,11 @@ export async function writeSheet<Item>(
   columns: SheetColumn<Item>[],
   items: Item[],
 ): Promise<EncodedFile> {
-  const { default: writeXlsxFile } = await import('write-excel-file/node');
   const header = columns.map(({ header }): Cell => ({ value: header, fontWeight: 'bold' }));
   const rows = items.map((item) => columns.map((column) => cellOf(column, item)));
-  const bytes = await writeXlsxFile([header, ...rows], {
+  const base64 = await writeWorkbook([header, ...rows], {
     columns: columns.map(({ width }) => ({ width })),
     stickyRowsCount: 1,
-  }).toBuffer();
-  return { name: `${name}.xlsx`, mediaType: XLSX_MEDIA_TYPE, base64: bytes.toString('base64') };
+  });
+  return { name: `${name}.xlsx`, mediaType: XLSX_MEDIA_TYPE, base64 };
 }
