@@ -1,5 +1,5 @@
 import { idsOf } from '@huoyuan/domain/collections';
-import { HOUR } from '@huoyuan/domain/time';
+import { DAY, HOUR } from '@huoyuan/domain/time';
 import { expect, test } from 'vitest';
 import { checkOut } from '../../../dev/server/shopping';
 import { inboxOf } from '../../actors/inbox';
@@ -54,4 +54,15 @@ test('marking all as read spares a notice that she has not seen', async () => {
   expect(await marks()).toEqual([false, true, true, true]);
   expect(await reseller.call('countUnreadNotices', {})).toEqual({ unread: 1 });
   expect(await merchant.call('countUnreadNotices', {})).toEqual({ unread: 1 });
+});
+
+test('a notice is kept for 90 days', async () => {
+  const { merchant, orderIds } = await shopWithOrders(world, 1);
+  world.clock.advance(DAY);
+  await ship(merchant, orderIds[0]);
+  world.clock.advance(89 * DAY);
+  await world.runJobs('pruneNotices');
+
+  const kept = await world.services.db.selectFrom('notices').select('kind').execute();
+  expect(kept).toEqual([{ kind: 'order_shipped' }]);
 });

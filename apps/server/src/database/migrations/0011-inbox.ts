@@ -9,5 +9,6 @@ export const inbox = `
     read_at timestamptz
   );
   create index notices_by_user on notices (user_id, id);
+  create index notices_by_age on notices (created_at);
   create index notices_unread on notices (user_id) where read_at is null;
 `;
