@@ -1,9 +1,10 @@
 import { beijingDay, DAY } from '@huoyuan/domain/time';
 import { expect, test } from 'vitest';
 import { buy, checkOut } from '../../../dev/server/shopping';
-import { addRecipient } from '../../actors/addresses';
+import { addRecipient, URUMQI } from '../../actors/addresses';
 import { listProduct } from '../../actors/listing';
 import { advanceReturn, askReturn, deliveredOrder } from '../../actors/returns';
+import { deliver } from '../../actors/shipping';
 import { worldForFile } from '../../support/world-for-file';
 
 const world = worldForFile();
@@ -42,4 +43,41 @@ test('earnings are net of returns, cancellations, unpaid orders and her own purc
   const within = (from, to) => reseller.attempt('getEarnings', { period: { from, to } });
   expect((await within(first, first)).value.margin).toBe(3 * 1180);
   expect((await within(third, first)).problem.code).toBe('invalidInput');
+});
+
+test("a customer's remote fee is deducted once, and stays a loss when the goods go back", async () => {
+  const [merchant, reseller] = await Promise.all([world.newMerchant(), world.newReseller()]);
+  const { skus } = await listProduct(merchant, {
+    skus: [{}, {}],
+    freeShipExcludedRegions: ['650000'],
+  });
+  async function orderFor(recipient) {
+    const addressId = (await addRecipient(reseller, { ...URUMQI, ...recipient })).id;
+    const lines = skus.map(({ id }) => ({ skuId: id, qty: 1, addressId }));
+    return (await buy(reseller, lines)).orderIds[0];
+  }
+  const earnings = () => reseller.call('getEarnings', { period: 'last7Days' });
+
+  const orderId = await orderFor({ name: '古丽' });
+  await orderFor({ name: '小美', isOwn: true });
+  await reseller.call('cancelOrder', { orderId: await orderFor({ name: '阿依' }) });
+  expect(await earnings()).toMatchObject({
+    margin: 2 * 1180 - 1200,
+    shippingFees: 1200,
+    products: [{ margin: 2 * 1180 }],
+  });
+
+  await deliver(merchant, orderId);
+  for (const { id: lineId } of (await reseller.call('getOrderReturns', { orderId })).lines) {
+    await advanceReturn(
+      { merchant, reseller },
+      await askReturn(reseller, orderId, { lineId }),
+      'received',
+    );
+  }
+  expect(await earnings()).toMatchObject({
+    margin: -1200,
+    days: [{ margin: -1200 }],
+    products: [],
+  });
 });

@@ -8,13 +8,19 @@ import { thumbnailPath } from '../media/media-paths';
 import { inBeijing } from './beijing-time';
 
 /** A day's sums, or a product's. */
-type Sums = { units: number; sales: Cents; margin: Cents; title: string; imageKey: string } & (
-  { day: string; id: null } | { day: null; id: string }
-);
+type Sums = {
+  units: number;
+  sales: Cents;
+  margin: Cents;
+  fees: Cents;
+  title: string;
+  imageKey: string;
+} & ({ day: string; id: null } | { day: null; id: string });
 
 /**
  * A margin counts on the day of its payment, and a refund takes it off that same day. What she
- * bought for herself was copied with its price as the resale price, so it is left out.
+ * bought for herself was copied with its price as the resale price, so it is left out. No return
+ * gives a shipping fee back, so the fee stays on its day, counted with the order's first line.
  */
 export const getEarnings: Handler<'getEarnings'> = async ({ db, now, caller }, input) => {
   const period = resolvePeriod(input.period, now);
@@ -23,28 +29,38 @@ export const getEarnings: Handler<'getEarnings'> = async ({ db, now, caller }, i
     select day, product_id as id, max(title) as title, max(image_key) as image_key,
       sum(kept) as units,
       sum(kept * resale_price) as sales,
-      sum(kept * (resale_price - unit_price)) as margin
-    from orders
-      join order_lines as line on line.order_id = orders.id,
+      sum(kept * (resale_price - unit_price)) as margin,
+      coalesce(sum(shipping_fee) filter (where place = 1), 0) as fees
+    from orders,
+      lateral (
+        select *, row_number() over () as place from order_lines
+        where order_id = orders.id and resale_price <> unit_price
+      ) as line,
       lateral (
         select ${inBeijing('paidAt')}::date as day, line.qty - coalesce(sum(request.qty), 0) as kept
         from return_requests as request
         where request.order_id = orders.id and line_id = line.id and request.state = 'refunded'
       ) as net
     where user_id = ${caller.userId} and paid_at >= ${start} and paid_at < ${end}
-      and state <> 'cancelled' and resale_price <> unit_price and kept > 0
+      and state <> 'cancelled'
     group by grouping sets (day, product_id)
     order by day, margin desc, product_id
   `.execute(db);
 
-  const days = rows.filter((row) => row.day !== null);
-  const products = rows.filter((row) => row.day === null).slice(0, MAX_EARNING_PRODUCTS);
+  const days = rows
+    .filter((row) => row.day !== null)
+    .map((day) => ({ ...day, margin: day.margin - day.fees }));
+  const products = rows
+    .filter((row) => row.day === null)
+    .filter(({ units }) => units > 0)
+    .slice(0, MAX_EARNING_PRODUCTS);
   return {
     period,
     margin: sumBy(days, ({ margin }) => margin),
     sales: sumBy(days, ({ sales }) => sales),
     units: sumBy(days, ({ units }) => units),
-    days,
+    shippingFees: sumBy(days, ({ fees }) => fees),
+    days: days.filter(({ margin }) => margin !== 0),
     products: products.map((product) => ({ ...product, image: thumbnailPath(product.imageKey) })),
   };
 };

@@ -63,12 +63,15 @@ export const reportsEndpoints = {
     timeoutMs: 120_000,
   }),
   getEarnings: query({
-    summary: 'Sums her margin on what she paid for in a period, net of cancellations and returns',
+    summary:
+      'Sums her margin on what she paid for in a period, net of cancellations, returns and fees',
     access: 'reseller',
     input: z.object({ period }),
     output: z.object({
       period: periodSchema,
+      /** After shipping fees, as is each day's, so it can be negative. A product's is before them. */
       margin: cents,
+      shippingFees: cents,
       /** At her resale prices. */
       sales: cents,
       units: z.int(),

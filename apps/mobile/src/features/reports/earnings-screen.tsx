@@ -40,10 +40,13 @@ export function EarningsScreen(): ReactNode {
   );
 }
 
-function Figures({ period, margin, sales, units, days, products }: Earnings): ReactNode {
+function Figures(earnings: Earnings): ReactNode {
+  const { period, margin, shippingFees, sales, units, days, products } = earnings;
   const t = useStrings(reportsStrings);
   const dates = `${period.from} – ${period.to}`;
-  if (units === 0) return <EmptyState icon={Wallet} title={t.noEarnings} hint={t.noEarningsHint} />;
+  if (units === 0 && shippingFees === 0) {
+    return <EmptyState icon={Wallet} title={t.noEarnings} hint={t.noEarningsHint} />;
+  }
   return (
     <>
       <Card role="group" aria-label={t.earned}>
@@ -54,21 +57,28 @@ function Figures({ period, margin, sales, units, days, products }: Earnings): Re
               {dates}
             </Text>
           </Row>
-          <Price size="large" color="green" amount={margin} />
+          <Price size="large" color={margin < 0 ? 'text' : 'green'} amount={margin} />
           <Text color="muted">{t.soldFor(units, formatYuan(sales))}</Text>
+          {shippingFees > 0 && <Text color="muted">{t.afterFees(formatYuan(shippingFees))}</Text>}
         </Column>
       </Card>
       <EarningsChart key={dates} period={period} days={days} />
-      <Card title={t.byProduct}>
-        {products.map((product) => (
-          <ProductRow key={product.id} product={product} share={product.margin / margin} />
-        ))}
-        {products.length === MAX_EARNING_PRODUCTS && (
-          <Text variant="caption" color="muted">
-            {t.onlyBest(products.length)}
-          </Text>
-        )}
-      </Card>
+      {products.length > 0 && (
+        <Card title={t.byProduct}>
+          {products.map((product) => (
+            <ProductRow
+              key={product.id}
+              product={product}
+              share={product.margin / (margin + shippingFees)}
+            />
+          ))}
+          {products.length === MAX_EARNING_PRODUCTS && (
+            <Text variant="caption" color="muted">
+              {t.onlyBest(products.length)}
+            </Text>
+          )}
+        </Card>
+      )}
       <Text variant="caption" color="muted">
         {t.earningRule}
       </Text>

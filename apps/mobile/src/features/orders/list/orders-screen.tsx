@@ -1,13 +1,17 @@
 import { MAX_ORDER_KEYWORD } from '@huoyuan/contract/endpoints/shipping';
 import { BUYER_STAGES } from '@huoyuan/domain/buyer-orders';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactNode, useState } from 'react';
 import { useResource } from '../../../data/use-resource';
 import { useStrings } from '../../../i18n/strings';
+import { useNavigation } from '../../../navigation/use-navigation';
+import { IconButton } from '../../../ui/icon-button';
 import { Screen } from '../../../ui/screen';
 import { SearchField } from '../../../ui/search-field';
 import { TopTabs } from '../../../ui/top-tabs';
 import { useDebounced } from '../../../ui/use-debounced';
 import { HeaderButtons } from '../../inbox/header-buttons';
+import { reportsStrings } from '../../reports/strings';
 import { ordersStrings } from '../strings';
 import { FoundOrders, type OrdersTab, TabOrders } from './order-lists';
 
@@ -15,6 +19,8 @@ const TABS: OrdersTab[] = ['all', ...BUYER_STAGES];
 
 export function OrdersScreen(): ReactNode {
   const t = useStrings(ordersStrings);
+  const { earnings } = useStrings(reportsStrings);
+  const { navigate } = useNavigation();
   const [tab, setTab] = useState<OrdersTab>('all');
   const [typed, setTyped] = useState('');
   const keyword = useDebounced(typed.trim());
@@ -29,8 +35,14 @@ export function OrdersScreen(): ReactNode {
       onChangeText={setTyped}
     />
   );
+  const buttons = (
+    <>
+      <IconButton icon={Wallet} label={earnings} onPress={() => navigate('Earnings')} />
+      <HeaderButtons />
+    </>
+  );
   return (
-    <Screen scroll={false} header={search} action={<HeaderButtons />}>
+    <Screen scroll={false} header={search} action={buttons}>
       {keyword ? (
         <FoundOrders keyword={keyword} />
       ) : (
