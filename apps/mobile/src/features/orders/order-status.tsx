@@ -19,7 +19,7 @@ import { ordersStrings } from './strings';
 
 const NO_BREAK_SPACE = '\u00A0';
 
-const TONES: Partial<Record<OrderState, Tone>> = {
+export const STATE_TONES: Partial<Record<OrderState, Tone>> = {
   pending_payment: 'red',
   shipped: 'green',
   return_requested: 'amber',
@@ -27,10 +27,10 @@ const TONES: Partial<Record<OrderState, Tone>> = {
 
 export function StateBadge({ order: { state } }: { order: Order }): ReactNode {
   const t = useStrings(ordersStrings);
-  return <Badge tone={TONES[state]} label={t.states[state]} />;
+  return <Badge tone={STATE_TONES[state]} label={t.states[state]} />;
 }
 
-export function LateBadge({ order }: { order: Order }): ReactNode {
+export function LateBadge({ order }: { order: Pick<Order, 'late' | 'trackingNo'> }): ReactNode {
   const t = useStrings(ordersStrings);
   return order.late && <Badge tone="amber" label={order.trackingNo ? t.shippedLate : t.late} />;
 }

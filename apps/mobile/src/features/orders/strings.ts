@@ -1,4 +1,5 @@
 import { defineStrings } from '../../i18n/strings';
+import { stateNames } from './state-names';
 
 export const ordersStrings = defineStrings({
   en: {
@@ -26,16 +27,7 @@ export const ordersStrings = defineStrings({
     },
     noMatches: 'No orders found',
     noMatchesHint: "Try the customer's name, or the last four digits of the phone.",
-    states: {
-      pending_payment: 'Unpaid',
-      paid: 'Paid',
-      accepted: 'Accepted',
-      shipped: 'Shipped',
-      delivered: 'Delivered',
-      cancelled: 'Cancelled',
-      return_requested: 'Return requested',
-      returned: 'Returned',
-    },
+    states: stateNames.en,
     cancelReasons: {
       expired: 'Not paid in time',
       by_buyer: 'Cancelled by you',
@@ -93,16 +85,7 @@ export const ordersStrings = defineStrings({
     },
     noMatches: '没有找到订单',
     noMatchesHint: '试试顾客姓名或手机号后四位。',
-    states: {
-      pending_payment: '待付款',
-      paid: '已付款',
-      accepted: '已接单',
-      shipped: '已发货',
-      delivered: '已签收',
-      cancelled: '已取消',
-      return_requested: '售后中',
-      returned: '已退货',
-    },
+    states: stateNames.zh,
     cancelReasons: {
       expired: '超时未付款',
       by_buyer: '你已取消订单',

@@ -1,5 +1,4 @@
 import type { MerchantOrder } from '@huoyuan/contract/endpoints/shipping';
-import type { OrderState } from '@huoyuan/domain/order-states';
 import type { ReactNode } from 'react';
 import { usePorts } from '../../data/ports';
 import { useStrings } from '../../i18n/strings';
@@ -7,20 +6,17 @@ import { Badge } from '../../ui/badge';
 import { Column, Row } from '../../ui/layout';
 import { Picture } from '../../ui/picture';
 import { Text } from '../../ui/text';
-import type { Tone } from '../../ui/theme';
+import { LateBadge, STATE_TONES } from '../orders/order-status';
 import { shippingStrings } from './strings';
 
-const TONES: Partial<Record<OrderState, Tone>> = {
-  paid: 'red',
-  delivered: 'green',
-  return_requested: 'amber',
-};
+/** Red marks what waits for the shop. */
+const TONES: typeof STATE_TONES = { ...STATE_TONES, paid: 'red' };
 
 export function OrderBadges({ order }: { order: MerchantOrder }): ReactNode {
   const t = useStrings(shippingStrings);
   return (
     <Row gap="xs">
-      {order.late && <Badge tone="amber" label={t.late} />}
+      <LateBadge order={order} />
       <Badge tone={TONES[order.state]} label={t.states[order.state]} />
     </Row>
   );

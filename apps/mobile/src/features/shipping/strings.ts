@@ -1,4 +1,5 @@
 import { defineStrings, plural } from '../../i18n/strings';
+import { stateNames } from '../orders/state-names';
 
 export const shippingStrings = defineStrings({
   en: {
@@ -27,17 +28,7 @@ export const shippingStrings = defineStrings({
         hint: 'Orders cancelled after payment appear here.',
       },
     },
-    states: {
-      pending_payment: 'Unpaid',
-      paid: 'New',
-      accepted: 'Accepted',
-      shipped: 'Shipped',
-      delivered: 'Delivered',
-      cancelled: 'Cancelled',
-      return_requested: 'Return requested',
-      returned: 'Returned',
-    },
-    late: 'Late',
+    states: { ...stateNames.en, paid: 'New' },
     orderCount: (count: number) => plural(count, 'order'),
     lateCount: (count: number) => `${count} late`,
     selectedCount: (count: number) => `${count} selected`,
@@ -86,17 +77,7 @@ export const shippingStrings = defineStrings({
       delivered: { title: '还没有已签收的订单', hint: '包裹签收或发货满 10 天后会移到这里。' },
       cancelled: { title: '没有已取消的订单', hint: '付款后取消的订单会出现在这里。' },
     },
-    states: {
-      pending_payment: '待付款',
-      paid: '待接单',
-      accepted: '已接单',
-      shipped: '已发货',
-      delivered: '已签收',
-      cancelled: '已取消',
-      return_requested: '售后中',
-      returned: '已退货',
-    },
-    late: '已超时',
+    states: { ...stateNames.zh, paid: '待接单' },
     orderCount: (count) => `共 ${count} 单`,
     lateCount: (count) => `${count} 单超时`,
     selectedCount: (count) => `已选 ${count} 单`,
