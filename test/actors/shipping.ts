@@ -88,7 +88,12 @@ export async function importTracking(
   const { rows } = await merchant.call('previewShipments', { source, replacing });
   const shipments = rows
     .filter(({ outcome }) => outcome === 'ships' || outcome === 'replaces')
-    .map(({ orderId, carrier, trackingNo }) => ({ orderId: orderId!, carrier, trackingNo }));
+    .map(({ orderId, returnId, carrier, trackingNo }) => ({
+      orderId: orderId!,
+      returnId,
+      carrier,
+      trackingNo,
+    }));
   if (shipments.length > 0) await merchant.call('shipOrders', { shipments, replacing });
   return rows;
 }

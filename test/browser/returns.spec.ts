@@ -107,7 +107,7 @@ test('a reseller and a merchant take an exchange, a rejection and a refund to th
     await expect(shop.getByText('Tell the buyer why')).toBeVisible();
     await field(shop, 'Reason').fill('Please add a photo');
     await tap(shop.getByRole('dialog').last(), 'Reject');
-    await expect(shop.getByText("The shop's reason: Please add a photo")).toBeVisible();
+    await expect(shop.getByText('Reason for rejection: Please add a photo')).toBeVisible();
 
     await tap(shop, 'Back');
     await askReturn(reseller, orderId);

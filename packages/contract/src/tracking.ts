@@ -42,3 +42,5 @@ export const trackingEventSchema = z.object({
   location: z.string(),
   text: z.string(),
 });
+
+export const sharedNumber = { message: 'This number is on a parcel for another recipient' };

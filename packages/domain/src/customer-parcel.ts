@@ -41,6 +41,7 @@ const WORDS = {
     scan: 'Scan to follow this parcel',
     beijingTime: 'Times are Beijing time.',
     notShipped: 'Not shipped yet',
+    exchange: 'Exchange',
     colon: ': ',
     person: (name: string, ending: string) => `${name} (phone ending ${ending})`,
   },
@@ -53,6 +54,7 @@ const WORDS = {
     scan: '长按识别二维码，查看最新物流',
     beijingTime: '以上均为北京时间。',
     notShipped: '待发货',
+    exchange: '换货',
     colon: '：',
     person: (name: string, ending: string) => `${name}（尾号 ${ending}）`,
   },
@@ -115,15 +117,19 @@ export function parcelText(parcel: CustomerParcel, language: Language): string {
   ].join('\n');
 }
 
-/** A paragraph for each order of a checkout, for a group chat. */
+/** A paragraph for each order and exchange of a checkout, for a group chat. */
 export function trackingListText(
-  entries: (Addressed & { carrier: Carrier | null; trackingNo: string | null })[],
+  entries: (Addressed & {
+    carrier: Carrier | null;
+    trackingNo: string | null;
+    isExchange: boolean;
+  })[],
   language: Language,
 ): string {
-  const { person, notShipped } = WORDS[language];
+  const { person, notShipped, exchange, colon } = WORDS[language];
   const paragraphs = entries.map((entry) => [
     person(entry.recipient.name, entry.recipient.phoneEnding),
-    ...goodsOf(entry),
+    ...goodsOf(entry).map((goods) => (entry.isExchange ? exchange + colon + goods : goods)),
     entry.carrier ? `${CARRIER_NAMES[entry.carrier][language]} ${entry.trackingNo}` : notShipped,
   ]);
   return paragraphs.map((lines) => lines.join('\n')).join('\n\n');

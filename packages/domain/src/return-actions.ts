@@ -1,8 +1,11 @@
 import { canMoveReturn, RETURN_STATES, type ReturnMove, type ReturnState } from './returns';
+import { exchangeStage } from './shipping-stages';
 
 export const RETURN_ACTIONS = [
   'approve',
   'reject',
+  /** Asks the operator to judge a parcel that is wrong or never came. */
+  'dispute',
   'receive',
   'refund',
   'print',
@@ -25,6 +28,7 @@ export type Party = 'buyer' | 'merchant';
 interface Standing {
   state: ReturnState;
   dueAt: Date | null;
+  disputeReason: string | null;
   exchangeDeliveredAt: Date | null;
 }
 
@@ -34,15 +38,15 @@ function movesTo(to: ReturnMove): Rule {
   return ({ state }) => canMoveReturn(state, to);
 }
 
-const exchangeOnItsWay: Rule = ({ state, exchangeDeliveredAt }) =>
-  state === 'exchanged' && !exchangeDeliveredAt;
+const exchangeOnItsWay: Rule = (request) => exchangeStage(request) === 'shipped';
 
-const exchangeUndelivered: Rule = (request, now) =>
-  request.state === 'received' || exchangeOnItsWay(request, now);
+const exchangeUndelivered: Rule = (request) =>
+  ['toShip', 'shipped'].includes(exchangeStage(request));
 
 const RULES: Record<ReturnAction, Partial<Record<Party, Rule>>> = {
   approve: { merchant: movesTo('approved') },
-  reject: { merchant: movesTo('rejected') },
+  reject: { merchant: ({ state }) => state === 'requested' },
+  dispute: { merchant: ({ state, disputeReason }) => state === 'returning' && !disputeReason },
   receive: { merchant: movesTo('received') },
   refund: {
     merchant: movesTo('refunded'),

@@ -26,7 +26,7 @@ const legalMoves: Record<ReturnState, readonly ReturnMove[]> = {
   requested: ['approved', 'rejected', 'withdrawn'],
   // Customers often send goods back without telling anybody the number.
   approved: ['returning', 'received', 'withdrawn', 'lapsed'],
-  // Without this rejection, any made-up number would earn a refund in ten days.
+  // Only the operator rejects these, since the merchant could keep both goods and money.
   returning: ['received', 'rejected'],
   received: ['refunded', 'exchanged'],
   refunded: [],
@@ -50,6 +50,9 @@ export const RETURN_DEADLINES: Partial<Record<ReturnState, { wait: number; to: R
   approved: { wait: 7 * DAY, to: 'lapsed' },
   returning: { wait: 10 * DAY, to: 'received' },
 };
+
+/** How much later a disputed parcel counts as received, unless the operator decides first. */
+export const DISPUTE_WAIT = 7 * DAY;
 
 /** A request's states as the merchant's inbox groups them. */
 export const RETURN_STAGES = ['toAnswer', 'toReceive', 'toSend', 'closed'] as const;

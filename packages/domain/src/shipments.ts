@@ -22,6 +22,10 @@ export const SHIPMENT_OUTCOMES = [
 ] as const;
 export type ShipmentOutcome = (typeof SHIPMENT_OUTCOMES)[number];
 
+export function takesNumber(outcome: ShipmentOutcome, replacing: boolean): boolean {
+  return outcome === 'ships' || (outcome === 'replaces' && replacing);
+}
+
 export interface Parcel {
   id: string;
   stage: ShippingStage;

@@ -1,4 +1,5 @@
 import type { OrderState } from './order-states';
+import type { ReturnState } from './returns';
 
 /** An order's states as its merchant groups them. */
 export const SHIPPING_STAGES = ['toShip', 'shipped', 'delivered', 'cancelled'] as const;
@@ -14,6 +15,15 @@ export const STAGE_STATES: Record<ShippingStage, readonly OrderState[]> = {
 /** An unpaid order never reaches its merchant; were it to, he could do no more than with a cancelled one. */
 export function stageOf(state: OrderState): ShippingStage {
   return SHIPPING_STAGES.find((stage) => STAGE_STATES[stage].includes(state)) ?? 'cancelled';
+}
+
+/** An exchange that is not owed, or not yet, must no more be sent than a cancelled order. */
+export function exchangeStage(request: {
+  state: ReturnState;
+  exchangeDeliveredAt: Date | null;
+}): ShippingStage {
+  if (request.state === 'exchanged') return request.exchangeDeliveredAt ? 'delivered' : 'shipped';
+  return request.state === 'received' ? 'toShip' : 'cancelled';
 }
 
 export const MERCHANT_ACTIONS = ['accept', 'ship', 'cancel', 'print', 'correct', 'track'] as const;

@@ -35,6 +35,7 @@ export const cases: AccessCases = {
   withdrawReturn: onReturn('reseller', 'requested'),
   approveReturn: onReturn('merchant', 'requested'),
   rejectReturn: onReturn('merchant', 'requested', { reason: '已穿过' }),
+  disputeReturn: onReturn('merchant', 'returning', { reason: '空包裹' }),
   sendReturn: onReturn('reseller', 'approved', number),
   receiveReturn: onReturn('merchant', 'approved'),
   refundReturn: onReturn('merchant', 'received'),

@@ -1,5 +1,8 @@
+import { trackingListText } from '@huoyuan/domain/customer-parcel';
 import { HOUR } from '@huoyuan/domain/time';
 import { expect, test } from 'vitest';
+import { buy } from '../../../dev/server/shopping';
+import { addRecipient } from '../../actors/addresses';
 import { inboxOf } from '../../actors/inbox';
 import { editProduct } from '../../actors/listing';
 import {
@@ -9,6 +12,7 @@ import {
   exchangeAt,
   returnInputFor,
 } from '../../actors/returns';
+import { fillExport, importTracking, newTrackingNo } from '../../actors/shipping';
 import { levelsOf } from '../../support/books';
 import { worldForFile } from '../../support/world-for-file';
 
@@ -39,6 +43,47 @@ test('an exchange holds stock from approval, ships, and refunds and restocks not
     state: 'delivered',
     refunds: [],
   });
+});
+
+test("the export of exchanges imports as that of orders does, and joins the checkout's tracking", async () => {
+  const sale = await exchangeAt(world, 'received');
+  const { merchant, reseller, orderId, checkoutId, returnId, line, otherSkuId } = sale;
+  await advanceReturn(
+    sale,
+    await askReturn(reseller, orderId, { exchangeSkuId: otherSkuId }),
+    'received',
+  );
+  const addressId = (await addRecipient(reseller, { name: '王芳' })).id;
+  const [otherId] = (await buy(reseller, [{ ...line, addressId }])).orderIds;
+  const outcomes = async (source, replacing = false) =>
+    (await importTracking(merchant, { source, replacing })).map(({ outcome }) => outcome);
+
+  const filled = await fillExport((await merchant.call('exportExchanges', {})).file);
+  expect(await outcomes({ base64: filled.toString('base64') })).toEqual(['ships', 'ships']);
+  expect(await outcomes({ base64: filled.toString('base64') })).toEqual(['unchanged', 'unchanged']);
+  expect(await levelsOf(world, otherSkuId)).toEqual({ stock: 98, reserved: 0 });
+  expect((await reseller.call('getOrder', { orderId })).state).toBe('delivered');
+
+  const { number, exchangeParcel } = await reseller.call('getReturn', { returnId });
+  const other = await reseller.call('getOrder', { orderId: otherId });
+  const [takesItsNumber, corrected] = [
+    `${other.number} ${exchangeParcel.trackingNo}`,
+    newTrackingNo(),
+  ];
+  expect(await outcomes({ pasted: takesItsNumber })).toEqual(['sharedNumber']);
+  const pasted = `${takesItsNumber}\n${number} ${corrected}`;
+  expect(await outcomes({ pasted }, true)).toEqual(['ships', 'replaces']);
+
+  const misplaced = [{ ...exchangeParcel, orderId: otherId, returnId }];
+  expect(await merchant.outcome('shipOrders', { shipments: misplaced })).toBe('notFound');
+  expect(await merchant.outcome('sendExchange', { returnId, ...exchangeParcel })).toBe(
+    'sharedNumber',
+  );
+
+  const { orders } = await reseller.call('getCheckoutTracking', { checkoutId });
+  expect(trackingListText(orders, 'zh')).toContain(
+    `换货：法式碎花连衣裙 红色 / L ×1\n圆通速递 ${corrected}`,
+  );
 });
 
 test('of two exchanges for the last unit, one becomes a refund', async () => {
@@ -76,13 +121,12 @@ test('an exchange is for a variant of the same price that names no supplier', as
 
 test.each([
   ['approved', 'reseller', 'withdrawReturn', 100],
-  ['returning', 'merchant', 'rejectReturn', 100],
   ['received', 'merchant', 'refundReturn', 99],
 ])(
   'an exchange that ends once %s, by the %s with %s, holds no stock',
   async (state, party, step, stock) => {
     const sale = await exchangeAt(world, state);
-    await sale[party].call(step, { returnId: sale.returnId, reason: '寄回的不是原商品' });
+    await sale[party].call(step, { returnId: sale.returnId });
     expect(await levelsOf(world, sale.otherSkuId)).toEqual({ stock, reserved: 0 });
   },
 );

@@ -12,7 +12,7 @@ import { trackingLink } from './tracking-link';
 async function parcelsOf(db: Db, order: OrderRow): Promise<ShippedParcel[]> {
   const [lines, exchanges] = await Promise.all([
     loadLines(db, [order]),
-    exchangeParcels(db, order.id),
+    exchangeParcels(db, [order.id]),
   ]);
   return [...ownParcel(order, lines), ...exchanges];
 }

@@ -1,7 +1,8 @@
-import { groupBy } from '@huoyuan/domain/collections';
+import { groupBy, idsOf } from '@huoyuan/domain/collections';
 import type { Handler } from '../kernel/handler';
 import { refuse } from '../kernel/refusal';
 import { ownOrders } from '../orders/own-orders';
+import { exchangeParcels } from '../returns/exchange-parcels';
 import { loadLines } from '../shipping/merchant-orders';
 import { recipientOf } from './customer-parcels';
 
@@ -18,13 +19,16 @@ export const getCheckoutTracking: Handler<'getCheckoutTracking'> = async (
 
   const live = orders.filter(({ state }) => state !== 'cancelled');
   const lines = groupBy(await loadLines(db, live), (line) => line.orderId);
+  const exchanges = groupBy(await exchangeParcels(db, idsOf(live)), (parcel) => parcel.orderId);
   const byCustomer = [...groupBy(live, (order) => order.addressId).values()].flat();
   return {
-    orders: byCustomer.map((order) => ({
-      recipient: recipientOf(order),
-      items: lines.get(order.id) ?? [],
-      carrier: order.carrier,
-      trackingNo: order.trackingNo,
-    })),
+    orders: byCustomer.flatMap((order) => {
+      const { id, carrier, trackingNo } = order;
+      const recipient = recipientOf(order);
+      return [
+        { recipient, items: lines.get(id) ?? [], carrier, trackingNo, isExchange: false },
+        ...(exchanges.get(id) ?? []).map((parcel) => ({ ...parcel, recipient, isExchange: true })),
+      ];
+    }),
   };
 };

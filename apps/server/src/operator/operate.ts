@@ -2,6 +2,7 @@ import type { Services } from '../kernel/services';
 import { transact } from '../kernel/work';
 import { cutStreamCommand, listReports, listStreams } from '../live/operator-commands';
 import { exportStatements } from '../reports/operator-commands';
+import { acceptDisputed, listDisputes, rejectDisputed } from '../returns/operator-commands';
 import { type Command, OperatorError } from './command';
 import { flagBrand, flagDeal, unflagBrand, unflagDeal } from './flags';
 import { listDeals, listProducts, listUsers } from './look-ups';
@@ -14,6 +15,7 @@ const commands = new Map<string, Command>([
   ['users', listUsers],
   ['streams', listStreams],
   ['reports', listReports],
+  ['disputes', listDisputes],
   ['statements', exportStatements],
   ['flag-deal', flagDeal],
   ['unflag-deal', unflagDeal],
@@ -21,6 +23,8 @@ const commands = new Map<string, Command>([
   ['unflag-brand', unflagBrand],
   ['take-down', takeDown],
   ['restore-product', restoreProduct],
+  ['accept-return', acceptDisputed],
+  ['reject-return', rejectDisputed],
   ['cut-stream', cutStreamCommand],
   ['suspend-shop', suspendShop],
   ['restore-shop', restoreShop],

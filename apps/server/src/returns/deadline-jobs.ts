@@ -7,13 +7,14 @@ import { lockReturn } from './party-returns';
 /** After an outage, the rest waits for the next minute. */
 const REQUESTS_PER_RUN = 2000;
 
-/** No state is entered twice, so a request that is still in this one is still due. */
+/** Since it was found, the request may have moved on, or a dispute may have put it off. */
 async function moveOn(work: Work, returnId: string, state: ReturnState): Promise<void> {
   const locked = await lockReturn(work, returnId);
   const deadline = RETURN_DEADLINES[state];
-  if (deadline && locked?.request.state === state) {
-    await moveReturn(work, locked, { to: deadline.to, by: 'system' });
-  }
+  if (!deadline || locked?.request.state !== state) return;
+
+  const { dueAt } = locked.request;
+  if (dueAt && dueAt <= work.now) await moveReturn(work, locked, { to: deadline.to, by: 'system' });
 }
 
 function deadlineJob(name: string, state: ReturnState): Job {

@@ -1,7 +1,7 @@
 import type { Db } from '../database/database';
+import { anyOf } from '../database/rows';
 import type { ShippedParcel } from '../logistics/parcel';
 import { type Waybill, waybillSchema } from '../shipping/waybill';
-import { returnsOfOrder } from './party-returns';
 import { loadSales, parcelOf } from './present-returns';
 import type { ReturnRow } from './tables';
 
@@ -9,16 +9,25 @@ function itemsOf({ exchangeVariant, qty }: ReturnRow, title: string): ShippedPar
   return [{ title, variant: exchangeVariant ?? '', qty }];
 }
 
-/** The exchanges that were shipped for an order. */
-export async function exchangeParcels(db: Db, orderId: string): Promise<ShippedParcel[]> {
-  const sent = (await returnsOfOrder(db, orderId)).filter(({ state }) => state === 'exchanged');
+/** The exchanges that were shipped for these orders, oldest first. */
+export async function exchangeParcels(
+  db: Db,
+  orderIds: string[],
+): Promise<(ShippedParcel & { orderId: string })[]> {
+  const sent = await db
+    .selectFrom('returnRequests')
+    .selectAll()
+    .where('orderId', '=', anyOf(orderIds))
+    .where('state', '=', 'exchanged')
+    .orderBy('id')
+    .execute();
   if (sent.length === 0) return [];
   const saleOf = await loadSales(db, sent);
   return sent.flatMap((request) => {
-    const { id, lineId, closedAt: shippedAt, exchangeDeliveredAt: receivedAt } = request;
+    const { id, orderId, lineId, closedAt: shippedAt, exchangeDeliveredAt: receivedAt } = request;
     const number = parcelOf(request.exchangeCarrier, request.exchangeTrackingNo);
     const items = itemsOf(request, saleOf(lineId).title);
-    return number && shippedAt ? { ...number, id, shippedAt, receivedAt, items } : [];
+    return number && shippedAt ? { ...number, id, orderId, shippedAt, receivedAt, items } : [];
   });
 }
 

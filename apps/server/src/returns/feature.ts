@@ -1,5 +1,6 @@
 import type { Feature } from '../kernel/feature';
 import { autoApproveReturns, autoReceiveReturns, lapseReturns } from './deadline-jobs';
+import { disputeReturn } from './dispute-return';
 import { getOrderReturns, getReturn } from './get-returns';
 import { countOpenReturns, listReturns } from './list-returns';
 import { exportExchanges, printExchangeLabels } from './print-exchanges';
@@ -25,6 +26,7 @@ export const returns = {
     sendReturn,
     approveReturn,
     rejectReturn,
+    disputeReturn,
     receiveReturn,
     refundReturn,
     sendExchange,

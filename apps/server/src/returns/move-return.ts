@@ -17,7 +17,7 @@ interface Move {
   changes?: Changes;
 }
 
-function exchangeUnits({ id, exchangeSkuId, qty }: ReturnRow): MovedUnits[] {
+export function exchangeUnits({ id, exchangeSkuId, qty }: ReturnRow): MovedUnits[] {
   return exchangeSkuId ? [{ skuId: exchangeSkuId, qty, causeId: id }] : [];
 }
 

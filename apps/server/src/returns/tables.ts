@@ -22,6 +22,8 @@ export interface ReturnRow {
   /** Only `move-return.ts` changes it. */
   state: ReturnState;
   rejectionReason: string | null;
+  /** What the merchant says is wrong with the parcel that was sent back. */
+  disputeReason: string | null;
   /** The shop's, copied on approval. */
   returnAddress: PostalAddress | null;
   returnCarrier: Carrier | null;

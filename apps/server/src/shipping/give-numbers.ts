@@ -1,22 +1,27 @@
 import { type Carrier, suggestCarrier } from '@huoyuan/domain/carriers';
-import { lookUpById } from '@huoyuan/domain/collections';
-import { judgeShipments, type ShipmentOutcome } from '@huoyuan/domain/shipments';
+import { idsOf, lookUpById } from '@huoyuan/domain/collections';
+import { judgeShipments, type ShipmentOutcome, takesNumber } from '@huoyuan/domain/shipments';
 import { lockUser } from '../accounts/lock-user';
-import { updateRows } from '../database/rows';
+import { anyOf, updateRows } from '../database/rows';
 import type { RefusalOf } from '../kernel/handler';
 import { refuse } from '../kernel/refusal';
 import type { Work } from '../kernel/work';
 import { shipOrders } from '../order-state/fulfil-orders';
 import type { LockedOrder } from '../order-state/lock-orders';
-import { tellBuyers } from '../order-state/order-effects';
+import { tellBuyers, unitsOf } from '../order-state/order-effects';
+import { exchangeUnits } from '../returns/move-return';
+import { numberParcel } from '../returns/number-parcel';
+import { lockLevels } from '../stock/move-stock';
 import { announceChange } from './announce-change';
 import { lockBatch } from './batches';
-import { loadHolders, toParcel } from './parcels';
+import { findParcels, loadHolders } from './parcels';
 
 export type MerchantWork = Work & { caller: { userId: string; merchantId: string } };
 
 interface GivenNumber {
   orderId: string;
+  /** Where the parcel is one of the order's exchanges. */
+  returnId?: string | undefined;
   trackingNo: string;
   carrier: Carrier | undefined;
 }
@@ -32,42 +37,92 @@ async function replaceNumbers(work: Work, orders: LockedOrder[]): Promise<void> 
   announceChange(work, orders);
 }
 
+interface JudgedNumber extends GivenNumber {
+  /** The parcel's. */
+  id: string;
+  /** As it was before. */
+  order: LockedOrder;
+  carrier: Carrier;
+  outcome: ShipmentOutcome;
+}
+
+/** Locks the orders, and judges each number. Null where a parcel is not the shop's. */
+async function judgeNumbers(
+  work: MerchantWork,
+  numbers: GivenNumber[],
+  replacing: boolean,
+): Promise<JudgedNumber[] | null> {
+  const { db, caller } = work;
+  // Otherwise two imports at once could each find a number free, and give it to two recipients.
+  await lockUser(db, caller.userId);
+  const orderIds = numbers.map(({ orderId }) => orderId);
+  const orders = await lockBatch(db, caller.merchantId, orderIds);
+  if (!orders) return null;
+
+  const named = numbers.map((given) => ({ ...given, id: given.returnId ?? given.orderId }));
+  const parcels = await findParcels(db, caller.merchantId, 'id', idsOf(named));
+  const byId = new Map(parcels.map((parcel) => [parcel.id, parcel]));
+  const rows = named.map((given) => ({ ...given, parcel: byId.get(given.id) }));
+  if (rows.some(({ parcel, orderId }) => parcel?.orderId !== orderId)) return null;
+
+  const orderWithId = lookUpById(orders);
+  const holders = await loadHolders(work, caller.merchantId, rows);
+  return judgeShipments(rows, holders, replacing).map((row) => ({
+    ...row,
+    order: orderWithId(row.orderId),
+    carrier: row.carrier ?? suggestCarrier(row.trackingNo) ?? 'other',
+  }));
+}
+
+/** One by one, since a day has few. Their SKUs are locked in one go with those of `alongWith`. */
+async function numberExchanges(
+  work: Work,
+  exchanges: JudgedNumber[],
+  alongWith: LockedOrder[],
+): Promise<void> {
+  if (exchanges.length === 0) return;
+  const requests = await work.db
+    .selectFrom('returnRequests')
+    .selectAll()
+    .where('id', '=', anyOf(idsOf(exchanges)))
+    .execute();
+  await lockLevels(work, [
+    ...requests.flatMap(exchangeUnits),
+    ...(await unitsOf(work.db, alongWith)),
+  ]);
+
+  const requestWithId = lookUpById(requests);
+  for (const { id, order, carrier, trackingNo } of exchanges) {
+    await numberParcel(work, { order, request: requestWithId(id) }, 'merchant', {
+      carrier,
+      trackingNo,
+    });
+  }
+}
+
 /**
- * Ships the orders that can take their numbers and, when `replacing`, corrects those on their way.
- * Gives each number's outcome with its order as it was, or null where an order is not the shop's.
+ * Ships the parcels that can take their numbers and, when `replacing`, corrects those on their way.
+ * Gives each number's outcome, or null where a parcel is not the shop's.
  */
 export async function giveNumbers(
   work: MerchantWork,
   numbers: GivenNumber[],
   { replacing }: { replacing: boolean },
-): Promise<{ order: LockedOrder; outcome: ShipmentOutcome }[] | null> {
-  const { db, caller } = work;
-  // Otherwise two imports at once could each find a number free, and give it to two recipients.
-  await lockUser(db, caller.userId);
-  const orders = await lockBatch(
-    db,
-    caller.merchantId,
-    numbers.map(({ orderId }) => orderId),
-  );
-  if (!orders) return null;
+): Promise<JudgedNumber[] | null> {
+  const judged = await judgeNumbers(work, numbers, replacing);
+  if (!judged) return null;
 
-  const orderWithId = lookUpById(orders);
-  const rows = numbers.map((given) => {
-    const order = orderWithId(given.orderId);
-    return { ...given, order, parcel: toParcel(order) };
-  });
-  const judged = judgeShipments(rows, await loadHolders(work, caller.merchantId, rows), replacing);
+  const taken = judged.filter(({ outcome }) => takesNumber(outcome, replacing));
+  const exchanges = taken.filter(({ returnId }) => returnId);
+  const ordersThat = (wanted: ShipmentOutcome): LockedOrder[] =>
+    taken
+      .filter(({ returnId, outcome }) => !returnId && outcome === wanted)
+      .map(({ order, trackingNo, carrier }) => ({ ...order, trackingNo, carrier }));
+  const toShip = ordersThat('ships');
 
-  const numbered = (wanted: ShipmentOutcome): LockedOrder[] =>
-    judged
-      .filter(({ outcome }) => outcome === wanted)
-      .map(({ order, trackingNo, carrier }) => ({
-        ...order,
-        trackingNo,
-        carrier: carrier ?? suggestCarrier(trackingNo) ?? 'other',
-      }));
-  if (replacing) await replaceNumbers(work, numbered('replaces'));
-  await shipOrders(work, numbered('ships'));
+  await replaceNumbers(work, ordersThat('replaces'));
+  await numberExchanges(work, exchanges, toShip);
+  await shipOrders(work, toShip);
   return judged;
 }
 

@@ -1,26 +1,63 @@
 import { unique } from '@huoyuan/domain/collections';
-import { formatAddress } from '@huoyuan/domain/postal-address';
+import { formatAddress, type PostalAddress } from '@huoyuan/domain/postal-address';
 import type { Parcel } from '@huoyuan/domain/shipments';
-import { stageOf } from '@huoyuan/domain/shipping-stages';
+import { exchangeStage, stageOf } from '@huoyuan/domain/shipping-stages';
 import { after, DAY } from '@huoyuan/domain/time';
+import type { Db } from '../database/database';
 import { anyOf } from '../database/rows';
 import type { Reading } from '../kernel/handler';
-import { type OrderRow, ordersOf } from './merchant-orders';
+import { ordersOf } from './merchant-orders';
 
-export const PARCEL_COLUMNS = ['id', 'state', 'addressSnapshot', 'carrier', 'trackingNo'] as const;
+/** What a shop ships under a tracking number: an order, or an exchange of one. */
+interface ShopParcel extends Parcel {
+  orderId: string;
+  returnId?: string;
+  /** The order's or the request's, as the export has it. */
+  number: string;
+  addressSnapshot: PostalAddress;
+  shippedAt: Date | null;
+}
 
-/** Carriers issue a number again in the end, so an old order does not hold on to it. */
+/** What parcels can be found by, as an order's column and as an exchange's. */
+const EXCHANGE_COLUMNS = {
+  id: 'request.id',
+  number: 'request.number',
+  trackingNo: 'request.exchangeTrackingNo',
+} as const;
+
+/** Carriers issue a number again in the end, so an old parcel does not hold on to it. */
 const NUMBER_HELD = 90 * DAY;
 
-export function toParcel(order: Pick<OrderRow, (typeof PARCEL_COLUMNS)[number]>): Parcel {
-  const { id, state, addressSnapshot: address, carrier, trackingNo } = order;
-  const recipientKey = [
-    address.name,
-    address.phone,
-    address.phoneExtension,
-    formatAddress(address),
-  ].join('\n');
-  return { id, stage: stageOf(state), recipientKey, carrier, trackingNo };
+function recipientKeyOf(address: PostalAddress): string {
+  return [address.name, address.phone, address.phoneExtension, formatAddress(address)].join('\n');
+}
+
+export async function findParcels(
+  db: Db,
+  merchantId: string,
+  by: keyof typeof EXCHANGE_COLUMNS,
+  values: string[],
+): Promise<ShopParcel[]> {
+  const wanted = anyOf(unique(values));
+  const orders = await ordersOf(db, merchantId)
+    .select(['id', 'id as orderId', 'number', 'state', 'addressSnapshot'])
+    .select(['carrier', 'trackingNo', 'shippedAt'])
+    .where(by, '=', wanted)
+    .execute();
+  const exchanges = await db
+    .selectFrom('returnRequests as request')
+    .innerJoin('orders', 'orders.id', 'request.orderId')
+    .select(['request.id', 'request.id as returnId', 'orderId', 'request.number', 'request.state'])
+    .select(['addressSnapshot', 'exchangeCarrier as carrier', 'exchangeTrackingNo as trackingNo'])
+    .select(['closedAt as shippedAt', 'exchangeDeliveredAt'])
+    .where('request.merchantId', '=', merchantId)
+    .where(EXCHANGE_COLUMNS[by], '=', wanted)
+    .execute();
+
+  return [
+    ...orders.map((order) => ({ ...order, stage: stageOf(order.state) })),
+    ...exchanges.map((request) => ({ ...request, stage: exchangeStage(request) })),
+  ].map((parcel) => ({ ...parcel, recipientKey: recipientKeyOf(parcel.addressSnapshot) }));
 }
 
 /** The shop's parcels that already bear any of these numbers. */
@@ -29,10 +66,8 @@ export async function loadHolders(
   merchantId: string,
   rows: { trackingNo: string }[],
 ): Promise<Parcel[]> {
-  const orders = await ordersOf(db, merchantId)
-    .select(PARCEL_COLUMNS)
-    .where('trackingNo', '=', anyOf(unique(rows.map((row) => row.trackingNo))))
-    .where('shippedAt', '>', after(now, -NUMBER_HELD))
-    .execute();
-  return orders.map(toParcel);
+  const numbers = rows.map((row) => row.trackingNo);
+  const heldSince = after(now, -NUMBER_HELD);
+  const parcels = await findParcels(db, merchantId, 'trackingNo', numbers);
+  return parcels.filter(({ shippedAt }) => shippedAt !== null && shippedAt > heldSince);
 }

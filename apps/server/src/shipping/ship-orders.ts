@@ -1,4 +1,5 @@
 import { groupBy } from '@huoyuan/domain/collections';
+import { takesNumber } from '@huoyuan/domain/shipments';
 import type { Handler } from '../kernel/handler';
 import { refuse } from '../kernel/refusal';
 import { giveNumbers } from './give-numbers';
@@ -8,12 +9,11 @@ export const shipOrders: Handler<'shipOrders'> = async (work, { shipments, repla
   if (!given) return refuse('notFound');
 
   const results = groupBy(given, ({ outcome }) =>
-    outcome === 'ships' || (outcome === 'replaces' && replacing) ? outcome : 'skipped',
+    takesNumber(outcome, replacing) ? outcome : 'skipped',
   );
   return {
     shipped: results.get('ships')?.length ?? 0,
     replaced: results.get('replaces')?.length ?? 0,
-    skipped:
-      results.get('skipped')?.map(({ order, outcome }) => ({ orderId: order.id, outcome })) ?? [],
+    skipped: results.get('skipped') ?? [],
   };
 };

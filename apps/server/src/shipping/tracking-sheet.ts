@@ -2,7 +2,8 @@ import { carrierNamed, isTrackingNumber, tidyNumber } from '@huoyuan/domain/carr
 import { isDestroyedNumber } from '../sheets/cells';
 import type { SheetLayout } from '../sheets/find-columns';
 
-const ORDER_NUMBER = /^H\d{6}[A-Z\d]{9}$/;
+/** An exchange goes by its request's number, which ends in R1, R2 and so on. */
+const ORDER_NUMBER = /^H\d{6}[A-Z\d]{9}(R\d+)?$/;
 
 /** The columns of a carrier's spreadsheet, under the headers that carriers and shops give them. */
 export const trackingSheet: SheetLayout<'order' | 'carrier' | 'tracking'> = {

@@ -75,7 +75,7 @@ export async function setStock(
  * SKUs are a transaction's last locks, taken in id order so that overlapping batches cannot
  * deadlock. `no key update` leaves other transactions free to insert rows that point at them.
  */
-async function lockLevels({ db }: Work, lines: { skuId: string }[]): Promise<LevelOf> {
+export async function lockLevels({ db }: Work, lines: { skuId: string }[]): Promise<LevelOf> {
   const levels = await db
     .selectFrom('skus')
     .select(['id', 'stock', 'reserved'])

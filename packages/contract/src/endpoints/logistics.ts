@@ -51,7 +51,12 @@ export const logisticsEndpoints = {
     output: z.object({
       /** Cancelled orders are left out. An unshipped one has no carrier and no number. */
       orders: z.array(
-        addressed.extend({ carrier: carrier.nullable(), trackingNo: z.string().nullable() }),
+        addressed.extend({
+          carrier: carrier.nullable(),
+          trackingNo: z.string().nullable(),
+          /** A shipped exchange follows its order. */
+          isExchange: z.boolean(),
+        }),
       ),
     }),
     refusals: { notFound },

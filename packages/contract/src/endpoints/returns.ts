@@ -24,6 +24,7 @@ import { notFound } from '../problems';
 import {
   carrier,
   eventInFuture,
+  sharedNumber,
   trackingEventInput,
   trackingEventSchema,
   trackingNumber,
@@ -60,6 +61,7 @@ const returnSchema = z.object({
   amount: cents,
   reason: z.string(),
   rejectionReason: z.string().nullable(),
+  disputeReason: z.string().nullable(),
   photoCount: z.int(),
   exchangeVariant: z.string().nullable(),
   returnParcel: parcelSchema.nullable(),
@@ -216,7 +218,13 @@ export const returnsEndpoints = {
   }),
   rejectReturn: command({
     ...step,
-    summary: 'Rejects a new request, or the parcel that was sent back',
+    summary: 'Rejects a new request',
+    access: 'merchant',
+    input: byReturnId.extend(rejectionInput.shape),
+  }),
+  disputeReturn: command({
+    ...step,
+    summary: 'Asks the operator to judge a return parcel, and puts off its automatic receipt once',
     access: 'merchant',
     input: byReturnId.extend(rejectionInput.shape),
   }),
@@ -235,10 +243,7 @@ export const returnsEndpoints = {
     summary: 'Ships an exchange under a tracking number, or corrects the number until delivery',
     access: 'merchant',
     input: numbered,
-    refusals: {
-      ...step.refusals,
-      sharedNumber: { message: 'This number is on a parcel for another recipient' },
-    },
+    refusals: { ...step.refusals, sharedNumber },
   }),
   addExchangeTracking: command({
     ...step,

@@ -10,6 +10,7 @@ import { MAX_SHEET_ROWS, sheetRefusals, sheetSource, sheetTransport } from '../s
 import {
   carrier,
   eventInFuture,
+  sharedNumber,
   trackingEventInput,
   trackingEventSchema,
   trackingNumber,
@@ -69,12 +70,15 @@ export const parcelNumberSchema = z.object({ carrier, trackingNo: trackingNumber
 
 const shipment = parcelNumberSchema.extend({ orderId: id });
 
+const returnId = id.optional().describe("Where the parcel is one of the order's exchanges");
+
 const replacing = z.boolean().default(false).describe('Whether shipped orders take a new number');
 
 const shipmentRowSchema = z.object({
   line: z.int(),
   outcome: z.enum(SHIPMENT_OUTCOMES),
   orderId: id.nullable(),
+  returnId,
   orderNumber: z.string(),
   recipientName: z.string(),
   carrier,
@@ -89,7 +93,6 @@ const orderMoved = {
   details: z.object({ state: z.enum(orderStates) }),
 } satisfies RefusalSpec;
 
-const sharedNumber = { message: 'This number is on a parcel for another recipient' };
 const nothingToShip = { message: 'There are no orders to ship' };
 
 export const shippingEndpoints = {
@@ -214,11 +217,14 @@ export const shippingEndpoints = {
   shipOrders: command({
     summary: 'Ships the rows of a preview. Each is judged again, and a bad one stops no other',
     access: 'merchant',
-    input: z.object({ shipments: z.array(shipment).min(1).max(MAX_BATCH_ORDERS), replacing }),
+    input: z.object({
+      shipments: z.array(shipment.extend({ returnId })).min(1).max(MAX_BATCH_ORDERS),
+      replacing,
+    }),
     output: z.object({
       shipped: z.int(),
       replaced: z.int(),
-      skipped: z.array(z.object({ orderId: id, outcome: z.enum(SHIPMENT_OUTCOMES) })),
+      skipped: z.array(z.object({ orderId: id, returnId, outcome: z.enum(SHIPMENT_OUTCOMES) })),
     }),
     refusals: { notFound },
     ...batchTransport,

@@ -44,7 +44,11 @@ export function ReturnSummary({
             ? t.refundOf(formatYuan(amount))
             : t.exchangeFor(exchangeVariant ?? '')}
         </Text>
-        <Badge tone={TONES[state]} label={t.states[state]} />
+        {state === 'returning' && request.disputeReason !== null ? (
+          <Badge tone="red" label={t.disputed} />
+        ) : (
+          <Badge tone={TONES[state]} label={t.states[state]} />
+        )}
       </Row>
       <GoodsRow goods={request.goods}>
         <Text color="muted">× {request.qty}</Text>

@@ -15,6 +15,7 @@ export const returns = `
       'refunded', 'exchanged', 'rejected', 'withdrawn', 'lapsed'
     )),
     rejection_reason text,
+    dispute_reason text,
     return_address jsonb,
     return_carrier text,
     return_tracking_no text,
@@ -35,6 +36,8 @@ export const returns = `
   create index returns_open on return_requests (merchant_id, state, id)
     where state in ('requested', 'approved', 'returning', 'received');
   create index returns_due on return_requests (state, due_at) where due_at is not null;
+  create index exchanges_by_tracking_no on return_requests (exchange_tracking_no)
+    where exchange_tracking_no is not null;
 
   create table return_history (
     return_id uuid not null references return_requests,

@@ -1,5 +1,6 @@
 import type { ReturnDetail } from '@huoyuan/contract/endpoints/returns';
 import { CARRIER_NAMES } from '@huoyuan/domain/carriers';
+import type { OrderActor } from '@huoyuan/domain/order-states';
 import Package from 'lucide-react-native/icons/package';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Truck from 'lucide-react-native/icons/truck';
@@ -27,7 +28,7 @@ interface DetailProps {
 
 export function RequestCard({ request }: DetailProps): ReactNode {
   const t = useStrings(detailStrings);
-  const { kind, exchangeVariant, reason, rejectionReason, photos } = request;
+  const { kind, exchangeVariant, reason, disputeReason, rejectionReason, photos } = request;
   return (
     <Card>
       <ReturnSummary request={request}>
@@ -35,6 +36,7 @@ export function RequestCard({ request }: DetailProps): ReactNode {
         {photos.length > 0 && <ReturnPhotos paths={photos} />}
       </ReturnSummary>
       {kind === 'refund' && exchangeVariant !== null && <Banner message={t.noStock} />}
+      {disputeReason !== null && <Banner message={t.disputedFor(disputeReason)} />}
       {rejectionReason !== null && <Banner tone="red" message={t.rejectedFor(rejectionReason)} />}
     </Card>
   );
@@ -90,9 +92,13 @@ export function NumbersCard({ request }: DetailProps): ReactNode {
 export function ProgressCard({ request: { history, events } }: DetailProps): ReactNode {
   const t = useStrings(detailStrings);
   const { states } = useStrings(returnsStrings);
+  const byOthers: Partial<Record<OrderActor, (state: string) => string>> = {
+    system: t.byClock,
+    operator: t.byOperator,
+  };
   const milestones = history.map(({ state, actor, time }) => ({
     time,
-    title: actor === 'system' ? t.byClock(states[state]) : states[state],
+    title: byOthers[actor]?.(states[state]) ?? states[state],
   }));
   return (
     <Card title={t.progress}>

@@ -4,7 +4,8 @@ export const detailStrings = defineStrings({
   en: {
     title: 'Return request',
     noStock: 'The exchange was out of stock, so this became a refund.',
-    rejectedFor: (reason: string) => `The shop's reason: ${reason}`,
+    rejectedFor: (reason: string) => `Reason for rejection: ${reason}`,
+    disputedFor: (reason: string) => `The shop asked the platform to judge the parcel: ${reason}`,
     reason: (reason: string) => `Reason: ${reason}`,
     photo: (place: number) => `Photo ${place}`,
     returnAddress: 'Send the goods to',
@@ -17,11 +18,13 @@ export const detailStrings = defineStrings({
     order: 'View order',
     progress: 'Progress',
     byClock: (state: string) => `${state} (automatic)`,
+    byOperator: (state: string) => `${state} (by the platform)`,
   },
   zh: {
     title: '售后详情',
     noStock: '要换的商品缺货，已改为退货退款。',
     rejectedFor: (reason) => `拒绝原因：${reason}`,
+    disputedFor: (reason) => `商家对退货有异议，已提交平台裁定：${reason}`,
     reason: (reason) => `申请原因：${reason}`,
     photo: (place) => `照片 ${place}`,
     returnAddress: '退货地址',
@@ -33,5 +36,6 @@ export const detailStrings = defineStrings({
     order: '查看订单',
     progress: '售后进度',
     byClock: (state) => `${state}（系统自动）`,
+    byOperator: (state) => `${state}（平台裁定）`,
   },
 });

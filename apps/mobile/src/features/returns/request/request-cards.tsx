@@ -26,6 +26,14 @@ interface LineProps {
   line: ReturnableLine;
 }
 
+/** An exchange with one variant on offer leaves nothing to choose. */
+function presetVariant(
+  kind: ReturnKind | undefined,
+  { variants }: ReturnableLine,
+): string | undefined {
+  return kind === 'exchange' && variants.length === 1 ? variants[0]?.id : undefined;
+}
+
 export function LinesCard({
   form,
   line: chosen,
@@ -34,11 +42,11 @@ export function LinesCard({
   const t = useStrings(requestStrings);
   const { obstacles } = useStrings(returnsStrings);
 
-  function choose({ id }: ReturnableLine): void {
-    if (id === chosen.id) return;
-    form.setValue('lineId', id);
+  function choose(line: ReturnableLine): void {
+    if (line.id === chosen.id) return;
+    form.setValue('lineId', line.id);
     form.setValue('qty', 1);
-    form.setValue('exchangeSkuId', undefined);
+    form.setValue('exchangeSkuId', presetVariant(form.getValues('kind'), line));
   }
 
   return (
@@ -75,9 +83,8 @@ export function WishCard({ form, line }: LineProps): ReactNode {
   const [kind = 'refund', qty] = useWatch({ control: form.control, name: ['kind', 'qty'] });
 
   function chooseKind(chosen: ReturnKind): void {
-    const hasNoChoice = chosen === 'exchange' && line.variants.length === 1;
     form.setValue('kind', chosen);
-    form.setValue('exchangeSkuId', hasNoChoice ? line.variants[0]?.id : undefined);
+    form.setValue('exchangeSkuId', presetVariant(chosen, line));
   }
 
   return (

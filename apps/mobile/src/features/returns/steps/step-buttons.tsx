@@ -9,11 +9,11 @@ import { Row } from '../../../ui/layout';
 import { useConfirm, useToast } from '../../../ui/overlays';
 import { useAccount } from '../../account/use-account';
 import { returnsStrings } from '../strings';
-import { ParcelSheet, RejectSheet, type StepSheetProps } from './step-sheets';
+import { DisputeSheet, ParcelSheet, RejectSheet, type StepSheetProps } from './step-sheets';
 import { useReturnMoved } from './use-return-actions';
 
-/** These end a request early, so they stand first and are drawn softly. */
-const WAYS_OUT = ['reject', 'withdraw', 'refund'] as const;
+/** These leave the usual way, so they stand first and are drawn softly. */
+const WAYS_OUT = ['reject', 'dispute', 'withdraw', 'refund'] as const;
 const STEPS = [
   ...WAYS_OUT,
   'approve',
@@ -57,6 +57,7 @@ function useSteps(request: ReturnRequest): Record<StepName, SheetStep | CallStep
   const amount = formatYuan(request.amount);
   return {
     reject: { label: t.reject, sheet: RejectSheet },
+    dispute: { label: t.dispute, sheet: DisputeSheet },
     sendBack: { label: t.sendBack, sheet: ParcelSheet },
     sendExchange: { label: t.sendExchange, sheet: ParcelSheet },
     approve: { label: t.approve, call: 'approveReturn', done: t.states.approved },

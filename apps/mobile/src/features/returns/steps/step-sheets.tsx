@@ -22,35 +22,68 @@ export interface StepSheetProps {
   onClose: () => void;
 }
 
-export function RejectSheet({ request, onClose }: StepSheetProps): ReactNode {
+export function RejectSheet(props: StepSheetProps): ReactNode {
+  const t = useStrings(returnsStrings);
+  return (
+    <ReasonSheet
+      {...props}
+      call="rejectReturn"
+      title={t.rejectTitle}
+      hint={t.rejectHint}
+      label={t.reject}
+    />
+  );
+}
+
+export function DisputeSheet(props: StepSheetProps): ReactNode {
+  const t = useStrings(returnsStrings);
+  return (
+    <ReasonSheet
+      {...props}
+      call="disputeReturn"
+      title={t.disputeTitle}
+      hint={t.disputeHint}
+      label={t.dispute}
+    />
+  );
+}
+
+interface ReasonSheetProps extends StepSheetProps {
+  call: 'rejectReturn' | 'disputeReturn';
+  title: string;
+  hint: string;
+  label: string;
+}
+
+function ReasonSheet({ request, onClose, call, title, hint, label }: ReasonSheetProps): ReactNode {
   const t = useStrings(returnsStrings);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(rejectionInput),
     defaultValues: { reason: '' },
   });
-  const reject = useAction('rejectReturn', {
+  const step = useAction(call, {
     inline: true,
     refusals: { returnMoved: useReturnMoved() },
     onDone: onClose,
   });
-  const submit = handleSubmit(({ reason }) => reject.run({ returnId: request.id, reason }));
+  const submit = handleSubmit(({ reason }) => step.run({ returnId: request.id, reason }));
   return (
     <Sheet
-      title={t.rejectTitle}
+      title={title}
       onClose={onClose}
-      footer={<Button label={t.reject} busy={reject.busy} onPress={submit} />}
+      footer={<Button label={label} busy={step.busy} onPress={submit} />}
     >
       <FormField
         control={control}
         name="reason"
-        label={t.rejectReason}
-        hint={t.rejectHint}
+        label={t.reason}
+        hint={hint}
         invalid={t.reasonNeeded}
         maxLength={MAX_RETURN_REASON}
         autoFocus
         multiline
       />
-      {reject.error ? <Banner tone="red" message={reject.error} /> : null}
+      {step.error ? <Banner tone="red" message={step.error} /> : null}
     </Sheet>
   );
 }

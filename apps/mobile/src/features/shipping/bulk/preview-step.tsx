@@ -28,14 +28,16 @@ function toReceipt(
   { shipped, replaced, skipped }: Output<'shipOrders'>,
 ): Receipt {
   const outcomes = new Map<string | null, ShipmentRow['outcome']>(
-    skipped.map(({ orderId, outcome }) => [orderId, outcome]),
+    skipped.map(({ orderId, returnId, outcome }) => [returnId ?? orderId, outcome]),
   );
   const settled = rows.map((row) => ({
     ...row,
-    outcome: outcomes.get(row.orderId) ?? row.outcome,
+    outcome: outcomes.get(row.returnId ?? row.orderId) ?? row.outcome,
   }));
   const groups = groupBy(settled, (row) => verdictOf(row, replacing));
-  const orderIds = (groups.get('ready') ?? []).flatMap(({ orderId }) => orderId ?? []);
+  const orderIds = (groups.get('ready') ?? []).flatMap(({ orderId, returnId }) =>
+    orderId && !returnId ? orderId : [],
+  );
   return { shipped, replaced, orderIds, refused: groups.get('refused') ?? [] };
 }
 
@@ -50,8 +52,9 @@ export function PreviewStep({ preview, onPreview, onShipped }: PreviewStepProps)
   const error = ship.error ?? again.error;
 
   const groups = groupBy(preview.rows, (row) => verdictOf(row, replacing));
-  const shipments = (groups.get('ready') ?? []).flatMap(({ orderId, carrier, trackingNo }) =>
-    orderId ? { orderId, carrier, trackingNo } : [],
+  const shipments = (groups.get('ready') ?? []).flatMap(
+    ({ orderId, returnId, carrier, trackingNo }) =>
+      orderId ? { orderId, returnId, carrier, trackingNo } : [],
   );
 
   return (

@@ -18,7 +18,7 @@ import { bulkStrings } from './strings';
 export interface Receipt {
   shipped: number;
   replaced: number;
-  /** The orders that got a number. */
+  /** The orders that got a number. An exchange's label is on its request. */
   orderIds: string[];
   refused: ShipmentRow[];
 }
@@ -27,14 +27,14 @@ export function ReceiptStep({ shipped, replaced, orderIds, refused }: Receipt): 
   const t = useStrings(bulkStrings);
   const { finish } = useNavigation();
   const labels = usePrintout('printLabels');
-  const hasParcels = orderIds.length > 0;
+  const hasParcels = shipped + replaced > 0;
   return (
     <Screen
       title={t.title}
       scroll={false}
       footer={
         <Row>
-          {hasParcels && (
+          {orderIds.length > 0 && (
             <Button
               grow
               variant="soft"

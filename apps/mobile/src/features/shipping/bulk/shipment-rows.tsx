@@ -1,5 +1,6 @@
 import type { ShipmentRow } from '@huoyuan/contract/endpoints/shipping';
 import { CARRIER_NAMES } from '@huoyuan/domain/carriers';
+import { takesNumber } from '@huoyuan/domain/shipments';
 import { FlashList } from '@shopify/flash-list';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -26,7 +27,7 @@ export const VERDICT_LOOKS = {
 } as const;
 
 export function verdictOf({ outcome }: ShipmentRow, replacing = false): Verdict {
-  if (outcome === 'ships' || (outcome === 'replaces' && replacing)) return 'ready';
+  if (takesNumber(outcome, replacing)) return 'ready';
   return outcome === 'unchanged' || outcome === 'noNumber' ? 'passed' : 'refused';
 }
 
