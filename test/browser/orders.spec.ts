@@ -49,7 +49,7 @@ test('a reseller finds, corrects, cancels and receives her orders', async ({ wor
   });
 
   await test.step('a phone ending finds an order, whose address is corrected from a paste', async () => {
-    await page.getByPlaceholder('Name, phone').fill(recipients[2].phone.slice(-4));
+    await field(page, 'Search orders').fill(recipients[2].phone.slice(-4));
     await expect(page.getByRole('tab', { name: 'Unpaid' })).toBeHidden();
     await tap(page, /顾客3/);
     await row('Correct address').click();

@@ -3,7 +3,7 @@ import { stateNames } from './state-names';
 
 export const ordersStrings = defineStrings({
   en: {
-    search: 'Name, phone, goods',
+    search: 'Search orders',
     tabs: {
       all: 'All',
       unpaid: 'Unpaid',
@@ -26,7 +26,8 @@ export const ordersStrings = defineStrings({
       cancelled: 'Cancelled orders show here, with their refunds.',
     },
     noMatches: 'No orders found',
-    noMatchesHint: "Try the customer's name, or the last four digits of the phone.",
+    noMatchesHint:
+      'Try a name, the end of a phone number, a product, or a whole order or tracking number.',
     states: stateNames.en,
     cancelReasons: {
       expired: 'Not paid in time',
@@ -61,7 +62,7 @@ export const ordersStrings = defineStrings({
       `Shipping there costs ${fee}, which differs from this order's fee. Cancel the order and place it again.`,
   },
   zh: {
-    search: '姓名、尾号、商品或单号',
+    search: '搜索订单',
     tabs: {
       all: '全部',
       unpaid: '待付款',
@@ -84,7 +85,7 @@ export const ordersStrings = defineStrings({
       cancelled: '已取消的订单和退款进度会显示在这里。',
     },
     noMatches: '没有找到订单',
-    noMatchesHint: '试试顾客姓名或手机号后四位。',
+    noMatchesHint: '试试收件人、手机尾号、商品，或完整的订单号、快递单号。',
     states: stateNames.zh,
     cancelReasons: {
       expired: '超时未付款',

@@ -43,7 +43,7 @@ export const returnsStrings = defineStrings({
     rejectHint: 'The buyer sees it.',
     reasonNeeded: 'Tell the buyer why',
     dispute: 'Dispute',
-    disputeTitle: 'What is wrong with the parcel?',
+    disputeTitle: 'Dispute this parcel',
     disputeHint:
       'The buyer sees it, and the platform decides. Automatic receipt waits 7 more days.',
     disputed: 'Disputed',

@@ -15,10 +15,10 @@ const TONES: typeof STATE_TONES = { ...STATE_TONES, paid: 'red' };
 export function OrderBadges({ order }: { order: MerchantOrder }): ReactNode {
   const t = useStrings(shippingStrings);
   return (
-    <Row gap="xs">
-      <LateBadge order={order} />
+    <Column gap="xs" align="flex-end">
       <Badge tone={TONES[order.state]} label={t.states[order.state]} />
-    </Row>
+      <LateBadge order={order} />
+    </Column>
   );
 }
 

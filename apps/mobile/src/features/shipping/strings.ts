@@ -3,10 +3,6 @@ import { stateNames } from '../orders/state-names';
 
 export const shippingStrings = defineStrings({
   en: {
-    search: 'Search orders',
-    noMatches: 'No orders match',
-    noMatchesHint:
-      'Try a name, the end of a phone number, a product, or a whole order or tracking number.',
     stages: {
       toShip: 'To ship',
       shipped: 'Shipped',
@@ -67,9 +63,6 @@ export const shippingStrings = defineStrings({
     copied: 'Copied',
   },
   zh: {
-    search: '搜索订单',
-    noMatches: '没有找到订单',
-    noMatchesHint: '试试收件人、手机尾号、商品，或完整的订单号、快递单号。',
     stages: { toShip: '待发货', shipped: '已发货', delivered: '已签收', cancelled: '已取消' },
     empty: {
       toShip: { title: '没有待发货的订单', hint: '买家付款后，订单会立即出现在这里。' },

@@ -44,8 +44,10 @@ export function OrderCard({ order }: { order: Order }): ReactNode {
               {formatRegions(recipient)}
             </Text>
           </Column>
-          <LateBadge order={order} />
-          <StateBadge order={order} />
+          <Column gap="xs" align="flex-end">
+            <StateBadge order={order} />
+            <LateBadge order={order} />
+          </Column>
         </Row>
         {lines.slice(0, LINES_SHOWN).map((line) => (
           <GoodsRow key={line.id} goods={line}>

@@ -1,13 +1,13 @@
 import type { Order } from '@huoyuan/contract/endpoints/orders';
 import type { BuyerStage } from '@huoyuan/domain/buyer-orders';
 import Package from 'lucide-react-native/icons/package';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
 import { PagedList } from '../../../data/paged-list';
 import { usePagedList } from '../../../data/use-paged-list';
 import { useStrings } from '../../../i18n/strings';
 import { useNavigation } from '../../../navigation/use-navigation';
 import { EmptyState } from '../../../ui/empty-state';
+import { NoOrdersFound } from '../order-search';
 import { ordersStrings } from '../strings';
 import { OrderCard } from './order-card';
 
@@ -41,8 +41,6 @@ export function TabOrders({ tab, shown }: { tab: OrdersTab; shown: boolean }): R
 }
 
 export function FoundOrders({ keyword }: { keyword: string }): ReactNode {
-  const t = useStrings(ordersStrings);
   const list = usePagedList('searchOrders', { keyword }, { refreshOn: ['ordersChanged'] });
-  const empty = <EmptyState icon={SearchX} title={t.noMatches} hint={t.noMatchesHint} />;
-  return <PagedList list={list} empty={empty} {...cards} />;
+  return <PagedList list={list} empty={<NoOrdersFound />} {...cards} />;
 }

@@ -1,4 +1,3 @@
-import { MAX_ORDER_KEYWORD } from '@huoyuan/contract/endpoints/shipping';
 import { BUYER_STAGES } from '@huoyuan/domain/buyer-orders';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactNode, useState } from 'react';
@@ -7,11 +6,11 @@ import { useStrings } from '../../../i18n/strings';
 import { useNavigation } from '../../../navigation/use-navigation';
 import { IconButton } from '../../../ui/icon-button';
 import { Screen } from '../../../ui/screen';
-import { SearchField } from '../../../ui/search-field';
 import { TopTabs } from '../../../ui/top-tabs';
 import { useDebounced } from '../../../ui/use-debounced';
 import { HeaderButtons } from '../../inbox/header-buttons';
 import { reportsStrings } from '../../reports/strings';
+import { OrderSearchField } from '../order-search';
 import { ordersStrings } from '../strings';
 import { FoundOrders, type OrdersTab, TabOrders } from './order-lists';
 
@@ -27,14 +26,7 @@ export function OrdersScreen(): ReactNode {
   const open = useResource('countOpenOrders', {}, { refreshOn: ['ordersChanged'] });
   const counts: Partial<Record<OrdersTab, number>> = open.data ?? {};
 
-  const search = (
-    <SearchField
-      label={t.search}
-      maxLength={MAX_ORDER_KEYWORD}
-      value={typed}
-      onChangeText={setTyped}
-    />
-  );
+  const search = <OrderSearchField value={typed} onChangeText={setTyped} />;
   const buttons = (
     <>
       <IconButton icon={Wallet} label={earnings} onPress={() => navigate('Earnings')} />

@@ -1,18 +1,16 @@
 import type { OrderDetail } from '@huoyuan/contract/endpoints/orders';
 import { CARRIER_NAMES } from '@huoyuan/domain/carriers';
-import { formatAddress } from '@huoyuan/domain/postal-address';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
-import { formatPhone } from '../../../i18n/format';
 import { useLanguage } from '../../../i18n/language';
 import { useStrings } from '../../../i18n/strings';
 import { Banner } from '../../../ui/banner';
 import { Card } from '../../../ui/card';
 import { IconButton } from '../../../ui/icon-button';
-import { Column, Divider, Row } from '../../../ui/layout';
+import { Divider, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
-import { contactOf } from '../../addresses/contact-of';
 import { useCopy } from '../../sharing/use-copy';
+import { RecipientAndSender } from '../../shipping/order/copyable-address';
 import { LateBadge, OrderNews } from '../order-status';
 import { ordersStrings } from '../strings';
 import { detailStrings } from './strings';
@@ -22,7 +20,7 @@ export function StatusCard({ order }: { order: OrderDetail }): ReactNode {
   const { states } = useStrings(ordersStrings);
   const language = useLanguage();
   const copy = useCopy();
-  const { carrier, trackingNo, recipient } = order;
+  const { carrier, trackingNo } = order;
 
   return (
     <Card>
@@ -48,15 +46,7 @@ export function StatusCard({ order }: { order: OrderDetail }): ReactNode {
         </Row>
       ) : null}
       <Divider />
-      <Column gap="xs">
-        <Text bold selectable>
-          {contactOf(recipient)}
-        </Text>
-        <Text selectable>{formatAddress(recipient)}</Text>
-        <Text variant="caption" color="muted">
-          {t.sender(`${order.senderName} ${formatPhone(order.senderPhone)}`)}
-        </Text>
-      </Column>
+      <RecipientAndSender order={order} />
     </Card>
   );
 }

@@ -4,10 +4,13 @@ import { type ReactNode, useState } from 'react';
 import { PagedList } from '../../../data/paged-list';
 import { usePagedList } from '../../../data/use-paged-list';
 import { useStrings } from '../../../i18n/strings';
+import { useNavigation } from '../../../navigation/use-navigation';
+import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
 import { Screen } from '../../../ui/screen';
 import { TopTabs } from '../../../ui/top-tabs';
 import { HeaderButtons } from '../../inbox/header-buttons';
+import { shippingStrings } from '../../shipping/strings';
 import { PrintButtons } from '../steps/print-buttons';
 import { returnsStrings } from '../strings';
 import { ReturnCard } from './return-card';
@@ -22,7 +25,7 @@ export function ReturnsInboxScreen(): ReactNode {
       scroll={false}
       title={t.title}
       action={<HeaderButtons />}
-      footer={stage === 'toSend' && counts.toSend > 0 && <PrintButtons />}
+      footer={stage === 'toSend' && counts.toSend > 0 && <BatchButtons />}
     >
       <TopTabs
         tabs={RETURN_STAGES.map((key) => ({ key, label: t.stages[key], badge: counts[key] }))}
@@ -31,6 +34,17 @@ export function ReturnsInboxScreen(): ReactNode {
         renderTab={(key) => <StageReturns stage={key} shown={key === stage} />}
       />
     </Screen>
+  );
+}
+
+function BatchButtons(): ReactNode {
+  const { bulkShip } = useStrings(shippingStrings);
+  const { navigate } = useNavigation();
+  return (
+    <>
+      <PrintButtons />
+      <Button label={bulkShip} onPress={() => navigate('BulkShip')} />
+    </>
   );
 }
 

@@ -1,4 +1,4 @@
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileDown from 'lucide-react-native/icons/file-down';
 import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../../i18n/strings';
@@ -11,7 +11,7 @@ import { useExchangePrintout } from './use-return-actions';
 export function PrintButtons({ returnId }: { returnId?: string }): ReactNode {
   const t = useStrings(returnsStrings);
   const printouts = [
-    { icon: FileSpreadsheet, label: t.export, ...useExchangePrintout('exportExchanges') },
+    { icon: FileDown, label: t.export, ...useExchangePrintout('exportExchanges') },
     {
       icon: Printer,
       label: returnId ? t.label : t.labels,
@@ -24,7 +24,7 @@ export function PrintButtons({ returnId }: { returnId?: string }): ReactNode {
         <Button
           key={label}
           grow
-          small={returnId !== undefined}
+          small
           variant="soft"
           icon={icon}
           label={label}

@@ -1,14 +1,14 @@
-import { MAX_ORDER_KEYWORD, type MerchantOrder } from '@huoyuan/contract/endpoints/shipping';
+import type { MerchantOrder } from '@huoyuan/contract/endpoints/shipping';
 import { SHIPPING_STAGES, type ShippingStage } from '@huoyuan/domain/shipping-stages';
 import { type ReactNode, useState } from 'react';
 import { useResource } from '../../../data/use-resource';
 import { usePicks } from '../../../data/use-picks';
 import { useStrings } from '../../../i18n/strings';
 import { Screen } from '../../../ui/screen';
-import { SearchField } from '../../../ui/search-field';
 import { TopTabs } from '../../../ui/top-tabs';
 import { useDebounced } from '../../../ui/use-debounced';
 import { HeaderButtons } from '../../inbox/header-buttons';
+import { OrderSearchField } from '../../orders/order-search';
 import { shippingStrings } from '../strings';
 import { BatchFooter } from './batch-footer';
 import { SearchResults, StageList } from './order-lists';
@@ -28,14 +28,7 @@ export function MerchantOrdersScreen(): ReactNode {
   return (
     <Screen
       scroll={false}
-      header={
-        <SearchField
-          label={t.search}
-          value={typed}
-          maxLength={MAX_ORDER_KEYWORD}
-          onChangeText={setTyped}
-        />
-      }
+      header={<OrderSearchField value={typed} onChangeText={setTyped} />}
       action={<HeaderButtons />}
       footer={(showsWork || hasSelection) && <BatchFooter selection={selection} toShip={toShip} />}
     >

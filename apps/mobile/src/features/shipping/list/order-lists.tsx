@@ -1,7 +1,6 @@
 import type { MerchantOrder } from '@huoyuan/contract/endpoints/shipping';
 import type { ShippingStage } from '@huoyuan/domain/shipping-stages';
 import Package from 'lucide-react-native/icons/package';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { PagedList } from '../../../data/paged-list';
 import type { AnyProblem } from '../../../data/problem-text';
@@ -10,6 +9,7 @@ import type { Picks } from '../../../data/use-picks';
 import { useStrings } from '../../../i18n/strings';
 import { EmptyState } from '../../../ui/empty-state';
 import { ShipSheet } from '../ship-sheet';
+import { NoOrdersFound } from '../../orders/order-search';
 import { shippingStrings } from '../strings';
 import { OrderCard } from './order-card';
 
@@ -33,10 +33,8 @@ export function StageList({ stage, ...props }: ListProps & { stage: ShippingStag
 }
 
 export function SearchResults({ keyword, ...props }: ListProps & { keyword: string }): ReactNode {
-  const t = useStrings(shippingStrings);
   const list = usePagedList('searchMerchantOrders', { keyword }, { refreshOn: ['ordersChanged'] });
-  const empty = <EmptyState icon={SearchX} title={t.noMatches} hint={t.noMatchesHint} />;
-  return <OrderList {...props} list={list} empty={empty} />;
+  return <OrderList {...props} list={list} empty={<NoOrdersFound />} />;
 }
 
 interface OrderListProps extends ListProps {

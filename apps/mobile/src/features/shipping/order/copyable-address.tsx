@@ -36,3 +36,20 @@ export function CopyableAddress({ address }: { address: PostalAddress }): ReactN
     </Row>
   );
 }
+
+/** Both ends of an order's parcel. */
+export function RecipientAndSender({
+  order,
+}: {
+  order: { recipient: PostalAddress; senderName: string; senderPhone: string };
+}): ReactNode {
+  const t = useStrings(orderStrings);
+  return (
+    <Column gap="xs">
+      <CopyableAddress address={order.recipient} />
+      <Text variant="caption">
+        {t.sender(`${order.senderName} ${formatPhone(order.senderPhone)}`)}
+      </Text>
+    </Column>
+  );
+}

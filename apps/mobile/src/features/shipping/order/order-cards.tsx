@@ -13,7 +13,7 @@ import { Text } from '../../../ui/text';
 import { ParcelTimeline } from '../../logistics/parcel-timeline';
 import { GoodsRow, OrderBadges } from '../order-parts';
 import { shippingStrings } from '../strings';
-import { CopyableAddress } from './copyable-address';
+import { RecipientAndSender } from './copyable-address';
 import { CorrectButton } from './order-buttons';
 import { orderStrings } from './strings';
 
@@ -51,20 +51,14 @@ export function StatusCard({ order }: OrderProps): ReactNode {
   );
 }
 
-export function RecipientCard({
-  order: { recipient, senderName, senderPhone },
-}: OrderProps): ReactNode {
+export function RecipientCard({ order }: OrderProps): ReactNode {
   const t = useStrings(orderStrings);
   return (
     <Card>
-      <CopyableAddress address={recipient} />
-      <Divider />
-      <Column gap="none">
-        <Text variant="caption">{t.sender(`${senderName} ${senderPhone}`)}</Text>
-        <Text variant="caption" color="muted">
-          {t.confidential}
-        </Text>
-      </Column>
+      <RecipientAndSender order={order} />
+      <Text variant="caption" color="muted">
+        {t.confidential}
+      </Text>
     </Card>
   );
 }
