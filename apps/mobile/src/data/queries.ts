@@ -16,7 +16,7 @@ export type Upkeep = {
 export type QueryKey = readonly [name: EndpointName, shape: 'resource' | 'list', input: unknown];
 
 /** TanStack Query takes failures as exceptions, so a problem travels inside one. */
-export class ProblemError extends Error {
+class ProblemError extends Error {
   readonly problem: Problem<EndpointName>;
 
   constructor(problem: Problem<EndpointName>) {

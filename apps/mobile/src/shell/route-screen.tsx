@@ -5,7 +5,6 @@ import { useStrings } from '../i18n/strings';
 import type { Entry, Navigator } from '../navigation/navigator';
 import { PlaceContext } from '../navigation/use-navigation';
 import { Banner } from '../ui/banner';
-import { Screen } from '../ui/screen';
 import { ScreenContext, type ScreenPlace } from '../ui/screen-context';
 import { ErrorBoundary } from './error-boundary';
 import { screens } from './screens';
@@ -23,7 +22,7 @@ export const RouteScreen = memo(function RouteScreen({
   entry: { key, name, params },
   isTab = false,
 }: RouteScreenProps): ReactNode {
-  const Content = (screens[name] ?? Screen) as ComponentType;
+  const Content = screens[name] as ComponentType;
   const place = useMemo(() => ({ navigator, key }), [navigator, key]);
   const frame: ScreenPlace = {
     goBack: isTab ? undefined : () => navigator.goBack(),

@@ -27,7 +27,7 @@ type Screens = {
     : ComponentType<NonNullable<Routes[Name]>>;
 };
 
-export const screens: Partial<Screens> = {
+export const screens: Screens = {
   ...accountScreens,
   ...addressesScreens,
   ...cartScreens,
