@@ -32,6 +32,17 @@ test('a write that fails on its way with the commit is thrown as itself, and not
   expect(await rowsOf(world.services.db, 'after')).toEqual([]);
 });
 
+test('a write that fails on its way with a read is thrown as itself', async () => {
+  // Whether both answers arrive in one packet is up to the machine.
+  for (let round = 0; round < 20; round++) {
+    const attempt = transact(world.services, async ({ db }) => {
+      for (const key of ['again', 'again']) await addRow(db, key);
+      await rowsOf(db, 'again');
+    });
+    await expect(attempt).rejects.toMatchObject({ constraint: 'rate_limits_pkey' });
+  }
+});
+
 test('a prepared statement works again after another release has added a column', async () => {
   const { db } = world.services;
   await addRow(db, 'kept');

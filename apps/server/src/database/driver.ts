@@ -50,13 +50,13 @@ class Connection implements DatabaseConnection {
   async send(statement: Statement): Promise<pg.QueryResult> {
     const { stream } = this.client.connection;
     stream.cork();
-    const earlier = Promise.all((this.waiting?.splice(0) ?? []).map((each) => this.submit(each)));
+    const earlier = (this.waiting?.splice(0) ?? []).map((each) => this.submit(each));
     const last = this.submit(statement);
     stream.uncork();
 
     try {
-      const [, result] = await Promise.all([earlier, last]);
-      return result;
+      await Promise.all([...earlier, last]);
+      return await last;
     } catch (error) {
       if (error instanceof pg.DatabaseError) {
         this.isSpoiled ||= error.code === STALE_STATEMENT;
