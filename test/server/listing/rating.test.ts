@@ -35,3 +35,10 @@ test('a rating follows dispatch and cancellations, and is hidden until there are
   await ship(merchant, late);
   expect(await rating()).toBe((5 + 1 + 3 + 1) / 4);
 });
+
+test('a shop that does nothing at all is rated once its order is late', async () => {
+  const { merchant } = await shopWithOrders(world, 1);
+  world.clock.advance(49 * HOUR);
+  await world.runJobs('flagLateOrders', 'rateShops');
+  expect((await merchant.call('getShop', {})).rating).toBe(3);
+});

@@ -12,19 +12,19 @@ export type Authenticate = (
   token: string,
 ) => Promise<Caller | Refusal<'signedOut' | 'suspended', undefined>>;
 
-type Session = Caller & { suspendedAt: Date | null };
+type Session = Caller & { suspendedAt: Date | null; expiresAt: Date };
 
 const REMEMBERED_SIGNATURES = 20_000;
 
-const selectSessions = prepare((db, slot: Slot<{ ids: string[]; now: Date }>) =>
+/** With a condition on the expiry, the planner would at times read all sessions by that index. */
+const selectSessions = prepare((db, slot: Slot<{ ids: string[] }>) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .leftJoin('merchants', 'merchants.userId', 'users.id')
     .select(['sessions.id as sessionId', 'sessions.userId', 'merchants.id as merchantId'])
-    .select(['users.role', 'users.suspendedAt'])
-    .where('sessions.id', '=', anyOf(slot('ids')))
-    .where('sessions.expiresAt', '>', slot('now')),
+    .select(['users.role', 'users.suspendedAt', 'sessions.expiresAt'])
+    .where('sessions.id', '=', anyOf(slot('ids'))),
 );
 
 /**
@@ -40,7 +40,7 @@ export function createAuthenticate({ db, clock, tokens }: Services): Authenticat
   });
 
   async function loadSessions(ids: readonly string[]): Promise<(Session | undefined)[]> {
-    const rows = await selectSessions(db, { ids: unique(ids), now: clock.now() });
+    const rows = await selectSessions(db, { ids: unique(ids) });
     const byId = new Map(rows.map((row) => [row.sessionId, row]));
     return ids.map((id) => byId.get(id));
   }
@@ -49,7 +49,7 @@ export function createAuthenticate({ db, clock, tokens }: Services): Authenticat
   return async (token) => {
     const sessionId = await sessionIds.fetch(token);
     const session = sessionId && (await sessions.load(sessionId));
-    if (!session) return refuse('signedOut');
+    if (!session || session.expiresAt <= clock.now()) return refuse('signedOut');
     return session.suspendedAt ? refuse('suspended') : session;
   };
 }

@@ -1,4 +1,6 @@
 import { PAGE_SIZE } from '@huoyuan/contract/fields';
+import { type Expression, sql } from 'kysely';
+import type { Db } from './database';
 
 /** One row more than a page tells whether another page follows. */
 export const PAGE_LIMIT = PAGE_SIZE + 1;
@@ -13,4 +15,20 @@ export function toPage<Row>(rows: Row[], cursorOf: (last: Row) => string): Page<
   const items = rows.slice(0, PAGE_SIZE);
   const last = items.at(-1);
   return { items, nextCursor: last && rows.length > PAGE_SIZE ? cursorOf(last) : null };
+}
+
+/**
+ * Merges pages that are each in the order of their ids. An index on `(owner, state, id)` has that
+ * order for one state only. Asked for several at once, the planner may walk all the owner's rows.
+ */
+export async function mergePages<Row extends { id: string }>(
+  db: Db,
+  pages: Expression<Row>[],
+  direction: 'asc' | 'desc',
+): Promise<Row[]> {
+  const { rows } = await sql<Row>`
+    select * from (${sql.join(pages, sql` union all `)}) as pages
+    order by id ${sql.raw(direction)} limit ${PAGE_LIMIT}
+  `.execute(db);
+  return rows;
 }

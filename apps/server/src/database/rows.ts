@@ -15,6 +15,11 @@ export function anyOf<Value>(values: readonly Value[] | RawBuilder<Value[]>): Ra
   return sql<Value>`any(${values})`;
 }
 
+/** For `where('state', 'in', literals(states))`. A parameter hides its value from a partial index. */
+export function literals<Value extends string>(values: readonly Value[]): RawBuilder<Value>[] {
+  return values.map((value) => sql.lit(value));
+}
+
 /**
  * Runs a write whose result nobody reads. In a transaction it travels with the next statement, or
  * with the commit, and that is where a failure of it is thrown.

@@ -1,21 +1,39 @@
+import { unique } from '@huoyuan/domain/collections';
 import { type ShopRecord, shopRating } from '@huoyuan/domain/shop-rating';
 import { sql } from 'kysely';
 import type { Db } from '../database/database';
+import { anyOf, insertRows, newId } from '../database/rows';
 import { EVERY_HOUR, forEachDue, type Job } from '../kernel/jobs';
+import { transact, type Work } from '../kernel/work';
 
 /** A shop can live down a bad start, and rating it costs the same however much it has sold. */
 const ORDERS_RATED = 200;
 
+/** Only ever appends, so that shipping waits for no lock on the shop. */
+export function askForRating({ db, now }: Work, orders: { merchantId: string }[]): Promise<void> {
+  const merchantIds = unique(orders.map((order) => order.merchantId));
+  const requests = merchantIds.map((merchantId) => ({ id: newId(), merchantId, dueAt: now }));
+  return insertRows(db, 'shopsToRate', requests);
+}
+
+/** Rates the shops that have had an order shipped, cancelled or flagged late since the last run. */
 export const rateShops: Job = {
   schedule: EVERY_HOUR,
   async run(services) {
-    const { db, clock } = services;
-    const shops = await db.selectFrom('merchants').select(['id', 'rating']).execute();
-    await forEachDue(services, 'rateShops', shops, async (shop) => {
-      const rating = shopRating(await recordOf(db, shop.id, clock.now()));
-      if (rating === shop.rating) return;
-      await db.updateTable('merchants').set({ rating }).where('id', '=', shop.id).execute();
-    });
+    const due = await services.db
+      .selectFrom('shopsToRate')
+      .select(['merchantId', sql<string[]>`array_agg(id)`.as('ids')])
+      .where('dueAt', '<=', services.clock.now())
+      .groupBy('merchantId')
+      .execute();
+
+    await forEachDue(services, 'rateShops', due, ({ merchantId, ids }) =>
+      transact(services, async ({ db, now }) => {
+        await db.deleteFrom('shopsToRate').where('id', '=', anyOf(ids)).execute();
+        const rating = shopRating(await recordOf(db, merchantId, now));
+        await db.updateTable('merchants').set({ rating }).where('id', '=', merchantId).execute();
+      }),
+    );
   },
 };
 

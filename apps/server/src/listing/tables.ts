@@ -51,4 +51,6 @@ export interface ListingTables {
     groupHours: number | null;
     archivedAt: Date | null;
   };
+  /** A row for each time that a shop's record has changed since it was last rated. */
+  shopsToRate: { id: string; merchantId: string; dueAt: Date };
 }

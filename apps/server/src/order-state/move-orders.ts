@@ -2,6 +2,7 @@ import { canMove, type OrderActor, type OrderState } from '@huoyuan/domain/order
 import { insertRows, updateRows } from '../database/rows';
 import { phonesOf } from '../kernel/topics';
 import type { Work } from '../kernel/work';
+import { askForRating } from '../listing/rate-shops';
 import type { LockedOrder } from './lock-orders';
 
 type Changes = Partial<Omit<LockedOrder, 'id' | 'state' | 'merchantUserId'>>;
@@ -28,6 +29,10 @@ export async function moveOrders<Order extends LockedOrder>(
   const updates = orders.map((order) => ({ id: order.id, state: to, ...changes?.(order) }));
   await updateRows(work.db, 'orders', updates);
   await writeHistory(work, updates, by);
+  if (to === 'shipped' || to === 'cancelled') {
+    const paid = orders.filter((order) => order.paidAt);
+    await askForRating(work, paid);
+  }
 
   const moved = orders.map((order, index) => ({ ...order, ...updates[index] }));
   for (const { userId, merchantUserId, paidAt } of moved) {

@@ -1,14 +1,22 @@
 import { SEARCHED_ORDERS } from '@huoyuan/contract/endpoints/shipping';
 import { tidyNumber } from '@huoyuan/domain/carriers';
-import { type RawBuilder, sql, type SqlBool } from 'kysely';
+import { type RawBuilder, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import { PAGE_LIMIT } from '../database/paging';
+import type { Tables } from '../database/tables';
 import type { OrderQuery, OrderRow } from '../shipping/merchant-orders';
 
 // Paging and search, for a buyer's orders and a shop's alike. Give the rows to `toPage`.
 
-export function newestOrders(orders: OrderQuery, cursor: string | undefined): Promise<OrderRow[]> {
+export function newestPage(
+  orders: OrderQuery,
+  cursor: string | undefined,
+): SelectQueryBuilder<Tables, 'orders', OrderRow> {
   const rest = cursor ? orders.where('id', '<', cursor) : orders;
-  return rest.selectAll().orderBy('id', 'desc').limit(PAGE_LIMIT).execute();
+  return rest.selectAll().orderBy('id', 'desc').limit(PAGE_LIMIT);
+}
+
+export function newestOrders(orders: OrderQuery, cursor: string | undefined): Promise<OrderRow[]> {
+  return newestPage(orders, cursor).execute();
 }
 
 interface Search {

@@ -1,8 +1,9 @@
 import { BUYER_STAGE_STATES } from '@huoyuan/domain/buyer-orders';
-import { toPage } from '../database/paging';
+import { mergePages, toPage } from '../database/paging';
+import { literals } from '../database/rows';
 import type { Handler, Reading, Reply } from '../kernel/handler';
 import type { OrderRow } from '../shipping/merchant-orders';
-import { findOrders, newestOrders } from './find-orders';
+import { findOrders, newestOrders, newestPage } from './find-orders';
 import { ownOrders } from './own-orders';
 import { presentOwnOrders } from './present-orders';
 
@@ -13,8 +14,12 @@ async function presentPage(reading: Reading, rows: OrderRow[]): Promise<Reply<'l
 
 export const listOrders: Handler<'listOrders'> = async (context, { stage, cursor }) => {
   const all = ownOrders(context.db, context.caller.userId);
-  const wanted = stage ? all.where('state', 'in', BUYER_STAGE_STATES[stage]) : all;
-  return presentPage(context, await newestOrders(wanted, cursor));
+  if (!stage) return presentPage(context, await newestOrders(all, cursor));
+
+  const pages = literals(BUYER_STAGE_STATES[stage]).map((state) =>
+    newestPage(all.where('state', '=', state), cursor),
+  );
+  return presentPage(context, await mergePages(context.db, pages, 'desc'));
 };
 
 export const searchOrders: Handler<'searchOrders'> = async (context, search) => {

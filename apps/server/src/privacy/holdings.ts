@@ -36,6 +36,7 @@ export const holdings: Holding[] = [
   { table: 'notices', column: 'userId', fate: 'deleted' },
   { table: 'selectionItems', column: 'userId', fate: 'deleted' },
   { table: 'sessions', column: 'userId', fate: 'deleted' },
+  { table: 'shopsToRate', column: 'merchantId', fate: 'deleted' },
   { table: 'storefronts', column: 'userId', fate: 'deleted' },
 
   { table: 'addresses', column: 'userId', fate: noAddress },

@@ -51,8 +51,9 @@ export async function findOpenBusiness(
   { db, now }: Reading,
   { userId, merchantId }: Owner,
 ): Promise<OpenBusiness[]> {
+  // Counted, since for `exists` the planner bets on an early find and reads through closed rows.
   const searches = (merchantId ? ofShop(merchantId, now) : ofBuyer(userId)).map(
-    ([kind, rows]) => sql`select ${sql.lit(kind)} as kind where exists (select from ${rows})`,
+    ([kind, rows]) => sql`select ${sql.lit(kind)} as kind from ${rows} having count(*) > 0`,
   );
   const found = await sql<{ kind: OpenBusiness }>`${sql.join(searches, sql` union all `)}`.execute(
     db,

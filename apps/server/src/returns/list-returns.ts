@@ -5,21 +5,29 @@ import {
   RETURN_STATES,
   type ReturnStage,
 } from '@huoyuan/domain/returns';
-import { PAGE_LIMIT, toPage } from '../database/paging';
+import { mergePages, PAGE_LIMIT, toPage } from '../database/paging';
+import { literals } from '../database/rows';
 import type { Handler } from '../kernel/handler';
 import { presentReturns } from './present-returns';
 
 export const listReturns: Handler<'listReturns'> = async (context, { stage, cursor }) => {
-  const newestFirst = stage === 'closed';
-  const atStage = context.db
+  const { db, caller } = context;
+  const isClosed = stage === 'closed';
+  const all = db
     .selectFrom('returnRequests')
     .selectAll()
-    .where('merchantId', '=', context.caller.merchantId)
-    .where('state', 'in', RETURN_STAGE_STATES[stage]);
-  const rows = await (cursor ? atStage.where('id', newestFirst ? '<' : '>', cursor) : atStage)
-    .orderBy('id', newestFirst ? 'desc' : 'asc')
-    .limit(PAGE_LIMIT)
-    .execute();
+    .where('merchantId', '=', caller.merchantId);
+  const rest = (cursor ? all.where('id', isClosed ? '<' : '>', cursor) : all).limit(PAGE_LIMIT);
+  const states = literals(RETURN_STAGE_STATES[stage]);
+
+  // Nearly all requests are closed, so those are found soon enough without an index by state.
+  const rows = isClosed
+    ? await rest.where('state', 'in', states).orderBy('id', 'desc').execute()
+    : await mergePages(
+        db,
+        states.map((state) => rest.where('state', '=', state).orderBy('id')),
+        'asc',
+      );
   const page = toPage(rows, (last) => last.id);
   return { ...page, items: await presentReturns(context, page.items) };
 };
@@ -29,7 +37,7 @@ export const countOpenReturns: Handler<'countOpenReturns'> = async ({ db, caller
     .selectFrom('returnRequests')
     .select((row) => ['state', row.fn.countAll<number>().as('count')])
     .where('merchantId', '=', caller.merchantId)
-    .where('state', 'in', RETURN_STATES.filter(isOpen))
+    .where('state', 'in', literals(RETURN_STATES.filter(isOpen)))
     .groupBy('state')
     .execute();
   const at = (stage: ReturnStage): number =>

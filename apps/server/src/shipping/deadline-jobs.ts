@@ -1,9 +1,11 @@
 import { groupBy, idsOf } from '@huoyuan/domain/collections';
 import { isLate } from '@huoyuan/domain/order-states';
 import { STAGE_STATES } from '@huoyuan/domain/shipping-stages';
-import { anyOf } from '../database/rows';
+import { sql } from 'kysely';
+import { anyOf, literals } from '../database/rows';
 import { EVERY_MINUTE, forEachDue, type Job } from '../kernel/jobs';
 import { transact, type Work } from '../kernel/work';
+import { askForRating } from '../listing/rate-shops';
 import { deliverOrders } from '../order-state/fulfil-orders';
 import { type LockedOrder, lockOrders } from '../order-state/lock-orders';
 import { tellBuyers, tellMerchants } from '../order-state/order-effects';
@@ -44,7 +46,7 @@ export const flagLateOrders = deadlineJob({
   name: 'flagLateOrders',
   findDue: (orders, now) =>
     orders
-      .where('state', 'in', STAGE_STATES.toShip)
+      .where('state', 'in', literals(STAGE_STATES.toShip))
       .where('lateFlaggedAt', 'is', null)
       .where('dispatchBy', '<', now)
       .orderBy('dispatchBy'),
@@ -57,6 +59,7 @@ export const flagLateOrders = deadlineJob({
       .execute();
     await tellBuyers(work, 'order_late', late);
     await tellMerchants(work, 'order_late', late);
+    await askForRating(work, late);
     announceChange(work, late);
   },
 });
@@ -65,7 +68,7 @@ export const autoDeliverOrders = deadlineJob({
   name: 'autoDeliverOrders',
   findDue: (orders, now) =>
     orders
-      .where('state', '=', 'shipped')
+      .where('state', '=', sql.lit('shipped'))
       .where('autoDeliverAt', '<=', now)
       .orderBy('autoDeliverAt'),
   handle: (work, orders) =>

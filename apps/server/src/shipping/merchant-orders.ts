@@ -3,7 +3,7 @@ import { isLate } from '@huoyuan/domain/order-states';
 import { merchantActions, type ShippingStage, STAGE_STATES } from '@huoyuan/domain/shipping-stages';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
 import type { Db } from '../database/database';
-import { anyOf } from '../database/rows';
+import { anyOf, literals } from '../database/rows';
 import type { Tables } from '../database/tables';
 import type { Reading, Reply } from '../kernel/handler';
 import { thumbnailPath } from '../media/media-paths';
@@ -33,7 +33,7 @@ export function ordersOf(db: Db, merchantId: string): OrderQuery {
 }
 
 export function ordersAt(db: Db, merchantId: string, stage: ShippingStage): OrderQuery {
-  return ordersOf(db, merchantId).where('state', 'in', STAGE_STATES[stage]);
+  return ordersOf(db, merchantId).where('state', 'in', literals(STAGE_STATES[stage]));
 }
 
 export function loadLines(db: Db, orders: { id: string }[]): Promise<Line[]> {

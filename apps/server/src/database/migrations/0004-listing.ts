@@ -43,4 +43,11 @@ export const listing = `
     unique (product_id, variant),
     check (num_nulls(group_price, group_size, group_hours) in (0, 3))
   );
+
+  create table shops_to_rate (
+    id uuid primary key,
+    merchant_id uuid not null references merchants,
+    due_at timestamptz not null
+  );
+  create index shops_to_rate_by_time on shops_to_rate (due_at);
 `;

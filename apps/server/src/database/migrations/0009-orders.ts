@@ -36,7 +36,7 @@ export const orders = `
   -- Nearly all orders end up delivered, so those are found soon enough by the index above.
   create index orders_by_buyer_state on orders (user_id, state, id) where state <> 'delivered';
   create index orders_unshipped on orders (merchant_id, dispatch_by, id)
-    where state in ('pending_payment', 'paid', 'accepted');
+    where state in ('paid', 'accepted');
 
   create table order_lines (
     id uuid primary key,
