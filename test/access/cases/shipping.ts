@@ -1,3 +1,4 @@
+import { exchangeAt } from '../../actors/returns';
 import { newTrackingNo, ship, shopWithOrders } from '../../actors/shipping';
 import type { AccessCases } from '../access-case';
 
@@ -26,7 +27,11 @@ export const cases: AccessCases = {
   exportOrders: batch,
   printLabels: batch,
   addTracking: withOrder(shipment),
-  shipOrders: withOrder((orderId) => ({ shipments: [shipment(orderId)] })),
+  async shipOrders(world) {
+    const { merchant, orderId, returnId } = await exchangeAt(world, 'received');
+    const shipments = [shipment(orderId), { ...shipment(orderId), returnId }];
+    return { caller: merchant, input: { shipments } };
+  },
   correctTracking: withOrder(async (orderId, merchant) => {
     await ship(merchant, orderId);
     return shipment(orderId);
