@@ -12,6 +12,8 @@ export function CardList<Item>(props: CardListProps<Item>): ReactNode {
   return (
     <FlashList
       tabIndex={0}
+      // A phone's default. A browser's would keep twice as many rows out of sight.
+      drawDistance={250}
       keyboardShouldPersistTaps="handled"
       // Otherwise a new first row is put above the top edge, out of sight.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -53,6 +53,8 @@ export function PagedList<Item>({
           list.hasMore && !error ? (
             <ActivityIndicator
               aria-label={t.loadingMore}
+              // It is always there below the rows, where turning would cost a frame at every tick.
+              animating={list.fetching}
               color={colors.muted}
               style={styles.more}
             />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { type Glyph, Icon } from './icon';
 import { Text } from './text';
@@ -13,7 +13,12 @@ interface BadgeProps {
 }
 
 /** A state or a fact, not to be tapped. */
-export function Badge({ label, tone = 'neutral', icon, small = false }: BadgeProps): ReactNode {
+export const Badge = memo(function Badge({
+  label,
+  tone = 'neutral',
+  icon,
+  small = false,
+}: BadgeProps): ReactNode {
   const { ink, ground } = tones[tone];
   return (
     <View style={styles.hug}>
@@ -25,7 +30,7 @@ export function Badge({ label, tone = 'neutral', icon, small = false }: BadgePro
       </View>
     </View>
   );
-}
+});
 
 interface CountBadgeProps {
   count: number;

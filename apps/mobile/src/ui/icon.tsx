@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { type Color, colors } from './theme';
 
@@ -14,7 +14,12 @@ interface IconProps {
   label?: string;
 }
 
-export function Icon({ icon: Drawing, size = 20, color = 'text', label }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  icon: Drawing,
+  size = 20,
+  color = 'text',
+  label,
+}: IconProps): ReactNode {
   const drawing = <Drawing size={size} color={colors[color]} />;
   if (label === undefined) return <View aria-hidden>{drawing}</View>;
   return (
@@ -22,4 +27,4 @@ export function Icon({ icon: Drawing, size = 20, color = 'text', label }: IconPr
       {drawing}
     </View>
   );
-}
+});

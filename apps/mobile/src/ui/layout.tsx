@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { stylesBy } from './styles-by';
 import { colors, space } from './theme';
 
 interface StackProps extends ViewProps {
-  gap?: keyof typeof space | 'none';
-  align?: ViewStyle['alignItems'];
-  justify?: ViewStyle['justifyContent'];
+  gap?: keyof typeof gaps;
+  align?: keyof typeof aligned;
+  justify?: keyof typeof justified;
   wrap?: boolean;
   /** Takes the free space of its parent. */
   grow?: boolean;
@@ -20,12 +21,13 @@ export function Column({
   style,
   ...rest
 }: StackProps): ReactNode {
-  const spacing = gap === 'none' ? 0 : space[gap];
   return (
     <View
       {...rest}
       style={[
-        { gap: spacing, alignItems: align, justifyContent: justify },
+        gaps[gap],
+        align && aligned[align],
+        justify && justified[justify],
         wrap && styles.wrap,
         grow && styles.grow,
         style,
@@ -41,6 +43,22 @@ export function Row({ align = 'center', style, ...rest }: StackProps): ReactNode
 export function Divider(): ReactNode {
   return <View style={styles.divider} />;
 }
+
+const gaps = stylesBy({ none: 0, ...space }, (gap) => ({ gap }));
+
+const aligned = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  center: { alignItems: 'center' },
+  'flex-end': { alignItems: 'flex-end' },
+  baseline: { alignItems: 'baseline' },
+  stretch: { alignItems: 'stretch' },
+});
+
+const justified = StyleSheet.create({
+  center: { justifyContent: 'center' },
+  'flex-end': { justifyContent: 'flex-end' },
+  'space-between': { justifyContent: 'space-between' },
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },

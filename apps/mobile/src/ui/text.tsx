@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeProps, StyleSheet } from 'react-native';
+import { stylesBy } from './styles-by';
 import { type Color, colors, typography } from './theme';
 
 interface TextProps extends NativeProps {
@@ -30,7 +31,7 @@ export function Text({
       style={[
         styles.base,
         styles[variant],
-        { color: colors[color] },
+        inks[color],
         bold && styles.bold,
         center && styles.center,
         grow && styles.grow,
@@ -39,6 +40,8 @@ export function Text({
     />
   );
 }
+
+const inks = stylesBy(colors, (color) => ({ color }));
 
 const styles = StyleSheet.create({
   ...typography,

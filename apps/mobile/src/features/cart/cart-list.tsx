@@ -1,8 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { observer } from 'mobx-react-lite';
 import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { CardList } from '../../data/card-list';
 import { useStore } from '../../data/store';
 import { usePull } from '../../data/use-pull';
 import { useStrings } from '../../i18n/strings';
@@ -30,16 +31,14 @@ export const CartList = observer(function CartList({ ref }: { ref: Ref<CartListR
 
   return (
     <>
-      <FlashList
+      <CardList
         ref={ref}
-        tabIndex={0}
         data={outline}
         keyExtractor={({ id }) => id}
         getItemType={({ kind }) => kind}
         renderItem={({ item }) => <CurrentRow id={item.id} setOpenId={setOpenId} />}
         {...pull}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
+        ItemSeparatorComponent={null}
         contentContainerStyle={styles.content}
       />
       {openId !== undefined && <RowSheet id={openId} setOpenId={setOpenId} />}

@@ -25,13 +25,12 @@ export const CartScreen = observer(function CartScreen(): ReactNode {
   const t = useStrings(cartStrings);
   const { retry } = useStrings(dataStrings);
   const { navigate } = useNavigation();
-  const { view, problem, refresh } = useStore(CartStore);
+  const { isLoaded, count, toFix, problem, refresh } = useStore(CartStore);
   const focused = useIsFocused();
   const online = useOnline();
   const textOf = useProblemText();
   const list = useRef<CartListRef>(null);
   const lastShown = useRef(-1);
-  const toFix = view?.toFix ?? [];
   const error = problem && textOf(problem);
 
   // Prices and stock move while she is elsewhere.
@@ -56,10 +55,10 @@ export const CartScreen = observer(function CartScreen(): ReactNode {
           onPress={() => navigate('PasteOrders', {})}
         />
       }
-      footer={view && view.rows.length > 0 && <CartFooter view={view} />}
+      footer={count > 0 && <CartFooter />}
     >
       <UnpaidBanner />
-      {view && error && online ? (
+      {isLoaded && error && online ? (
         <Banner flush message={error} action={{ label: retry, onPress: refresh }} />
       ) : null}
       {toFix.length > 0 && (
@@ -69,8 +68,8 @@ export const CartScreen = observer(function CartScreen(): ReactNode {
           action={{ label: t.show(toFix.length), onPress: showNextToFix }}
         />
       )}
-      {view && <CartList ref={list} />}
-      {!view &&
+      {isLoaded && <CartList ref={list} />}
+      {!isLoaded &&
         (error ? (
           <ErrorState message={error} onRetry={refresh} />
         ) : (

@@ -2,7 +2,7 @@ import type { Input, Result } from '@huoyuan/contract/calls';
 import type { Cart } from '@huoyuan/contract/endpoints/cart';
 import type { CartLine } from '@huoyuan/domain/cart';
 import { QueryObserver, type QueryObserverResult } from '@tanstack/react-query';
-import { action, computed, makeObservable, observableRef, runInAction } from 'mobx';
+import { action, computed, computedStruct, makeObservable, observableRef, runInAction } from 'mobx';
 import type { AnyProblem } from '../../data/problem-text';
 import { type QueryKey, refreshQueries, valueOf } from '../../data/queries';
 import type { UserScope } from '../../data/user-scope';
@@ -48,6 +48,8 @@ export class CartStore {
       view: computed,
       outline: computed({ equals: haveSameIds }),
       rowsById: computed,
+      isLoaded: computed,
+      toFix: computedStruct,
       problem: computed,
       isSaving: computed,
       setLoaded: action,
@@ -76,6 +78,15 @@ export class CartStore {
 
   get rowsById(): ReadonlyMap<string, CartRow> {
     return new Map(this.view?.rows.map((row) => [row.id, row]));
+  }
+
+  get isLoaded(): boolean {
+    return this.saved !== undefined;
+  }
+
+  /** Apart from `view`, so that the screen's frame is not drawn again at every tap. */
+  get toFix(): CartView['toFix'] {
+    return this.view?.toFix ?? [];
   }
 
   /** Why the latest load failed. */
