@@ -17,17 +17,19 @@ function write(file: string, credit: string, constants: Record<string, string>):
 }
 
 function rowsOf(branch: Branch, level: number): string[] {
+  const [romanised = '', ...otherSpellings] = branch.spellings;
   const row: RegionRow = [
     level,
     Number(branch.code),
     branch.name,
     branch.shortName.length,
-    branch.spellings,
+    romanised,
     branch.standing,
     branch.formerNames,
     branch.nicknames,
+    otherSpellings,
   ];
-  const line = JSON.stringify(row).replace(/(?:,"official")?(?:,\[\]){1,2}\]$/, ']');
+  const line = JSON.stringify(row).replace(/(?:,"official")?(?:,\[\]){1,3}\]$/, ']');
   return [line, ...branch.children.flatMap((child) => rowsOf(child, level + 1))];
 }
 

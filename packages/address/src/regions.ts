@@ -54,11 +54,11 @@ const provinceNodes = once(() => allRegions().filter(({ level }) => level === PR
 
 // Reversed, so that a directly governed county, which is also its own district, is found as a city.
 const nodesByCode = once(
-  () => new Map([...allRegions()].reverse().map((node) => [node.code, node])),
+  () => new Map([...allRegions()].reverse().map((node) => [String(node.code), node])),
 );
 
-function toRegion({ code, name, shortName, spellings }: RegionNode): Region {
-  return { code, name, shortName, romanised: spellings[0] ?? '' };
+function toRegion({ code, name, shortName, romanised }: RegionNode): Region {
+  return { code: String(code), name, shortName, romanised };
 }
 
 function childrenOf(code: string, level: number): Region[] {
@@ -96,9 +96,9 @@ export function checkRegion(names: RegionNames): CheckedRegion | null {
     province: province.name,
     city: city.name,
     district: district?.name ?? '',
-    provinceCode: province.code,
-    cityCode: city.code,
-    districtCode: district?.code ?? null,
+    provinceCode: String(province.code),
+    cityCode: String(city.code),
+    districtCode: district ? String(district.code) : null,
   };
 }
 

@@ -14,17 +14,18 @@ export const DISTRICT = 2;
 
 export interface RegionNode {
   level: number;
-  code: string;
+  code: number;
   name: string;
   shortName: string;
-  /** Romanised names, the usual one first. */
-  spellings: readonly string[];
+  romanised: string;
+  /** The pinyin of a name that English spells otherwise: Huhehaote, for Hohhot. */
+  otherSpellings: readonly string[];
   standing: Standing;
   formerNames: readonly string[];
   nicknames: readonly string[];
   /** Its province, city and district, as far down as itself. */
-  path: RegionNode[];
-  children: RegionNode[];
+  path: readonly RegionNode[];
+  children: readonly RegionNode[];
 }
 
 /** As the generator writes it: cells that are empty or `official` are left off the end. */
@@ -33,33 +34,38 @@ export type RegionRow = [
   code: number,
   name: string,
   shortLength: number,
-  spellings: string[],
+  romanised: string,
   standing?: Standing,
   formerNames?: string[],
   nicknames?: string[],
+  otherSpellings?: string[],
 ];
 
-const NONE: readonly string[] = [];
+/** Shared, since much of the first use goes on collecting garbage. */
+const NONE: readonly never[] = [];
 
 /** Every region, each before its children. Parsed on first use, to keep it out of the app's start. */
 export const allRegions = once((): readonly RegionNode[] => {
   const latest: RegionNode[] = [];
+  const siblings: RegionNode[][] = [];
   // Cells are read by index: destructuring 4,000 rows in cold code costs several milliseconds.
   return (JSON.parse(REGION_ROWS) as RegionRow[]).map((row) => {
     const node: RegionNode = {
       level: row[0],
-      code: String(row[1]),
+      code: row[1],
       name: row[2],
       shortName: row[2].slice(0, row[3]),
-      spellings: row[4],
+      romanised: row[4],
+      otherSpellings: row[8] ?? NONE,
       standing: row[5] ?? 'official',
       formerNames: row[6] ?? NONE,
       nicknames: row[7] ?? NONE,
-      path: [],
-      children: [],
+      path: NONE,
+      children: NONE,
     };
     const parent = latest[node.level - 1];
-    parent?.children.push(node);
+    siblings[node.level]?.push(node);
+    if (node.level < DISTRICT) node.children = siblings[node.level + 1] = [];
     node.path = parent ? parent.path.concat(node) : [node];
     latest[node.level] = node;
     return node;

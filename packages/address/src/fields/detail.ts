@@ -1,6 +1,6 @@
 import type { Spellings } from '../text/normalise';
 import { GAPS, isLabel, type Token, type TokenOf } from '../tokens/token';
-import { isChatter, isMerchandise, readsAsTalk } from '../words/likeness';
+import { isChatter, isMerchandise, readsAsTalk, surnameLength } from '../words/likeness';
 
 /** Written in place of an address that is the same as the one before. */
 export const DITTO = '同上';
@@ -27,7 +27,9 @@ function carriesOn(word: TokenOf<'word'>, text: string, opensDetail: boolean): b
   if (word.asDetail < 2 && isChatter(text)) return false;
   if (opensDetail) return true;
   if (word.gap >= GAPS.stop) return word.asDetail > 0;
-  return word.asName < 3 && !isMerchandise(text) && !(text.length === 1 && readsAsTalk(text));
+  const isStray =
+    text.length === 1 && (readsAsTalk(text) || (word.gap > GAPS.space && surnameLength(text) > 0));
+  return word.asName < 3 && !isMerchandise(text) && !isStray;
 }
 
 /** Whether a word only leads up to the address (地址改一下 杭州市…) or to goods (上次买的红色M). */

@@ -24,7 +24,9 @@ const ENOUGH = 1.3;
 /** Two words closer than this are equally likely, and the reseller is asked. */
 const CLEAR_LEAD = 0.45;
 
-const closeUp = (name: string): string => name.replace(/(?<=[\u3400-\u9fff]) +/g, '');
+/** 张 三 is 张三, and the 秦(先生) of delivery apps is 秦先生. */
+const closeUp = (name: string): string =>
+  name.replace(/(?<=[\u3400-\u9fff]) +|\((先生|女士)\)$/g, '$1');
 
 /** A shop or a firm is the recipient when the phone alone parts it from a complete address. */
 function standsInForName(word: Token, tokens: readonly Token[], text: string): boolean {

@@ -1,7 +1,9 @@
 import type { RegionNode } from '../data/region-table';
 import { agreed } from '../places/find-places';
 import { WEIGHTS } from '../places/mention';
+import { matchAt } from '../text/patterns';
 import { GAPS, isLabel, ofKind, type Token, type TokenOf } from '../tokens/token';
+import { LUCKY_NAME } from '../words/estates';
 
 interface ChosenPlace {
   /** The group, in which a bare region name has become a place if there was no surer one. */
@@ -9,16 +11,22 @@ interface ChosenPlace {
   /** The tokens that name the region, in order. */
   places: Token[];
   readings: RegionNode[];
+  /** Regions that are only worth offering, for when there are no readings. */
+  hints: RegionNode[];
 }
 
+/** With no other region to bear it out, the 东方 of 东方明珠小区 is not the city in 海南. */
+const opensEstate = ({ opening }: TokenOf<'word'>, text: string): boolean =>
+  opening !== null && matchAt(LUCKY_NAME, text, opening.start) !== undefined;
+
 /** Makes a place of the bare name in 义乌赵宅5区, 张三义乌赵宅5区 or "柯桥 蓝天商业中心". */
-function withOpening(tokens: readonly Token[]): readonly Token[] {
+function withOpening(tokens: readonly Token[], text: string): readonly Token[] {
   const isDetail = (token: Token | undefined): boolean =>
     token?.kind === 'word' && token.asDetail > 0;
   const hasPhone = tokens.some(({ kind }) => kind === 'phone');
   const fitness = (word: TokenOf<'word'>): number => {
     const index = tokens.indexOf(word);
-    if (!word.opening || isLabel(tokens[index - 1], 'name')) return 0;
+    if (!word.opening || isLabel(tokens[index - 1], 'name') || opensEstate(word, text)) return 0;
     if (isLabel(tokens[index - 1], 'address')) return 5;
     if (word.opening.end < word.end) {
       return word.asDetail === 2 || ((hasPhone || word.asDetail > 0) && word.asName < 1) ? 3 : 0;
@@ -50,12 +58,15 @@ function withOpening(tokens: readonly Token[]): readonly Token[] {
 }
 
 /** The heaviest place, narrowed by any others that agree with it. */
-export function choosePlace(group: readonly Token[]): ChosenPlace {
-  const tokens = group.some(({ kind }) => kind === 'place') ? group : withOpening(group);
+export function choosePlace(group: readonly Token[], text: string): ChosenPlace {
+  const tokens = group.some(({ kind }) => kind === 'place') ? group : withOpening(group, text);
   const [heaviest, ...others] = ofKind(tokens, 'place').sort(
     (a, b) => b.chain.weight - a.chain.weight,
   );
-  if (!heaviest) return { tokens, places: [], readings: [] };
+  if (!heaviest) {
+    const estates = ofKind(tokens, 'word').filter((word) => opensEstate(word, text));
+    return { tokens, places: [], readings: [], hints: estates[0]?.opening?.readings ?? [] };
+  }
 
   const places = [heaviest];
   let { readings } = heaviest.chain;
@@ -65,5 +76,5 @@ export function choosePlace(group: readonly Token[]): ChosenPlace {
     readings = narrowed;
     places.push(other);
   }
-  return { tokens, places: places.sort((a, b) => a.start - b.start), readings };
+  return { tokens, places: places.sort((a, b) => a.start - b.start), readings, hints: [] };
 }

@@ -43,8 +43,9 @@ export function readPerson(
   source: string,
 ): Person | null {
   const withdrawn = findWithdrawn(group, text.folded);
-  const { tokens, places, readings } = choosePlace(
+  const { tokens, places, readings, hints } = choosePlace(
     group.filter((each) => !withdrawn.includes(each)),
+    text.folded,
   );
   const written = [...tokens, ...withdrawn].sort((a, b) => a.start - b.start);
   const named = chooseName(tokens, text);
@@ -52,7 +53,7 @@ export function readPerson(
 
   const detailTokens = chooseDetail(tokens, places, named.tokens, text.folded);
   const detail = joinTokens(detailTokens, text);
-  const region = readRegion(readings, detail);
+  const region = readRegion(readings, hints, detail);
 
   // Whoever gives two numbers gives the main one first.
   const phones = ofKind(tokens, 'phone');

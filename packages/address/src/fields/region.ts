@@ -31,7 +31,11 @@ function resemblance({ name, shortName }: RegionNode, detail: string): number {
 }
 
 /** Fills each level on which all readings agree, and offers what the rest could be. */
-export function readRegion(readings: readonly RegionNode[], detail: string): ReadRegion {
+export function readRegion(
+  readings: readonly RegionNode[],
+  hints: readonly RegionNode[],
+  detail: string,
+): ReadRegion {
   const all = readings.map(namesOf);
   const agreedOn = (level: keyof RegionNames): string => {
     const name = all[0]?.[level] ?? '';
@@ -44,7 +48,8 @@ export function readRegion(readings: readonly RegionNode[], detail: string): Rea
   };
 
   const [only, ...others] = readings;
-  if (!only || others.length > 0) return { names, needsDistrict: true, candidates: all };
+  if (!only) return { names, needsDistrict: true, candidates: hints.map(namesOf) };
+  if (others.length > 0) return { names, needsDistrict: true, candidates: all };
   if (only.children.every(isTown)) return { names, needsDistrict: false, candidates: [] };
   const candidates = currentChildren(only)
     .map((child) => ({ child, likeness: resemblance(child, detail) }))

@@ -2,6 +2,7 @@ import { allRegions, isTown, type RegionNode } from '../data/region-table';
 import { addTo } from '../text/multimap';
 import { once } from '../text/once';
 import { anyOf, HAN, matchAt } from '../text/patterns';
+import { REST_OF_ESTATE } from '../words/estates';
 import type { Mention } from './mention';
 
 /** Regions by the first two characters of each of their names. */
@@ -35,8 +36,8 @@ const TOWN_RANK = /街道(?:办事处)?|[镇区]/y;
 const TOWN = new RegExp(`[${HAN}]{2,3}(?:街道|[镇乡])`, 'y');
 const NAMESAKE = new RegExp(
   anyOf(`
-    [东西南北中]?[一二三四五六七八九十]?(?:路|街|大道|大街|公路|胡同) [东西南北中]?道 [巷弄镇乡村湾苑] 门[内外]
-    新村 社区 小区 花园 花苑 家园 公寓 大厦 大楼 广场 公园 大?[酒饭]店 宾馆 银行 书店 校区 分校 医院`),
+    门?[东西南北中]?[一二三四五六七八九十]?(?:路|街|大道|大街|公路|胡同) [东西南北中]?道 [巷弄镇乡村湾苑] 门[内外]
+    ${REST_OF_ESTATE} 公园 大?[酒饭]店 宾馆 银行 书店 校区 分校 医院`),
   'y',
 );
 const LANDMARK = new RegExp(

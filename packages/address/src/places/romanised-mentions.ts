@@ -1,21 +1,37 @@
 import { allRegions, CITY, DISTRICT, PROVINCE, type RegionNode } from '../data/region-table';
 import { addTo } from '../text/multimap';
-import { once } from '../text/once';
+import { once, remembered } from '../text/once';
 import { anyOf, matchAt } from '../text/patterns';
 import type { Mention } from './mention';
 
 const MOST_WORDS = 4;
 const SEPARATORS = /[' ]/g;
 
-/** Regions by their letters alone. People type ü as u, v or yu. */
-const index = once(() => {
-  const regions = new Map<string, RegionNode[]>();
+/** The same for a capital and a small letter. */
+const initialOf = (spelling: string): number => spelling.charCodeAt(0) % 32;
+
+const byInitial = once(() => {
+  const regions: RegionNode[][] = [];
   allRegions().forEach((region) => {
-    region.spellings.forEach((spelling) => {
-      const key = spelling.toLowerCase().replace(SEPARATORS, '');
-      if (!key.includes('ü')) addTo(regions, key, region);
-      else for (const typed of ['u', 'v', 'yu']) addTo(regions, key.replace('ü', typed), region);
-    });
+    (regions[initialOf(region.romanised)] ??= []).push(region);
+    if (region.otherSpellings.length === 0) return;
+    for (const spelling of region.otherSpellings)
+      (regions[initialOf(spelling)] ??= []).push(region);
+  });
+  return regions;
+});
+
+/** Regions by their letters alone, indexed an initial at a time. People type ü as u, v or yu. */
+const indexFor = remembered((initial: number) => {
+  const regions = new Map<string, RegionNode[]>();
+  const add = (spelling: string, region: RegionNode): void => {
+    const key = spelling.toLowerCase().replace(SEPARATORS, '');
+    if (!key.includes('ü')) addTo(regions, key, region);
+    else for (const typed of ['u', 'v', 'yu']) addTo(regions, key.replace('ü', typed), region);
+  };
+  new Set(byInitial()[initial]).forEach((region) => {
+    add(region.romanised, region);
+    region.otherSpellings.forEach((spelling) => add(spelling, region));
   });
   return regions;
 });
@@ -50,8 +66,8 @@ const NAMESAKE = new RegExp(
 );
 
 function mentionsOf(key: string, text: string, start: number, end: number): Mention[] {
-  return (index().get(key) ?? []).flatMap((region) => {
-    const isSplit = text.slice(start, end).includes(' ') && !region.spellings[0]?.includes(' ');
+  return (indexFor(initialOf(key)).get(key) ?? []).flatMap((region) => {
+    const isSplit = text.slice(start, end).includes(' ') && !region.romanised.includes(' ');
     const found: Mention[] = [];
     for (const [pattern, fits] of RANKS) {
       const word = matchAt(pattern, text, end);

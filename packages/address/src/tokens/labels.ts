@@ -1,6 +1,6 @@
-import { anyOf, CLAIMED, HAN } from '../text/patterns';
+import { anyOf, CLAIMED, HAN, matchAt } from '../text/patterns';
 import type { Scanner } from './scanner';
-import type { LabelField } from './token';
+import { type LabelField, type Token, tokenAt } from './token';
 
 /** Forms gloss their labels: 姓名(Name):, 电话/Tel:, 地址(必填):. */
 const GLOSS = '(?:\\((?:[a-z .]{2,16}|[必选]填|省市区)\\)|/ ?[a-z]{3,9})?';
@@ -11,18 +11,36 @@ const WORD_START = `(?<![a-z${HAN}])`;
  * `sure` words are labels wherever they stand. `common` ones also occur in addresses (手机店), so
  * they need a colon after them, a number, or space on both sides.
  */
-function label(sure: string, common: string): RegExp {
-  return new RegExp(
-    `${anyOf(sure)}(?:${CLOSE}|[是为](?![省市县])|就?[写填])?|` +
-      `(?<![a-z])(?:(?:and )?my )?${anyOf(common)}` +
-      `(?:${CLOSE}|[是为.]?(?=${CLAIMED})| is\\b|([是为.]?)(?![^\\s,;|"]))`,
-    'g',
+const label = (sure: string, common: string): RegExp =>
+  new RegExp(`(${anyOf(sure)})|(?<![a-z])(?:(?:and )?my )?${anyOf(common)}(?![a-z])`, 'g');
+
+// Apart from the labels' own patterns, so that they are compiled once, and only when needed.
+const AFTER_SURE = new RegExp(`${CLOSE}|[是为](?![省市县])|就?[写填]|`, 'y');
+const AFTER_COMMON = new RegExp(`${CLOSE}|[是为.]?(?=${CLAIMED})| is\\b`, 'y');
+const BEFORE_SPACE = /[是为.]?(?![^\s,;|"])/y;
+
+/** What closes a label's word; undefined if it is no label here. */
+function closing({ 0: word, 1: sure, index, input }: RegExpExecArray): string | undefined {
+  const end = index + word.length;
+  if (sure) return matchAt(AFTER_SURE, input, end);
+  // Space is not enough after a word that only ends a longer one: 小王手机.
+  const endsAnotherWord = /[\u3400-\u9fff]/.test(input.charAt(index - 1));
+  return (
+    matchAt(AFTER_COMMON, input, end) ??
+    (endsAnotherWord ? undefined : matchAt(BEFORE_SPACE, input, end))
   );
 }
 
-/** Whether a common word has space after it, but only ends a longer one: 小王手机. */
-function endsAnotherWord({ 1: beforeSpace, index, input }: RegExpExecArray): boolean {
-  return beforeSpace !== undefined && /[\u3400-\u9fff]/.test(input.charAt(index - 1));
+function findLabels(text: string, field: LabelField, pattern: RegExp): Token[] {
+  const found: Token[] = [];
+  pattern.lastIndex = 0;
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
+    const close = closing(match);
+    if (close === undefined) continue;
+    pattern.lastIndex += close.length;
+    found.push(tokenAt(match.index, pattern.lastIndex, { kind: 'label', field }));
+  }
+  return found;
 }
 
 const RECEIVING = '(?:收[货件]人?|联系人?|买家|客户|顾客)';
@@ -99,11 +117,11 @@ const HALF_NAME = new RegExp(
 );
 
 export function claimLabels(scanner: Scanner): void {
-  scanner.claim(OTHER_FACT, { kind: 'aside' });
+  // Without a colon, the patterns that end in one need not even be compiled.
+  const hasColon = scanner.rest.includes(':');
+  if (hasColon) scanner.claim(OTHER_FACT, { kind: 'aside' });
   scanner.claim(LABELS_IN_A_ROW, { kind: 'label', field: 'addressee' });
-  scanner.claim(HALF_NAME, { kind: 'label', field: 'halfName' });
-  for (const [field, pattern] of LABELS) {
-    scanner.claim(pattern, (match) => (endsAnotherWord(match) ? null : { kind: 'label', field }));
-  }
-  scanner.claim(PART_LABEL, { kind: 'label', field: 'address' });
+  if (hasColon) scanner.claim(HALF_NAME, { kind: 'label', field: 'halfName' });
+  for (const [field, pattern] of LABELS) scanner.add(findLabels(scanner.rest, field, pattern));
+  if (hasColon) scanner.claim(PART_LABEL, { kind: 'label', field: 'address' });
 }

@@ -62,7 +62,7 @@ function isTableHeader(line: string): boolean {
 }
 
 export function claimHeaders(scanner: Scanner): void {
-  scanner.claim(ATTACHMENT, { kind: 'aside' });
+  if (/[[@]/.test(scanner.rest)) scanner.claim(ATTACHMENT, { kind: 'aside' });
   if (/\d:\d\d/.test(scanner.rest)) {
     for (const header of HEADERS) scanner.claim(header, (match) => speakerIn(match, true));
   }
@@ -75,6 +75,7 @@ export function claimHeaders(scanner: Scanner): void {
 /** Runs after the labels are claimed, so that whatever else ends in a colon is someone speaking. */
 export function claimLineOpenings(scanner: Scanner): void {
   scanner.claim(BULLET, { kind: 'bullet' });
+  if (!scanner.rest.includes(':')) return;
   scanner.claim(SPEAKER, (match) =>
     /..[省市区县路街]|\d[号栋室]/.test(match[0]) ? null : speakerIn(match, false),
   );

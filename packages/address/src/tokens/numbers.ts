@@ -91,6 +91,7 @@ export function claimNumbers(scanner: Scanner): void {
     }));
   }
   if (hasLongNumber()) scanner.claim(UNUSABLE_PHONE, { kind: 'unusablePhone' });
+  if (!/\d{4}|分机/.test(scanner.rest)) return;
   scanner.claim(LOOSE_EXTENSION, ([text]) => ({
     kind: 'extension',
     extension: text.replace(/\D/g, ''),

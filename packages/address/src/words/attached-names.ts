@@ -1,6 +1,12 @@
 // Names written with nothing between them and the address: 文三路100号张三, "1 Example Road Li Ming".
 import { HAN } from '../text/patterns';
-import { ENGLISH_PLACE_NOUN, isPersonalName, nameLikeness, surnameLength } from './likeness';
+import {
+  ENGLISH_PLACE_NOUN,
+  isGivenName,
+  isPersonalName,
+  nameLikeness,
+  surnameLength,
+} from './likeness';
 import { COMMON_SURNAMES } from './name-characters';
 
 interface Split {
@@ -75,7 +81,11 @@ export function splitOffName(whole: string, meetsPhone: boolean): Split | null {
     const evidence = evidenceAt(word, at);
     if (evidence > best.evidence) best = { at, evidence };
   }
-  if (best.evidence === 0) return null;
+  if (best.evidence === 0) {
+    // 收 follows a name, even one whose surname is in no list.
+    const isAddressed = word !== whole && word.length > 5 && isGivenName(word.slice(-2));
+    return isAddressed ? { at: word.length - 3, side: 'tail', asName: POSSIBLE } : null;
+  }
   const evidence = best.evidence + (meetsPhone ? 1.2 : 0) + (word === whole ? 0 : 2);
   return { at: best.at, side: 'tail', asName: evidence >= ENOUGH_EVIDENCE ? LIKELY : POSSIBLE };
 }

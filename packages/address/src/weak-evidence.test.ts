@@ -1,0 +1,103 @@
+import { describe, expect, test } from 'vitest';
+import { recognise } from './recognise';
+
+const PHONE = '13800001234';
+const ADDRESS = '南京市玄武区珠江路8号';
+
+function only(paste) {
+  const { recipients } = recognise(paste);
+  expect(recipients).toHaveLength(1);
+  return recipients[0];
+}
+
+describe('an estate named like a region', () => {
+  test.each([
+    ['西安市', '长安国际中心B座', '长安区'],
+    ['杭州市', '西湖文化广场9号', '西湖区'],
+    ['石家庄市', '新华联大厦6楼', '新华区'],
+    ['北京市', '朝阳门南大街2号', '朝阳区'],
+    ['天津市', '和平里4号楼', '和平区'],
+  ])('in %s, %s stays whole and only offers %s', (city, detail, district) => {
+    const recipient = only(`张三 ${PHONE} ${city}${detail}`);
+    expect(recipient).toMatchObject({ city, detail, missing: ['district'] });
+    expect(recipient.candidates.region[0].district).toBe(district);
+  });
+
+  test.each(['凤凰城2期7栋', '平安金融中心12楼', '永安里3号楼', '东方名都花园5栋'])(
+    'alone, %s fills no region',
+    (detail) => {
+      expect(only(`张三 ${PHONE} ${detail}`)).toMatchObject({
+        detail,
+        missing: ['province', 'city', 'district'],
+      });
+    },
+  );
+
+  test('offers the region that it may lie in', () => {
+    expect(only(`张三 ${PHONE} 滨江春晓花园5栋`).candidates.region).toMatchObject([
+      { district: '滨江区' },
+    ]);
+  });
+
+  test.each([
+    ['滨江长河街道春晓花园5栋', '滨江区'],
+    ['杭州滨江春晓花园5栋', '滨江区'],
+    ['慈溪阳光小区5栋', '慈溪市'],
+  ])('%s is in %s', (address, district) => {
+    expect(only(`张三 ${PHONE} ${address}`)).toMatchObject({ district, missing: [] });
+  });
+});
+
+describe('a word beside the phone', () => {
+  test.each(['老地方', '娘家', '儿子', '闺女的', '之前的'])('%s is only offered', (word) => {
+    expect(only(`${word} ${PHONE} ${ADDRESS}`)).toMatchObject({
+      missing: ['name'],
+      candidates: { name: [word] },
+    });
+  });
+
+  test('a label makes a name of it', () => {
+    expect(only(`收件人：老公 ${PHONE} ${ADDRESS}`).name).toBe('老公');
+  });
+
+  test('a misspelt province is shown, and is nobody', () => {
+    expect(only(`${PHONE} 江办省${ADDRESS}`)).toMatchObject({
+      province: '江苏省',
+      missing: ['name'],
+      leftover: '江办省',
+    });
+    expect(only(`江办省${ADDRESS} 束婷 ${PHONE}`).name).toBe('束婷');
+  });
+
+  test.each([
+    ['那文华', '那文华'],
+    ['才让', '才让'],
+    ['王（女士）', '王女士'],
+  ])('%s is the name %s', (written, name) => {
+    expect(only(`${ADDRESS} ${written} ${PHONE}`)).toMatchObject({ name, detail: '珠江路8号' });
+  });
+
+  test('a surname alone stays out of the detail', () => {
+    expect(only(`${ADDRESS}，刘，${PHONE}`)).toMatchObject({
+      detail: '珠江路8号',
+      missing: ['name'],
+      leftover: '刘',
+    });
+  });
+
+  test('an unknown surname before 收 is offered', () => {
+    expect(only(`${ADDRESS}快递柜先小梅收${PHONE}`)).toMatchObject({
+      missing: ['name'],
+      candidates: { name: ['先小梅'] },
+    });
+  });
+});
+
+test('reads regions with a space between all their characters', () => {
+  expect(only(`张 三 ${PHONE} 江 苏 省 南 京 市 玄 武 区 珠江路8号`)).toMatchObject({
+    name: '张三',
+    district: '玄武区',
+    detail: '珠江路8号',
+    missing: [],
+  });
+});
