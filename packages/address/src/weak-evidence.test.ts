@@ -23,15 +23,18 @@ describe('an estate named like a region', () => {
     expect(recipient.candidates.region[0].district).toBe(district);
   });
 
-  test.each(['凤凰城2期7栋', '平安金融中心12楼', '永安里3号楼', '东方名都花园5栋'])(
-    'alone, %s fills no region',
-    (detail) => {
-      expect(only(`张三 ${PHONE} ${detail}`)).toMatchObject({
-        detail,
-        missing: ['province', 'city', 'district'],
-      });
-    },
-  );
+  test.each([
+    '凤凰城2期7栋',
+    '平安金融中心12楼',
+    '永安里3号楼',
+    '东方名都花园5栋',
+    '江南春晓别墅9幢',
+  ])('alone, %s fills no region', (detail) => {
+    expect(only(`张三 ${PHONE} ${detail}`)).toMatchObject({
+      detail,
+      missing: ['province', 'city', 'district'],
+    });
+  });
 
   test('offers the region that it may lie in', () => {
     expect(only(`张三 ${PHONE} 滨江春晓花园5栋`).candidates.region).toMatchObject([
@@ -42,7 +45,7 @@ describe('an estate named like a region', () => {
   test.each([
     ['滨江长河街道春晓花园5栋', '滨江区'],
     ['杭州滨江春晓花园5栋', '滨江区'],
-    ['慈溪阳光小区5栋', '慈溪市'],
+    ['慈溪新城大道阳光小区5栋', '慈溪市'],
   ])('%s is in %s', (address, district) => {
     expect(only(`张三 ${PHONE} ${address}`)).toMatchObject({ district, missing: [] });
   });
@@ -91,6 +94,30 @@ describe('a word beside the phone', () => {
       candidates: { name: ['先小梅'] },
     });
   });
+});
+
+test.each(['Flat 3C, Tower 1, 8 Zhujiang Road', '1502, 3 East Wing, Zhujiang Road'])(
+  'keeps the numbers before the street in %s',
+  (detail) => {
+    expect(only(`Li Ming, ${PHONE}, ${detail}, Xuanwu, Nanjing, CN`)).toMatchObject({
+      detail,
+      missing: [],
+    });
+  },
+);
+
+test('slashes part English fields', () => {
+  expect(only(`Nanjing / Xuanwu / 8 Zhujiang Road / Li Ming / ${PHONE}`)).toMatchObject({
+    name: 'Li Ming',
+    detail: '8 Zhujiang Road',
+  });
+});
+
+test("a list's No.1 is no house number", () => {
+  const { recipients } = recognise(
+    `No.1 张三 ${PHONE} ${ADDRESS}\nNo.2 李四 13900005678 ${ADDRESS}`,
+  );
+  expect(recipients.map(({ detail }) => detail)).toEqual(['珠江路8号', '珠江路8号']);
 });
 
 test('reads regions with a space between all their characters', () => {

@@ -40,6 +40,15 @@ function leadsElsewhere(index: number, tokens: readonly Token[], hasNumber: bool
   return isLabel(tokens[index - 1], 'address') && firstPlace > index;
 }
 
+/** English starts with the smallest part, so numbers before the street are the home's: "#1201, 8B, 3 Hai Road". */
+function leadsIntoStreet(word: TokenOf<'word'>, tokens: readonly Token[], folded: string): boolean {
+  if (!word.hasDigit) return false;
+  const street = tokens
+    .slice(tokens.indexOf(word) + 1)
+    .find((token) => token.kind !== 'word' || token.gap >= GAPS.stop || isDetail(token));
+  return isDetail(street) && /^[ -~]+$/.test(folded.slice(word.start, street?.end));
+}
+
 /** The tokens of the detail: what follows the region, and whatever else can only be an address. */
 export function chooseDetail(
   tokens: readonly Token[],
@@ -66,7 +75,9 @@ export function chooseDetail(
       isInAddress = isInAddress
         ? (carriesOn(token, text, opensDetail) && !isCount && !isTalk && text !== DITTO) ||
           isInsideAddress(index, tokens)
-        : token.asDetail === 2 && !isPartOfOther && !isChatter(text);
+        : (token.asDetail === 2 || leadsIntoStreet(token, tokens, folded)) &&
+          !isPartOfOther &&
+          !isChatter(text);
     } else isInAddress &&= token.kind === 'place' && token.gap < GAPS.line;
     if (isInAddress) detail.push(token);
   });

@@ -1,9 +1,9 @@
-import type { RegionNode } from '../data/region-table';
+import { DISTRICT, type RegionNode } from '../data/region-table';
 import { agreed } from '../places/find-places';
 import { WEIGHTS } from '../places/mention';
 import { matchAt } from '../text/patterns';
 import { GAPS, isLabel, ofKind, type Token, type TokenOf } from '../tokens/token';
-import { LUCKY_NAME } from '../words/estates';
+import { SHORT_ESTATE } from '../words/estates';
 
 interface ChosenPlace {
   /** The group, in which a bare region name has become a place if there was no surer one. */
@@ -17,7 +17,9 @@ interface ChosenPlace {
 
 /** With no other region to bear it out, the 东方 of 东方明珠小区 is not the city in 海南. */
 const opensEstate = ({ opening }: TokenOf<'word'>, text: string): boolean =>
-  opening !== null && matchAt(LUCKY_NAME, text, opening.start) !== undefined;
+  opening !== null &&
+  opening.readings.some(({ level }) => level === DISTRICT) &&
+  matchAt(SHORT_ESTATE, text, opening.end) !== undefined;
 
 /** Makes a place of the bare name in 义乌赵宅5区, 张三义乌赵宅5区 or "柯桥 蓝天商业中心". */
 function withOpening(tokens: readonly Token[], text: string): readonly Token[] {

@@ -41,7 +41,7 @@ const BULLET = new RegExp(
     '(?<![^\\s,;。\\ufffc])①|①(?![号栋幢楼座单区])',
     `(?<![^\\s,;。])(?:第${NUMERAL}[单个位份](?:地址)?|订单 ?${NUMERAL}(?!\\d))(?::|(?=[\\s,、]))`,
     `${LINE_START}(?:[[(#]${NUMERAL}[\\]) ]|${NUMERAL} ?[.、):。](?!\\d))`,
-    `${LINE_START}\\d{1,3}(?=[ \\t,]{1,4}${NOT_A_UNIT}[${HAN}${CLAIMED}])`,
+    `${LINE_START}(?:no\\.?)?\\d{1,3}(?=[ \\t,]{1,4}${NOT_A_UNIT}[${HAN}${CLAIMED}])`,
     `${LINE_START}\\d\\d?(?=${NOT_A_UNIT}[${COMMON_SURNAMES}][${HAN}]{1,2}[ ,]?${CLAIMED})`,
     `(?<=[ ;。:])(?:\\(\\d{1,3}\\)|\\d{1,3}[.、)])(?= ?${NOT_A_UNIT}[${HAN}${CLAIMED}])`,
   ].join('|'),

@@ -12,7 +12,7 @@ const LATIN = "[a-z\\d#'./&()-]{1,40}";
 const WORD = new RegExp(
   [
     // English keeps its spaces, and so does a name that is spaced out: 张 三, David 李.
-    `(?=[\\d#./ -]{0,12}[a-z]{2})${LATIN}(?: ${LATIN}){1,30}${END}`,
+    `(?=[\\d#./ -]{0,12}[a-z]{2})${LATIN}(?: (?!/ )${LATIN}){1,30}${END}`,
     `[${COMMON_SURNAMES}] {1,3}[${HAN}](?: ?[${HAN}])?${END}`,
     `[a-z]{3,12} [${COMMON_SURNAMES}]${END}`,
     `[^${BREAKS}]+(?: (?:先生|女士|小姐)${END})?(?: \\(?收\\)?${END})?`,
@@ -21,7 +21,7 @@ const WORD = new RegExp(
 );
 const STRAY = new RegExp(
   `(?<=[号室])\\d{6}${END}|` +
-    `(?<![^${BREAKS}([])(?:\\d{6}|20\\d\\d[-/][01]\\d[-/][0-3]\\d|[a-z]{0,4}\\d{12,40}|(?:p\\.? ?r\\.? ?)?china(?! [a-z])|中国(?:大陆)?)(?![^${BREAKS})\\].])`,
+    `(?<![^${BREAKS}([])(?:\\d{6}|20\\d\\d[-/][01]\\d[-/][0-3]\\d|[a-z]{0,4}\\d{12,40}|(?:p\\.? ?r\\.? ?)?china(?! [a-z])|(?<=, )cn(?! [a-z])|中国(?:大陆)?)(?![^${BREAKS})\\].])`,
   'g',
 );
 const LEAD_IN = /(?:帮我|麻烦|请)?(?:(?:邮?寄|发货?|送|邮)[到往至去]|[寄发]|家?住在?|的)$/;

@@ -22,7 +22,7 @@ const NUMBERED =
 export const ENGLISH_PLACE_NOUN = anyOf(`
   road rd street st avenue ave boulevard blvd lane alley room rm building bldg floor unit apt apartment
   suite block tower no plaza garden park community village town center centre mansion university campus
-  hotel zone dadao dajie hutong xiaoqu`);
+  flat section hotel zone dadao dajie hutong xiaoqu`);
 const CHINESE_DETAIL = new RegExp(
   `${PLACE_NOUN}|..[路街巷镇乡村].|...[路街巷镇乡村苑厂店]|[路街巷弄园苑区]\\d`,
 );
