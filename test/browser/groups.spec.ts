@@ -50,6 +50,7 @@ test('acceptance 10: the third member makes a group of three succeed, and its or
 test('she starts a group from the mall, invites friends, and is refunded when it does not fill', async ({
   world,
   open,
+  consoleErrors,
 }) => {
   const { reseller, product } = await groupSale(world);
   const page = await open(reseller, { language: 'zh', width: 320, height: 640 });
@@ -62,15 +63,26 @@ test('she starts a group from the mall, invites friends, and is refunded when it
   await page.getByText('李明').click();
   await expect(page.getByText('包邮')).toBeVisible();
   await shot(page, 'start-zh');
-  await tap(page, '提交 · ¥49');
+
+  await test.step('her place is found although every reply is lost', async () => {
+    consoleErrors.allow(/ERR_CONNECTION_RESET/);
+    await page.route('**/api/startGroupBuy', async (route) => {
+      await route.fetch();
+      await route.abort('connectionreset');
+    });
+    await tap(page, '提交 · ¥49');
+    await expect(page.getByText('已为收件人李明占位')).toBeVisible();
+    await shot(page, 'unpaid-zh');
+    await tap(page, '去付款');
+  });
   await tap(page, /¥49/);
   await tap(page, '完成');
 
   await tap(page, '邀请好友');
   await expect(page.getByText('打开链接的人会看到拼团价 ¥49')).toBeVisible();
   await shot(page, 'invite-zh');
-  await tap(page, '复制链接');
-  await expect(page.getByText('链接已复制')).toBeVisible();
+  await tap(page, '复制');
+  await expect(page.getByText('已复制')).toBeVisible();
   const invitation = await page.evaluate(() => navigator.clipboard.readText());
   const friend = await page.context().newPage();
   await friend.goto(invitation.match(/http\S+/)[0]);

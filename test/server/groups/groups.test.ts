@@ -94,6 +94,22 @@ test('nobody joins twice, but whoever gave her place up may join again', async (
   expect((await buyer.call('getGroup', { groupId })).members).toHaveLength(1);
 });
 
+test('she starts no second group on the same goods until she has paid for the first', async () => {
+  const { reseller, skuId, recipient } = await groupSale(world);
+  const { groupId, checkoutId } = await holdPlace(reseller, { skuId, addressId: recipient.id });
+  const another = { skuId, addressId: (await addRecipient(reseller, URUMQI)).id };
+
+  await expect(holdPlace(reseller, another)).rejects.toThrow('placeUnpaid');
+  expect((await reseller.call('listGroups', { scope: 'unpaid' })).items).toMatchObject([
+    { id: groupId, myPlace: { checkoutId, recipientName: recipient.name } },
+  ]);
+  expect(await levelsOf(world, skuId)).toEqual({ stock: 99, reserved: 1 });
+
+  await pay(reseller, checkoutId);
+  expect(await listedFor(reseller, 'unpaid')).toEqual([]);
+  expect((await holdPlace(reseller, another)).groupId).not.toBe(groupId);
+});
+
 test('expiry refunds the members, cancels unpaid places and frees the stock', async () => {
   const { reseller, groupId, checkoutId, skuId } = await openGroup(world);
   world.clock.advance(24 * HOUR - 5 * MINUTE);

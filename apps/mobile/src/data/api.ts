@@ -2,7 +2,7 @@ import type { Call, Input, Result } from '@huoyuan/contract/calls';
 import type { Endpoint } from '@huoyuan/contract/endpoint';
 import { type EndpointName, endpoints } from '@huoyuan/contract/endpoints';
 import type { QueryClient } from '@tanstack/react-query';
-import { createCommandSender } from './intents';
+import { createCommandSender, endIntentsAfter } from './intents';
 import { refreshQueries } from './queries';
 import type { UserStorage } from './user-storage';
 
@@ -42,6 +42,7 @@ export function createApi({ call, queries, storage, randomId }: ApiParts): Api {
     const result = await (kind === 'command'
       ? sendCommand(name, input, subject)
       : call(name, input));
+    if (kind === 'action' && result.ok) await endIntentsAfter(name, storage);
     // After a refusal too: it usually means that the screen was behind the server.
     if (kind !== 'query') refreshQueries(queries, changes);
     return result;

@@ -7,13 +7,14 @@ import type { UserStorage } from './user-storage';
 const intentSchema = z.object({ digest: z.string(), key: z.string() });
 
 /**
- * Commands that take away the work of others. Success ends the open intents of those others: after
+ * Calls that undo or use up the work of commands. Success ends those commands' open intents: after
  * a removal, the same add is a new wish, and under its old key it would be answered but not done.
  */
 const reverses: Partial<Record<EndpointName, EndpointName[]>> = {
   removeCartLines: ['addCartLines', 'addOrdersToCart'],
   confirmCheckout: ['addCartLines', 'addOrdersToCart'],
   cancelCheckout: ['startGroupBuy', 'joinGroupBuy'],
+  startPayment: ['startGroupBuy', 'joinGroupBuy'],
   setAddressInBook: ['saveAddresses'],
   addToSelection: ['removeFromSelection'],
   removeFromSelection: ['addToSelection'],
@@ -56,7 +57,7 @@ export function createCommandSender(
     const stillOpen =
       !result.ok && (isUndecided(result.problem) || result.problem.code === 'rateLimited');
     if (!stillOpen && storage.read(slot, intentSchema)?.key === key) await storage.remove(slot);
-    if (result.ok) await endIntents(storage, reverses[name] ?? []);
+    if (result.ok) await endIntentsAfter(name, storage);
     return result;
   };
 }
@@ -65,8 +66,8 @@ function slotsOf(name: EndpointName): string {
   return `intent/${name}/`;
 }
 
-async function endIntents(storage: UserStorage, names: EndpointName[]): Promise<void> {
-  const slots = names.flatMap((name) =>
+export async function endIntentsAfter(done: EndpointName, storage: UserStorage): Promise<void> {
+  const slots = (reverses[done] ?? []).flatMap((name) =>
     storage.keys().filter((slot) => slot.startsWith(slotsOf(name))),
   );
   await Promise.all(slots.map((slot) => storage.remove(slot)));

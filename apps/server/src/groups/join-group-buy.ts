@@ -8,7 +8,7 @@ import { isRefusal, refuse } from '../kernel/refusal';
 import type { Work } from '../kernel/work';
 import { reserveStock } from '../stock/move-stock';
 import { lockGroup } from './lock-group';
-import { loadPlaces } from './places';
+import { holdsUnpaidPlace, loadPlaces } from './places';
 import { quotePlace, termsOfOffer } from './quote-place';
 import type { GroupRow } from './tables';
 
@@ -16,6 +16,8 @@ export const startGroupBuy: Handler<'startGroupBuy'> = async (work, input) => {
   const buyer = await lockUser(work.db, work.caller.userId);
   const offer = await termsOfOffer(work.db, input.skuId);
   if (isRefusal(offer)) return offer;
+  // After a lost reply she may try another variant or recipient, which her key does not cover.
+  if (await holdsUnpaidPlace(work.db, buyer.id, input.skuId)) return refuse('placeUnpaid');
 
   const { hours, ...terms } = offer;
   const expiresAt = after(work.now, hours * HOUR);

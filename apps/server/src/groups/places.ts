@@ -1,4 +1,5 @@
 import { idsOf } from '@huoyuan/domain/collections';
+import { sql } from 'kysely';
 import type { Tx } from '../database/database';
 import { anyOf } from '../database/rows';
 import { phonesOf } from '../kernel/topics';
@@ -15,6 +16,21 @@ export function loadPlaces(db: Tx, group: GroupRow): Promise<PlaceRow[]> {
     .where('state', '!=', 'given_up')
     .orderBy('id')
     .execute();
+}
+
+/** Whether she has yet to pay for a place in a group on any variant of this SKU's product. */
+export async function holdsUnpaidPlace(db: Tx, userId: string, skuId: string): Promise<boolean> {
+  const product = db.selectFrom('skus').select('productId').where('id', '=', skuId);
+  const place = await db
+    .selectFrom('groupPlaces')
+    .innerJoin('groupBuys', 'groupBuys.id', 'groupPlaces.groupId')
+    .innerJoin('skus', 'skus.id', 'groupBuys.skuId')
+    .select('groupPlaces.id')
+    .where('userId', '=', userId)
+    .where('groupPlaces.state', '=', sql.lit('held'))
+    .where('productId', '=', product)
+    .executeTakeFirst();
+  return place !== undefined;
 }
 
 export async function markGivenUp(db: Tx, places: PlaceRow[]): Promise<void> {

@@ -18,6 +18,7 @@ export const listGroups: Handler<'listGroups'> = async (reading, { scope, cursor
   const { db, now, caller } = reading;
   const places = db.selectFrom('groupPlaces').select('groupId as id');
   const mine = places.where('userId', '=', caller.userId).where('state', '!=', sql.lit('given_up'));
+  const unpaid = places.where('userId', '=', caller.userId).where('state', '=', sql.lit('held'));
   // A group is shown to strangers once somebody has paid, and while its goods can be had.
   const open = selectGroups(db)
     .clearSelect()
@@ -29,7 +30,7 @@ export const listGroups: Handler<'listGroups'> = async (reading, { scope, cursor
     .where('skus.stock', '>', 0)
     .where('groupBuys.id', 'in', places.where('state', '=', 'paid'));
 
-  let listed = db.selectFrom((scope === 'mine' ? mine : open).as('listed')).select('id');
+  let listed = db.selectFrom({ open, mine, unpaid }[scope].as('listed')).select('id');
   if (cursor) listed = listed.where('id', '<', cursor);
   const ids = idsOf(await listed.orderBy('id', 'desc').limit(PAGE_LIMIT).execute());
   return toPage(await describeGroups(reading, caller.userId, ids), (last) => last.id);
@@ -48,12 +49,14 @@ async function describeGroups(
         .on('mine.state', '!=', sql.lit('given_up')),
     )
     .select(['mine.id as placeId', 'mine.checkoutId', 'mine.state as placeState'])
+    .select(sql<string | null>`mine.sale -> 'address' ->> 'name'`.as('recipientName'))
     .where('groupBuys.id', '=', anyOf(groupIds))
     .orderBy('groupBuys.id', 'desc')
     .execute();
 
-  return rows.map(({ placeId, checkoutId, placeState, ...group }) => {
+  return rows.map(({ placeId, checkoutId, placeState, recipientName, ...group }) => {
     const state = groupStateAt(group, group.members.length, now);
+    const isPaid = placeState === 'paid';
     const orderId = state === 'succeeded' ? placeId : null;
     return {
       ...group,
@@ -61,7 +64,7 @@ async function describeGroups(
       now,
       thumbnailPath: thumbnailPath(group.imageKey),
       inviteUrl: inviteUrl(settings, group.id),
-      myPlace: checkoutId ? { checkoutId, isPaid: placeState === 'paid', orderId } : null,
+      myPlace: checkoutId ? { checkoutId, isPaid, recipientName, orderId } : null,
       actions: { join: mayJoin({ ...group, state, hasPlace: checkoutId !== null }) },
     };
   });

@@ -27,7 +27,14 @@ const groupSchema = z.object({
   expiresAt: timestamp,
   now: timestamp,
   inviteUrl: z.string(),
-  myPlace: z.object({ checkoutId: id, isPaid: z.boolean(), orderId: id.nullable() }).nullable(),
+  myPlace: z
+    .object({
+      checkoutId: id,
+      isPaid: z.boolean(),
+      recipientName: z.string().nullable().describe('Null once the group has ended'),
+      orderId: id.nullable(),
+    })
+    .nullable(),
   actions: z.object({ join: allowedUnless(joinBlocks) }),
 });
 export type Group = z.output<typeof groupSchema>;
@@ -66,6 +73,7 @@ const takingAPlace = {
     ...openCheckoutRefusals,
     soldOut: { message: 'These goods are sold out' },
     alreadyJoined: { message: 'You have already joined this group' },
+    placeUnpaid: { message: 'You already hold an unpaid place in a group for these goods' },
     groupClosed: { message: 'This group is full or has expired' },
     quoteChanged: {
       message: 'A price, fee or term has changed',
@@ -83,9 +91,9 @@ export const groupsEndpoints = {
   }),
 
   listGroups: query({
-    summary: 'Groups that are looking for members, or those that she joined, newest first',
+    summary: 'Groups that look for members, that she joined, or where she has yet to pay',
     access: 'reseller',
-    input: z.object({ scope: z.enum(['open', 'mine']), cursor: id.optional() }),
+    input: z.object({ scope: z.enum(['open', 'mine', 'unpaid']), cursor: id.optional() }),
     output: pageOf(groupSchema),
   }),
 

@@ -1,3 +1,4 @@
+import type { Group } from '@huoyuan/contract/endpoints/groups';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
 import { PagedList } from '../../data/paged-list';
@@ -9,8 +10,8 @@ import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { TopTabs } from '../../ui/top-tabs';
 import { Touchable } from '../../ui/touchable';
+import { GroupCard } from './group-card';
 import { GroupGoods } from './group-goods';
-import { GroupProgress } from './group-progress';
 import { groupStrings } from './strings';
 
 const TABS = ['offers', 'open', 'mine'] as const;
@@ -55,6 +56,13 @@ function Groups({ scope, onEmpty }: { scope: 'open' | 'mine'; onEmpty: () => voi
   const t = useStrings(groupStrings);
   const { navigate } = useNavigation();
   const seeOffers = { label: t.seeOffers, onPress: onEmpty };
+
+  function nextStep({ state, myPlace }: Group): string | undefined {
+    if (state !== 'open') return undefined;
+    if (!myPlace) return t.join;
+    return myPlace.isPaid ? t.invite : t.payNow;
+  }
+
   return (
     <PagedList
       list={usePagedList('listGroups', { scope }, { refreshOn: ['groupChanged'] })}
@@ -62,10 +70,7 @@ function Groups({ scope, onEmpty }: { scope: 'open' | 'mine'; onEmpty: () => voi
       keyExtractor={(group) => group.id}
       renderItem={({ item }) => (
         <Touchable onPress={() => navigate('Group', { groupId: item.id })}>
-          <Card>
-            <GroupGoods goods={item} />
-            <GroupProgress group={item} />
-          </Card>
+          <GroupCard group={item} prompt={nextStep(item)} />
         </Touchable>
       )}
     />

@@ -20,6 +20,7 @@ import { InviteButton } from './invite-button';
 import { Members } from './members';
 import type { GroupsRoutes } from './routes';
 import { groupStrings } from './strings';
+import { UnpaidFooter } from './unpaid-place';
 
 /** Changes are pushed only to those who have a place. An onlooker asks. */
 const POLL_MS = 15 * SECOND;
@@ -73,15 +74,8 @@ function OpenFooter({ group }: { group: Group }): ReactNode {
     );
   }
   if (myPlace) {
-    return (
-      <>
-        <Banner message={t.unpaid} />
-        <Button
-          label={t.payNow}
-          onPress={() => navigate('Pay', { checkoutId: myPlace.checkoutId })}
-        />
-      </>
-    );
+    const { checkoutId } = myPlace;
+    return <UnpaidFooter group={group} onPay={() => navigate('Pay', { checkoutId })} />;
   }
 
   const join = (): void =>
@@ -105,7 +99,7 @@ function OpenFooter({ group }: { group: Group }): ReactNode {
 function EndedFooter({ group: { productId, myPlace } }: { group: Group }): ReactNode {
   const t = useStrings(groupStrings);
   const { navigate } = useNavigation();
-  if (!myPlace) {
+  if (!myPlace?.isPaid) {
     return <Button label={t.startAnother} onPress={() => navigate('StartGroup', { productId })} />;
   }
 

@@ -60,7 +60,12 @@ export function PlaceForm({
 
   const footer = quote ? (
     <>
-      {hold.error && <Banner message={hold.error} />}
+      {hold.error && (
+        <Banner
+          tone={hold.problem?.code === 'quoteChanged' ? 'amber' : 'red'}
+          message={hold.error}
+        />
+      )}
       <Button
         label={t.confirm(formatYuan(quote.total))}
         busy={hold.busy}

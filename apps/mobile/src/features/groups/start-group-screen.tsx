@@ -17,33 +17,44 @@ import { GroupGoods } from './group-goods';
 import { PlaceForm } from './place-form';
 import type { GroupsRoutes } from './routes';
 import { groupStrings } from './strings';
+import { UnpaidPlace } from './unpaid-place';
 
 export function StartGroupScreen({ productId }: GroupsRoutes['StartGroup']): ReactNode {
   const t = useStrings(groupStrings);
   const language = useLanguage();
   const { navigate, replace } = useNavigation();
   const resource = useResource('getProduct', { productId });
+  const unpaid = useResource('listGroups', { scope: 'unpaid' }, { refreshOn: ['groupChanged'] });
   const [chosenId, choose] = useState<string>();
-
-  const product = resource.data;
-  const offered = (product?.skus ?? []).flatMap(({ groupOffer, ...sku }) =>
-    groupOffer && sku.stock > 0 ? [{ ...sku, offer: groupOffer }] : [],
-  );
-  const sku = offered.find(({ id }) => id === chosenId) ?? offered[0];
-  if (!product || !sku) {
-    return (
-      <Screen title={t.start}>
-        <Loaded resource={resource} refusals={{ notFound: t.refusals.notOnSale }}>
-          {() => <EmptyState icon={Users} title={t.refusals.notOnSale} />}
-        </Loaded>
-      </Screen>
-    );
-  }
 
   /** Leaves the group under Pay, so that she comes back to Invite. */
   function payFor({ groupId, checkoutId }: Output<'startGroupBuy'>): void {
     replace('Group', { groupId });
     navigate('Pay', { checkoutId });
+  }
+
+  const held = unpaid.data?.items.find((group) => group.productId === productId);
+  if (held?.myPlace) {
+    const place = { groupId: held.id, checkoutId: held.myPlace.checkoutId };
+    return <UnpaidPlace title={t.start} group={held} onPay={() => payFor(place)} />;
+  }
+
+  const product = resource.data;
+  const offered = (product?.skus ?? []).flatMap(({ groupOffer, ...sku }) =>
+    groupOffer && sku.stock > 0 ? [{ ...sku, offer: groupOffer }] : [],
+  );
+  // The cheapest is the one whose price brought her here.
+  const [cheapest] = [...offered].sort((a, b) => a.offer.price - b.offer.price);
+  const sku = offered.find(({ id }) => id === chosenId) ?? cheapest;
+  if (!product || !sku) {
+    const seeOffers = { label: t.seeOffers, onPress: (): void => replace('GroupMall') };
+    return (
+      <Screen title={t.start}>
+        <Loaded resource={resource} refusals={{ notFound: t.refusals.notOnSale }}>
+          {() => <EmptyState icon={Users} title={t.refusals.notOnSale} action={seeOffers} />}
+        </Loaded>
+      </Screen>
+    );
   }
 
   const { price: groupPrice, size: targetSize, hours } = sku.offer;

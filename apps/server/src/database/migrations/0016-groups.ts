@@ -22,6 +22,7 @@ export const groups = `
     sale jsonb
   );
   create index group_places_by_group on group_places (group_id);
+  create index group_places_unpaid on group_places (user_id) where state = 'held';
   create unique index one_place_each on group_places (user_id, group_id) where state <> 'given_up';
 
   create index skus_offered_to_groups on skus (product_id) where group_price is not null;
