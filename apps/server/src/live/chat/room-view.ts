@@ -15,6 +15,11 @@ export class RoomView {
     private readonly sessionId: string,
   ) {}
 
+  get hasEnded(): boolean {
+    const latest = this.latest.get('statusChanged');
+    return latest?.type === 'statusChanged' && latest.status.hasEnded;
+  }
+
   /** Reads the room again, and returns what has changed. A read that fails changes nothing. */
   async refresh({ withDetails }: { withDetails: boolean }): Promise<RoomEvent[]> {
     const { services, sessionId } = this;

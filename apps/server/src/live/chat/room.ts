@@ -1,4 +1,5 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { EventEmitter, once } from 'node:events';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { WebSocket } from '@fastify/websocket';
 import type { Participation, RoomEvent } from '@huoyuan/contract/chat-socket';
 import { HEARTBEAT_MS } from '@huoyuan/contract/socket';
@@ -9,114 +10,134 @@ import type { Services } from '../../kernel/services';
 import { roomStirred, sessionChanged } from '../topics';
 import { Audience } from './audience';
 import type { Participant } from './chat-token';
+import { PacedTask } from './paced-task';
 import { addLikes, saveAudience } from './room-records';
 import { RoomView } from './room-view';
 
 // A frame costs one write for each viewer, so a crowd gets fewer, fuller frames.
 const WRITES_PER_MS = 15;
-const LONGEST_ROUND_MS = 200;
-const SHORTEST_PAUSE_MS = 50;
+const SHORTEST_FRAME_GAP_MS = 50;
+const LONGEST_FRAME_GAP_MS = 200;
+
+/** Between so many writes the process turns to its other work, which includes the next posts. */
+const WRITES_PER_TURN = 100;
+
+/** Likes lock the row that numbers the messages, and hold it until they are on disk. */
+const SAVE_GAP_MS = 500;
 
 /** Everything is read this often anyway, which covers lost events and changes of price. */
 const CHECK_EVERY_MS = 2 * SECOND;
 
 /**
  * One process's share of a stream's room. The database holds the truth and events only say when to
- * look. Each round saves what happened here, reads what happened anywhere, and sends everyone the
- * same frame, serialised once.
+ * look. One task saves what happened here. Another, which never waits for a write, reads what
+ * happened anywhere and sends everyone the same frame, serialised once.
  */
 export class Room {
-  readonly audience = new Audience();
   private readonly id = newId();
+  private readonly audience = new Audience();
   private readonly view: RoomView;
   private readonly listeners = new Set<WebSocket>();
   /** Those who wait for their first frame, with the last message that each has. */
   private readonly newcomers = new Map<WebSocket, number | undefined>();
-  private news: { isStirred?: boolean; hasChanged?: boolean; participation?: Participation } = {};
-  private checkDueAt = 0;
+  private readonly saving: PacedTask;
+  private readonly sending: PacedTask;
+  private readonly door = new EventEmitter();
+  private news: { hasChanged?: boolean; participation?: Participation } = { hasChanged: true };
   private heartbeatDueAt = 0;
 
   constructor(
     private readonly services: Services,
     private readonly sessionId: string,
   ) {
+    const fail = (error: unknown): void => services.report(error, { source: 'chat' });
     this.view = new RoomView(services, sessionId);
+    this.saving = new PacedTask(
+      () => this.save().catch(fail),
+      () => SAVE_GAP_MS,
+    );
+    this.sending = new PacedTask(
+      () => this.send().catch(fail),
+      () => frameGapFor(this.listeners.size),
+    );
   }
 
   join(participant: Participant, socket: WebSocket, after?: number): void {
     this.audience.add(participant, socket);
     this.newcomers.set(socket, after);
+    this.saving.request();
+    this.sending.request();
     socket.once('close', () => {
       this.newcomers.delete(socket);
       this.listeners.delete(socket);
+      this.saving.request();
+      this.door.emit('left');
     });
+  }
+
+  like(participant: Participant): void {
+    if (this.view.hasEnded) return;
+    this.audience.like(participant);
+    this.saving.request();
   }
 
   /** Serves the room until its last visitor has left. From `onEmpty` on, nobody may join it. */
   async run(onEmpty: () => void): Promise<void> {
-    const { events, report } = this.services;
-    const fail = (error: unknown): void => report(error, { source: 'chat' });
+    const { events } = this.services;
     const subscriptions = [
-      events.subscribe(sessionChanged(this.sessionId), () => (this.news.hasChanged = true)),
+      events.subscribe(sessionChanged(this.sessionId), () => this.readEverything()),
       events.subscribe(roomStirred(this.sessionId), (participation) => {
-        this.news.isStirred = true;
         if (participation) this.news.participation = participation;
+        this.sending.request();
       }),
     ];
+    const checking = setInterval(() => {
+      this.saving.request();
+      this.readEverything();
+    }, CHECK_EVERY_MS);
 
-    while (!this.audience.isEmpty) {
-      try {
-        const pace = sleep(Math.min(this.listeners.size / WRITES_PER_MS, LONGEST_ROUND_MS));
-        await this.round();
-        await Promise.all([pace, sleep(SHORTEST_PAUSE_MS)]);
-      } catch (error) {
-        fail(error);
-        await sleep(CHECK_EVERY_MS);
-      }
-    }
+    while (!this.audience.isEmpty) await once(this.door, 'left');
 
     onEmpty();
+    clearInterval(checking);
     for (const unsubscribe of subscriptions) unsubscribe();
-    await Promise.all([this.saveAudience(), this.saveLikes()]).catch(fail);
+    await Promise.all([this.saving.finished(), this.sending.finished()]);
   }
 
-  private async round(): Promise<void> {
-    const now = performance.now();
-    const isCheckDue = now >= this.checkDueAt;
-    if (isCheckDue || this.audience.latestParticipation) await this.saveAudience();
-
-    const { isStirred, hasChanged = false, participation } = this.news;
-    this.news = {};
-    const withDetails = isCheckDue || hasChanged;
-    const events = isStirred || withDetails ? await this.view.refresh({ withDetails }) : [];
-    if (participation) events.push(participation);
-    if (isCheckDue) this.checkDueAt = now + CHECK_EVERY_MS;
-
-    if (events.length > 0 || now >= this.heartbeatDueAt) this.broadcast(events);
-    this.admitNewcomers();
-    // Last, so that no message waits for this write.
-    await this.saveLikes();
+  private readEverything(): void {
+    this.news.hasChanged = true;
+    this.sending.request();
   }
 
-  private async saveAudience(): Promise<void> {
+  private async save(): Promise<void> {
     const { services, sessionId, audience } = this;
-    const { viewers, latestParticipation } = audience;
+    const { viewers, latestParticipation, unsavedLikes: likes } = audience;
     audience.latestParticipation = null;
     await saveAudience(services, { sessionId, roomId: this.id, viewers });
-    if (latestParticipation) services.events.publish(roomStirred(sessionId), latestParticipation);
+    if (likes > 0) await addLikes(services.db, sessionId, likes);
+    audience.unsavedLikes -= likes;
+    if (likes > 0 || latestParticipation) {
+      services.events.publish(roomStirred(sessionId), latestParticipation);
+    }
   }
 
-  private async saveLikes(): Promise<void> {
-    const likes = this.audience.unsavedLikes;
-    if (likes === 0) return;
-    await addLikes(this.services.db, this.sessionId, likes);
-    this.audience.unsavedLikes -= likes;
-    this.services.events.publish(roomStirred(this.sessionId), null);
+  private async send(): Promise<void> {
+    const { hasChanged = false, participation } = this.news;
+    this.news = {};
+    const events = await this.view.refresh({ withDetails: hasChanged });
+    if (participation) events.push(participation);
+
+    if (events.length > 0 || performance.now() >= this.heartbeatDueAt) await this.broadcast(events);
+    this.admitNewcomers();
   }
 
-  private broadcast(events: RoomEvent[]): void {
+  private async broadcast(events: RoomEvent[]): Promise<void> {
     const frame = Buffer.from(JSON.stringify(events));
-    for (const socket of this.listeners) sendFrame(socket, frame);
+    let writes = 0;
+    for (const socket of this.listeners) {
+      sendFrame(socket, frame);
+      if (++writes % WRITES_PER_TURN === 0) await nextTurn();
+    }
     this.heartbeatDueAt = performance.now() + HEARTBEAT_MS;
   }
 
@@ -127,4 +148,8 @@ export class Room {
     }
     this.newcomers.clear();
   }
+}
+
+function frameGapFor(listeners: number): number {
+  return Math.min(Math.max(listeners / WRITES_PER_MS, SHORTEST_FRAME_GAP_MS), LONGEST_FRAME_GAP_MS);
 }

@@ -56,7 +56,7 @@ export function serveChat(app: FastifyInstance, services: Services): void {
 
   async function answer(socket: WebSocket, seat: Seat, request: ChatRequest): Promise<void> {
     if (request.type === 'hello') return socket.close(CLOSE_BAD_MESSAGE);
-    if (request.type === 'like') return seat.room.audience.like(seat.participant);
+    if (request.type === 'like') return seat.room.like(seat.participant);
     const reason = await postMessage(services, seat.participant, request);
     if (!reason) return;
     const refusal: RoomEvent = { type: 'postRefused', id: request.id, reason };
