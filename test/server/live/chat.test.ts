@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { CLOSE_SIGNED_OUT } from '@huoyuan/contract/socket';
-import { MINUTE, SECOND } from '@huoyuan/domain/time';
+import { DAY, MINUTE, SECOND } from '@huoyuan/domain/time';
 import { CLOSE_BAD_MESSAGE } from '@huoyuan/server/http/sockets';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { dialChat } from '../../../dev/live/chat-client';
 import { createVisitor } from '../../../dev/server/actor';
@@ -48,6 +49,19 @@ test('viewers on two processes share one order of messages, and one count', asyn
   fang.socket.close();
   await until(() => mei.events).toContainEqual({ type: 'participantLeft', name: '芳芳' });
   expect(mei.status().viewers).toBe(1);
+});
+
+test('a save that hangs keeps nobody out and holds up no message', async () => {
+  const { sessionId, viewer } = await roomWithViewer();
+  const friend = await world.newReseller();
+
+  await world.services.db.transaction().execute(async (db) => {
+    await sql`lock table live_audiences in exclusive mode`.execute(db);
+    viewer.like();
+    await (await watch(friend, sessionId)).say('在吗');
+    await until(viewer.texts).toEqual(['在吗']);
+  });
+  await until(viewer.status).toMatchObject({ viewers: 2, likes: 1 });
 });
 
 test('a newcomer gets recent history, and one who returns gets all that she missed', async () => {
@@ -170,4 +184,23 @@ test.each([
 ])('%s closes the socket', async (_, requests) => {
   const { viewer } = await roomWithViewer();
   expect(await closeCodeAfter(viewer.socket, ...requests)).toBe(CLOSE_BAD_MESSAGE);
+});
+
+test('chat goes 60 days after the end, except for what was reported', async () => {
+  const { host, sessionId, viewer } = await roomWithViewer();
+  await viewer.say('好看');
+  const messageNumber = await viewer.say('加我微信');
+  const reporter = await world.newReseller();
+  await reporter.call('reportLive', { sessionId, messageNumber, reason: 'spam' });
+  await reporter.call('reportLive', { sessionId, reason: 'fraud' });
+  await host.call('endLiveSession', { sessionId });
+
+  async function keptAfter(days: number) {
+    world.clock.advance(days * DAY);
+    await world.runJobs('clearOldChat');
+    const messages = world.services.db.selectFrom('chatMessages').select('text');
+    return messages.where('sessionId', '=', sessionId).execute();
+  }
+  expect(await keptAfter(59)).toHaveLength(2);
+  expect(await keptAfter(1)).toEqual([{ text: '加我微信' }]);
 });

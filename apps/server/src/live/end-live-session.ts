@@ -1,10 +1,12 @@
 import type { OwnLiveSession } from '@huoyuan/contract/endpoints/live';
+import { after } from '@huoyuan/domain/time';
 import type { ExpressionOrFactory, SqlBool } from 'kysely';
 import type { Tables } from '../database/tables';
 import type { Handler } from '../kernel/handler';
 import { EVERY_MINUTE, type Job } from '../kernel/jobs';
 import { refuse } from '../kernel/refusal';
 import { transact, type Work } from '../kernel/work';
+import { CHAT_KEPT_MS } from './chat/clear-old-chat';
 import { lockOwnSession } from './sessions';
 import { sessionChanged } from './topics';
 
@@ -17,6 +19,7 @@ async function endSessions(
   const ended = await db
     .updateTable('liveSessions')
     .set({ state: 'ended', endedAt: now, endedBy, streamKey: null })
+    .set('chatKeptUntil', after(now, CHAT_KEPT_MS))
     .where('state', '<>', 'ended')
     .where(which)
     .returning('id')

@@ -1,5 +1,6 @@
 import type { Feature } from '../kernel/feature';
 import { getChatToken } from './chat/chat-token';
+import { clearOldChat } from './chat/clear-old-chat';
 import { blockViewer, muteViewer, unblockViewer } from './chat/moderation';
 import { serveChat } from './chat/serve-chat';
 import { clearEndedStreams } from './clear-ended-streams';
@@ -28,7 +29,7 @@ export const live = {
     unblockViewer,
     reportLive,
   },
-  jobs: { endSilentStreams, clearEndedStreams },
+  jobs: { endSilentStreams, clearEndedStreams, clearOldChat },
   async routes(app, services) {
     serveChat(app, services);
     await servePlayback(app, services);

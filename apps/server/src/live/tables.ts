@@ -19,6 +19,8 @@ export interface LiveTables {
     videoDueAt: Date | null;
     endedAt: Date | null;
     endedBy: OwnLiveSession['endedBy'];
+    /** Set at the end, and null again once its chat is cleared. */
+    chatKeptUntil: Date | null;
     /** Held by the one connection, in whichever process, that may write the video. */
     leaseId: string | null;
     leaseEndsAt: Date | null;

@@ -13,6 +13,7 @@ export const live = `
     video_due_at timestamptz,
     ended_at timestamptz,
     ended_by text check (ended_by in ('host', 'silence', 'operator')),
+    chat_kept_until timestamptz,
     lease_id uuid,
     lease_ends_at timestamptz,
     keyframe_ms integer,
@@ -24,6 +25,8 @@ export const live = `
   create index live_sessions_on_air on live_sessions (id) where state = 'live';
   create index live_sessions_to_clear on live_sessions (id)
     where state = 'ended' and segments is not null;
+  create index live_sessions_with_chat on live_sessions (chat_kept_until)
+    where chat_kept_until is not null;
 
   create table live_audiences (
     session_id uuid not null references live_sessions,
