@@ -2,14 +2,14 @@ import Play from 'lucide-react-native/icons/play';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Video from 'react-native-video';
 import { useOnline } from '../../../data/use-online';
 import { useStrings } from '../../../i18n/strings';
 import { useIsFocused } from '../../../navigation/focus';
 import { Button } from '../../../ui/button';
 import { IconButton } from '../../../ui/icon-button';
 import { useToast } from '../../../ui/overlays';
-import { colors, space } from '../../../ui/theme';
+import { space } from '../../../ui/theme';
+import { VideoPlayer } from '../../../ui/video-player';
 import { catalogueStrings } from '../strings';
 
 /** Lies over the pictures. It fetches nothing until she asks, and stops when she leaves. */
@@ -21,20 +21,17 @@ export function ProductVideo({ uri, size }: { uri: string; size: number }): Reac
   const [playing, setPlaying] = useState(false);
   if (playing && !focused) setPlaying(false);
 
-  const square = { width: size, height: size };
   return (
-    <View style={[styles.layer, square]}>
+    <View style={[styles.layer, { width: size, height: size }]}>
       {playing ? (
         <>
-          <Video
-            source={{ uri }}
+          <VideoPlayer
+            uri={uri}
             controls
-            resizeMode="contain"
             onError={() => {
               setPlaying(false);
               toast(t.videoFailed);
             }}
-            style={[styles.player, square]}
           />
           <IconButton
             icon={X}
@@ -61,7 +58,6 @@ export function ProductVideo({ uri, size }: { uri: string; size: number }): Reac
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', top: 0, pointerEvents: 'box-none' },
-  player: { backgroundColor: colors.text },
   close: { position: 'absolute', top: space.xs, right: space.xs },
   play: { position: 'absolute', bottom: 6, right: space.md },
 });

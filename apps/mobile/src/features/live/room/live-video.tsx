@@ -1,11 +1,7 @@
 import { SECOND } from '@huoyuan/domain/time';
 import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import Video from 'react-native-video';
 import { usePorts } from '../../../data/ports';
-import { useStrings } from '../../../i18n/strings';
-import { colors } from '../../../ui/theme';
-import { roomStrings } from './strings';
+import { VideoPlayer } from '../../../ui/video-player';
 
 // On a fast link Chromium often fails to join a live stream, and succeeds on being asked again.
 const QUICK_RETRIES = 20;
@@ -16,10 +12,9 @@ const LONGEST_STALL_MS = 12 * SECOND;
 
 /** Plays a live stream. After an error, a stall or time in the background, it joins afresh. */
 export function LiveVideo({ uri, muted }: { uri: string; muted: boolean }): ReactNode {
-  const t = useStrings(roomStrings);
   const { foreground } = usePorts();
   const [attempt, setAttempt] = useState(0);
-  const [playingAttempt, setPlayingAttempt] = useState(-1);
+  const lastGoodAttempt = useRef(-1);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const player = useRef({ position: 0, hasFailed: false });
 
@@ -39,34 +34,22 @@ export function LiveVideo({ uri, muted }: { uri: string; muted: boolean }): Reac
   function noteProgress(position: number): void {
     if (player.current.hasFailed || position === player.current.position) return;
     player.current.position = position;
-    setPlayingAttempt(attempt);
+    lastGoodAttempt.current = attempt;
     rejoinIn(LONGEST_STALL_MS);
   }
 
   function retry(): void {
     player.current.hasFailed = true;
-    rejoinIn(attempt - playingAttempt < QUICK_RETRIES ? QUICK_RETRY_MS : SLOW_RETRY_MS);
+    rejoinIn(attempt - lastGoodAttempt.current < QUICK_RETRIES ? QUICK_RETRY_MS : SLOW_RETRY_MS);
   }
 
   return (
-    <View style={styles.frame}>
-      <Video
-        key={attempt}
-        source={{ uri }}
-        muted={muted}
-        resizeMode="contain"
-        ignoreSilentSwitch="ignore"
-        onProgress={({ currentTime }) => noteProgress(currentTime)}
-        onError={retry}
-        style={StyleSheet.absoluteFill}
-      />
-      {playingAttempt !== attempt && (
-        <ActivityIndicator aria-label={t.loadingVideo} color={colors.white} style={styles.frame} />
-      )}
-    </View>
+    <VideoPlayer
+      key={attempt}
+      uri={uri}
+      muted={muted}
+      onProgress={({ currentTime }) => noteProgress(currentTime)}
+      onError={retry}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  frame: { position: 'absolute', inset: 0, backgroundColor: colors.text },
-});

@@ -3,7 +3,6 @@ import { defineStrings } from '../../../i18n/strings';
 export const roomStrings = defineStrings({
   en: {
     reconnecting: 'Reconnecting…',
-    loadingVideo: 'Loading video',
     noVideo: 'The host will be right back',
     chat: 'Chat',
     message: 'Message',
@@ -49,7 +48,6 @@ export const roomStrings = defineStrings({
   },
   zh: {
     reconnecting: '正在重新连接…',
-    loadingVideo: '画面加载中',
     noVideo: '主播马上回来',
     chat: '聊天',
     message: '消息',
