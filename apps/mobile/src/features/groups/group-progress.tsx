@@ -1,7 +1,9 @@
 import type { Group } from '@huoyuan/contract/endpoints/groups';
+import { DAY } from '@huoyuan/domain/time';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
-import { formatCountdown } from '../../i18n/format';
+import { formatCountdown, formatDuration } from '../../i18n/format';
+import { useLanguage } from '../../i18n/language';
 import { useStrings } from '../../i18n/strings';
 import { Badge } from '../../ui/badge';
 import { Row } from '../../ui/layout';
@@ -35,6 +37,8 @@ export function GroupProgress({ group }: { group: Group }): ReactNode {
 
 function Countdown({ group }: { group: Group }): ReactNode {
   const t = useStrings(groupStrings);
+  const language = useLanguage();
   const timeLeft = useTimeLeft(group.expiresAt, group.now);
-  return <Badge icon={Clock} label={t.endsIn(formatCountdown(timeLeft))} />;
+  const time = timeLeft > DAY ? formatDuration(timeLeft, language) : formatCountdown(timeLeft);
+  return <Badge icon={Clock} label={t.endsIn(time)} />;
 }

@@ -70,7 +70,7 @@ function Shelf({ products }: { products: LiveCard['pinnedProducts'] }): ReactNod
       {places.map((product, index) => (
         <Column key={index} gap="xs" grow>
           {product && <Picture uri={backend.url(product.thumbnailPath)} label={product.title} />}
-          {product && <Price amount={product.price} from={product.pricesDiffer} />}
+          {product && <Price size="small" amount={product.price} from={product.pricesDiffer} />}
         </Column>
       ))}
     </Row>
