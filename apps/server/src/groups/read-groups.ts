@@ -1,6 +1,6 @@
 import { groupStateAt, mayJoin } from '@huoyuan/domain/group-buy';
 import { idsOf } from '@huoyuan/domain/collections';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { PAGE_LIMIT, toPage } from '../database/paging';
 import { anyOf } from '../database/rows';
 import type { Handler, Reading, Reply } from '../kernel/handler';
@@ -14,21 +14,31 @@ export const getGroup: Handler<'getGroup'> = async (reading, { groupId }) => {
   return group ?? refuse('notFound');
 };
 
+/**
+ * A group is shown to strangers once somebody has paid, and while its goods can be had. As joins,
+ * this would be worked out for every open group. As a subquery it stops when the page is full.
+ */
+function isShown(now: Date): RawBuilder<boolean> {
+  return sql`(
+    select expires_at > ${now} and status = 'published' and archived_at is null and stock > 0
+      and (select bool_or(state = 'paid') from group_places where group_id = group_buys.id)
+    from skus join products on products.id = product_id where skus.id = sku_id
+  )`;
+}
+
 export const listGroups: Handler<'listGroups'> = async (reading, { scope, cursor }) => {
   const { db, now, caller } = reading;
-  const places = db.selectFrom('groupPlaces').select('groupId as id');
-  const mine = places.where('userId', '=', caller.userId).where('state', '!=', sql.lit('given_up'));
-  const unpaid = places.where('userId', '=', caller.userId).where('state', '=', sql.lit('held'));
-  // A group is shown to strangers once somebody has paid, and while its goods can be had.
-  const open = selectGroups(db)
-    .clearSelect()
-    .select('groupBuys.id')
-    .where('groupBuys.state', '=', sql.lit('open'))
-    .where('expiresAt', '>', now)
-    .where('products.status', '=', 'published')
-    .where('skus.archivedAt', 'is', null)
-    .where('skus.stock', '>', 0)
-    .where('groupBuys.id', 'in', places.where('state', '=', 'paid'));
+  const hers = db
+    .selectFrom('groupPlaces')
+    .select('groupId as id')
+    .where('userId', '=', caller.userId);
+  const mine = hers.where('state', '!=', sql.lit('given_up'));
+  const unpaid = hers.where('state', '=', sql.lit('held'));
+  const open = db
+    .selectFrom('groupBuys')
+    .select('id')
+    .where('state', '=', sql.lit('open'))
+    .where(isShown(now));
 
   let listed = db.selectFrom({ open, mine, unpaid }[scope].as('listed')).select('id');
   if (cursor) listed = listed.where('id', '<', cursor);

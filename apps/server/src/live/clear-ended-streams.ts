@@ -1,4 +1,5 @@
 import { rm } from 'node:fs/promises';
+import { sql } from 'kysely';
 import { EVERY_MINUTE, forEachDue, type Job } from '../kernel/jobs';
 import { videoFolder } from './playback';
 import { encoderState } from './sessions';
@@ -13,7 +14,7 @@ export const clearEndedStreams: Job = {
     const ended = await db
       .selectFrom('liveSessions')
       .select('id')
-      .where('state', '=', 'ended')
+      .where('state', '=', sql.lit('ended'))
       .where('segments', 'is not', null)
       .where(encoderState(clock.now()), '=', 'absent')
       .execute();

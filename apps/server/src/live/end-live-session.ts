@@ -1,6 +1,6 @@
 import type { OwnLiveSession } from '@huoyuan/contract/endpoints/live';
 import { after } from '@huoyuan/domain/time';
-import type { ExpressionOrFactory, SqlBool } from 'kysely';
+import { type ExpressionOrFactory, sql, type SqlBool } from 'kysely';
 import type { Tables } from '../database/tables';
 import type { Handler } from '../kernel/handler';
 import { EVERY_MINUTE, type Job } from '../kernel/jobs';
@@ -48,7 +48,7 @@ export const endSilentStreams: Job = {
   async run(services) {
     await transact(services, (work) =>
       endSessions(work, 'silence', (where) =>
-        where('state', '=', 'live').and('videoDueAt', '<=', work.now),
+        where('state', '=', sql.lit('live')).and('videoDueAt', '<=', work.now),
       ),
     );
   },

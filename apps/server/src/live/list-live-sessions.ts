@@ -1,4 +1,5 @@
 import { PRODUCTS_PER_LIVE_CARD } from '@huoyuan/contract/endpoints/live';
+import { sql } from 'kysely';
 import { loadCards } from '../catalogue/product-cards';
 import { PAGE_LIMIT, toPage } from '../database/paging';
 import type { Handler } from '../kernel/handler';
@@ -10,7 +11,7 @@ export const listLiveSessions: Handler<'listLiveSessions'> = async ({ db, now },
     .innerJoin('merchants', 'merchants.id', 'liveSessions.merchantId')
     .select(['liveSessions.id', 'title', 'shopName', 'likes', 'pinnedProductIds'])
     .select(viewerCount(now).as('viewers'))
-    .where('state', '=', 'live')
+    .where('state', '=', sql.lit('live'))
     .orderBy('liveSessions.id', 'desc')
     .limit(PAGE_LIMIT);
   if (cursor) onAir = onAir.where('liveSessions.id', '<', cursor);

@@ -52,6 +52,7 @@ export const live = `
     blocked_id uuid not null references users,
     primary key (user_id, blocked_id)
   );
+  create index chat_blocks_by_blocked on chat_blocks (blocked_id);
 
   create table live_reports (
     id uuid primary key,
@@ -64,4 +65,5 @@ export const live = `
   );
   create unique index live_reports_once
     on live_reports (session_id, coalesce(message_number, 0), reporter_id);
+  create index live_reports_by_reporter on live_reports (reporter_id);
 `;
