@@ -16,6 +16,7 @@ import { Column, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
+import { useDeleteAccount } from '../privacy/use-delete-account';
 import { accountStrings } from './strings';
 import { useSession } from './use-account';
 
@@ -34,6 +35,8 @@ export function ChooseRoleScreen(): ReactNode {
     // The role may be set all the same: from another phone, or by a try whose reply was lost.
     onProblem: () => void session.catchUp(),
   });
+  // Signing in has made an account, and Settings is out of reach without a role.
+  const deletion = useDeleteAccount();
 
   return (
     <Screen
@@ -71,6 +74,7 @@ export function ChooseRoleScreen(): ReactNode {
           />
         )}
       </Card>
+      <Button small variant="text" {...deletion} />
     </Screen>
   );
 }

@@ -1,41 +1,26 @@
 import type { ReactNode } from 'react';
 import { Loaded } from '../../data/loaded';
-import { useAction } from '../../data/use-action';
 import { useResource } from '../../data/use-resource';
 import { useStrings } from '../../i18n/strings';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { useConfirm } from '../../ui/overlays';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { useAccount, useSession } from '../account/use-account';
+import { useAccount } from '../account/use-account';
 import { ExportRow } from './privacy-rows';
 import { privacyStrings } from './strings';
+import { useDeleteAccount } from './use-delete-account';
 
 export function DeleteAccountScreen(): ReactNode {
   const t = useStrings(privacyStrings);
   const fate = useAccount().merchant ? t.merchant : t.reseller;
-  const session = useSession();
-  const confirm = useConfirm();
   const business = useResource('getOpenBusiness', {});
-  const { run, busy } = useAction('deleteAccount', {
-    refusals: { businessOpen: t.notYet },
-    onDone: () => session.signOut(),
-  });
-
-  async function deleteAccount(): Promise<void> {
-    if (await confirm(t.question)) await run({});
-  }
+  const deletion = useDeleteAccount();
 
   const isClear = business.data?.open.length === 0;
   return (
-    <Screen
-      title={t.deleteAccount}
-      footer={
-        <Button label={t.deleteAccount} disabled={!isClear} busy={busy} onPress={deleteAccount} />
-      }
-    >
+    <Screen title={t.deleteAccount} footer={<Button {...deletion} disabled={!isClear} />}>
       <Loaded resource={business}>
         {({ open }) => (
           <>
