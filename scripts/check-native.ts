@@ -13,7 +13,7 @@ import {
   PLATFORMS,
   reactNative,
   root,
-  SERVER_URL,
+  SETTINGS,
 } from './check-native/release-bundle';
 
 const autolinkingSchema = z.object({
@@ -37,6 +37,7 @@ async function checkPlatform(
 ): Promise<string[]> {
   const bundle = path.join(scratch, `${platform}.js`);
   const { files, bytecodeMegabytes } = await makeBundle(platform, bundle);
+  const code = readFileSync(bundle, 'utf8');
 
   const linked = Object.values(dependencies)
     .filter(({ platforms }) => platforms[platform])
@@ -54,9 +55,9 @@ async function checkPlatform(
   return [
     ...devOnlyFiles(files).map((file) => `${file} is in the bundle`),
     ...unlinked.map((folder) => `${folder} is in the bundle, but its native code is not linked`),
-    ...(readFileSync(bundle, 'utf8').includes(SERVER_URL)
-      ? []
-      : ['HUOYUAN_SERVER_URL did not reach the bundle']),
+    ...Object.entries(SETTINGS)
+      .filter(([, value]) => !code.includes(value))
+      .map(([name]) => `${name} did not reach the bundle`),
   ].map((fault) => `${platform}: ${fault}`);
 }
 

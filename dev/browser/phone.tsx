@@ -7,7 +7,8 @@ import { followSwitches } from './switches';
 
 const device = createBrowserDevice();
 const backend = cutOffWhileOffline(createHttpBackend(location.origin), device.ports.network);
-const ports = { ...device.ports, backend };
+const operator = { name: '示例网络科技有限公司', contact: 'privacy@example.com' };
+const ports = { ...device.ports, backend, operator };
 followSwitches(device.controls);
 
 export function Phone(): ReactNode {

@@ -7,7 +7,12 @@ import { z } from 'zod';
 export const PLATFORMS = ['android', 'ios'] as const;
 export type Platform = (typeof PLATFORMS)[number];
 
-export const SERVER_URL = 'https://native-check.example';
+export const SETTINGS = {
+  HUOYUAN_SERVER_URL: 'https://native-check.example',
+  HUOYUAN_SENTRY_DSN: 'https://key@native-check.example/1',
+  HUOYUAN_OPERATOR_NAME: 'Native Check Ltd',
+  HUOYUAN_OPERATOR_CONTACT: 'privacy@native-check.example',
+};
 const HERMESC: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
   win32: 'win64-bin/hermesc.exe',
@@ -26,7 +31,7 @@ const sourceMapSchema = z.object({
 });
 
 async function run(program: string, args: string[]): Promise<string> {
-  const env = { ...process.env, HUOYUAN_SERVER_URL: SERVER_URL, HUOYUAN_SENTRY_DSN: '' };
+  const env = { ...process.env, ...SETTINGS };
   return (await promisify(execFile)(program, args, { cwd: app, env })).stdout;
 }
 

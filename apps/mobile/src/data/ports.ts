@@ -5,6 +5,8 @@ import { useProvided } from './use-provided';
 
 export interface Ports extends DevicePorts {
   backend: BackendPort;
+  /** Who runs that backend, and so answers for users' data. */
+  operator: { name: string; contact: string };
 }
 
 export const PortsContext = createContext<Ports | null>(null);

@@ -1,10 +1,16 @@
 import type { ReactNode } from 'react';
+import { usePorts } from '../../data/ports';
 import { defineStrings, useStrings } from '../../i18n/strings';
 import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
 
 const strings = defineStrings({
   en: {
+    operator: {
+      title: 'Who answers for your data',
+      text: (name: string, contact: string) =>
+        `${name} runs Huoyuan. For questions and complaints: ${contact}`,
+    },
     held: {
       title: 'What Huoyuan keeps',
       text: 'Your phone number or e-mail address, to sign you in. What you enter: names, recipients, orders, products, photos and chat. Your network address for about two hours, to limit sign-in attempts. Enter a customer’s address only with their agreement.',
@@ -23,6 +29,10 @@ const strings = defineStrings({
     },
   },
   zh: {
+    operator: {
+      title: '谁对您的信息负责',
+      text: (name: string, contact: string) => `货源由${name}运营。咨询或投诉请联系：${contact}`,
+    },
     held: {
       title: '货源保存哪些信息',
       text: '用于登录的手机号或邮箱；您填写的昵称、收件人、订单、商品、图片和聊天内容；为限制登录尝试而保留约两小时的网络地址。填写顾客的地址前，请先征得对方同意。',
@@ -43,9 +53,12 @@ const strings = defineStrings({
 });
 
 export function Notice(): ReactNode {
-  return Object.values(useStrings(strings)).map(({ title, text }) => (
+  const { name, contact } = usePorts().operator;
+  const { operator, ...others } = useStrings(strings);
+  const sections = [{ ...operator, text: operator.text(name, contact) }, ...Object.values(others)];
+  return sections.map(({ title, text }) => (
     <Card key={title} title={title}>
-      <Text>{text}</Text>
+      <Text selectable>{text}</Text>
     </Card>
   ));
 }
