@@ -1,3 +1,4 @@
+import { generateKeyPairSync } from 'node:crypto';
 import { HOUR } from '@huoyuan/domain/time';
 import { afterAll, expect, test } from 'vitest';
 import { createPayments } from '../../integrations/src/alipay';
@@ -52,7 +53,7 @@ test.each([
   [failed('isp.unknow-error', '20000'), 'isp.unknow-error'],
   [succeeded({ trade_status: 'SOMETHING_NEW' }), 'Invalid option'],
   [succeeded({ trade_status: 'TRADE_SUCCESS' }), 'total_amount'],
-  ['forged', '验签失败'],
+  ['forged', 'wrong signature'],
 ])('the answer %j to a look-up decides nothing', async (answer, cause) => {
   await expect(lookUpAnswered(answer)).rejects.toThrow(cause);
 });
@@ -91,6 +92,18 @@ test('a notification for another application, or under another algorithm, is not
   expect(await alipay.verifyNotification({ headers: {}, body })).toBeNull();
 });
 
+test("the application's own public key is refused, and a wrong app id fails under its code", async () => {
+  const ownKey = gateway.appKeys.publicKey.export({ type: 'spki', format: 'pem' });
+  expect(() => createPayments({ ...gateway.settings, ALIPAY_PUBLIC_KEY: ownKey })).toThrow(
+    "ALIPAY_PUBLIC_KEY must be Alipay's key",
+  );
+
+  const stranger = createPayments({ ...gateway.settings, ALIPAY_APP_ID: '1' });
+  await expect(stranger.lookUp('unknown')).rejects.toMatchObject({
+    code: 'unsigned isv.invalid-app-id',
+  });
+});
+
 test.each(['pkcs1', 'pkcs8'])(
   'a %s key works as bare base64, and a wrong one does not',
   async (type) => {
@@ -101,6 +114,7 @@ test.each(['pkcs1', 'pkcs8'])(
       }).lookUp('unknown');
 
     expect(await lookUpWith(gateway.appKeys)).toEqual({ status: 'pending' });
-    await expect(lookUpWith(gateway.alipayKeys)).rejects.toThrow('isv.invalid-signature');
+    const otherKeys = generateKeyPairSync('rsa', { modulusLength: 2048 });
+    await expect(lookUpWith(otherKeys)).rejects.toThrow('isv.invalid-signature');
   },
 );

@@ -3,6 +3,7 @@ import { formatBeijing } from '@huoyuan/domain/time';
 import { type Environment, readEnvironment } from '@huoyuan/server/production/environment';
 import { AlipaySdk } from 'alipay-sdk';
 import { z } from 'zod';
+import { ProviderError } from '../provider-error';
 
 /** Takes PEM, or the bare base64 that Alipay's key tool and console show. Gives PEM. */
 function rsaKey(read: (der: Buffer) => KeyObject, type: 'pkcs8' | 'spki'): z.ZodType<string> {
@@ -29,6 +30,27 @@ const variables = z.object({
   ALIPAY_GATEWAY: z.url({ protocol: /^https?$/, error: "must be the gateway's address" }),
 });
 
+// Alipay's console shows both public keys. With ours, buyers could pay and never be credited.
+const distinctKeys = variables.refine(
+  (given) =>
+    !createPublicKey(given.ALIPAY_PRIVATE_KEY).equals(createPublicKey(given.ALIPAY_PUBLIC_KEY)),
+  { path: ['ALIPAY_PUBLIC_KEY'], error: "must be Alipay's key, and not the application's own" },
+);
+
+/** The SDK's errors about signatures have no code that tells the operator what is wrong. */
+class ExplainingSdk extends AlipaySdk {
+  override checkResponseSign(answer: string, key: string, sign: string, traceId: string): void {
+    // Alipay cannot sign for an application that it does not know, and says so unsigned.
+    const claim = /"sub_code":"([\w.-]+)"/.exec(answer)?.[1] ?? 'answer';
+    if (!sign) throw new ProviderError(`unsigned ${claim}`);
+    try {
+      super.checkResponseSign(answer, key, sign, traceId);
+    } catch {
+      throw new ProviderError('wrong signature');
+    }
+  }
+}
+
 const SUCCESS = '10000';
 
 interface Answer {
@@ -51,8 +73,8 @@ export function toAlipayTime(moment: Date): string {
 }
 
 export function openGateway(env: Environment): Gateway {
-  const given = readEnvironment(variables, env);
-  const sdk = new AlipaySdk({
+  const given = readEnvironment(distinctKeys, env);
+  const sdk = new ExplainingSdk({
     appId: given.ALIPAY_APP_ID,
     privateKey: given.ALIPAY_PRIVATE_KEY,
     keyType: 'PKCS8',
