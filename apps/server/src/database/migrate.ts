@@ -56,14 +56,28 @@ export function withSchemaLock<Result>(db: Db, change: () => Promise<Result>): P
   });
 }
 
-/** Brings the database up to date, in one transaction. */
-export async function migrate(db: Db): Promise<void> {
+function migratorOf(db: Db): Migrator {
   const migrations = Object.fromEntries(
     Object.entries(scripts).map(([name, script]) => [name, toMigration(script)]),
   );
   const provider = { getMigrations: () => Promise.resolve(migrations) } satisfies MigrationProvider;
-  const { error } = await withSchemaLock(db, () =>
-    new Migrator({ db, provider }).migrateToLatest(),
-  );
+  return new Migrator({ db, provider });
+}
+
+/** Brings the database up to date, in one transaction. */
+export async function migrate(db: Db): Promise<void> {
+  const { error } = await withSchemaLock(db, () => migratorOf(db).migrateToLatest());
   if (error) throw new Error('The database could not be migrated', { cause: error });
+}
+
+/** Refuses a database that is not exactly this release's, and changes nothing in it. */
+export async function requireMigrated(db: Db): Promise<void> {
+  const migrations = await migratorOf(db).getMigrations();
+  if (migrations.some(({ executedAt }) => !executedAt)) {
+    throw new Error(
+      "It is empty or older than this release, and only the server's start migrates it",
+    );
+  }
+  // With nothing to run, this only refuses a database that a later release has migrated.
+  await migrate(db);
 }

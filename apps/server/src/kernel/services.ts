@@ -17,13 +17,17 @@ export interface Services extends Ports {
   report: Report;
 }
 
-/** Connects to the database and brings it up to date. */
-export async function openServices(settings: Settings, ports: Ports): Promise<Services> {
+/** Connects to the database and, unless told otherwise, brings it up to date. */
+export async function openServices(
+  settings: Settings,
+  ports: Ports,
+  prepareSchema = migrate,
+): Promise<Services> {
   const pool = createPool(settings.databaseUrl);
   const db = createDb(pool);
   const report = createReport(ports);
   const tokens = createTokens(settings.secret, ports.clock);
-  await migrate(db);
+  await prepareSchema(db);
   const events = await openEvents(settings.databaseUrl, pool, report);
   return { ...ports, settings, pool, db, events, tokens, report };
 }
