@@ -70,6 +70,8 @@ const RARE: Path[] = [
   ['return lapsed', returnStep('lapsed')],
   ['return approved by the clock', returnStep('approved', `actor = 'system'`)],
   ['return received by the clock', returnStep('received', `actor = 'system'`)],
+  ['dispute won by the buyer', returnStep('received', `actor = 'operator'`)],
+  ['dispute won by the shop', returnStep('rejected', `actor = 'operator'`)],
   ['exchange sent', returnStep('exchanged')],
   [
     'exchange without stock',

@@ -34,8 +34,10 @@ const COMMANDED = `
   union all
   select concat('return ', return_id, ' ', step.state, ' by ', actor), 1
   from return_history as step join return_requests on id = return_id
-  where actor <> 'system' and step.state not in ('returning', 'exchanged')
+  where actor in ('buyer', 'merchant') and step.state not in ('returning', 'exchanged')
     and (step.state, kind) <> ('refunded', 'refund')
+  union all
+  select concat('return ', id, ' disputed'), 1 from return_requests where dispute_reason is not null
   union all
   select concat('unit of ', sku_id, ' counted in'), stock_change from stock_movements
   where kind = 'set'`;

@@ -4,6 +4,7 @@ import { buildServer } from '@huoyuan/server/build-server';
 import { jobs } from '@huoyuan/server/features';
 import { startScheduler } from '@huoyuan/server/kernel/scheduler';
 import { openServices } from '@huoyuan/server/kernel/services';
+import { OperatorError } from '@huoyuan/server/operator/command';
 import { operate } from '@huoyuan/server/operator/operate';
 import { pino } from 'pino';
 import { Cashier } from '../../dev/server/cashier';
@@ -50,7 +51,12 @@ app.post('/dev/job', async ({ body }) => {
   await jobs[body.name].run(services);
   return {};
 });
-app.post('/dev/operator', ({ body }) => operate(services, ...body.words));
+app.post('/dev/operator', ({ body }, reply) =>
+  operate(services, ...body.words).catch((error) => {
+    if (!(error instanceof OperatorError)) throw error;
+    return reply.code(409).send(error.message);
+  }),
+);
 
 await startScheduler(services, jobs);
 process.send(await app.listen({ host: '127.0.0.1', port: 0 }));

@@ -1,5 +1,6 @@
 import { newTrackingNo } from '../../actors/shipping';
 import { notForgotten, onOneOf, type Steps } from '../scene';
+import { operate } from './shops';
 
 const request = onOneOf(
   `select orders.id, user_id, line.id as line_id, qty, product_id
@@ -48,12 +49,31 @@ function sendParcel(party: string, command: string, from: string, to: string) {
 
 const REJECTION = { reason: '已穿过' };
 
+const dispute = onOneOf(
+  requestsThatAre(['returning']),
+  async ({ ledger, market, network }, row) => {
+    const input = { returnId: row.id, ...REJECTION };
+    const done = await network.call(market.user(row.merchant), 'disputeReturn', input);
+    if (done) ledger.add(`return ${row.id} disputed`);
+  },
+);
+
+const decideDispute = onOneOf(
+  `select id, number from return_requests where state = 'returning' and dispute_reason is not null`,
+  (scene, { number }) =>
+    scene.dice.chance(0.5)
+      ? operate(scene, 'accept-return', number)
+      : operate(scene, 'reject-return', number, REJECTION.reason),
+);
+
 export const returnSteps: Steps = [
   [110, request],
   [45, move('merchant', 'approveReturn', ['requested'], 'approved')],
-  [6, move('merchant', 'rejectReturn', ['requested', 'returning'], 'rejected', REJECTION)],
+  [6, move('merchant', 'rejectReturn', ['requested'], 'rejected', REJECTION)],
   [6, move('buyer', 'withdrawReturn', ['requested', 'approved'], 'withdrawn')],
   [20, sendParcel('buyer', 'sendReturn', 'approved', 'returning')],
+  [8, dispute],
+  [30, decideDispute],
   [35, move('merchant', 'receiveReturn', ['approved', 'returning'], 'received')],
   [10, sendParcel('merchant', 'sendExchange', 'received', 'exchanged')],
   [2, move('merchant', 'refundReturn', ['received'], 'refunded')],

@@ -18,7 +18,7 @@ async function editProduct({ dice, ledger, market, network }: Scene) {
   }
 }
 
-function operate({ network }: Scene, ...words: string[]) {
+export function operate({ network }: Scene, ...words: string[]) {
   return network.insist({ path: '/dev/operator', body: { words } });
 }
 
