@@ -1,0 +1,83 @@
+import { chromium, type Page } from '@playwright/test';
+import { signInDemoUser } from '../../dev/demo/demo-users';
+import { loadDemo } from '../../dev/demo/load-demo';
+import type { Actor } from '../../dev/server/actor';
+import { type ScratchServer, startScratchServer } from '../../dev/server/scratch-server';
+import buildHost from '../../test/browser/support/build-host';
+import { launchOptions } from '../../test/browser/support/chromium';
+import { preparePhone } from '../../test/browser/support/prepare-phone';
+import { serveHost } from '../../test/browser/support/serve-host';
+
+export const SCREEN = { width: 390, height: 800 };
+export const PIXELS_PER_POINT = 1.5;
+
+const IMAGES_LOADED = `Promise.allSettled(
+  [...document.images].map((image) => Object.assign(image, { loading: 'eager' }).decode()),
+)`;
+
+/** The real app and server on a scratch copy of the demo data. */
+export interface Studio {
+  server: ScratchServer;
+  reseller: Actor;
+  merchant: Actor;
+  /** What has been photographed so far, as PNG by name. */
+  pictures: Map<string, Buffer>;
+  open: (actor: Actor) => Promise<Page>;
+  photograph: (page: Page, name: string) => Promise<void>;
+  closePhones: () => Promise<unknown>;
+  close: () => Promise<void>;
+}
+
+export async function openStudio(): Promise<Studio> {
+  const browser = await chromium.launch(launchOptions());
+  const server = await startScratchServer();
+  const [removeBuild] = await Promise.all([buildHost(), loadDemo(server)]);
+  const host = await serveHost(server.url);
+  const pictures = new Map<string, Buffer>();
+
+  return {
+    server,
+    reseller: await signInDemoUser(server, 'reseller'),
+    merchant: await signInDemoUser(server, 'merchant'),
+    pictures,
+    async open({ token }) {
+      const phone = await browser.newContext({
+        locale: 'en-US',
+        viewport: SCREEN,
+        deviceScaleFactor: PIXELS_PER_POINT,
+        reducedMotion: 'reduce',
+        permissions: ['clipboard-read', 'clipboard-write'],
+      });
+      const page = await phone.newPage();
+      await preparePhone(page, token);
+      await page.goto(host.url);
+      return page;
+    },
+    async photograph(page, name) {
+      await page.evaluate(IMAGES_LOADED);
+      pictures.set(name, await stillPicture(page));
+    },
+    closePhones: () => Promise.all(browser.contexts().map((phone) => phone.close())),
+    async close() {
+      await browser.close();
+      await Promise.all([host.close(), server.close(), removeBuild()]);
+    },
+  };
+}
+
+/** Waits until the screen in view shows this text. Covered screens stay in the page. */
+export function see(page: Page, text: string | RegExp): Promise<void> {
+  return page.getByText(text).filter({ visible: true }).first().waitFor();
+}
+
+/** Lists lay themselves out over several frames. Video never rests, so the tries are counted. */
+async function stillPicture(page: Page): Promise<Buffer> {
+  const take = (): Promise<Buffer> => page.screenshot({ animations: 'disabled' });
+  let picture = await take();
+  for (let tries = 0; tries < 3; tries++) {
+    const next = await take();
+    if (next.equals(picture)) break;
+    picture = next;
+  }
+  return picture;
+}
