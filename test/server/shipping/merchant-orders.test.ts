@@ -82,10 +82,15 @@ test('accepting takes a selection or all, and passes over what is no longer new'
 
 test('the pick list sums unshipped orders by SKU and carries their notes', async () => {
   const { merchant, reseller, recipients, skuId, orderIds } = await shopWithOrders(world, 3);
-  const teapot = await listProduct(merchant, { title: '手绘茶壶', itemCode: 'TP-7' });
+  const teapot = await listProduct(merchant, {
+    title: '手绘茶壶',
+    itemCode: 'TP-7',
+    skus: [{}, {}],
+  });
   const addressId = recipients[0].id;
   await buy(reseller, [
     { skuId, qty: 5, addressId, note: '周末送' },
+    { skuId: teapot.skus[1].id, qty: 1, addressId },
     { skuId: teapot.skus[0].id, qty: 2, addressId },
   ]);
   await ship(merchant, orderIds[0]);
@@ -94,7 +99,8 @@ test('the pick list sums unshipped orders by SKU and carries their notes', async
     orderCount: 3,
     items: [
       { skuId, qty: 7 },
-      { itemCode: 'TP-7', qty: 2 },
+      { itemCode: 'TP-7', variant: '红色 / M', qty: 2 },
+      { itemCode: 'TP-7', variant: '红色 / L', qty: 1 },
     ],
     notes: [{ recipientName: '顾客1', note: '周末送' }],
   });

@@ -1,4 +1,4 @@
-import { groupBy, sumBy, unique } from '@huoyuan/domain/collections';
+import { groupBy, lookUpById, sumBy, unique } from '@huoyuan/domain/collections';
 import { awaitsShipping } from '@huoyuan/domain/order-states';
 import { anyOf } from '../database/rows';
 import type { Handler } from '../kernel/handler';
@@ -7,15 +7,11 @@ import { thumbnailPath } from '../media/media-paths';
 import { dueFirst } from './batches';
 import { loadLines, ordersOf } from './merchant-orders';
 
-/** Shelves run by item code, A9 before A10, and a product's variants lie together. */
+/** Shelves run by item code, A9 before A10. */
 const shelfOrder = new Intl.Collator('zh', { numeric: true });
 
-function shelfOf({
-  itemCode,
-  title,
-  variant,
-}: Record<'itemCode' | 'title' | 'variant', string>): string {
-  return `${itemCode} ${title} ${variant}`;
+function shelfOf({ itemCode, title }: Record<'itemCode' | 'title', string>): string {
+  return `${itemCode} ${title}`;
 }
 
 export const getPickList: Handler<'getPickList'> = async ({ db, caller }, { orderIds }) => {
@@ -27,13 +23,25 @@ export const getPickList: Handler<'getPickList'> = async ({ db, caller }, { orde
 
   const orders = found.filter(({ state }) => awaitsShipping(state));
   const linesBySku = groupBy(await loadLines(db, orders), (line) => line.skuId);
+  // Variants follow the merchant's own order, since the alphabet would put L before M and S.
+  const skuOf = lookUpById(
+    await db
+      .selectFrom('skus')
+      .select(['id', 'position'])
+      .where('id', '=', anyOf([...linesBySku.keys()]))
+      .execute(),
+  );
   const items = [...linesBySku.values()]
     .map((lines) => ({
       ...lines[0],
       image: thumbnailPath(lines[0].imageKey),
       qty: sumBy(lines, ({ qty }) => qty),
     }))
-    .sort((one, other) => shelfOrder.compare(shelfOf(one), shelfOf(other)));
+    .sort(
+      (one, other) =>
+        shelfOrder.compare(shelfOf(one), shelfOf(other)) ||
+        skuOf(one.skuId).position - skuOf(other.skuId).position,
+    );
   const notes = orders
     .filter(({ note }) => note !== '')
     .map(({ id, number, note, addressSnapshot }) => ({
