@@ -37,8 +37,8 @@ export async function loadCatalogue(server: DevServer): Promise<DemoProduct[]> {
     .reverse();
 
   const drafts = await Promise.all(
-    listings.map(async (listing, index) => {
-      const seed = listings.length - 1 - index;
+    listings.map(async (listing) => {
+      const seed = demoShops.indexOf(listing.shop) + listing.place;
       const [illustration, , , , , , { pictures = 3, flag, status } = {}] = listing.goods;
       const images = await drawPictures(illustrationNamed(illustration), pictures, seed);
       const productId = await saveDraft(listing, images);

@@ -15,7 +15,8 @@ export interface PublicPage {
 const BASE_CSS = `
 :root { --text: #1c1917; --muted: #68625d; --line: #e8e4e0; --red: #d92d20; --green: #0b7a53; --amber: #b45309 }
 * { box-sizing: border-box; margin: 0; padding: 0 }
-body { background: #f6f4f2; color: var(--text); font: 15px/1.4 system-ui, sans-serif; overflow-wrap: anywhere }
+body { background: #f6f4f2; color: var(--text); overflow-wrap: anywhere;
+  font: 15px/1.4 -apple-system, Roboto, Helvetica, Arial, sans-serif }
 main { display: grid; gap: 10px; max-width: 480px; margin: auto; padding: 12px }
 h1 { font-size: 22px }
 h2 { font-size: 16px }

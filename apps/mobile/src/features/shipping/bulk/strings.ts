@@ -9,7 +9,7 @@ export const bulkStrings = defineStrings({
     exportOrders: 'Export orders to ship',
     importTitle: '2. Bring back the tracking numbers',
     importHint:
-      'An xlsx or CSV file with order and tracking numbers. You check it before anything ships.',
+      'Choose an xlsx or CSV file with order and tracking numbers. You check it before anything ships.',
     chooseFile: 'Choose file',
     paste: 'Or paste the columns',
     pasteExample: 'Order number   Tracking number',
@@ -50,7 +50,7 @@ export const bulkStrings = defineStrings({
     exportHint: '每行的寄件人都是分销商。导出时会自动接单，此后收货地址不再变动。',
     exportOrders: '导出待发货订单',
     importTitle: '2. 导入快递单号',
-    importHint: '含订单号和快递单号的 xlsx 或 CSV 文件，核对后才会发货。',
+    importHint: '选择含订单号和快递单号的 xlsx 或 CSV 文件，核对后才会发货。',
     chooseFile: '选择文件',
     paste: '或直接粘贴这几列',
     pasteExample: '订单号　快递单号',
