@@ -1,4 +1,6 @@
 // Does a reseller's and a merchant's day in the app, and saves the manual's pictures of it.
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { merchantsDay } from './merchants-day';
 import { resellersDay } from './resellers-day';
@@ -17,6 +19,8 @@ const STRIPS = {
   settling: ['returns', 'return', 'refunded', 'statement'],
 };
 
+const folder = fileURLToPath(new URL('../../docs/images', import.meta.url));
+await mkdir(folder, { recursive: true });
 const studio = await openStudio();
 
 function pictureOf(screen: string): Buffer {
@@ -32,8 +36,7 @@ try {
     await studio.closePhones();
   }
   for (const [name, screens] of Object.entries(STRIPS)) {
-    const path = fileURLToPath(new URL(`../../docs/images/${name}.webp`, import.meta.url));
-    await writeStrip(screens.map(pictureOf), path);
+    await writeStrip(screens.map(pictureOf), join(folder, `${name}.webp`));
   }
 } finally {
   await studio.close();

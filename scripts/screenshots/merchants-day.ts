@@ -22,6 +22,10 @@ async function chooserOf(page: Page, button: string): Promise<FileChooser> {
   return chooser;
 }
 
+function toastGone(page: Page, hasText: string): Promise<void> {
+  return page.getByRole('status').filter({ hasText }).waitFor({ state: 'hidden' });
+}
+
 async function listProduct({ merchant, open, photograph }: Studio): Promise<void> {
   const photos = await drawPictures((await loadIllustrations())('running-shirt'), 5, 1);
   const page = await open(merchant);
@@ -47,6 +51,8 @@ async function listProduct({ merchant, open, photograph }: Studio): Promise<void
   await field(page, 'Price, Fill all').fill('22.5');
   await field(page, 'Stock, Fill all').fill('300');
   await field(page, 'Price, 黑色 / L').fill('24');
+  await page.getByText('Prices and stock').click();
+  await page.mouse.wheel(0, 250);
   await photograph(page, 'variants');
 
   await tap(page, 'Publish');
@@ -179,6 +185,7 @@ async function takeReturn({ merchant, reseller, open, photograph }: Studio): Pro
   await field(buyer, 'Tracking number').fill('SF1423456789012');
   await tap(buyer, 'Save number');
   await see(page, 'SF1423456789012');
+  await toastGone(page, 'Approved');
   await photograph(page, 'return');
 
   await tap(page, 'Receive and refund');
@@ -187,6 +194,7 @@ async function takeReturn({ merchant, reseller, open, photograph }: Studio): Pro
     'Receive and refund',
   );
   await see(page, 'Refunded');
+  await toastGone(page, 'Refunded');
   await photograph(page, 'refunded');
 
   await tap(page, 'Back');

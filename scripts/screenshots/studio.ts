@@ -1,12 +1,9 @@
-import { chromium, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
+import { startPhones } from '../../bench/app/phones';
 import { signInDemoUser } from '../../dev/demo/demo-users';
 import { loadDemo } from '../../dev/demo/load-demo';
 import type { Actor } from '../../dev/server/actor';
 import { type ScratchServer, startScratchServer } from '../../dev/server/scratch-server';
-import buildHost from '../../test/browser/support/build-host';
-import { launchOptions } from '../../test/browser/support/chromium';
-import { preparePhone } from '../../test/browser/support/prepare-phone';
-import { serveHost } from '../../test/browser/support/serve-host';
 
 export const SCREEN = { width: 390, height: 800 };
 export const PIXELS_PER_POINT = 1.5;
@@ -29,10 +26,9 @@ export interface Studio {
 }
 
 export async function openStudio(): Promise<Studio> {
-  const browser = await chromium.launch(launchOptions());
   const server = await startScratchServer();
-  const [removeBuild] = await Promise.all([buildHost(), loadDemo(server)]);
-  const host = await serveHost(server.url);
+  const [phones] = await Promise.all([startPhones(server.url), loadDemo(server)]);
+  const pages: Page[] = [];
   const pictures = new Map<string, Buffer>();
 
   return {
@@ -40,27 +36,24 @@ export async function openStudio(): Promise<Studio> {
     reseller: await signInDemoUser(server, 'reseller'),
     merchant: await signInDemoUser(server, 'merchant'),
     pictures,
-    async open({ token }) {
-      const phone = await browser.newContext({
-        locale: 'en-US',
+    async open(actor) {
+      const page = await phones.open(actor, {
         viewport: SCREEN,
         deviceScaleFactor: PIXELS_PER_POINT,
         reducedMotion: 'reduce',
         permissions: ['clipboard-read', 'clipboard-write'],
       });
-      const page = await phone.newPage();
-      await preparePhone(page, token);
-      await page.goto(host.url);
+      pages.push(page);
       return page;
     },
     async photograph(page, name) {
       await page.evaluate(IMAGES_LOADED);
       pictures.set(name, await stillPicture(page));
     },
-    closePhones: () => Promise.all(browser.contexts().map((phone) => phone.close())),
+    closePhones: () => Promise.all(pages.splice(0).map((page) => page.context().close())),
     async close() {
-      await browser.close();
-      await Promise.all([host.close(), server.close(), removeBuild()]);
+      await phones.close();
+      await server.close();
     },
   };
 }
