@@ -95,6 +95,8 @@ async function goLive({ server, merchant, reseller, open, photograph }: Studio):
   await viewer.waitForFunction('document.querySelector("video")?.readyState > 2');
   await photograph(viewer, 'live-room');
   await viewer.close();
+  await see(page, '3 likes');
+  await toastGone(page, 'Copied');
   await photograph(page, 'on-air');
 
   await tap(page, 'End');
