@@ -38,7 +38,7 @@ interface Shape {
 function asRecords(fields: string[], rows: object[]): string {
   const columns = fields.map((field) => field.replace(/[A-Z]/g, '_$&').toLowerCase());
   const records = rows.map((row) =>
-    Object.fromEntries(fields.map((field, at) => [columns[at], Reflect.get(row, field)])),
+    Object.fromEntries(fields.map((field, at) => [columns[at] ?? field, Reflect.get(row, field)])),
   );
   return JSON.stringify(records);
 }

@@ -41,7 +41,8 @@ function ofShop(merchantId: string, now: Date): Searches {
     ['groups', sql`group_buys where ${its} and state = 'open'`],
     [
       'refunds',
-      sql`refunds join orders on orders.id = order_id where ${its} and confirmed_at is null`,
+      sql`refunds join orders on orders.id = order_id
+        where ${its} and paid_at is not null and refund_total > 0 and confirmed_at is null`,
     ],
   ];
 }
