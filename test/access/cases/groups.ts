@@ -19,7 +19,10 @@ export const cases: AccessCases = {
   listGroupOffers: async (world) => ({ caller: await world.newReseller(), input: {} }),
   listGroups: async (world) => ({ caller: await world.newReseller(), input: { scope: 'mine' } }),
   startGroupBuy: async (world) => quotedPlace(world, { skuId: (await groupSale(world)).skuId }),
-  getGroup: placeInOpenGroup,
+  async getGroup(world) {
+    const { reseller, groupId } = await openGroup(world);
+    return { caller: reseller, input: { groupId }, openIds: ['groupId'] };
+  },
   quoteGroupPlace: placeInOpenGroup,
   joinGroupBuy: placeInOpenGroup,
 };
