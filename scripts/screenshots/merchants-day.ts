@@ -7,7 +7,7 @@ import { StandInEncoder } from '../../dev/live/stand-in-encoder';
 import { buyMany, fillExport } from '../../test/actors/shipping';
 import { field, openTab, tap } from '../../test/browser/support/steps';
 import { madeUpCustomers } from './customers';
-import { see, type Studio } from './studio';
+import { see, type Studio, toastGone } from './studio';
 
 export const merchantsDay = [listProduct, goLive, shipFiveHundred, takeReturn];
 
@@ -20,10 +20,6 @@ const CHAT = {
 async function chooserOf(page: Page, button: string): Promise<FileChooser> {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, button)]);
   return chooser;
-}
-
-function toastGone(page: Page, hasText: string): Promise<void> {
-  return page.getByRole('status').filter({ hasText }).waitFor({ state: 'hidden' });
 }
 
 async function listProduct({ merchant, open, photograph }: Studio): Promise<void> {

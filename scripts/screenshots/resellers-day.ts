@@ -3,7 +3,7 @@ import { canForward } from '@huoyuan/domain/selection';
 import { select, selectionOf } from '../../test/actors/selection';
 import { field, openTab, tap } from '../../test/browser/support/steps';
 import { madeUpCustomers } from './customers';
-import { see, type Studio } from './studio';
+import { see, type Studio, toastGone } from './studio';
 
 export const resellersDay = [browse, answerWhereIsMyParcel, forwardForty, orderForSixty];
 
@@ -102,6 +102,8 @@ async function forwardForty(studio: Studio): Promise<void> {
   await customer.getByRole('heading').first().waitFor();
   await photograph(customer, 'storefront-page');
   await customer.close();
+  await page.getByRole('img', { name: 'QR code of your storefront' }).waitFor();
+  await toastGone(page, 'Handed over');
   await photograph(page, 'storefront');
 }
 

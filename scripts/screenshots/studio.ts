@@ -63,6 +63,10 @@ export function see(page: Page, text: string | RegExp): Promise<void> {
   return page.getByText(text).filter({ visible: true }).first().waitFor();
 }
 
+export function toastGone(page: Page, hasText: string): Promise<void> {
+  return page.getByRole('status').filter({ hasText }).waitFor({ state: 'hidden' });
+}
+
 /** Lists lay themselves out over several frames. Video never rests, so the tries are counted. */
 async function stillPicture(page: Page): Promise<Buffer> {
   const take = (): Promise<Buffer> => page.screenshot({ animations: 'disabled' });
