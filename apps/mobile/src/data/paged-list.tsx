@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { commonStrings } from '../i18n/common-strings';
 import { useStrings } from '../i18n/strings';
 import { Banner } from '../ui/banner';
 import { ErrorState } from '../ui/empty-state';
@@ -27,6 +28,7 @@ export function PagedList<Item>({
   ...flashList
 }: PagedListProps<Item>): ReactNode {
   const t = useStrings(dataStrings);
+  const common = useStrings(commonStrings);
   const online = useOnline();
   const textOf = useProblemText();
   const pull = usePull(list.refresh);
@@ -41,7 +43,7 @@ export function PagedList<Item>({
     <View style={styles.fill}>
       {/* Offline, the screen's own banner already says why the list may be behind. */}
       {error && list.items && online ? (
-        <Banner flush message={error} action={{ label: t.retry, onPress: list.retry }} />
+        <Banner flush message={error} action={{ label: common.retry, onPress: list.retry }} />
       ) : null}
       <CardList
         data={list.items}

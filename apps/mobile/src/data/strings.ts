@@ -2,7 +2,6 @@ import { defineStrings } from '../i18n/strings';
 
 export const dataStrings = defineStrings({
   en: {
-    retry: 'Retry',
     loadingMore: 'Loading more',
     offline: 'You are offline. Try again when you are connected.',
     rateLimited: (wait: string) => `Too many tries. Try again in ${wait}.`,
@@ -21,7 +20,6 @@ export const dataStrings = defineStrings({
     },
   },
   zh: {
-    retry: '重试',
     loadingMore: '正在加载更多',
     offline: '当前无网络，请联网后重试。',
     rateLimited: (wait) => `操作太频繁，请${wait}后重试。`,

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
+import { commonStrings } from '../i18n/common-strings';
 import { useStrings } from '../i18n/strings';
 import { Button } from './button';
 import { Row } from './layout';
-import { kitStrings } from './strings';
 import { Text } from './text';
 import { colors, radius, space } from './theme';
 
@@ -26,7 +26,7 @@ export function ConfirmDialog({
   cancelLabel,
   onAnswer,
 }: ConfirmDialogProps): ReactNode {
-  const t = useStrings(kitStrings);
+  const common = useStrings(commonStrings);
   const decline = (): void => onAnswer(false);
   return (
     <Modal
@@ -44,7 +44,7 @@ export function ConfirmDialog({
           </Text>
           {message ? <Text color="muted">{message}</Text> : null}
           <Row wrap style={styles.answers}>
-            <Button grow variant="neutral" label={cancelLabel ?? t.cancel} onPress={decline} />
+            <Button grow variant="neutral" label={cancelLabel ?? common.cancel} onPress={decline} />
             <Button grow label={confirmLabel} onPress={() => onAnswer(true)} />
           </Row>
         </View>

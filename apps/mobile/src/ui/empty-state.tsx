@@ -1,10 +1,10 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { commonStrings } from '../i18n/common-strings';
 import { useStrings } from '../i18n/strings';
 import { Button } from './button';
 import { type Glyph, Icon } from './icon';
-import { kitStrings } from './strings';
 import { Text } from './text';
 import { colors, radius, space } from './theme';
 import type { Press } from './touchable';
@@ -38,10 +38,14 @@ export function EmptyState({ icon, title, hint, action }: EmptyStateProps): Reac
 
 /** In place of content that could not be loaded. */
 export function ErrorState({ message, onRetry }: { message: string; onRetry: Press }): ReactNode {
-  const t = useStrings(kitStrings);
+  const common = useStrings(commonStrings);
   return (
     <View role="alert" style={styles.error}>
-      <EmptyState icon={CloudAlert} title={message} action={{ label: t.retry, onPress: onRetry }} />
+      <EmptyState
+        icon={CloudAlert}
+        title={message}
+        action={{ label: common.retry, onPress: onRetry }}
+      />
     </View>
   );
 }

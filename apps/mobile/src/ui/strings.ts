@@ -4,9 +4,7 @@ export const kitStrings = defineStrings({
   en: {
     back: 'Back',
     close: 'Close',
-    cancel: 'Cancel',
     clear: 'Clear',
-    retry: 'Retry',
     undo: 'Undo',
     loading: 'Loading',
     priceFrom: { before: 'from ', after: '' },
@@ -26,9 +24,7 @@ export const kitStrings = defineStrings({
   zh: {
     back: '返回',
     close: '关闭',
-    cancel: '取消',
     clear: '清除',
-    retry: '重试',
     undo: '撤销',
     loading: '加载中',
     priceFrom: { before: '', after: ' 起' },

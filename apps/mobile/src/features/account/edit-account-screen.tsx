@@ -5,6 +5,7 @@ import { formatPercent, formatYuan } from '@huoyuan/domain/money';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useAction } from '../../data/use-action';
+import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { useLeaveGuard } from '../../navigation/use-navigation';
 import { Button } from '../../ui/button';
@@ -20,6 +21,7 @@ const SAMPLE_COST = 10_000;
 
 export function EditAccountScreen({ field }: AccountRoutes['EditAccount']): ReactNode {
   const t = useStrings(accountStrings);
+  const common = useStrings(commonStrings);
   const account = useAccount();
   const { control, formState, handleSubmit, watch } = useForm({
     resolver: zodResolver(endpoints.updateAccount.input),
@@ -39,7 +41,10 @@ export function EditAccountScreen({ field }: AccountRoutes['EditAccount']): Reac
   const samplePrice = resalePrice(SAMPLE_COST, percentMarkup(watch('defaultMarkupBp') || 0));
 
   return (
-    <Screen title={t[field]} footer={<Button label={t.save} busy={save.busy} onPress={submit} />}>
+    <Screen
+      title={t[field]}
+      footer={<Button label={common.save} busy={save.busy} onPress={submit} />}
+    >
       <Card>
         {field === 'displayName' && <FormField {...shared} hint={t.displayNameHint} />}
         {field === 'senderName' && <FormField {...shared} hint={t.senderHint} />}

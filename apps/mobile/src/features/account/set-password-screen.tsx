@@ -3,6 +3,7 @@ import { endpoints } from '@huoyuan/contract/endpoints';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useAction } from '../../data/use-action';
+import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { useLeaveGuard } from '../../navigation/use-navigation';
 import { Button } from '../../ui/button';
@@ -26,6 +27,7 @@ const forms = {
 
 export function SetPasswordScreen(): ReactNode {
   const t = useStrings(accountStrings);
+  const common = useStrings(commonStrings);
   const { code, codeInvalid, sentTo, refusals } = useStrings(signInStrings);
   const { login, hasPassword } = useAccount();
   const passwordLook = usePasswordLook();
@@ -52,7 +54,10 @@ export function SetPasswordScreen(): ReactNode {
   }
 
   return (
-    <Screen title={t.password} footer={<Button label={t.save} busy={save.busy} onPress={submit} />}>
+    <Screen
+      title={t.password}
+      footer={<Button label={common.save} busy={save.busy} onPress={submit} />}
+    >
       <Card>
         {proof === 'password' && (
           <FormField

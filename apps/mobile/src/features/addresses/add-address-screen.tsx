@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useAction } from '../../data/use-action';
+import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { useLeaveGuard, useNavigation } from '../../navigation/use-navigation';
 import { Button } from '../../ui/button';
@@ -13,6 +14,7 @@ import { useAddressForm } from './use-address-form';
 
 export function AddAddressScreen(): ReactNode {
   const t = useStrings(addressStrings);
+  const common = useStrings(commonStrings);
   const toast = useToast();
   const { finish } = useNavigation();
   const form = useAddressForm();
@@ -34,7 +36,7 @@ export function AddAddressScreen(): ReactNode {
       scroll={false}
       footer={
         <Button
-          label={several ? t.saveMany(addresses.length) : t.save}
+          label={several ? t.saveMany(addresses.length) : common.save}
           disabled={form.unfinished.length > 0}
           busy={save.busy}
           onPress={() => save.run({ addresses, isOwn: isOwn && !several })}

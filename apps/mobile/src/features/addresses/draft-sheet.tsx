@@ -1,5 +1,6 @@
 import { type AddressDraft, faultsOf } from '@huoyuan/contract/address-draft';
 import { type ReactNode, useState } from 'react';
+import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { Button } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
@@ -20,6 +21,7 @@ interface DraftSheetProps {
 /** All fields of one recognised person, under the text that they were read from. */
 export function DraftSheet({ draft, origin, onClose, onRemove }: DraftSheetProps): ReactNode {
   const t = useStrings(addressStrings);
+  const common = useStrings(commonStrings);
   const [edited, setEdited] = useState(draft);
   return (
     <Sheet
@@ -27,8 +29,8 @@ export function DraftSheet({ draft, origin, onClose, onRemove }: DraftSheetProps
       onClose={() => onClose(edited)}
       footer={
         <Row>
-          <Button label={t.remove} variant="neutral" onPress={onRemove} />
-          <Button label={t.done} grow onPress={() => onClose(edited)} />
+          <Button label={common.remove} variant="neutral" onPress={onRemove} />
+          <Button label={common.done} grow onPress={() => onClose(edited)} />
         </Row>
       }
     >

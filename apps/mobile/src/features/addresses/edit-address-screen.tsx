@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { Loaded } from '../../data/loaded';
 import { useAction } from '../../data/use-action';
 import { useResource } from '../../data/use-resource';
+import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { useLeaveGuard, useNavigation } from '../../navigation/use-navigation';
 import { Button } from '../../ui/button';
@@ -28,6 +29,7 @@ export function EditAddressScreen({ addressId }: AddressesRoutes['EditAddress'])
 
 function Editor({ saved }: { saved: Address }): ReactNode {
   const t = useStrings(addressStrings);
+  const common = useStrings(commonStrings);
   const { finish } = useNavigation();
   const form = useAddressForm(saved);
   const [isOwn, setOwn] = useState(saved.isOwn);
@@ -44,7 +46,7 @@ function Editor({ saved }: { saved: Address }): ReactNode {
       title={t.editAddress}
       footer={
         <Button
-          label={t.save}
+          label={common.save}
           disabled={!form.address}
           busy={update.busy}
           onPress={() => update.run({ addressId: saved.id, address: form.shown.fields, isOwn })}

@@ -54,8 +54,6 @@ export const addressStrings = defineStrings({
     noName: 'No name',
     recipient: 'Recipient',
     pastedText: 'As pasted',
-    done: 'Done',
-    remove: 'Remove',
 
     addressBook: 'Address Book',
     search: 'Search name, phone or address',
@@ -71,7 +69,6 @@ export const addressStrings = defineStrings({
     ownHint: 'Orders to it are left out of your earnings',
     ownBadge: 'Mine',
     remoteBadge: 'Remote',
-    save: 'Save',
     saveMany: (count: number) => `Save ${count}`,
     saved: (count: number) => `Saved ${plural(count, 'address', 'addresses')}`,
     found: (count: number) => `${plural(count, 'recipient')} found`,
@@ -134,8 +131,6 @@ export const addressStrings = defineStrings({
     noName: '缺少姓名',
     recipient: '收件人',
     pastedText: '原文',
-    done: '完成',
-    remove: '删除',
 
     addressBook: '地址簿',
     search: '搜索姓名、手机号或地址',
@@ -151,7 +146,6 @@ export const addressStrings = defineStrings({
     ownHint: '寄到这里的订单不计收益',
     ownBadge: '自用',
     remoteBadge: '偏远',
-    save: '保存',
     saveMany: (count) => `保存 ${count} 个`,
     saved: (count) => `已保存 ${count} 个地址`,
     found: (count) => `识别到 ${count} 位收件人`,

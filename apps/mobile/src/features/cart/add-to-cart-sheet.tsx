@@ -6,6 +6,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactNode, useState } from 'react';
 import { useStore } from '../../data/store';
 import { useTask } from '../../data/use-action';
+import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { useIsFocused } from '../../navigation/focus';
 import { useNavigation } from '../../navigation/use-navigation';
@@ -30,6 +31,7 @@ interface AddToCartSheetProps {
 /** Render it only while it is open. It steps aside for the recipient picker, and keeps her choices. */
 export function AddToCartSheet({ product, onClose }: AddToCartSheetProps): ReactNode {
   const t = useStrings(cartStrings);
+  const common = useStrings(commonStrings);
   const toast = useToast();
   const focused = useIsFocused();
   const { navigate } = useNavigation();
@@ -77,14 +79,16 @@ export function AddToCartSheet({ product, onClose }: AddToCartSheetProps): React
       <Column gap="none">
         <Divider />
         <ListRow
-          title={recipients.length > 1 ? t.quantityEach : t.quantity}
-          control={<Stepper label={t.quantity} value={qty} max={MAX_QUANTITY} onChange={setQty} />}
+          title={recipients.length > 1 ? t.quantityEach : common.quantity}
+          control={
+            <Stepper label={common.quantity} value={qty} max={MAX_QUANTITY} onChange={setQty} />
+          }
         />
         <Divider />
         <ListRow
           icon={UserPlus}
           title={t.recipients}
-          subtitle={t.names(recipients.map(({ name }) => name)) || t.recipientsLater}
+          subtitle={common.list(recipients.map(({ name }) => name)) || t.recipientsLater}
           onPress={() => pickRecipients({ multiple: true, onPick: setRecipients })}
         />
       </Column>

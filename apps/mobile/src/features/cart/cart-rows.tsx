@@ -10,6 +10,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePorts } from '../../data/ports';
 import { useStore } from '../../data/store';
+import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { useNavigation } from '../../navigation/use-navigation';
 import { Button } from '../../ui/button';
@@ -68,6 +69,7 @@ interface GoodsRowProps {
 
 function GoodsRow({ goods: { sku, wanted, fault }, isFirst, onOpen }: GoodsRowProps): ReactNode {
   const t = useStrings(cartStrings);
+  const common = useStrings(commonStrings);
   const { backend } = usePorts();
   const { navigate } = useNavigation();
   const cart = useStore(CartStore);
@@ -104,7 +106,7 @@ function GoodsRow({ goods: { sku, wanted, fault }, isFirst, onOpen }: GoodsRowPr
           <Button
             small
             variant="soft"
-            label={t.remove}
+            label={common.remove}
             accessibilityLabel={t.removeGoods(nameOf(sku))}
             onPress={() => remove(cart.lines.filter((line) => line.skuId === sku.id))}
           />
@@ -118,6 +120,7 @@ function GoodsRow({ goods: { sku, wanted, fault }, isFirst, onOpen }: GoodsRowPr
 
 function LineRow({ line, onOpen }: { line: LineEntry; onOpen: () => void }): ReactNode {
   const t = useStrings(cartStrings);
+  const common = useStrings(commonStrings);
   const { setQuantity, chooseRecipients } = useCartActions();
   const { address, remoteFee, note } = line;
 
@@ -151,7 +154,7 @@ function LineRow({ line, onOpen }: { line: LineEntry; onOpen: () => void }): Rea
           )}
           {note !== '' && (
             <Text variant="caption" numberOfLines={2}>
-              {t.noteOf(note)}
+              {common.note(note)}
             </Text>
           )}
         </Touchable>

@@ -4,8 +4,8 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useProblemText } from '../../data/problem-text';
 import { useStore } from '../../data/store';
-import { dataStrings } from '../../data/strings';
 import { useOnline } from '../../data/use-online';
+import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { useIsFocused } from '../../navigation/focus';
 import { useNavigation } from '../../navigation/use-navigation';
@@ -23,7 +23,7 @@ import { cartStrings } from './strings';
 
 export const CartScreen = observer(function CartScreen(): ReactNode {
   const t = useStrings(cartStrings);
-  const { retry } = useStrings(dataStrings);
+  const common = useStrings(commonStrings);
   const { navigate } = useNavigation();
   const { isLoaded, count, toFix, problem, refresh } = useStore(CartStore);
   const focused = useIsFocused();
@@ -59,7 +59,7 @@ export const CartScreen = observer(function CartScreen(): ReactNode {
     >
       <UnpaidBanner />
       {isLoaded && error && online ? (
-        <Banner flush message={error} action={{ label: retry, onPress: refresh }} />
+        <Banner flush message={error} action={{ label: common.retry, onPress: refresh }} />
       ) : null}
       {toFix.length > 0 && (
         <Banner

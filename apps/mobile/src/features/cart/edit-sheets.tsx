@@ -10,6 +10,7 @@ import { Loaded } from '../../data/loaded';
 import { useStore } from '../../data/store';
 import { useTask } from '../../data/use-action';
 import { useResource } from '../../data/use-resource';
+import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { useIsFocused } from '../../navigation/focus';
 import { useNavigation } from '../../navigation/use-navigation';
@@ -143,7 +144,7 @@ function EditSheet({
   onDismiss = onClose,
   children,
 }: EditSheetProps): ReactNode {
-  const t = useStrings(cartStrings);
+  const common = useStrings(commonStrings);
   const focused = useIsFocused();
   const actions = useCartActions();
 
@@ -161,10 +162,10 @@ function EditSheet({
         <>
           {change.error && <Banner tone="red" message={change.error} />}
           <Row>
-            <Button grow variant="soft" label={t.remove} onPress={remove} />
+            <Button grow variant="soft" label={common.remove} onPress={remove} />
             <Button
               grow
-              label={t.save}
+              label={common.save}
               disabled={!onSave}
               busy={change.busy}
               onPress={() => onSave?.()}

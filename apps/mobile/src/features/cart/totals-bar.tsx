@@ -1,6 +1,7 @@
 import { formatYuan } from '@huoyuan/domain/money';
 import type { Totals } from '@huoyuan/domain/order-plan';
 import type { ReactNode } from 'react';
+import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { Column, Row } from '../../ui/layout';
 import { Earn, Price } from '../../ui/price';
@@ -17,6 +18,7 @@ interface TotalsBarProps {
 /** What she pays and what she earns, beside the button that goes on. */
 export function TotalsBar({ totals, orderCount, children }: TotalsBarProps): ReactNode {
   const t = useStrings(cartStrings);
+  const common = useStrings(commonStrings);
   const { total, margin, shippingFee } = totals;
   const shipping = shippingFee > 0 ? t.shipping(formatYuan(shippingFee)) : t.freeShipping;
   return (
@@ -28,7 +30,7 @@ export function TotalsBar({ totals, orderCount, children }: TotalsBarProps): Rea
         </Row>
         {orderCount > 0 && (
           <Text variant="caption" color="muted">
-            {t.orders(orderCount)} · {shipping}
+            {common.orders(orderCount)} · {shipping}
           </Text>
         )}
       </Column>

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePorts } from '../../data/ports';
 import { useProvided } from '../../data/use-provided';
+import { commonStrings } from '../../i18n/common-strings';
 import { useLanguage } from '../../i18n/language';
 import { useStrings } from '../../i18n/strings';
 import { useNavigation } from '../../navigation/use-navigation';
@@ -66,6 +67,7 @@ const TileFace = observer(function TileFace({
   roomy: boolean;
 }): ReactNode {
   const t = useStrings(catalogueStrings);
+  const common = useStrings(commonStrings);
   const { backend } = usePorts();
   const markup = useMarkup(product.id);
   return (
@@ -90,7 +92,7 @@ const TileFace = observer(function TileFace({
       </Column>
       <View style={styles.corner}>
         {product.soldOut ? (
-          <Badge tone="dark" label={t.soldOut} />
+          <Badge tone="dark" label={common.soldOut} />
         ) : (
           <DiscountBadge product={product} />
         )}

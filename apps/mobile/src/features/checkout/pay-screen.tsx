@@ -6,6 +6,7 @@ import { Loaded } from '../../data/loaded';
 import { useStore } from '../../data/store';
 import { useAction } from '../../data/use-action';
 import { useOnline } from '../../data/use-online';
+import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { useNavigation } from '../../navigation/use-navigation';
 import { Banner } from '../../ui/banner';
@@ -93,6 +94,7 @@ interface NextStepsProps {
 /** Where she goes from a checkout that is paid or cancelled. A group place has no orders yet. */
 const NextSteps = observer(function NextSteps({ checkout, hasNext }: NextStepsProps): ReactNode {
   const t = useStrings(payStrings);
+  const common = useStrings(commonStrings);
   const { refusals } = useStrings(cartStrings);
   const { navigate, replace, finish } = useNavigation();
   const cart = useStore(CartStore);
@@ -105,7 +107,7 @@ const NextSteps = observer(function NextSteps({ checkout, hasNext }: NextStepsPr
   const ordersLeft = hasNext ? (cart.view?.orderCount ?? 0) : 0;
 
   if (orderIds.length === 0 || actions.putBack === 'alreadyPutBack') {
-    return <Button label={t.done} onPress={finish} />;
+    return <Button label={common.done} onPress={finish} />;
   }
   if (stage === 'cancelled') {
     return (
@@ -117,7 +119,7 @@ const NextSteps = observer(function NextSteps({ checkout, hasNext }: NextStepsPr
   }
   return (
     <Row>
-      <Button grow variant="soft" label={t.done} onPress={finish} />
+      <Button grow variant="soft" label={common.done} onPress={finish} />
       <Button grow label={t.viewOrders} onPress={() => navigate('Orders')} />
     </Row>
   );

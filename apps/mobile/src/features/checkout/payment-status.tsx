@@ -9,6 +9,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { commonStrings } from '../../i18n/common-strings';
 import { formatCountdown } from '../../i18n/format';
 import { useStrings } from '../../i18n/strings';
 import { Badge } from '../../ui/badge';
@@ -20,7 +21,6 @@ import { Price } from '../../ui/price';
 import { Text } from '../../ui/text';
 import { colors, radius, space, type Tone, tones } from '../../ui/theme';
 import { useTimeLeft } from '../../ui/use-time-left';
-import { cartStrings } from '../cart/strings';
 import { checkoutStrings, payStrings } from './strings';
 import type { Standing } from './use-payment';
 
@@ -43,7 +43,7 @@ interface PaymentStatusProps {
 export function PaymentStatus({ checkout, standing }: PaymentStatusProps): ReactNode {
   const t = useStrings(payStrings);
   const { groupPlace } = useStrings(checkoutStrings);
-  const { orders } = useStrings(cartStrings);
+  const common = useStrings(commonStrings);
   const { orderIds, refunded, refundPending, providerRef, stage } = checkout;
   const { icon, tone } = looks[standing];
 
@@ -63,7 +63,7 @@ export function PaymentStatus({ checkout, standing }: PaymentStatusProps): React
             color={stage === 'payable' ? 'red' : 'text'}
           />
           <Text variant="caption" color="muted">
-            {orderIds.length > 0 ? orders(orderIds.length) : groupPlace}
+            {orderIds.length > 0 ? common.orders(orderIds.length) : groupPlace}
           </Text>
         </Column>
         {stage === 'payable' && <TimeLeft checkout={checkout} />}

@@ -3,6 +3,7 @@ import { formatYuan } from '@huoyuan/domain/money';
 import { formatAddress } from '@huoyuan/domain/postal-address';
 import type { ReactNode } from 'react';
 import { usePorts } from '../../data/ports';
+import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { Card } from '../../ui/card';
 import { Column, Divider, Row } from '../../ui/layout';
@@ -50,9 +51,9 @@ export function QuotedOrder({ order }: { order: Order }): ReactNode {
 
 function QuotedLine({ line: { sku, qty, note } }: { line: Order['lines'][number] }): ReactNode {
   const t = useStrings(checkoutStrings);
-  const { noteOf } = useStrings(cartStrings);
+  const common = useStrings(commonStrings);
   const { backend } = usePorts();
-  const details = [sku.variant, !sku.returnsAllowed && t.noReturns, note && noteOf(note)];
+  const details = [sku.variant, !sku.returnsAllowed && t.noReturns, note && common.note(note)];
 
   return (
     <Row>

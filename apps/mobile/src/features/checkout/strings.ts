@@ -114,7 +114,6 @@ export const payStrings = defineStrings({
     putBack: 'Put back in cart',
     next: (count: number) => `Check out the other ${plural(count, 'order')}`,
     viewOrders: 'View orders',
-    done: 'Done',
     cannotOpen: 'The payment page could not be opened. Try again.',
     payRefusals: {
       notPayable: 'This checkout is paid, cancelled or out of time.',
@@ -154,7 +153,6 @@ export const payStrings = defineStrings({
     putBack: '放回购物车',
     next: (count) => `继续结算其余 ${count} 个订单`,
     viewOrders: '查看订单',
-    done: '完成',
     cannotOpen: '无法打开支付页面，请重试。',
     payRefusals: {
       notPayable: '这笔结算已付款、已取消或已超时。',

@@ -4,6 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { memo, type ReactNode, useState } from 'react';
 import { Loaded } from '../../data/loaded';
 import { useResource } from '../../data/use-resource';
+import { commonStrings } from '../../i18n/common-strings';
 import { formatTime } from '../../i18n/format';
 import { useStrings } from '../../i18n/strings';
 import { useNavigation } from '../../navigation/use-navigation';
@@ -12,7 +13,6 @@ import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Price } from '../../ui/price';
 import { Sheet } from '../../ui/sheet';
-import { cartStrings } from '../cart/strings';
 import { checkoutStrings } from './strings';
 
 const upkeep = { refreshOn: ['checkoutChanged', 'ordersChanged'] } as const;
@@ -46,7 +46,7 @@ export const UnpaidBanner = memo(function UnpaidBanner(): ReactNode {
 /** Her unpaid checkouts, each leading to Pay. It is the answer to a `tooManyUnpaid` refusal. */
 export function UnpaidSheet({ onClose }: { onClose: () => void }): ReactNode {
   const t = useStrings(checkoutStrings);
-  const { orders } = useStrings(cartStrings);
+  const common = useStrings(commonStrings);
   const { navigate } = useNavigation();
   const resource = useResource('listUnpaidCheckouts', {}, upkeep);
 
@@ -55,7 +55,7 @@ export function UnpaidSheet({ onClose }: { onClose: () => void }): ReactNode {
       key={checkout.id}
       title={
         checkout.orderCount > 0
-          ? `${orders(checkout.orderCount)} · ${t.recipients(checkout.recipientNames)}`
+          ? `${common.orders(checkout.orderCount)} · ${t.recipients(checkout.recipientNames)}`
           : t.groupPlace
       }
       subtitle={t.payBy(formatTime(checkout.expiresAt))}

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { usePorts } from '../../data/ports';
+import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { useNavigation } from '../../navigation/use-navigation';
 import { Badge } from '../../ui/badge';
@@ -22,6 +23,7 @@ import { usePublishing } from './use-publishing';
 
 export function ProductRow({ product }: { product: MerchantProductRow }): ReactNode {
   const t = useStrings(listingStrings);
+  const common = useStrings(commonStrings);
   const { backend } = usePorts();
   const { navigate } = useNavigation();
   const publishing = usePublishing();
@@ -47,7 +49,7 @@ export function ProductRow({ product }: { product: MerchantProductRow }): ReactN
         <Row grow wrap gap="xs">
           <StandingBadges product={product} />
           {soldOutSkus > 0 && (
-            <Badge tone="amber" label={stock === 0 ? t.allSoldOut : t.soldOut(soldOutSkus)} />
+            <Badge tone="amber" label={stock === 0 ? common.soldOut : t.soldOut(soldOutSkus)} />
           )}
         </Row>
         {product.status === 'draft' && <DeleteDraftButton product={product} />}

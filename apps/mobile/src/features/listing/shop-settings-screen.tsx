@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { useAction } from '../../data/use-action';
 import { useResource } from '../../data/use-resource';
+import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { useLeaveGuard, useNavigation } from '../../navigation/use-navigation';
 import { Button } from '../../ui/button';
@@ -39,6 +40,7 @@ export function ShopSettingsScreen(): ReactNode {
 /** Either setting can wait until it is needed, and neither can be emptied once it is set. */
 function ShopSettings({ shop }: { shop: Shop }): ReactNode {
   const t = useStrings(listingStrings);
+  const common = useStrings(commonStrings);
   const toast = useToast();
   const { finish } = useNavigation();
   const addressForm = useAddressForm(shop.returnAddress);
@@ -49,7 +51,7 @@ function ShopSettings({ shop }: { shop: Shop }): ReactNode {
   const update = useAction('updateShop', {
     subject: 'shop',
     onDone() {
-      toast(t.saved);
+      toast(common.saved);
       finish();
     },
   });
@@ -66,7 +68,9 @@ function ShopSettings({ shop }: { shop: Shop }): ReactNode {
   return (
     <Screen
       title={t.shopSettings}
-      footer={<Button label={t.save} busy={update.busy} disabled={isHalfTyped} onPress={save} />}
+      footer={
+        <Button label={common.save} busy={update.busy} disabled={isHalfTyped} onPress={save} />
+      }
     >
       <Card rows>
         <ListRow icon={Store} title={shop.shopName} />

@@ -21,6 +21,7 @@ import { Bone, Skeleton } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
 import { radius } from '../../ui/theme';
 import { ImageButtons, TextButtons } from '../sharing/share-buttons';
+import { sharingStrings } from '../sharing/strings';
 import type { LogisticsRoutes } from './routes';
 import { logisticsStrings } from './strings';
 import { useCardImage } from './use-card-image';
@@ -35,6 +36,7 @@ const cardSkeleton = (
 
 export function ShareLogisticsScreen(params: LogisticsRoutes['ShareLogistics']): ReactNode {
   const t = useStrings(logisticsStrings);
+  const sharing = useStrings(sharingStrings);
   const language = useLanguage();
   const resource = useResource('getParcel', params, { refreshOn: ['ordersChanged'] });
   const [form = 'text', setForm] = usePersisted('logisticsForm', formSchema);
@@ -65,7 +67,7 @@ export function ShareLogisticsScreen(params: LogisticsRoutes['ShareLogistics']):
   return (
     <Screen title={t.shareLogistics} footer={data && buttons(data)}>
       <Segmented
-        label={t.form}
+        label={sharing.shareAs}
         options={formSchema.options.map((value) => ({ value, label: t.forms[value] }))}
         value={form}
         onChange={setForm}

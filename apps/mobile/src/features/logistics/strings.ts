@@ -3,7 +3,6 @@ import { defineStrings, plural } from '../../i18n/strings';
 export const logisticsStrings = defineStrings({
   en: {
     shareLogistics: 'Share Logistics',
-    form: 'Share as',
     forms: { text: 'Text', image: 'Image', link: 'Link' },
     confidential: 'Your customer sees you as the sender, and no shop or price.',
     linkHint:
@@ -16,7 +15,6 @@ export const logisticsStrings = defineStrings({
   },
   zh: {
     shareLogistics: '分享物流',
-    form: '分享形式',
     forms: { text: '文字', image: '图片', link: '链接' },
     confidential: '顾客看到的寄件人是你，不含店铺和价格。',
     linkHint: '页面始终显示最新物流，无需安装应用，不显示完整手机号和地址。',

@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePorts } from '../../data/ports';
+import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { Badge } from '../../ui/badge';
 import { Icon } from '../../ui/icon';
@@ -27,6 +28,7 @@ interface PhotoTileProps {
 
 export function PhotoTile({ upload, name, isCover, isChosen, ...on }: PhotoTileProps): ReactNode {
   const t = useStrings(mediaStrings);
+  const common = useStrings(commonStrings);
   const { backend } = usePorts();
   const { file, previewPath, key, problem, progress } = upload;
   return (
@@ -44,7 +46,7 @@ export function PhotoTile({ upload, name, isCover, isChosen, ...on }: PhotoTileP
         >
           <Icon icon={RotateCw} color="white" />
           <Text variant="caption" color="white" bold>
-            {t.retry}
+            {common.retry}
           </Text>
         </Touchable>
       )}

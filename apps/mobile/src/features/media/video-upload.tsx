@@ -2,6 +2,7 @@ import Video from 'lucide-react-native/icons/video';
 import X from 'lucide-react-native/icons/x';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
+import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { Badge } from '../../ui/badge';
 import { Banner } from '../../ui/banner';
@@ -21,6 +22,7 @@ export const VideoUpload = observer(function VideoUpload({
   uploads: UploadList;
 }): ReactNode {
   const t = useStrings(mediaStrings);
+  const common = useStrings(commonStrings);
   const toast = useToast();
   const textOf = useUploadProblemText();
   const { pick, refusals } = usePicker(uploads, 'video');
@@ -57,7 +59,7 @@ export const VideoUpload = observer(function VideoUpload({
         <Banner
           tone="red"
           message={t.failed(t.video.name, textOf(problem))}
-          action={{ label: t.retry, onPress: () => uploads.retry(id) }}
+          action={{ label: common.retry, onPress: () => uploads.retry(id) }}
         />
       )}
     </Column>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Loaded } from '../../data/loaded';
 import { useAction } from '../../data/use-action';
 import { useResource } from '../../data/use-resource';
+import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { useLeaveGuard, useNavigation } from '../../navigation/use-navigation';
 import { Banner } from '../../ui/banner';
@@ -30,6 +31,7 @@ export function CorrectAddressScreen({ orderId }: OrdersRoutes['CorrectAddress']
 
 function Correction({ order: { id: orderId, recipient } }: { order: Order }): ReactNode {
   const t = useStrings(ordersStrings);
+  const common = useStrings(commonStrings);
   const toast = useToast();
   const { finish } = useNavigation();
   const form = useAddressForm(recipient);
@@ -52,7 +54,7 @@ function Correction({ order: { id: orderId, recipient } }: { order: Order }): Re
     <Column>
       {correct.error ? <Banner tone="red" message={correct.error} /> : null}
       <Button
-        label={t.saveAddress}
+        label={common.save}
         disabled={!form.address || !form.dirty}
         busy={correct.busy}
         onPress={() => correct.run({ orderId, address: form.shown.fields })}

@@ -1,5 +1,5 @@
 import { defineStrings } from '../../i18n/strings';
-import { stateNames } from './state-names';
+import { stateNames } from './shared/strings';
 
 export const ordersStrings = defineStrings({
   en: {
@@ -56,7 +56,6 @@ export const ordersStrings = defineStrings({
     },
     correctAddress: 'Correct address',
     correctHint: 'This changes only this order. Your Address Book stays as it is.',
-    saveAddress: 'Save',
     addressCorrected: 'Address corrected',
     feeWouldChange: (fee: string) =>
       `Shipping there costs ${fee}, which differs from this order's fee. Cancel the order and place it again.`,
@@ -114,7 +113,6 @@ export const ordersStrings = defineStrings({
     },
     correctAddress: '修改地址',
     correctHint: '只修改这个订单，地址簿不会改变。',
-    saveAddress: '保存',
     addressCorrected: '地址已修改',
     feeWouldChange: (fee) => `寄往该地的运费为 ${fee}，与本单不同。请取消订单后重新下单。`,
   },

@@ -4,6 +4,7 @@ import type { ItemDraft } from '@huoyuan/contract/order-draft';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
+import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { Button } from '../../ui/button';
 import { Chip } from '../../ui/chip';
@@ -14,7 +15,7 @@ import { Stepper } from '../../ui/stepper';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { SourceText } from '../addresses/draft-sheet';
-import { addressStrings } from '../addresses/strings';
+import { cartStrings } from '../cart/strings';
 import { VariantPicker } from '../cart/variant-picker';
 import type { OrderRow } from './order-list-store';
 import { ProductSheet } from './product-sheet';
@@ -33,7 +34,8 @@ interface GoodsSheetProps {
 /** One order's products, variants, quantities and note, under the text that they were read from. */
 export function GoodsSheet({ row, origin, shelf, onClose }: GoodsSheetProps): ReactNode {
   const t = useStrings(pasteStrings);
-  const words = useStrings(addressStrings);
+  const cart = useStrings(cartStrings);
+  const common = useStrings(commonStrings);
   const [edited, setEdited] = useState(row);
   const { items, note } = edited;
   const lastProduct = shelf.product(items.at(-1)?.productId);
@@ -50,7 +52,7 @@ export function GoodsSheet({ row, origin, shelf, onClose }: GoodsSheetProps): Re
     <Sheet
       title={t.goods}
       onClose={() => onClose(edited)}
-      footer={<Button label={words.done} onPress={() => onClose(edited)} />}
+      footer={<Button label={common.done} onPress={() => onClose(edited)} />}
     >
       <SourceText origin={origin} text={row.recipient.source} />
       {items.map((item, position) => (
@@ -74,7 +76,7 @@ export function GoodsSheet({ row, origin, shelf, onClose }: GoodsSheetProps): Re
         />
       </Row>
       <TextField
-        label={t.note}
+        label={cart.note}
         value={note}
         onChangeText={(typed) => setEdited({ ...edited, note: typed })}
         warning={note.trim().length > MAX_NOTE_LENGTH ? t.noteTooLong : undefined}
@@ -92,6 +94,7 @@ interface ItemEditorProps {
 
 function ItemEditor({ item, shelf, onChange, onRemove }: ItemEditorProps): ReactNode {
   const t = useStrings(pasteStrings);
+  const common = useStrings(commonStrings);
   const [choosing, setChoosing] = useState(false);
   const product = shelf.product(item.productId);
 
@@ -118,9 +121,9 @@ function ItemEditor({ item, shelf, onChange, onRemove }: ItemEditorProps): React
         />
       )}
       <Row justify="space-between">
-        <Text color={item.qty ? 'text' : 'amber'}>{t.quantity}</Text>
+        <Text color={item.qty ? 'text' : 'amber'}>{common.quantity}</Text>
         <Stepper
-          label={t.quantity}
+          label={common.quantity}
           value={item.qty ?? 0}
           max={MAX_QUANTITY}
           onChange={(qty) => onChange({ qty })}

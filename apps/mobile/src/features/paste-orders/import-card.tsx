@@ -10,7 +10,7 @@ import { Card } from '../../ui/card';
 import { Divider } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { colors } from '../../ui/theme';
-import { sheetRefusalStrings } from '../sheets/sheet-problems';
+import { sheetRefusalStrings } from '../sheets/strings';
 import { usePickSheet } from '../sheets/use-pick-sheet';
 import { useShareFile } from '../sheets/use-share-file';
 import type { Reading } from './order-list-store';

@@ -4,6 +4,7 @@ import {
   type Orderable,
 } from '@huoyuan/contract/order-draft';
 import { type ReactNode, useState } from 'react';
+import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { Chip, Chips } from '../../ui/chip';
 import { Question } from '../addresses/draft-card';
@@ -34,6 +35,7 @@ interface ItemQuestionProps {
 export function ItemQuestion(props: ItemQuestionProps): ReactNode {
   const { item, position, doubt, shelf, onAnswer, onOpenGoods } = props;
   const t = useStrings(pasteStrings);
+  const common = useStrings(commonStrings);
   const words = useStrings(addressStrings);
   const [browsing, setBrowsing] = useState(false);
   const product = shelf.product(item.productId);
@@ -57,7 +59,7 @@ export function ItemQuestion(props: ItemQuestionProps): ReactNode {
     const skus = product.skus.filter((sku) => sku.stock > 0 && isCandidate(item, sku));
     if (doubt === 'soldOut' || skus.length > MAX_GOODS_CANDIDATES) return [];
     return skus.map(({ id, variant }) => ({
-      label: variant || t.onlyKind,
+      label: variant || common.onlyVariant,
       onPress: () => set({ skuId: id }),
     }));
   }

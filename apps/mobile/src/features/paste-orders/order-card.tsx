@@ -1,6 +1,7 @@
 import type { ItemDraft, Orderable } from '@huoyuan/contract/order-draft';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
+import { commonStrings } from '../../i18n/common-strings';
 import { formatDateTime } from '../../i18n/format';
 import { useLanguage } from '../../i18n/language';
 import { useStrings } from '../../i18n/strings';
@@ -33,6 +34,7 @@ export function OrderCard({
 }: OrderCardProps): ReactNode {
   const t = useStrings(pasteStrings);
   const words = useStrings(addressStrings);
+  const common = useStrings(commonStrings);
   const language = useLanguage();
   const { row, itemDoubts, isNoteTooLong, repeat } = review;
   const { items, note, recipient, sheet } = row;
@@ -80,7 +82,7 @@ export function OrderCard({
       {repeat && (
         <Question text={describe(repeat)}>
           <Chips>
-            <Chip label={words.remove} onPress={() => corrections.remove([row])} />
+            <Chip label={common.remove} onPress={() => corrections.remove([row])} />
             <Chip
               label={t.orderAgain}
               onPress={() => corrections.put([{ ...row, isMeantAgain: true }])}

@@ -7,6 +7,7 @@ import { Loaded } from '../../data/loaded';
 import { useStore } from '../../data/store';
 import { usePersisted } from '../../data/use-persisted';
 import { useResource } from '../../data/use-resource';
+import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { Button } from '../../ui/button';
 import { useToast } from '../../ui/overlays';
@@ -50,6 +51,7 @@ const Steps = observer(function Steps({
   productId,
 }: Params & { context: Output<'getPasteContext'> }): ReactNode {
   const t = useStrings(pasteStrings);
+  const common = useStrings(commonStrings);
   const words = useStrings(addressStrings);
   const toast = useToast();
   const list = useStore(OrderListStore);
@@ -91,7 +93,11 @@ const Steps = observer(function Steps({
       paste={{ text, read, setText: (typed) => setBox({ text: typed, isEdit }) }}
       action={
         (hasRows || text !== '') && (
-          <Button label={hasRows ? t.cancel : words.clear} variant="text" onPress={discardText} />
+          <Button
+            label={hasRows ? common.cancel : words.clear}
+            variant="text"
+            onPress={discardText}
+          />
         )
       }
       above={<ProductCard products={products} chosen={chosen} onChoose={setChosenId} />}

@@ -17,6 +17,7 @@ import { useToast } from '../../ui/overlays';
 import { Screen } from '../../ui/screen';
 import { DraftSheet } from '../addresses/draft-sheet';
 import { addressStrings } from '../addresses/strings';
+import { cartStrings } from '../cart/strings';
 import { GoodsSheet } from './goods-sheet';
 import { OrderCard } from './order-card';
 import { OrderListStore, type OrderRow } from './order-list-store';
@@ -39,6 +40,7 @@ const flag = z.boolean();
 export const ReviewStep = observer(function ReviewStep(props: ReviewStepProps): ReactNode {
   const { shelf, chosen, earlier, onPasteMore, onEditText } = props;
   const t = useStrings(pasteStrings);
+  const cart = useStrings(cartStrings);
   const words = useStrings(addressStrings);
   const toast = useToast();
   const { navigate } = useNavigation();
@@ -53,7 +55,7 @@ export const ReviewStep = observer(function ReviewStep(props: ReviewStepProps): 
     const { ok } = await add.run({ orders: ready.map(({ order }) => order), inBook });
     if (!ok) return;
     list.remove(ready.map(({ row }) => row));
-    const viewCart = { label: t.viewCart, onPress: () => navigate('Cart') };
+    const viewCart = { label: cart.viewCart, onPress: () => navigate('Cart') };
     if (list.rows.length > 0) toast(t.added(ready.length), { action: viewCart });
     else viewCart.onPress();
   }

@@ -55,14 +55,14 @@ export const privacyStrings = defineStrings({
       payments: '有待付款的订单，请先付款或取消。',
       orders: '还有订单未签收。',
       returns: '还有退换货未完成。',
-      returnWindows: '有订单签收未满 7 天，请等待退货期结束。',
+      returnWindows: '有订单签收未满 7 天，请等待退换期结束。',
       groups: '还有拼团未结束。',
       refunds: '还有退款未到账。',
     },
     erased: '将永久删除',
     kept: '作为交易记录保留',
     reseller: {
-      erased: '登录账号和昵称、地址簿、购物车、选品、转发记录、店铺页、消息和售后图片。',
+      erased: '登录账号和昵称、地址簿、购物车、选品、转发记录、小店、消息和售后图片。',
       kept: '订单（含寄件人和收件人）、支付、售后和退款记录。注销后您将无法查看。',
     },
     merchant: {

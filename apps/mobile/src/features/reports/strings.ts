@@ -1,4 +1,4 @@
-import { defineStrings } from '../../i18n/strings';
+import { defineStrings, plural } from '../../i18n/strings';
 
 export const reportsStrings = defineStrings({
   en: {
@@ -25,7 +25,7 @@ export const reportsStrings = defineStrings({
     sales: 'Sales',
     fees: 'Shipping fees',
     refunds: 'Refunds',
-    orders: (count: number) => (count === 1 ? '1 order' : `${count} orders`),
+    orders: (count: number) => plural(count, 'order'),
     notYetDue: 'Not yet due',
     dueRule:
       'A sale falls due 7 days after delivery, when its return window closes. A later refund counts on its own day.',

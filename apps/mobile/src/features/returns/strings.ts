@@ -1,4 +1,4 @@
-import { defineStrings } from '../../i18n/strings';
+import { defineStrings, plural } from '../../i18n/strings';
 
 export const returnsStrings = defineStrings({
   en: {
@@ -33,7 +33,7 @@ export const returnsStrings = defineStrings({
     },
     refundOf: (amount: string) => `Refund ${amount}`,
     exchangeFor: (variant: string) => (variant ? `Exchange for ${variant}` : 'Replacement'),
-    photoCount: (count: number) => (count === 1 ? '1 photo' : `${count} photos`),
+    photoCount: (count: number) => plural(count, 'photo'),
     moved: (state: string) => `This request has moved on: ${state}.`,
     notYours: 'Only the other party can do this.',
     approve: 'Approve',
@@ -61,13 +61,10 @@ export const returnsStrings = defineStrings({
     buyerTakesRefund: (amount: string) => `The exchange is late, so you can take ${amount} back.`,
     sendExchange: 'Send exchange',
     sendBack: 'Add tracking',
-    saveNumber: 'Save number',
     withdraw: 'Withdraw',
     withdrawTitle: 'Withdraw this request?',
     withdrawMessage: 'You can ask again only while the return window is open.',
     label: 'Label',
-    labels: 'Labels',
-    export: 'Export',
     nothingToSend: 'There is no exchange to send.',
     onlyFirst: (count: number) => `The file holds the ${count} exchanges due first.`,
     stages: { toAnswer: 'New', toReceive: 'Awaited', toSend: 'To send', closed: 'Closed' },
@@ -111,7 +108,7 @@ export const returnsStrings = defineStrings({
     },
     refundOf: (amount) => `退款 ${amount}`,
     exchangeFor: (variant) => (variant ? `换成 ${variant}` : '换新'),
-    photoCount: (count) => `${count} 张照片`,
+    photoCount: (count) => `${count} 张图片`,
     moved: (state) => `申请状态已变为“${state}”。`,
     notYours: '只有对方可以进行此操作。',
     approve: '同意',
@@ -135,13 +132,10 @@ export const returnsStrings = defineStrings({
     buyerTakesRefund: (amount) => `商家未按时发出换货，可改为退款 ${amount}。`,
     sendExchange: '发出换货',
     sendBack: '填写退货单号',
-    saveNumber: '保存单号',
     withdraw: '撤销申请',
     withdrawTitle: '撤销这次申请？',
     withdrawMessage: '撤销后仅能在退换期内再次申请。',
     label: '面单',
-    labels: '打印面单',
-    export: '导出',
     nothingToSend: '没有待发出的换货。',
     onlyFirst: (count) => `文件仅包含最早到期的 ${count} 个换货。`,
     stages: { toAnswer: '待处理', toReceive: '待收货', toSend: '待换货', closed: '已完结' },

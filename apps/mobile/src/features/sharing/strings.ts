@@ -4,6 +4,7 @@ export const sharingStrings = defineStrings({
   en: {
     copy: 'Copy',
     share: 'Share',
+    shareAs: 'Share as',
     save: 'Save to Photos',
     saved: 'Saved to Photos',
     notHandedOver: 'That did not work. Please try again.',
@@ -19,6 +20,7 @@ export const sharingStrings = defineStrings({
   zh: {
     copy: '复制',
     share: '分享',
+    shareAs: '分享方式',
     save: '保存到相册',
     saved: '已保存到相册',
     notHandedOver: '操作未成功，请重试。',

@@ -1,7 +1,7 @@
 import { MAX_SHEET_BYTES, type SheetSource } from '@huoyuan/contract/sheets';
 import { usePorts } from '../../data/ports';
 import { useStrings } from '../../i18n/strings';
-import { sheetRefusalStrings } from './sheet-problems';
+import { sheetRefusalStrings } from './strings';
 
 /** Opens the system's picker. Gives the file's content, or why it cannot be sent, or neither on cancel. */
 export function usePickSheet(): () => Promise<{ source?: SheetSource; error?: string }> {

@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { Loaded } from '../../data/loaded';
 import { usePorts } from '../../data/ports';
 import { useResource } from '../../data/use-resource';
+import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -74,12 +75,12 @@ export function PickListScreen({ orderIds }: ShippingRoutes['PickList']): ReactN
 }
 
 function EntryCard({ entry }: { entry: Entry }): ReactNode {
-  const t = useStrings(shippingStrings);
+  const common = useStrings(commonStrings);
   return (
     <Card style={styles.entry}>
       {'note' in entry ? (
         <>
-          <Text color="amber">{t.note(entry.note)}</Text>
+          <Text color="amber">{common.note(entry.note)}</Text>
           <Text variant="caption" color="muted">
             {entry.recipientName} · {entry.number}
           </Text>

@@ -1,5 +1,5 @@
 import { defineStrings, plural } from '../../i18n/strings';
-import { stateNames } from '../orders/state-names';
+import { stateNames } from '../orders/shared/strings';
 
 export const shippingStrings = defineStrings({
   en: {
@@ -31,7 +31,6 @@ export const shippingStrings = defineStrings({
     select: (name: string) => `Select the order for ${name}`,
     clearSelection: 'Clear',
     shipBy: (time: string) => `Ship by ${time}`,
-    note: (note: string) => `Note: ${note}`,
     accept: 'Accept',
     acceptAll: (count: number) => `Accept all (${count})`,
     acceptSelected: 'Accept selected',
@@ -77,7 +76,6 @@ export const shippingStrings = defineStrings({
     select: (name) => `选择${name}的订单`,
     clearSelection: '取消选择',
     shipBy: (time) => `${time} 前发货`,
-    note: (note) => `备注：${note}`,
     accept: '接单',
     acceptAll: (count) => `全部接单（${count}）`,
     acceptSelected: '接所选订单',

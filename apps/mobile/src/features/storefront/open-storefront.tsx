@@ -23,6 +23,7 @@ import { Text } from '../../ui/text';
 import { useAccount } from '../account/use-account';
 import { SelectionStore } from '../selection/selection-store';
 import { ImageButtons, TextButtons } from '../sharing/share-buttons';
+import { sharingStrings } from '../sharing/strings';
 import { useCardFile } from '../sharing/use-card-file';
 import { drawCodeCard } from './draw-code-card';
 import { storefrontStrings } from './strings';
@@ -36,6 +37,7 @@ interface OpenStorefrontProps {
 
 export function OpenStorefront({ link, onClosed }: OpenStorefrontProps): ReactNode {
   const t = useStrings(storefrontStrings);
+  const sharing = useStrings(sharingStrings);
   const [way, setWay] = useState<(typeof WAYS)[number]>('code');
   const name = useAccount().displayName;
   const draw = useCallback(
@@ -57,7 +59,7 @@ export function OpenStorefront({ link, onClosed }: OpenStorefrontProps): ReactNo
       footer={way === 'code' ? <ImageButtons file={file} /> : <TextButtons text={invitation} />}
     >
       <Segmented
-        label={t.shareAs}
+        label={sharing.shareAs}
         options={WAYS.map((value) => ({ value, label: t.ways[value] }))}
         value={way}
         onChange={setWay}

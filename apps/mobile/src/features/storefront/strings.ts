@@ -8,7 +8,6 @@ export const storefrontStrings = defineStrings({
       'Give customers a page of your selection, under your name and at your prices. They need no app, and see neither your suppliers nor your costs.',
     switchOn: 'Switch on',
     ways: { code: 'QR code', link: 'Link' },
-    shareAs: 'Share as',
     code: 'QR code of your storefront',
     codeHint: 'Scan, or press and hold in WeChat, to see my goods',
     codeFailed: 'The QR code could not be drawn',
@@ -26,10 +25,10 @@ export const storefrontStrings = defineStrings({
   zh: {
     title: '我的小店',
     off: '小店还没有开启',
-    offHint: '把选品做成一个网页发给顾客，显示你的店名和售价。顾客不用装 App，也看不到货源和进价。',
+    offHint:
+      '把选品做成一个网页发给顾客，显示你的店名和售价。顾客不用装 App，也看不到供货商和进价。',
     switchOn: '开启小店',
     ways: { code: '二维码', link: '链接' },
-    shareAs: '分享方式',
     code: '小店二维码',
     codeHint: '扫码或在微信里长按识别，看看我的好物',
     codeFailed: '二维码没有生成成功',

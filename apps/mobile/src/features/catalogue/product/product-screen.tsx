@@ -3,6 +3,7 @@ import Store from 'lucide-react-native/icons/store';
 import { type ReactNode, useState } from 'react';
 import { Loaded } from '../../../data/loaded';
 import { useResource } from '../../../data/use-resource';
+import { commonStrings } from '../../../i18n/common-strings';
 import { useStrings } from '../../../i18n/strings';
 import { useNavigation } from '../../../navigation/use-navigation';
 import { Button } from '../../../ui/button';
@@ -62,7 +63,7 @@ export function ProductScreen({ productId }: { productId: string }): ReactNode {
 }
 
 function Actions({ product }: { product: Product }): ReactNode {
-  const t = useStrings(catalogueStrings);
+  const common = useStrings(commonStrings);
   const { navigate } = useNavigation();
   const { addToCart } = useStrings(cartStrings);
   const { forward } = useStrings(forwardingStrings);
@@ -80,7 +81,7 @@ function Actions({ product }: { product: Product }): ReactNode {
         <Button
           grow
           variant="soft"
-          label={product.soldOut ? t.soldOut : addToCart}
+          label={product.soldOut ? common.soldOut : addToCart}
           disabled={product.soldOut}
           onPress={() => setAdding(true)}
         />

@@ -3,6 +3,7 @@ import { formatMarkup, margin, resalePrice } from '@huoyuan/domain/markup';
 import { formatYuan } from '@huoyuan/domain/money';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
+import { commonStrings } from '../../../i18n/common-strings';
 import { useStrings } from '../../../i18n/strings';
 import { Badge } from '../../../ui/badge';
 import { Card } from '../../../ui/card';
@@ -16,6 +17,7 @@ import { catalogueStrings } from '../strings';
 /** What it is, what it costs her, and what she would sell it for. */
 export const Summary = observer(function Summary({ product }: { product: Product }): ReactNode {
   const t = useStrings(catalogueStrings);
+  const common = useStrings(commonStrings);
   const markup = useMarkup(product.id);
   const { price, section, itemCode } = product;
 
@@ -32,7 +34,7 @@ export const Summary = observer(function Summary({ product }: { product: Product
           </Row>
           <DiscountBadge product={product} />
           {(section === 'brand' || section === 'factory') && <Badge label={t.flags[section]} />}
-          {product.soldOut && <Badge tone="dark" label={t.soldOut} />}
+          {product.soldOut && <Badge tone="dark" label={common.soldOut} />}
         </Row>
       </Column>
       <Column gap="xs">

@@ -1,6 +1,7 @@
 import type { Product } from '@huoyuan/contract/endpoints/catalogue';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { commonStrings } from '../../../i18n/common-strings';
 import { useStrings } from '../../../i18n/strings';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
@@ -14,6 +15,7 @@ const SHOWN_AT_FIRST = 6;
 
 export function Variants({ skus }: Pick<Product, 'skus'>): ReactNode {
   const t = useStrings(catalogueStrings);
+  const common = useStrings(commonStrings);
   const [expanded, setExpanded] = useState(false);
   const shown = expanded ? skus : skus.slice(0, SHOWN_AT_FIRST);
 
@@ -23,10 +25,10 @@ export function Variants({ skus }: Pick<Product, 'skus'>): ReactNode {
         {shown.map(({ id, variant, stock, price }) => (
           <Row key={id} role="listitem">
             <Text grow color={stock > 0 ? 'text' : 'muted'}>
-              {variant || t.onlyVariant}
+              {variant || common.onlyVariant}
             </Text>
             <Text variant="caption" color="muted">
-              {stock > 0 ? t.inStock(stock) : t.soldOut}
+              {stock > 0 ? t.inStock(stock) : common.soldOut}
             </Text>
             <View style={styles.price}>
               <Price amount={price} size="small" color={stock > 0 ? 'red' : 'muted'} />

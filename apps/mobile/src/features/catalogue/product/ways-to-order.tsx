@@ -4,6 +4,7 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useOnline } from '../../../data/use-online';
+import { commonStrings } from '../../../i18n/common-strings';
 import { useStrings } from '../../../i18n/strings';
 import { useNavigation } from '../../../navigation/use-navigation';
 import { Card } from '../../../ui/card';
@@ -13,6 +14,7 @@ import { catalogueStrings } from '../strings';
 
 export function WaysToOrder({ product }: { product: Product }): ReactNode {
   const t = useStrings(catalogueStrings);
+  const common = useStrings(commonStrings);
   const { navigate } = useNavigation();
   const online = useOnline();
   const { id: productId, skus } = product;
@@ -31,7 +33,7 @@ export function WaysToOrder({ product }: { product: Product }): ReactNode {
       <ListRow
         icon={ClipboardPaste}
         title={t.pasteOrders}
-        subtitle={product.soldOut ? t.soldOut : t.pasteOrdersHint}
+        subtitle={product.soldOut ? common.soldOut : t.pasteOrdersHint}
         disabled={product.soldOut}
         onPress={() => navigate('PasteOrders', { productId })}
       />

@@ -3,6 +3,7 @@ import { priceRangeSchema } from '@huoyuan/contract/endpoints/catalogue';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import type { z } from 'zod';
+import { commonStrings } from '../../../i18n/common-strings';
 import { useStrings } from '../../../i18n/strings';
 import { Button } from '../../../ui/button';
 import { FormNumberField } from '../../../ui/form-field';
@@ -20,6 +21,7 @@ interface PriceSheetProps {
 
 export function PriceSheet({ range, onApply, onClose }: PriceSheetProps): ReactNode {
   const t = useStrings(catalogueStrings);
+  const common = useStrings(commonStrings);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(priceRangeSchema),
     defaultValues: { minPrice: range.minPrice ?? null, maxPrice: range.maxPrice ?? null },
@@ -44,7 +46,7 @@ export function PriceSheet({ range, onApply, onClose }: PriceSheetProps): ReactN
             name="minPrice"
             unit="yuan"
             label={t.lowestPrice}
-            invalid={t.badLowestPrice}
+            invalid={common.priceInvalid}
           />
         </Column>
         <Column grow>

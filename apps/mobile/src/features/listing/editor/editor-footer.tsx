@@ -1,6 +1,7 @@
 import type { MerchantProduct } from '@huoyuan/contract/endpoints/listing';
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
+import { commonStrings } from '../../../i18n/common-strings';
 import { useStrings } from '../../../i18n/strings';
 import { useNavigation } from '../../../navigation/use-navigation';
 import { Banner } from '../../../ui/banner';
@@ -24,6 +25,7 @@ export function EditorFooter({
   onSubmitted,
 }: EditorFooterProps): ReactNode {
   const t = { ...useStrings(listingStrings), ...useStrings(editorStrings) };
+  const common = useStrings(commonStrings);
   const { navigate } = useNavigation();
   const { errors } = useFormState({ control: editor.form.control });
   const { unpublish } = usePublishing();
@@ -45,7 +47,7 @@ export function EditorFooter({
   const message = save.error ?? (Object.keys(errors).length > 0 ? unfilled : undefined);
   const fix = needsShopSettings(save.problem) ? { label: t.setUp, onPress: setUpShop } : undefined;
   const isOnSale = status === 'published';
-  const saveLabel = status === 'draft' ? t.saveDraft : t.save;
+  const saveLabel = status === 'draft' ? t.saveDraft : common.save;
 
   return (
     <>
@@ -61,7 +63,7 @@ export function EditorFooter({
         />
         <Button
           grow
-          label={isOnSale ? t.save : t.publish}
+          label={isOnSale ? common.save : t.publish}
           busy={save.busy}
           onPress={() => submit(!isOnSale)}
         />

@@ -1,5 +1,6 @@
 import { listProvinces, type Region, REMOTE_PROVINCE_CODES } from '@huoyuan/address/regions';
 import { type ReactNode, useState } from 'react';
+import { commonStrings } from '../../../i18n/common-strings';
 import { useLanguage } from '../../../i18n/language';
 import { useStrings } from '../../../i18n/strings';
 import { Button } from '../../../ui/button';
@@ -18,6 +19,7 @@ interface ExcludedRegionsProps {
 /** The provinces without free shipping: a row that names them, and a sheet to choose them. */
 export function ExcludedRegions({ codes, onChange }: ExcludedRegionsProps): ReactNode {
   const t = useStrings(editorStrings);
+  const common = useStrings(commonStrings);
   const language = useLanguage();
   const [isOpen, setIsOpen] = useState(false);
   const close = (): void => setIsOpen(false);
@@ -33,14 +35,14 @@ export function ExcludedRegions({ codes, onChange }: ExcludedRegionsProps): Reac
     <>
       <ListRow
         title={t.excludedRegions}
-        subtitle={excluded.map(nameOf).join(t.listSeparator) || t.freeEverywhere}
+        subtitle={common.list(excluded.map(nameOf)) || t.freeEverywhere}
         onPress={() => setIsOpen(true)}
       />
       <Sheet
         visible={isOpen}
         title={t.excludedRegions}
         onClose={close}
-        footer={<Button label={t.done} onPress={close} />}
+        footer={<Button label={common.done} onPress={close} />}
       >
         <Text color="muted">{t.excludedHint}</Text>
         <Row wrap>

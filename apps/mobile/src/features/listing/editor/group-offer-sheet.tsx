@@ -4,6 +4,7 @@ import { priceFault } from '@huoyuan/domain/price-rules';
 import { variantOf } from '@huoyuan/domain/variants';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { commonStrings } from '../../../i18n/common-strings';
 import { useStrings } from '../../../i18n/strings';
 import { Button } from '../../../ui/button';
 import { FormNumberField } from '../../../ui/form-field';
@@ -26,6 +27,7 @@ interface GroupOfferSheetProps {
 /** Sets the price, size and duration of the groups that resellers may start on a SKU. */
 export function GroupOfferSheet({ form, row, isBrand, onClose }: GroupOfferSheetProps): ReactNode {
   const t = useStrings(editorStrings);
+  const common = useStrings(commonStrings);
   const { refusals } = useStrings(listingStrings);
   const { skus, originalPrice } = form.getValues();
   const { attrs = {}, groupOffer } = skus[row] ?? {};
@@ -68,7 +70,7 @@ export function GroupOfferSheet({ form, row, isBrand, onClose }: GroupOfferSheet
         name="price"
         unit="yuan"
         label={t.groupPrice}
-        invalid={t.priceInvalid}
+        invalid={common.priceInvalid}
       />
       <Row align="flex-start">
         <Column grow>

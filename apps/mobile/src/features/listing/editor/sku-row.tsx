@@ -3,6 +3,7 @@ import Users from 'lucide-react-native/icons/users';
 import { type ComponentRef, type ReactNode, useRef } from 'react';
 import { type FieldError, useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { commonStrings } from '../../../i18n/common-strings';
 import { useStrings } from '../../../i18n/strings';
 import { IconButton } from '../../../ui/icon-button';
 import { NumberField } from '../../../ui/number-field';
@@ -50,11 +51,12 @@ export function SkuRow({
   onGroupOffer,
 }: SkuRowProps): ReactNode {
   const t = useStrings(editorStrings);
+  const common = useStrings(commonStrings);
   const price = useController({ control, name: `skus.${row}.price` });
   const stock = useController({ control, name: `skus.${row}.stock` });
   const offer = useWatch({ control, name: `skus.${row}.groupOffer` });
   const error =
-    errorText(price.fieldState.error, t.priceInvalid) ??
+    errorText(price.fieldState.error, common.priceInvalid) ??
     errorText(stock.fieldState.error, t.stockInvalid);
 
   const view = useRef<ComponentRef<typeof View>>(null);

@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { ScrollView } from 'react-native';
+import { commonStrings } from '../../../i18n/common-strings';
 import { useStrings } from '../../../i18n/strings';
 import { Chip, Chips } from '../../../ui/chip';
 import type { ProductForm, SkuValues } from './product-form';
@@ -30,6 +31,7 @@ export function SkuTable({
   onGroupOffer,
 }: SkuTableProps): ReactNode {
   const t = useStrings(editorStrings);
+  const common = useStrings(commonStrings);
   const { errors } = useFormState({ control: form.control });
   const [turned, turnTo] = useState<{ place: number; focus?: Cell }>({ place: 0 });
   const pages = pagesOf(skus);
@@ -79,7 +81,7 @@ export function SkuTable({
           form={form}
           row={row}
           reveal={reveal}
-          name={variant || t.onlyVariant}
+          name={variant || common.onlyVariant}
           onGroupOffer={() => onGroupOffer(row)}
         />
       ))}

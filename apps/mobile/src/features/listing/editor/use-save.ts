@@ -3,6 +3,7 @@ import type { MerchantProduct } from '@huoyuan/contract/endpoints/listing';
 import { variantOf } from '@huoyuan/domain/variants';
 import { type Action, useTask } from '../../../data/use-action';
 import { useUserScope } from '../../../data/user-scope';
+import { commonStrings } from '../../../i18n/common-strings';
 import { useStrings } from '../../../i18n/strings';
 import { useNavigation } from '../../../navigation/use-navigation';
 import { useToast } from '../../../ui/overlays';
@@ -26,7 +27,8 @@ export function useSave(
   editor: Editor,
 ): Action<Request, MerchantProduct, Failure> {
   const t = useStrings(editorStrings);
-  const { refusals, published, saved } = useStrings(listingStrings);
+  const { refusals, published } = useStrings(listingStrings);
+  const common = useStrings(commonStrings);
   const { api } = useUserScope();
   const { finish } = useNavigation();
   const toast = useToast();
@@ -59,7 +61,7 @@ export function useSave(
       },
       onProblem: markRefused,
       onDone(_product, { publish }) {
-        toast(publish ? published : saved);
+        toast(publish ? published : common.saved);
         finish();
       },
     },

@@ -19,8 +19,9 @@ import { ListRow } from '../../../ui/list-row';
 import { useConfirm } from '../../../ui/overlays';
 import { useCopyCheckoutTracking } from '../../logistics/use-copy-tracking';
 import { useCopy } from '../../sharing/use-copy';
+import { sharedOrderStrings } from '../shared/strings';
 import { ordersStrings } from '../strings';
-import { detailStrings } from './strings';
+import { orderDetailStrings } from './strings';
 
 /** Gives a function that asks, and then does what cannot be undone. */
 function useFinalStep(
@@ -38,7 +39,7 @@ function useFinalStep(
 
 /** What she can do with the order. What she cannot is dimmed, with the reason. */
 export function ActionsCard({ order }: { order: OrderDetail }): ReactNode {
-  const t = useStrings(detailStrings);
+  const t = useStrings(orderDetailStrings);
   const copy = useCopy();
   const copyCheckout = useCopyCheckoutTracking();
   const { number, checkoutId, checkoutOrderCount } = order;
@@ -71,7 +72,8 @@ export function ActionsCard({ order }: { order: OrderDetail }): ReactNode {
 }
 
 function Changes({ order }: { order: OrderDetail }): ReactNode {
-  const t = useStrings(detailStrings);
+  const t = useStrings(orderDetailStrings);
+  const shared = useStrings(sharedOrderStrings);
   const { obstacles, correctAddress } = useStrings(ordersStrings);
   const language = useLanguage();
   const { navigate } = useNavigation();
@@ -79,7 +81,7 @@ function Changes({ order }: { order: OrderDetail }): ReactNode {
 
   const confirmReceipt = useFinalStep('confirmReceipt', orderId, {
     title: t.receiptTitle,
-    message: t.receiptMessage,
+    message: shared.startsReturnWindow,
     confirmLabel: t.confirmReceipt,
     cancelLabel: t.notYet,
   });
@@ -87,7 +89,7 @@ function Changes({ order }: { order: OrderDetail }): ReactNode {
     title: t.cancelTitle,
     message: t.cancelMessage(formatYuan(order.total)),
     confirmLabel: t.cancel,
-    cancelLabel: t.keep,
+    cancelLabel: shared.keep,
   });
 
   type Verdict = 'allowed' | keyof typeof obstacles;

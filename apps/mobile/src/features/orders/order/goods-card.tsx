@@ -2,6 +2,7 @@ import type { OrderDetail } from '@huoyuan/contract/endpoints/orders';
 import { formatYuan } from '@huoyuan/domain/money';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
+import { commonStrings } from '../../../i18n/common-strings';
 import { useStrings } from '../../../i18n/strings';
 import { useNavigation } from '../../../navigation/use-navigation';
 import { Card } from '../../../ui/card';
@@ -11,10 +12,11 @@ import { Earn, Price } from '../../../ui/price';
 import { Text } from '../../../ui/text';
 import { Touchable } from '../../../ui/touchable';
 import { GoodsRow } from '../../shipping/order-parts';
-import { detailStrings } from './strings';
+import { sharedOrderStrings } from '../shared/strings';
 
 export function GoodsCard({ order }: { order: OrderDetail }): ReactNode {
-  const t = useStrings(detailStrings);
+  const shared = useStrings(sharedOrderStrings);
+  const common = useStrings(commonStrings);
   const { navigate } = useNavigation();
   return (
     <Card>
@@ -35,19 +37,19 @@ export function GoodsCard({ order }: { order: OrderDetail }): ReactNode {
       ))}
       {order.note !== '' && (
         <Text variant="caption" color="muted">
-          {t.note(order.note)}
+          {common.note(order.note)}
         </Text>
       )}
       <Divider />
       {order.shippingFee > 0 && (
         <Row justify="space-between">
-          <Text color="muted">{t.shippingFee}</Text>
+          <Text color="muted">{shared.shippingFee}</Text>
           <Text>{formatYuan(order.shippingFee)}</Text>
         </Row>
       )}
       <Row>
         <Text grow color="muted">
-          {t.total}
+          {shared.total}
         </Text>
         {order.margin ? <Earn amount={order.margin} /> : null}
         <Price amount={order.total} />

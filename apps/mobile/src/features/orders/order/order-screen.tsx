@@ -14,18 +14,18 @@ import { sharingStrings } from '../../sharing/strings';
 import { OrderReturns } from '../../returns/order-returns';
 import { PayButton } from '../pay-button';
 import type { OrdersRoutes } from '../routes';
+import { sharedOrderStrings } from '../shared/strings';
 import { ordersStrings } from '../strings';
 import { ActionsCard } from './actions-card';
 import { GoodsCard } from './goods-card';
 import { ProgressCard } from './progress-card';
 import { StatusCard } from './status-card';
-import { detailStrings } from './strings';
 
 export function OrderScreen({ orderId }: OrdersRoutes['Order']): ReactNode {
-  const t = useStrings(detailStrings);
+  const shared = useStrings(sharedOrderStrings);
   const resource = useResource('getOrder', { orderId }, { refreshOn: ['ordersChanged'] });
   return (
-    <Screen title={t.title} footer={resource.data && mainAction(resource.data)}>
+    <Screen title={shared.title} footer={resource.data && mainAction(resource.data)}>
       <Loaded resource={resource}>
         {(order) => (
           <>

@@ -4,13 +4,15 @@ import type { ReactNode } from 'react';
 import { useStrings } from '../../../i18n/strings';
 import { Card } from '../../../ui/card';
 import { ParcelTimeline } from '../../logistics/parcel-timeline';
+import { sharedOrderStrings } from '../shared/strings';
 import { ordersStrings } from '../strings';
-import { detailStrings } from './strings';
+import { orderDetailStrings } from './strings';
 
 type Move = OrderDetail['history'][number];
 
 export function ProgressCard({ order }: { order: OrderDetail }): ReactNode {
-  const t = useStrings(detailStrings);
+  const t = useStrings(orderDetailStrings);
+  const shared = useStrings(sharedOrderStrings);
   const { states, refunding, refunded } = useStrings(ordersStrings);
 
   function titleOf({ state, actor }: Move, before: Move | undefined): string {
@@ -32,7 +34,7 @@ export function ProgressCard({ order }: { order: OrderDetail }): ReactNode {
   ]);
 
   return (
-    <Card title={t.progress}>
+    <Card title={shared.progress}>
       <ParcelTimeline events={order.events} milestones={[...refunds, ...moves]} />
     </Card>
   );

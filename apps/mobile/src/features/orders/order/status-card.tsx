@@ -13,10 +13,10 @@ import { useCopy } from '../../sharing/use-copy';
 import { RecipientAndSender } from '../../shipping/order/copyable-address';
 import { LateBadge, OrderNews } from '../order-status';
 import { ordersStrings } from '../strings';
-import { detailStrings } from './strings';
+import { orderDetailStrings } from './strings';
 
 export function StatusCard({ order }: { order: OrderDetail }): ReactNode {
-  const t = useStrings(detailStrings);
+  const t = useStrings(orderDetailStrings);
   const { states } = useStrings(ordersStrings);
   const language = useLanguage();
   const copy = useCopy();

@@ -20,14 +20,14 @@ import { ReturnSummary } from '../return-summary';
 import { ParcelSheet } from '../steps/step-sheets';
 import { returnsStrings } from '../strings';
 import { ReturnPhotos } from './return-photos';
-import { detailStrings } from './strings';
+import { returnDetailStrings } from './strings';
 
 interface DetailProps {
   request: ReturnDetail;
 }
 
 export function RequestCard({ request }: DetailProps): ReactNode {
-  const t = useStrings(detailStrings);
+  const t = useStrings(returnDetailStrings);
   const { kind, exchangeVariant, reason, disputeReason, rejectionReason, photos } = request;
   return (
     <Card>
@@ -44,7 +44,7 @@ export function RequestCard({ request }: DetailProps): ReactNode {
 
 /** The numbers of both parcels, and the way to the order. */
 export function NumbersCard({ request }: DetailProps): ReactNode {
-  const t = useStrings(detailStrings);
+  const t = useStrings(returnDetailStrings);
   const { correctNumber } = useStrings(shippingStrings);
   const language = useLanguage();
   const { navigate } = useNavigation();
@@ -90,7 +90,7 @@ export function NumbersCard({ request }: DetailProps): ReactNode {
 }
 
 export function ProgressCard({ request: { history, events } }: DetailProps): ReactNode {
-  const t = useStrings(detailStrings);
+  const t = useStrings(returnDetailStrings);
   const { states } = useStrings(returnsStrings);
   const byOthers: Partial<Record<OrderActor, (state: string) => string>> = {
     system: t.byClock,

@@ -5,11 +5,11 @@ import { Row } from '../../../ui/layout';
 import { Picture } from '../../../ui/picture';
 import { Sheet } from '../../../ui/sheet';
 import { Touchable } from '../../../ui/touchable';
-import { detailStrings } from './strings';
+import { returnDetailStrings } from './strings';
 
 /** Small pictures, each of which opens large. */
 export function ReturnPhotos({ paths }: { paths: string[] }): ReactNode {
-  const t = useStrings(detailStrings);
+  const t = useStrings(returnDetailStrings);
   const { backend } = usePorts();
   const [opened, setOpened] = useState<{ uri: string; name: string }>();
   const photos = paths.map((path, index) => ({ uri: backend.url(path), name: t.photo(index + 1) }));

@@ -11,18 +11,18 @@ import { Card } from '../../../ui/card';
 import { Screen } from '../../../ui/screen';
 import { logisticsStrings } from '../../logistics/strings';
 import { CopyableAddress } from '../../shipping/order/copyable-address';
-import { orderStrings } from '../../shipping/order/strings';
+import { merchantOrderStrings } from '../../shipping/order/strings';
 import { TrackingEventSheet } from '../../shipping/order/tracking-event-sheet';
 import type { ReturnsRoutes } from '../routes';
 import { PrintButtons } from '../steps/print-buttons';
 import { nextSteps, StepButtons } from '../steps/step-buttons';
 import { useReturnMoved } from '../steps/use-return-actions';
 import { NumbersCard, ProgressCard, RequestCard } from './return-cards';
-import { detailStrings } from './strings';
+import { returnDetailStrings } from './strings';
 
 /** One request, for either party. */
 export function ReturnScreen({ returnId }: ReturnsRoutes['Return']): ReactNode {
-  const t = useStrings(detailStrings);
+  const t = useStrings(returnDetailStrings);
   const resource = useResource('getReturn', { returnId }, { refreshOn: ['ordersChanged'] });
   return (
     <Screen title={t.title} footer={resource.data && mainAction(resource.data)}>
@@ -65,8 +65,8 @@ function ShareButton(parcel: { orderId: string; parcelId: string }): ReactNode {
 }
 
 function TrackButton({ returnId }: { returnId: string }): ReactNode {
-  const { deliverMessage } = useStrings(detailStrings);
-  const { addEvent } = useStrings(orderStrings);
+  const { deliverMessage } = useStrings(returnDetailStrings);
+  const { addEvent } = useStrings(merchantOrderStrings);
   const [open, setOpen] = useState(false);
   const close = (): void => setOpen(false);
   const add = useAction('addExchangeTracking', {

@@ -1,6 +1,6 @@
 import { defineStrings } from '../../../i18n/strings';
 
-export const detailStrings = defineStrings({
+export const returnDetailStrings = defineStrings({
   en: {
     title: 'Return request',
     noStock: 'The exchange was out of stock, so this became a refund.',
@@ -26,9 +26,9 @@ export const detailStrings = defineStrings({
     rejectedFor: (reason) => `拒绝原因：${reason}`,
     disputedFor: (reason) => `商家对退货有异议，已提交平台裁定：${reason}`,
     reason: (reason) => `申请原因：${reason}`,
-    photo: (place) => `照片 ${place}`,
+    photo: (place) => `第 ${place} 张图`,
     returnAddress: '退货地址',
-    keepSecret: '此地址会暴露货源。不想让顾客看到，可由你预约上门取件。',
+    keepSecret: '此地址会暴露供货商。不想让顾客看到，可由你预约上门取件。',
     exchangeAddress: '换货寄往',
     returnParcel: '退货快递',
     exchangeParcel: '换货快递',

@@ -3,6 +3,7 @@ import { formatYuan } from '@huoyuan/domain/money';
 import { RETURN_KINDS, type ReturnKind } from '@huoyuan/domain/returns';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
+import { commonStrings } from '../../../i18n/common-strings';
 import { useStrings } from '../../../i18n/strings';
 import { Banner } from '../../../ui/banner';
 import { Card } from '../../../ui/card';
@@ -79,6 +80,7 @@ export function LinesCard({
 
 export function WishCard({ form, line }: LineProps): ReactNode {
   const t = useStrings(requestStrings);
+  const common = useStrings(commonStrings);
   const { kinds } = useStrings(returnsStrings);
   const [kind = 'refund', qty] = useWatch({ control: form.control, name: ['kind', 'qty'] });
 
@@ -96,9 +98,9 @@ export function WishCard({ form, line }: LineProps): ReactNode {
         onChange={chooseKind}
       />
       <Row justify="space-between">
-        <Text>{t.quantity}</Text>
+        <Text>{common.quantity}</Text>
         <Stepper
-          label={t.quantity}
+          label={common.quantity}
           value={qty}
           min={1}
           max={line.qtyLeft}

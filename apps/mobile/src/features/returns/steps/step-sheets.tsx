@@ -91,7 +91,7 @@ function ReasonSheet({ request, onClose, call, title, hint, label }: ReasonSheet
 /** Gives or corrects the number of the caller's parcel: the buyer's return, or the shop's exchange. */
 export function ParcelSheet({ request, onClose }: StepSheetProps): ReactNode {
   const t = useStrings(returnsStrings);
-  const { correctNumber, sharedNumber } = useStrings(shippingStrings);
+  const { correctNumber, saveNumber, sharedNumber } = useStrings(shippingStrings);
   const { name, title, current } =
     request.actions.sendBack === 'otherParty'
       ? { name: 'sendExchange' as const, title: t.sendExchange, current: request.exchangeParcel }
@@ -104,7 +104,7 @@ export function ParcelSheet({ request, onClose }: StepSheetProps): ReactNode {
   return (
     <TrackingNumberSheet
       title={current ? correctNumber : title}
-      submitLabel={t.saveNumber}
+      submitLabel={saveNumber}
       current={current ?? undefined}
       error={send.error}
       onSubmit={(number) => send.run({ returnId: request.id, ...number })}

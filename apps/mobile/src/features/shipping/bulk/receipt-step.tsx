@@ -2,6 +2,7 @@ import type { ShipmentRow } from '@huoyuan/contract/endpoints/shipping';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { commonStrings } from '../../../i18n/common-strings';
 import { useStrings } from '../../../i18n/strings';
 import { useNavigation } from '../../../navigation/use-navigation';
 import { Button } from '../../../ui/button';
@@ -25,6 +26,7 @@ export interface Receipt {
 
 export function ReceiptStep({ shipped, replaced, orderIds, refused }: Receipt): ReactNode {
   const t = useStrings(bulkStrings);
+  const common = useStrings(commonStrings);
   const { finish } = useNavigation();
   const labels = usePrintout('printLabels');
   const hasParcels = shipped + replaced > 0;
@@ -43,7 +45,7 @@ export function ReceiptStep({ shipped, replaced, orderIds, refused }: Receipt): 
               onPress={() => labels.run({ orderIds })}
             />
           )}
-          <Button grow label={t.done} onPress={finish} />
+          <Button grow label={common.done} onPress={finish} />
         </Row>
       }
     >

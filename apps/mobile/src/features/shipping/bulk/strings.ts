@@ -42,7 +42,6 @@ export const bulkStrings = defineStrings({
     leftOver: (count: number) => `${plural(count, 'row')} did not ship:`,
     buyersTold: 'Buyers can now see the tracking numbers.',
     printLabels: 'Print labels',
-    done: 'Done',
   },
   zh: {
     title: '批量发货',
@@ -82,6 +81,5 @@ export const bulkStrings = defineStrings({
     leftOver: (count) => `以下 ${count} 行未发货：`,
     buyersTold: '买家现在可以查看快递单号了。',
     printLabels: '打印面单',
-    done: '完成',
   },
 });

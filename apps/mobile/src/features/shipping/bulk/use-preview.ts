@@ -2,7 +2,7 @@ import type { Output, Problem } from '@huoyuan/contract/calls';
 import type { SheetSource } from '@huoyuan/contract/sheets';
 import { type Action, useAction } from '../../../data/use-action';
 import { useStrings } from '../../../i18n/strings';
-import { sheetRefusalStrings } from '../../sheets/sheet-problems';
+import { sheetRefusalStrings } from '../../sheets/strings';
 
 interface Request {
   source: SheetSource;

@@ -3,6 +3,7 @@ import { CARRIER_NAMES } from '@huoyuan/domain/carriers';
 import { formatRegions } from '@huoyuan/domain/postal-address';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { commonStrings } from '../../../i18n/common-strings';
 import { formatDateTime } from '../../../i18n/format';
 import { useLanguage } from '../../../i18n/language';
 import { useStrings } from '../../../i18n/strings';
@@ -27,6 +28,7 @@ interface OrderCardProps {
 
 export function OrderCard({ order, selected, onSelect, onShip }: OrderCardProps): ReactNode {
   const t = useStrings(shippingStrings);
+  const common = useStrings(commonStrings);
   const language = useLanguage();
   const { navigate } = useNavigation();
   const accept = useAcceptOrders();
@@ -57,7 +59,7 @@ export function OrderCard({ order, selected, onSelect, onShip }: OrderCardProps)
         ))}
         {order.note !== '' && (
           <Text variant="caption" color="amber">
-            {t.note(order.note)}
+            {common.note(order.note)}
           </Text>
         )}
         {order.carrier && (

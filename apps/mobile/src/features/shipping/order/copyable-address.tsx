@@ -8,16 +8,18 @@ import { IconButton } from '../../../ui/icon-button';
 import { Column, Row } from '../../../ui/layout';
 import { useToast } from '../../../ui/overlays';
 import { Text } from '../../../ui/text';
+import { sharedOrderStrings } from '../../orders/shared/strings';
 import { shippingStrings } from '../strings';
-import { orderStrings } from './strings';
 
 /** Where a parcel goes, with a button that copies it for a carrier's app. */
 export function CopyableAddress({ address }: { address: PostalAddress }): ReactNode {
-  const t = useStrings(orderStrings);
+  const shared = useStrings(sharedOrderStrings);
   const { copied } = useStrings(shippingStrings);
   const toast = useToast();
   const { clipboard } = usePorts();
-  const phone = [address.phone, address.phoneExtension].filter(Boolean).join(` ${t.extension} `);
+  const phone = [address.phone, address.phoneExtension]
+    .filter(Boolean)
+    .join(` ${shared.extension} `);
 
   async function copy(): Promise<void> {
     await clipboard.write(`${address.name} ${phone} ${formatAddress(address)}`);
@@ -32,7 +34,7 @@ export function CopyableAddress({ address }: { address: PostalAddress }): ReactN
         </Text>
         <Text color="muted">{formatAddress(address)}</Text>
       </Column>
-      <IconButton variant="muted" icon={Copy} label={t.copyAddress} onPress={copy} />
+      <IconButton variant="muted" icon={Copy} label={shared.copyAddress} onPress={copy} />
     </Row>
   );
 }
@@ -43,12 +45,12 @@ export function RecipientAndSender({
 }: {
   order: { recipient: PostalAddress; senderName: string; senderPhone: string };
 }): ReactNode {
-  const t = useStrings(orderStrings);
+  const shared = useStrings(sharedOrderStrings);
   return (
     <Column gap="xs">
       <CopyableAddress address={order.recipient} />
       <Text variant="caption">
-        {t.sender(`${order.senderName} ${formatPhone(order.senderPhone)}`)}
+        {shared.sender(`${order.senderName} ${formatPhone(order.senderPhone)}`)}
       </Text>
     </Column>
   );

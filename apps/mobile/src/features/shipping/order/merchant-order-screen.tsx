@@ -5,22 +5,24 @@ import { useResource } from '../../../data/use-resource';
 import { useStrings } from '../../../i18n/strings';
 import { Button } from '../../../ui/button';
 import { Screen } from '../../../ui/screen';
+import { sharedOrderStrings } from '../../orders/shared/strings';
 import { OrderReturns } from '../../returns/order-returns';
 import type { ShippingRoutes } from '../routes';
 import { usePrintout } from '../use-order-actions';
 import { CancelButton, ShipButtons, TrackButton } from './order-buttons';
 import { GoodsCard, ProgressCard, RecipientCard, StatusCard } from './order-cards';
-import { orderStrings } from './strings';
+import { merchantOrderStrings } from './strings';
 
 export function MerchantOrderScreen({ orderId }: ShippingRoutes['MerchantOrder']): ReactNode {
-  const t = useStrings(orderStrings);
+  const t = useStrings(merchantOrderStrings);
+  const shared = useStrings(sharedOrderStrings);
   const resource = useResource('getMerchantOrder', { orderId }, { refreshOn: ['ordersChanged'] });
   const label = usePrintout('printLabels');
   const { data } = resource;
 
   return (
     <Screen
-      title={t.title}
+      title={shared.title}
       action={
         data?.actions.print === 'allowed' && (
           <Button

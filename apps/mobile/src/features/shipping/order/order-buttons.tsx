@@ -8,10 +8,11 @@ import { Button } from '../../../ui/button';
 import { IconButton } from '../../../ui/icon-button';
 import { Row } from '../../../ui/layout';
 import { useConfirm, useToast } from '../../../ui/overlays';
+import { sharedOrderStrings } from '../../orders/shared/strings';
 import { ShipSheet } from '../ship-sheet';
 import { shippingStrings } from '../strings';
 import { useAcceptOrders, useOrderMoved } from '../use-order-actions';
-import { orderStrings } from './strings';
+import { merchantOrderStrings } from './strings';
 import { TrackingEventSheet } from './tracking-event-sheet';
 
 interface OrderProps {
@@ -56,7 +57,7 @@ export function CorrectButton({ order }: OrderProps): ReactNode {
 }
 
 export function TrackButton({ order }: OrderProps): ReactNode {
-  const t = useStrings(orderStrings);
+  const t = useStrings(merchantOrderStrings);
   const toast = useToast();
   const [open, setOpen] = useState(false);
   const add = useAction('addTracking', {
@@ -81,7 +82,8 @@ export function TrackButton({ order }: OrderProps): ReactNode {
 }
 
 export function CancelButton({ order }: OrderProps): ReactNode {
-  const t = useStrings(orderStrings);
+  const t = useStrings(merchantOrderStrings);
+  const shared = useStrings(sharedOrderStrings);
   const toast = useToast();
   const confirm = useConfirm();
   const cancel = useAction('cancelMerchantOrder', {
@@ -94,7 +96,7 @@ export function CancelButton({ order }: OrderProps): ReactNode {
       title: t.cancelTitle,
       message: t.cancelMessage(formatYuan(order.total)),
       confirmLabel: t.cancel,
-      cancelLabel: t.keep,
+      cancelLabel: shared.keep,
     });
     if (agreed) await cancel.run({ orderId: order.id });
   }

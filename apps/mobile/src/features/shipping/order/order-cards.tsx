@@ -2,6 +2,7 @@ import type { Output } from '@huoyuan/contract/calls';
 import { CARRIER_NAMES } from '@huoyuan/domain/carriers';
 import { formatYuan } from '@huoyuan/domain/money';
 import type { ReactNode } from 'react';
+import { commonStrings } from '../../../i18n/common-strings';
 import { formatDateTime } from '../../../i18n/format';
 import { useLanguage } from '../../../i18n/language';
 import { useStrings } from '../../../i18n/strings';
@@ -11,18 +12,19 @@ import { Column, Divider, Row } from '../../../ui/layout';
 import { Price } from '../../../ui/price';
 import { Text } from '../../../ui/text';
 import { ParcelTimeline } from '../../logistics/parcel-timeline';
+import { sharedOrderStrings } from '../../orders/shared/strings';
 import { GoodsRow, OrderBadges } from '../order-parts';
 import { shippingStrings } from '../strings';
 import { RecipientAndSender } from './copyable-address';
 import { CorrectButton } from './order-buttons';
-import { orderStrings } from './strings';
+import { merchantOrderStrings } from './strings';
 
 interface OrderProps {
   order: Output<'getMerchantOrder'>;
 }
 
 export function StatusCard({ order }: OrderProps): ReactNode {
-  const t = useStrings(orderStrings);
+  const t = useStrings(merchantOrderStrings);
   const { shipBy } = useStrings(shippingStrings);
   const language = useLanguage();
   return (
@@ -52,7 +54,7 @@ export function StatusCard({ order }: OrderProps): ReactNode {
 }
 
 export function RecipientCard({ order }: OrderProps): ReactNode {
-  const t = useStrings(orderStrings);
+  const t = useStrings(merchantOrderStrings);
   return (
     <Card>
       <RecipientAndSender order={order} />
@@ -64,11 +66,12 @@ export function RecipientCard({ order }: OrderProps): ReactNode {
 }
 
 export function GoodsCard({ order }: OrderProps): ReactNode {
-  const t = useStrings(orderStrings);
-  const { note } = useStrings(shippingStrings);
+  const t = useStrings(merchantOrderStrings);
+  const shared = useStrings(sharedOrderStrings);
+  const common = useStrings(commonStrings);
   const sums = [
-    { label: t.shippingFee, amount: order.shippingFee },
-    { label: t.total, amount: order.total },
+    { label: shared.shippingFee, amount: order.shippingFee },
+    { label: shared.total, amount: order.total },
     { label: t.refunded, amount: -order.refundTotal },
   ].filter(({ amount }) => amount !== 0);
 
@@ -84,12 +87,12 @@ export function GoodsCard({ order }: OrderProps): ReactNode {
           </Column>
         </GoodsRow>
       ))}
-      {order.note !== '' && <Banner message={note(order.note)} />}
+      {order.note !== '' && <Banner message={common.note(order.note)} />}
       <Divider />
       {sums.map(({ label, amount }) => (
         <Row key={label} justify="space-between">
           <Text color="muted">{label}</Text>
-          <Price size="small" amount={amount} color={label === t.total ? 'red' : 'text'} />
+          <Price size="small" amount={amount} color={label === shared.total ? 'red' : 'text'} />
         </Row>
       ))}
     </Card>
@@ -97,7 +100,8 @@ export function GoodsCard({ order }: OrderProps): ReactNode {
 }
 
 export function ProgressCard({ order: { events, history } }: OrderProps): ReactNode {
-  const t = useStrings(orderStrings);
+  const t = useStrings(merchantOrderStrings);
+  const shared = useStrings(sharedOrderStrings);
   const { states } = useStrings(shippingStrings);
   const milestones = history.map(({ state, time }) => ({
     time,
@@ -105,7 +109,7 @@ export function ProgressCard({ order: { events, history } }: OrderProps): ReactN
     isDelivery: state === 'delivered',
   }));
   return (
-    <Card title={t.progress}>
+    <Card title={shared.progress}>
       <ParcelTimeline events={events} milestones={milestones} />
     </Card>
   );

@@ -1,8 +1,7 @@
 import { defineStrings } from '../../../i18n/strings';
 
-export const orderStrings = defineStrings({
+export const merchantOrderStrings = defineStrings({
   en: {
-    title: 'Order',
     paid: 'Paid',
     cancelReasons: {
       expired: 'Not paid in time',
@@ -10,20 +9,13 @@ export const orderStrings = defineStrings({
       out_of_stock: 'Cancelled as out of stock',
       shop_suspended: 'Cancelled because the shop was suspended',
     },
-    extension: 'ext.',
-    copyAddress: 'Copy recipient',
-    sender: (sender: string) => `Sender on the parcel: ${sender}`,
     confidential: "Keep your shop's name and prices out of the parcel.",
-    shippingFee: 'Shipping fee',
-    total: 'Total',
     refunded: 'Refund',
-    progress: 'Progress',
     label: 'Label',
     cancel: 'Cancel and refund',
     cancelTitle: 'Cancel as out of stock?',
     cancelMessage: (amount: string) =>
       `The buyer gets ${amount} back, and these units do not return to your stock. Cancelling lowers your shop's rating.`,
-    keep: 'Keep order',
     cancelled: 'Cancelled. The refund is on its way.',
     addEvent: 'Add tracking event',
     location: 'Place (optional)',
@@ -33,11 +25,9 @@ export const orderStrings = defineStrings({
     addAs: (phrase: string) => `Add as “${phrase}”`,
     eventAdded: 'Event added',
     deliverTitle: 'Has the parcel been delivered?',
-    deliverMessage: 'This starts the 7-day return window and cannot be undone.',
     markDelivered: 'Mark as delivered',
   },
   zh: {
-    title: '订单详情',
     paid: '已付款',
     cancelReasons: {
       expired: '超时未付款',
@@ -45,20 +35,13 @@ export const orderStrings = defineStrings({
       out_of_stock: '缺货取消',
       shop_suspended: '店铺被停用，订单已取消',
     },
-    extension: '转',
-    copyAddress: '复制收件信息',
-    sender: (sender) => `面单寄件人：${sender}`,
     confidential: '包裹内外请勿出现店铺名称和价格。',
-    shippingFee: '运费',
-    total: '合计',
     refunded: '退款',
-    progress: '订单进度',
     label: '面单',
     cancel: '取消并退款',
     cancelTitle: '因缺货取消订单？',
     cancelMessage: (amount) =>
       `将退给买家 ${amount}，这些商品不会退回库存。取消订单会降低店铺评分。`,
-    keep: '保留订单',
     cancelled: '订单已取消，正在退款',
     addEvent: '添加物流动态',
     location: '地点（选填）',
@@ -68,7 +51,6 @@ export const orderStrings = defineStrings({
     addAs: (phrase) => `添加为“${phrase}”`,
     eventAdded: '已添加物流动态',
     deliverTitle: '包裹已签收？',
-    deliverMessage: '确认后开始计算 7 天退换期，且无法撤销。',
     markDelivered: '确认签收',
   },
 });

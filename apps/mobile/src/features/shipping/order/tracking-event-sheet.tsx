@@ -17,7 +17,8 @@ import { Column } from '../../../ui/layout';
 import { useConfirm } from '../../../ui/overlays';
 import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
-import { orderStrings } from './strings';
+import { sharedOrderStrings } from '../../orders/shared/strings';
+import { merchantOrderStrings } from './strings';
 
 interface TrackingEventSheetProps {
   busy: boolean;
@@ -34,7 +35,8 @@ export function TrackingEventSheet({
   onAdd,
   onClose,
 }: TrackingEventSheetProps): ReactNode {
-  const t = useStrings(orderStrings);
+  const t = useStrings(merchantOrderStrings);
+  const shared = useStrings(sharedOrderStrings);
   const language = useLanguage();
   const confirm = useConfirm();
   const { control, handleSubmit } = useForm({
@@ -48,7 +50,7 @@ export function TrackingEventSheet({
     return handleSubmit(async (event) => {
       const question = {
         title: t.deliverTitle,
-        message: deliverMessage ?? t.deliverMessage,
+        message: deliverMessage ?? shared.startsReturnWindow,
         confirmLabel: t.markDelivered,
       };
       if (kind !== 'delivered' || (await confirm(question))) await onAdd({ ...event, kind });

@@ -32,3 +32,8 @@ export const sheetRefusalStrings = defineStrings({
     sheetAmbiguous: ({ sheets }) => `多个工作表都有数据：${sheets.join('、')}。请分别另存后导入。`,
   },
 });
+
+export const fileStrings = defineStrings({
+  en: { notShared: 'The file could not be shared. Free some space and try again.' },
+  zh: { notShared: '文件未能分享，请清理存储空间后重试。' },
+});
