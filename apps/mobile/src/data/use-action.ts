@@ -7,7 +7,8 @@ import { digestOf } from './intents';
 import { type AnyProblem, useProblemText, type Worded } from './problem-text';
 import { useUserScope } from './user-scope';
 
-type Outcome<Value, Failure> = { ok: true; value: Value } | { ok: false; problem: Failure };
+export type Outcome<Value, Failure = AnyProblem> =
+  { ok: true; value: Value } | { ok: false; problem: Failure };
 
 interface Reactions<Args, Value, Failure> {
   onDone?: (value: Value, input: Args) => unknown;
@@ -27,13 +28,15 @@ export interface Action<Args, Value, Failure> {
   reset: () => void;
 }
 
+export type ActionOf<Name extends EndpointName> = Action<Input<Name>, Output<Name>, Problem<Name>>;
+
 /** Something that the user does through one endpoint. */
 export function useAction<Name extends EndpointName>(
   name: Name,
   options: NoInfer<
     Reactions<Input<Name>, Output<Name>, Problem<Name>> & Worded<Problem<Name>> & ChangeOptions
   >,
-): Action<Input<Name>, Output<Name>, Problem<Name>> {
+): ActionOf<Name> {
   const { api } = useUserScope();
   return useTask<Input<Name>, Output<Name>, Problem<Name>>(
     (input) => api(name, input, options),

@@ -37,6 +37,11 @@ interface CountBadgeProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** What screen readers call a control that bears a `CountBadge`. */
+export function labelWithCount(label: string, count: number): string {
+  return count > 0 ? `${label}, ${count}` : label;
+}
+
 /** Its owner says the count to screen readers, as part of its own name. */
 export function CountBadge({ count, style }: CountBadgeProps): ReactNode {
   if (count <= 0) return null;

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
-import { colors, dimmed, radius, space, TOUCH } from './theme';
+import { colors, radius, space, TOUCH } from './theme';
 import { Touchable } from './touchable';
 
 interface CheckboxProps {
@@ -12,7 +12,6 @@ interface CheckboxProps {
   hideLabel?: boolean;
   checked: boolean;
   onChange: (checked: boolean) => unknown;
-  disabled?: boolean;
 }
 
 export function Checkbox({
@@ -20,16 +19,14 @@ export function Checkbox({
   hideLabel = false,
   checked,
   onChange,
-  disabled = false,
 }: CheckboxProps): ReactNode {
   return (
     <Touchable
       role="checkbox"
       aria-label={label}
       aria-checked={checked}
-      disabled={disabled}
       onPress={() => onChange(!checked)}
-      style={[styles.target, hideLabel && styles.alone, disabled && dimmed]}
+      style={[styles.target, hideLabel && styles.alone]}
     >
       <CheckMark checked={checked} />
       {!hideLabel && <Text>{label}</Text>}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { CountBadge } from './badge';
+import { CountBadge, labelWithCount } from './badge';
 import { type Glyph, Icon } from './icon';
 import { type Color, colors, dimmed, radius, TOUCH } from './theme';
 import { type Press, Touchable } from './touchable';
@@ -39,7 +39,7 @@ export function IconButton({
   const { ink, ground, size } = variants[variant];
   return (
     <Touchable
-      aria-label={badge > 0 ? `${label}, ${badge}` : label}
+      aria-label={labelWithCount(label, badge)}
       disabled={disabled}
       onPress={onPress}
       style={[styles.target, disabled && dimmed, style]}

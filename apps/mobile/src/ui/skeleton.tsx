@@ -15,12 +15,11 @@ import { colors, radius } from './theme';
 interface BoneProps {
   width?: DimensionValue;
   height?: DimensionValue;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** One grey block, where a line of text or a picture will be. */
-export function Bone({ width = '100%', height = 14, style }: BoneProps): ReactNode {
-  return <View style={[styles.bone, { width, height }, style]} />;
+export function Bone({ width = '100%', height = 14 }: BoneProps): ReactNode {
+  return <View style={[styles.bone, { width, height }]} />;
 }
 
 interface SkeletonProps {

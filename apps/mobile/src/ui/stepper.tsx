@@ -17,17 +17,9 @@ interface StepperProps {
   onChange: (value: number) => unknown;
   min?: number;
   max?: number;
-  disabled?: boolean;
 }
 
-export function Stepper({
-  label,
-  value,
-  onChange,
-  min = 1,
-  max = 9999,
-  disabled = false,
-}: StepperProps): ReactNode {
+export function Stepper({ label, value, onChange, min = 1, max = 9999 }: StepperProps): ReactNode {
   const t = useStrings(kitStrings);
   const [typed, setTyped] = useState<string | null>(null);
 
@@ -41,12 +33,12 @@ export function Stepper({
   const step = (icon: Glyph, name: string, next: number, possible: boolean): ReactNode => (
     <Touchable
       aria-label={name}
-      disabled={disabled || !possible}
+      disabled={!possible}
       onPress={() => {
         setTyped(null);
         onChange(next);
       }}
-      style={[styles.step, (disabled || !possible) && dimmed]}
+      style={[styles.step, !possible && dimmed]}
     >
       <Icon icon={icon} size={15} />
     </Touchable>
@@ -60,7 +52,6 @@ export function Stepper({
         aria-label={label}
         inputMode="numeric"
         selectTextOnFocus
-        readOnly={disabled}
         allowFontScaling={false}
         value={typed ?? String(value)}
         onChangeText={type}

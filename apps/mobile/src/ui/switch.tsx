@@ -8,17 +8,15 @@ interface SwitchProps {
   hint?: string;
   value: boolean;
   onChange: (value: boolean) => unknown;
-  disabled?: boolean;
 }
 
 /** A labelled row with the platform's switch. Tapping the words flips it too. */
-export function Switch({ label, hint, value, onChange, disabled }: SwitchProps): ReactNode {
+export function Switch({ label, hint, value, onChange }: SwitchProps): ReactNode {
   return (
     <View style={styles.row}>
       <Pressable
         accessible={false}
         tabIndex={-1}
-        disabled={disabled}
         onPress={() => void onChange(!value)}
         style={styles.words}
       >
@@ -32,7 +30,6 @@ export function Switch({ label, hint, value, onChange, disabled }: SwitchProps):
       <NativeSwitch
         aria-label={label}
         value={value}
-        disabled={disabled}
         onValueChange={(next) => void onChange(next)}
         trackColor={{ false: colors.outline, true: colors.green }}
         thumbColor={colors.white}

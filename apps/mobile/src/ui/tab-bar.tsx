@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CountBadge } from './badge';
+import { CountBadge, labelWithCount } from './badge';
 import { type Glyph, Icon } from './icon';
 import { Text } from './text';
 import { colors } from './theme';
@@ -23,7 +23,7 @@ export function TabBar<Key extends string>({ tabs, value, onChange }: TabBarProp
           <Touchable
             key={key}
             role="tab"
-            aria-label={badge > 0 ? `${label}, ${badge}` : label}
+            aria-label={labelWithCount(label, badge)}
             aria-selected={key === value}
             onPress={() => onChange(key)}
             style={styles.tab}

@@ -1,7 +1,7 @@
 import { type ComponentRef, type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TabView } from 'react-native-tab-view';
-import { CountBadge } from './badge';
+import { CountBadge, labelWithCount } from './badge';
 import { Text } from './text';
 import { colors, space, TOUCH } from './theme';
 import { Touchable } from './touchable';
@@ -65,7 +65,7 @@ function TabStrip<Key extends string>({ tabs, value, onChange }: TabStripProps<K
             <Touchable
               key={key}
               role="tab"
-              aria-label={badge > 0 ? `${label}, ${badge}` : label}
+              aria-label={labelWithCount(label, badge)}
               aria-selected={key === value}
               onPress={() => onChange(key)}
               onLayout={({ nativeEvent: { layout } }) => {

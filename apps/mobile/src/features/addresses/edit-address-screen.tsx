@@ -1,6 +1,6 @@
 import type { Address } from '@huoyuan/contract/address';
 import { type ReactNode, useState } from 'react';
-import { Loaded } from '../../data/loaded';
+import { PendingScreen } from '../../data/pending-screen';
 import { useAction } from '../../data/use-action';
 import { useResource } from '../../data/use-resource';
 import { commonStrings } from '../../i18n/common-strings';
@@ -20,11 +20,7 @@ export function EditAddressScreen({ addressId }: AddressesRoutes['EditAddress'])
   const saved = useResource('getAddress', { addressId });
   // Keyed by content, so that a cached reply from before the last edit never stays in the fields.
   if (saved.data) return <Editor key={JSON.stringify(saved.data)} saved={saved.data} />;
-  return (
-    <Screen title={t.editAddress}>
-      <Loaded resource={saved}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <PendingScreen title={t.editAddress} resource={saved} />;
 }
 
 function Editor({ saved }: { saved: Address }): ReactNode {

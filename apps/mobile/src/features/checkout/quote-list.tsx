@@ -1,15 +1,13 @@
 import type { Quote } from '@huoyuan/contract/endpoints/checkout';
 import { formatYuan } from '@huoyuan/domain/money';
-import { FlashList } from '@shopify/flash-list';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { CardList, headerOfCards } from '../../data/card-list';
 import { formatPhone } from '../../i18n/format';
 import { useStrings } from '../../i18n/strings';
 import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
-import { space } from '../../ui/theme';
 import { useAccount } from '../account/use-account';
 import { QuotedOrder } from './quoted-order';
 import { checkoutStrings } from './strings';
@@ -34,26 +32,16 @@ export function QuoteList({ quote, ordersLeft }: QuoteListProps): ReactNode {
       {remoteOrderCount > 0 && (
         <Banner flush message={t.remoteWarning(remoteOrderCount, formatYuan(shippingFee))} />
       )}
-      <FlashList
-        tabIndex={0}
+      <CardList
         data={orders}
-        contentContainerStyle={styles.content}
+        ListHeaderComponentStyle={headerOfCards}
         ListHeaderComponent={
           <Card rows>
             <ListRow icon={ShieldCheck} title={t.sender(sender)} subtitle={t.senderHint} />
           </Card>
         }
-        renderItem={({ item }) => (
-          <View style={styles.order}>
-            <QuotedOrder order={item} />
-          </View>
-        )}
+        renderItem={({ item }) => <QuotedOrder order={item} />}
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { padding: space.md },
-  order: { paddingTop: 10 },
-});

@@ -1,13 +1,7 @@
-import type { CommonProblem } from '@huoyuan/contract/calls';
 import { type ReactNode, useState } from 'react';
-import { Loaded } from '../../data/loaded';
-import type { AnyProblem } from '../../data/problem-text';
-import type { Resource } from '../../data/use-resource';
-import { Screen } from '../../ui/screen';
+import { PendingScreen, type PendingScreenProps } from '../../data/pending-screen';
 
-interface FreshlyLoadedProps<Value> {
-  title: string;
-  resource: Resource<Value, CommonProblem | (AnyProblem & { code: 'notFound' })>;
+interface FreshlyLoadedProps<Value> extends PendingScreenProps<Value> {
   /** Draws the whole screen. */
   children: (data: Value) => ReactNode;
 }
@@ -23,9 +17,5 @@ export function FreshlyLoaded<Value>({
   if (!isFresh && data && !fetching) setIsFresh(true);
 
   if (isFresh && data) return children(data);
-  return (
-    <Screen title={title}>
-      <Loaded resource={{ ...resource, data: undefined }}>{children}</Loaded>
-    </Screen>
-  );
+  return <PendingScreen title={title} resource={resource} />;
 }

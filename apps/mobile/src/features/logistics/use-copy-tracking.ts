@@ -1,12 +1,12 @@
 import { parcelText, trackingListText } from '@huoyuan/domain/customer-parcel';
-import { useAction } from '../../data/use-action';
+import { type ActionOf, useAction } from '../../data/use-action';
 import { useLanguage } from '../../i18n/language';
 import { useStrings } from '../../i18n/strings';
 import { useCopy } from '../sharing/use-copy';
 import { logisticsStrings } from './strings';
 
 /** Fetches a parcel as it is now, and copies its text card. */
-export function useCopyTracking(): ReturnType<typeof useAction<'getParcel'>> {
+export function useCopyTracking(): ActionOf<'getParcel'> {
   const t = useStrings(logisticsStrings);
   const language = useLanguage();
   const copy = useCopy();
@@ -15,7 +15,7 @@ export function useCopyTracking(): ReturnType<typeof useAction<'getParcel'>> {
   });
 }
 
-export function useCopyCheckoutTracking(): ReturnType<typeof useAction<'getCheckoutTracking'>> {
+export function useCopyCheckoutTracking(): ActionOf<'getCheckoutTracking'> {
   const t = useStrings(logisticsStrings);
   const language = useLanguage();
   const copy = useCopy();

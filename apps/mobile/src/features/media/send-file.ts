@@ -8,10 +8,8 @@ import { unreachable } from '@huoyuan/contract/problems';
 import { MINUTE } from '@huoyuan/domain/time';
 import { z } from 'zod';
 import type { Ports } from '../../data/ports';
-import type { AnyProblem } from '../../data/problem-text';
+import type { Outcome } from '../../data/use-action';
 import type { LocalFile } from '../../ports/files';
-
-type Outcome<Value> = { ok: true; value: Value } | { ok: false; problem: AnyProblem };
 
 /** Where files go. */
 export interface UploadTarget {

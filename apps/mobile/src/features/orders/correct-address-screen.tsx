@@ -1,7 +1,7 @@
 import type { Order } from '@huoyuan/contract/endpoints/orders';
 import { formatYuan } from '@huoyuan/domain/money';
 import type { ReactNode } from 'react';
-import { Loaded } from '../../data/loaded';
+import { PendingScreen } from '../../data/pending-screen';
 import { useAction } from '../../data/use-action';
 import { useResource } from '../../data/use-resource';
 import { commonStrings } from '../../i18n/common-strings';
@@ -22,11 +22,7 @@ export function CorrectAddressScreen({ orderId }: OrdersRoutes['CorrectAddress']
   const t = useStrings(ordersStrings);
   const order = useResource('getOrder', { orderId });
   if (order.data) return <Correction order={order.data} />;
-  return (
-    <Screen title={t.correctAddress}>
-      <Loaded resource={order}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <PendingScreen title={t.correctAddress} resource={order} />;
 }
 
 function Correction({ order: { id: orderId, recipient } }: { order: Order }): ReactNode {

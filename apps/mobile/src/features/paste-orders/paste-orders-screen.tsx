@@ -3,7 +3,7 @@ import { unique } from '@huoyuan/domain/collections';
 import { observer } from 'mobx-react-lite';
 import { type ReactNode, useMemo, useState } from 'react';
 import { z } from 'zod';
-import { Loaded } from '../../data/loaded';
+import { PendingScreen } from '../../data/pending-screen';
 import { useStore } from '../../data/store';
 import { usePersisted } from '../../data/use-persisted';
 import { useResource } from '../../data/use-resource';
@@ -11,7 +11,6 @@ import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { Button } from '../../ui/button';
 import { useToast } from '../../ui/overlays';
-import { Screen } from '../../ui/screen';
 import { addressStrings } from '../addresses/strings';
 import { ImportCard } from './import-card';
 import { OrderListStore } from './order-list-store';
@@ -39,11 +38,7 @@ export function PasteOrdersScreen({ productId }: Params): ReactNode {
   const context = useResource('getPasteContext', { productIds });
 
   if (context.data) return <Steps context={context.data} productId={productId} />;
-  return (
-    <Screen title={t.title}>
-      <Loaded resource={context}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <PendingScreen title={t.title} resource={context} />;
 }
 
 const Steps = observer(function Steps({

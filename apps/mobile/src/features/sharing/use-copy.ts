@@ -26,3 +26,14 @@ export function useCopy(): (text: string, message?: string) => Promise<void> {
     offerWeChat(message);
   };
 }
+
+/** As `useCopy`, for text that goes to a carrier's app or a printer, so WeChat is not offered. */
+export function usePlainCopy(): (text: string) => Promise<void> {
+  const t = useStrings(sharingStrings);
+  const toast = useToast();
+  const { clipboard } = usePorts();
+  return async (text) => {
+    await clipboard.write(text);
+    toast(t.copied);
+  };
+}

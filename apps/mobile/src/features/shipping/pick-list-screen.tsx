@@ -6,17 +6,16 @@ import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Loaded } from '../../data/loaded';
-import { usePorts } from '../../data/ports';
 import { useResource } from '../../data/use-resource';
 import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
-import { useToast } from '../../ui/overlays';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
+import { usePlainCopy } from '../sharing/use-copy';
 import { GoodsRow } from './order-parts';
 import type { ShippingRoutes } from './routes';
 import { shippingStrings } from './strings';
@@ -34,8 +33,7 @@ function entryAsText(entry: Entry): string {
 
 export function PickListScreen({ orderIds }: ShippingRoutes['PickList']): ReactNode {
   const t = useStrings(shippingStrings);
-  const toast = useToast();
-  const { clipboard } = usePorts();
+  const copy = usePlainCopy();
   const pickList = useResource('getPickList', { orderIds });
   const { items = [], notes = [], orderCount = 0 } = pickList.data ?? {};
   const entries = [...items, ...notes];
@@ -43,17 +41,13 @@ export function PickListScreen({ orderIds }: ShippingRoutes['PickList']): ReactN
     sumBy(items, ({ qty }) => qty),
     orderCount,
   );
-
-  async function copy(): Promise<void> {
-    await clipboard.write([summary, ...entries.map(entryAsText)].join('\n'));
-    toast(t.copied);
-  }
+  const copyList = (): Promise<void> => copy([summary, ...entries.map(entryAsText)].join('\n'));
 
   return (
     <Screen
       title={t.pickList}
       scroll={false}
-      footer={orderCount > 0 && <Button icon={Copy} label={t.copyList} onPress={copy} />}
+      footer={orderCount > 0 && <Button icon={Copy} label={t.copyList} onPress={copyList} />}
     >
       <Loaded resource={pickList}>
         {() =>

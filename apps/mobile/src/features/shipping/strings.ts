@@ -59,7 +59,6 @@ export const shippingStrings = defineStrings({
     pickSummary: (units: number, orders: number) =>
       `${plural(units, 'unit')} for ${plural(orders, 'order')}`,
     copyList: 'Copy list',
-    copied: 'Copied',
   },
   zh: {
     stages: { toShip: '待发货', shipped: '已发货', delivered: '已签收', cancelled: '已取消' },
@@ -101,6 +100,5 @@ export const shippingStrings = defineStrings({
     pickList: '拣货单',
     pickSummary: (units, orders) => `${orders} 单，共 ${units} 件`,
     copyList: '复制清单',
-    copied: '已复制',
   },
 });

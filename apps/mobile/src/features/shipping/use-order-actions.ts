@@ -1,14 +1,10 @@
-import type { Input, Output, Problem } from '@huoyuan/contract/calls';
-import type { EndpointName } from '@huoyuan/contract/endpoints';
 import { MAX_BATCH_ORDERS } from '@huoyuan/contract/endpoints/shipping';
 import type { OrderState } from '@huoyuan/domain/order-states';
-import { type Action, useAction } from '../../data/use-action';
+import { type ActionOf, useAction } from '../../data/use-action';
 import { useStrings } from '../../i18n/strings';
 import { useToast } from '../../ui/overlays';
 import { useShareFile } from '../sheets/use-share-file';
 import { shippingStrings } from './strings';
-
-type ActionOf<Name extends EndpointName> = Action<Input<Name>, Output<Name>, Problem<Name>>;
 
 export function useAcceptOrders(): ActionOf<'acceptOrders'> {
   const t = useStrings(shippingStrings);

@@ -12,14 +12,16 @@ import { Card } from '../../../ui/card';
 import { type Glyph, Icon } from '../../../ui/icon';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
+import { provinceName } from '../../addresses/province-name';
 import { catalogueStrings } from '../strings';
 
 export function Terms({ product }: { product: Product }): ReactNode {
   const t = useStrings(catalogueStrings);
-  const nameField = useLanguage() === 'zh' ? 'shortName' : 'romanised';
-  const excluded = product.freeShipExcludedRegions.map(
-    (code) => regionByCode(code)?.[nameField] ?? code,
-  );
+  const language = useLanguage();
+  const excluded = product.freeShipExcludedRegions.map((code) => {
+    const province = regionByCode(code);
+    return province ? provinceName(province, language) : code;
+  });
 
   return (
     <Card title={t.terms}>

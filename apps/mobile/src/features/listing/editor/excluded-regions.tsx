@@ -9,6 +9,7 @@ import { Row } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
+import { provinceName } from '../../addresses/province-name';
 import { editorStrings } from './strings';
 
 interface ExcludedRegionsProps {
@@ -25,8 +26,7 @@ export function ExcludedRegions({ codes, onChange }: ExcludedRegionsProps): Reac
   const close = (): void => setIsOpen(false);
 
   const provinces = listProvinces();
-  const nameOf = (region: Region): string =>
-    language === 'zh' ? region.shortName : region.romanised;
+  const nameOf = (region: Region): string => provinceName(region, language);
   const excluded = provinces.filter(({ code }) => codes.includes(code));
   const toggle = (code: string): void =>
     onChange(codes.includes(code) ? codes.filter((other) => other !== code) : [...codes, code]);

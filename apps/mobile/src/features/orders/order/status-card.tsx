@@ -1,5 +1,4 @@
 import type { OrderDetail } from '@huoyuan/contract/endpoints/orders';
-import { CARRIER_NAMES } from '@huoyuan/domain/carriers';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { useLanguage } from '../../../i18n/language';
@@ -9,6 +8,7 @@ import { Card } from '../../../ui/card';
 import { IconButton } from '../../../ui/icon-button';
 import { Divider, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
+import { formatTracking } from '../../logistics/format-tracking';
 import { useCopy } from '../../sharing/use-copy';
 import { RecipientAndSender } from '../../shipping/order/copyable-address';
 import { LateBadge, OrderNews } from '../order-status';
@@ -20,7 +20,7 @@ export function StatusCard({ order }: { order: OrderDetail }): ReactNode {
   const { states } = useStrings(ordersStrings);
   const language = useLanguage();
   const copy = useCopy();
-  const { carrier, trackingNo } = order;
+  const { trackingNo } = order;
 
   return (
     <Card>
@@ -32,10 +32,10 @@ export function StatusCard({ order }: { order: OrderDetail }): ReactNode {
       </Row>
       <OrderNews order={order} />
       {order.late && order.actions.cancel === 'allowed' && <Banner message={t.lateHint} />}
-      {carrier && trackingNo ? (
+      {trackingNo ? (
         <Row>
           <Text grow bold selectable>
-            {CARRIER_NAMES[carrier][language]} {trackingNo}
+            {formatTracking(order, language)}
           </Text>
           <IconButton
             variant="muted"

@@ -1,5 +1,4 @@
 import type { ReturnDetail } from '@huoyuan/contract/endpoints/returns';
-import { CARRIER_NAMES } from '@huoyuan/domain/carriers';
 import type { OrderActor } from '@huoyuan/domain/order-states';
 import Package from 'lucide-react-native/icons/package';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -14,6 +13,7 @@ import { IconButton } from '../../../ui/icon-button';
 import { ListRow } from '../../../ui/list-row';
 import { Text } from '../../../ui/text';
 import { useAccount } from '../../account/use-account';
+import { formatTracking } from '../../logistics/format-tracking';
 import { ParcelTimeline } from '../../logistics/parcel-timeline';
 import { shippingStrings } from '../../shipping/strings';
 import { ReturnSummary } from '../return-summary';
@@ -59,12 +59,12 @@ export function NumbersCard({ request }: DetailProps): ReactNode {
   return (
     <>
       <Card rows>
-        {parcels.map(({ title, carrier, trackingNo, correct }) => (
+        {parcels.map(({ title, correct, ...parcel }) => (
           <ListRow
             key={title}
             icon={Truck}
             title={title}
-            subtitle={`${CARRIER_NAMES[carrier][language]} ${trackingNo}`}
+            subtitle={formatTracking(parcel, language)}
             control={
               correct === 'allowed' && (
                 <IconButton

@@ -1,5 +1,4 @@
 import type { ReturnRequest } from '@huoyuan/contract/endpoints/returns';
-import { CARRIER_NAMES } from '@huoyuan/domain/carriers';
 import type { ReactNode } from 'react';
 import { useLanguage } from '../../../i18n/language';
 import { useStrings } from '../../../i18n/strings';
@@ -8,6 +7,7 @@ import { Card } from '../../../ui/card';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { Touchable } from '../../../ui/touchable';
+import { formatTracking } from '../../logistics/format-tracking';
 import { ReturnSummary } from '../return-summary';
 import { StepButtons } from '../steps/step-buttons';
 import { returnsStrings } from '../strings';
@@ -31,7 +31,7 @@ export function ReturnCard({ request }: { request: ReturnRequest }): ReactNode {
             </Text>
             {parcel && (
               <Text variant="caption" color="muted">
-                {CARRIER_NAMES[parcel.carrier][language]} {parcel.trackingNo}
+                {formatTracking(parcel, language)}
               </Text>
             )}
           </Column>

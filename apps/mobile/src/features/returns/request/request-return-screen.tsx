@@ -3,7 +3,7 @@ import { lookUpById } from '@huoyuan/domain/collections';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Loaded } from '../../../data/loaded';
+import { PendingScreen } from '../../../data/pending-screen';
 import { useResource } from '../../../data/use-resource';
 import { useStrings } from '../../../i18n/strings';
 import { useLeaveGuard } from '../../../navigation/use-navigation';
@@ -23,11 +23,7 @@ export function RequestReturnScreen({ orderId }: ReturnsRoutes['RequestReturn'])
   const lines = resource.data?.lines ?? [];
   const first = lines.find(({ verdict }) => verdict === 'allowed') ?? lines[0];
   if (first) return <RequestForm orderId={orderId} lines={lines} firstLineId={first.id} />;
-  return (
-    <Screen title={t.title}>
-      <Loaded resource={resource}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <PendingScreen title={t.title} resource={resource} />;
 }
 
 interface RequestFormProps {

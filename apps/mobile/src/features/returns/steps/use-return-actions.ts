@@ -1,7 +1,6 @@
-import type { Input, Output, Problem } from '@huoyuan/contract/calls';
 import { MAX_PRINTED_EXCHANGES } from '@huoyuan/contract/endpoints/returns';
 import type { ActionObstacle } from '@huoyuan/domain/return-actions';
-import { type Action, useAction } from '../../../data/use-action';
+import { type ActionOf, useAction } from '../../../data/use-action';
 import { useStrings } from '../../../i18n/strings';
 import { useToast } from '../../../ui/overlays';
 import { useShareFile } from '../../sheets/use-share-file';
@@ -16,9 +15,7 @@ export function useReturnMoved(): (details: { reason: ActionObstacle }) => strin
 type Printout = 'exportExchanges' | 'printExchangeLabels';
 
 /** Has the server write the export or the labels, and opens the share sheet on the file. */
-export function useExchangePrintout(
-  name: Printout,
-): Action<Input<Printout>, Output<Printout>, Problem<Printout>> {
+export function useExchangePrintout(name: Printout): ActionOf<Printout> {
   const t = useStrings(returnsStrings);
   const toast = useToast();
   const shareFile = useShareFile();

@@ -1,5 +1,4 @@
 import type { ShipmentRow } from '@huoyuan/contract/endpoints/shipping';
-import { CARRIER_NAMES } from '@huoyuan/domain/carriers';
 import { takesNumber } from '@huoyuan/domain/shipments';
 import { FlashList } from '@shopify/flash-list';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -14,6 +13,7 @@ import { Icon } from '../../../ui/icon';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { space } from '../../../ui/theme';
+import { formatTracking } from '../../logistics/format-tracking';
 import { bulkStrings } from './strings';
 
 /** In the order in which their rows are listed. */
@@ -67,10 +67,7 @@ function RowCard({ row, verdict }: { row: ShipmentRow; verdict: Verdict }): Reac
         <Icon {...look} label={row.outcome === 'ships' ? t.outcomes.ships : undefined} />
       </Row>
       {row.trackingNo !== '' && (
-        <Text numberOfLines={2}>
-          {isReady && `${CARRIER_NAMES[row.carrier][language]} `}
-          {row.trackingNo}
-        </Text>
+        <Text numberOfLines={2}>{isReady ? formatTracking(row, language) : row.trackingNo}</Text>
       )}
       {row.outcome !== 'ships' && (
         <Text variant="caption" color={look.color}>

@@ -1,5 +1,4 @@
 import type { MerchantOrder } from '@huoyuan/contract/endpoints/shipping';
-import { CARRIER_NAMES } from '@huoyuan/domain/carriers';
 import { formatRegions } from '@huoyuan/domain/postal-address';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,6 +14,7 @@ import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { space } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
+import { formatTracking } from '../../logistics/format-tracking';
 import { GoodsRow, OrderBadges } from '../order-parts';
 import { shippingStrings } from '../strings';
 import { useAcceptOrders } from '../use-order-actions';
@@ -64,7 +64,7 @@ export function OrderCard({ order, selected, onSelect, onShip }: OrderCardProps)
         )}
         {order.carrier && (
           <Text variant="caption" color="muted">
-            {CARRIER_NAMES[order.carrier][language]} {order.trackingNo}
+            {formatTracking(order, language)}
           </Text>
         )}
       </Touchable>

@@ -1,30 +1,21 @@
 import { formatAddress, type PostalAddress } from '@huoyuan/domain/postal-address';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
-import { usePorts } from '../../../data/ports';
 import { formatPhone } from '../../../i18n/format';
 import { useStrings } from '../../../i18n/strings';
 import { IconButton } from '../../../ui/icon-button';
 import { Column, Row } from '../../../ui/layout';
-import { useToast } from '../../../ui/overlays';
 import { Text } from '../../../ui/text';
 import { sharedOrderStrings } from '../../orders/shared/strings';
-import { shippingStrings } from '../strings';
+import { usePlainCopy } from '../../sharing/use-copy';
 
 /** Where a parcel goes, with a button that copies it for a carrier's app. */
 export function CopyableAddress({ address }: { address: PostalAddress }): ReactNode {
-  const shared = useStrings(sharedOrderStrings);
-  const { copied } = useStrings(shippingStrings);
-  const toast = useToast();
-  const { clipboard } = usePorts();
-  const phone = [address.phone, address.phoneExtension]
-    .filter(Boolean)
-    .join(` ${shared.extension} `);
-
-  async function copy(): Promise<void> {
-    await clipboard.write(`${address.name} ${phone} ${formatAddress(address)}`);
-    toast(copied);
-  }
+  const t = useStrings(sharedOrderStrings);
+  const copy = usePlainCopy();
+  const phone = [address.phone, address.phoneExtension].filter(Boolean).join(` ${t.extension} `);
+  const copyAddress = (): Promise<void> =>
+    copy(`${address.name} ${phone} ${formatAddress(address)}`);
 
   return (
     <Row>
@@ -34,7 +25,7 @@ export function CopyableAddress({ address }: { address: PostalAddress }): ReactN
         </Text>
         <Text color="muted">{formatAddress(address)}</Text>
       </Column>
-      <IconButton variant="muted" icon={Copy} label={shared.copyAddress} onPress={copy} />
+      <IconButton variant="muted" icon={Copy} label={t.copyAddress} onPress={copyAddress} />
     </Row>
   );
 }
@@ -45,12 +36,12 @@ export function RecipientAndSender({
 }: {
   order: { recipient: PostalAddress; senderName: string; senderPhone: string };
 }): ReactNode {
-  const shared = useStrings(sharedOrderStrings);
+  const t = useStrings(sharedOrderStrings);
   return (
     <Column gap="xs">
       <CopyableAddress address={order.recipient} />
       <Text variant="caption">
-        {shared.sender(`${order.senderName} ${formatPhone(order.senderPhone)}`)}
+        {t.sender(`${order.senderName} ${formatPhone(order.senderPhone)}`)}
       </Text>
     </Column>
   );

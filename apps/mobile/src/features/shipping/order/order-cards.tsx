@@ -1,5 +1,4 @@
 import type { Output } from '@huoyuan/contract/calls';
-import { CARRIER_NAMES } from '@huoyuan/domain/carriers';
 import { formatYuan } from '@huoyuan/domain/money';
 import type { ReactNode } from 'react';
 import { commonStrings } from '../../../i18n/common-strings';
@@ -11,6 +10,7 @@ import { Card } from '../../../ui/card';
 import { Column, Divider, Row } from '../../../ui/layout';
 import { Price } from '../../../ui/price';
 import { Text } from '../../../ui/text';
+import { formatTracking } from '../../logistics/format-tracking';
 import { ParcelTimeline } from '../../logistics/parcel-timeline';
 import { sharedOrderStrings } from '../../orders/shared/strings';
 import { GoodsRow, OrderBadges } from '../order-parts';
@@ -44,7 +44,7 @@ export function StatusCard({ order }: OrderProps): ReactNode {
       {order.carrier && (
         <Row>
           <Text grow selectable>
-            {CARRIER_NAMES[order.carrier][language]} {order.trackingNo}
+            {formatTracking(order, language)}
           </Text>
           {order.actions.correct === 'allowed' && <CorrectButton order={order} />}
         </Row>

@@ -1,0 +1,20 @@
+import type { CommonProblem } from '@huoyuan/contract/calls';
+import type { ReactNode } from 'react';
+import { Screen } from '../ui/screen';
+import { Loaded } from './loaded';
+import type { AnyProblem } from './problem-text';
+import type { Resource } from './use-resource';
+
+export interface PendingScreenProps<Value> {
+  title: string;
+  resource: Resource<Value, CommonProblem | (AnyProblem & { code: 'notFound' })>;
+}
+
+/** Stands in for a screen that cannot be drawn without its data: a skeleton, or the failure. */
+export function PendingScreen<Value>({ title, resource }: PendingScreenProps<Value>): ReactNode {
+  return (
+    <Screen title={title}>
+      <Loaded resource={{ ...resource, data: undefined }}>{() => null}</Loaded>
+    </Screen>
+  );
+}
