@@ -7,12 +7,13 @@ import { StyleSheet } from 'react-native';
 import { useStrings } from '../../i18n/strings';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
-import { Column, Row } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { colors, space, TOUCH } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { contactOf } from './contact-of';
 import { NotUsed } from './not-used';
+import { Question } from './question';
 import { addressStrings } from './strings';
 import { SuggestionChips } from './suggestion-chips';
 import { isRegionLevel } from './suggestions';
@@ -86,17 +87,6 @@ function askedFields(faults: DraftField[]): DraftField[] {
   return faults.filter((field) => !isRegionLevel(field) || field === faults.find(isRegionLevel));
 }
 
-export function Question({ text, children }: { text: string; children: ReactNode }): ReactNode {
-  return (
-    <Column gap="none" style={styles.question}>
-      <Text variant="caption" color="amber">
-        {text}
-      </Text>
-      {children}
-    </Column>
-  );
-}
-
 const styles = StyleSheet.create({
   card: { gap: 0 },
   // Their tap areas reach past what is drawn.
@@ -107,11 +97,5 @@ const styles = StyleSheet.create({
     paddingLeft: space.sm,
     borderLeftWidth: 2,
     borderLeftColor: colors.line,
-  },
-  question: {
-    marginTop: space.xs,
-    paddingTop: space.sm,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: colors.line,
   },
 });

@@ -3,10 +3,10 @@ import { type ReactNode, useState } from 'react';
 import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { Button } from '../../ui/button';
-import { Column, Row } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
-import { Text } from '../../ui/text';
 import { AddressFields } from './address-fields';
+import { SourceText } from './source-text';
 import { addressStrings } from './strings';
 
 interface DraftSheetProps {
@@ -37,19 +37,5 @@ export function DraftSheet({ draft, origin, onClose, onRemove }: DraftSheetProps
       <SourceText origin={origin} text={draft.source} />
       <AddressFields draft={edited} onChange={setEdited} startAt={faultsOf(draft.fields)[0]} />
     </Sheet>
-  );
-}
-
-export function SourceText({ origin, text }: { origin?: string; text: string }): ReactNode {
-  const t = useStrings(addressStrings);
-  return (
-    <Column gap="none">
-      <Text variant="caption" color="muted">
-        {origin ?? t.pastedText}
-      </Text>
-      <Text variant="caption" selectable>
-        {text}
-      </Text>
-    </Column>
   );
 }

@@ -12,7 +12,8 @@ import { EmptyState } from '../../ui/empty-state';
 import { space } from '../../ui/theme';
 import { CartRowView } from './cart-rows';
 import { CartStore } from './cart-store';
-import { GoodsSheet, LineSheet } from './edit-sheets';
+import { GoodsSheet } from './goods-sheet';
+import { LineSheet } from './line-sheet';
 import { cartStrings } from './strings';
 
 export type CartListRef = FlashListRef<CartStore['outline'][number]>;

@@ -17,7 +17,8 @@ import { Touchable } from '../../ui/touchable';
 import { PhotoTile } from './photo-tile';
 import { mediaStrings } from './strings';
 import type { UploadList } from './upload-list';
-import { usePicker, useUploadProblemText } from './use-uploads';
+import { usePicker } from './use-picker';
+import { useUploadProblemText } from './use-upload-problem-text';
 
 interface PhotoUploadsProps {
   uploads: UploadList;

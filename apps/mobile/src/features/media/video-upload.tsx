@@ -13,7 +13,8 @@ import { useToast } from '../../ui/overlays';
 import { ProgressBar } from '../../ui/progress-bar';
 import { mediaStrings } from './strings';
 import type { UploadList } from './upload-list';
-import { usePicker, useUploadProblemText } from './use-uploads';
+import { usePicker } from './use-picker';
+import { useUploadProblemText } from './use-upload-problem-text';
 
 /** A row for a list that holds at most one video. */
 export const VideoUpload = observer(function VideoUpload({

@@ -14,7 +14,7 @@ import { Sheet } from '../../ui/sheet';
 import { Stepper } from '../../ui/stepper';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
-import { SourceText } from '../addresses/draft-sheet';
+import { SourceText } from '../addresses/source-text';
 import { cartStrings } from '../cart/strings';
 import { VariantPicker } from '../cart/variant-picker';
 import type { OrderRow } from './order-list-store';

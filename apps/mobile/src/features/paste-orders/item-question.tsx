@@ -7,7 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { Chip, Chips } from '../../ui/chip';
-import { Question } from '../addresses/draft-card';
+import { Question } from '../addresses/question';
 import { addressStrings } from '../addresses/strings';
 import type { OrderRow } from './order-list-store';
 import { ProductSheet } from './product-sheet';

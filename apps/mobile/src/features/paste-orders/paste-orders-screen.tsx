@@ -15,7 +15,7 @@ import { addressStrings } from '../addresses/strings';
 import { ImportCard } from './import-card';
 import { OrderListStore } from './order-list-store';
 import { PasteStep } from './paste-step';
-import { ProductCard } from './product-card';
+import { ProductChoice } from './product-choice';
 import { readPastedOrders } from './read-goods';
 import { ReviewStep } from './review-step';
 import type { PasteOrdersRoutes } from './routes';
@@ -95,7 +95,7 @@ const Steps = observer(function Steps({
           />
         )
       }
-      above={<ProductCard products={products} chosen={chosen} onChoose={setChosenId} />}
+      above={<ProductChoice products={products} chosen={chosen} onChoose={setChosenId} />}
       below={
         !isEdit && (
           <ImportCard

@@ -9,7 +9,7 @@ import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/layout';
 import { FoundCount } from '../addresses/found-count';
 import { NotUsed } from '../addresses/not-used';
-import { ProductLine } from './product-card';
+import { ProductLine } from './product-choice';
 import { ProductSheet } from './product-sheet';
 import { withProduct } from './read-goods';
 import type { Review } from './review';

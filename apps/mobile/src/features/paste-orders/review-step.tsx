@@ -19,8 +19,8 @@ import { DraftSheet } from '../addresses/draft-sheet';
 import { addressStrings } from '../addresses/strings';
 import { cartStrings } from '../cart/strings';
 import { GoodsSheet } from './goods-sheet';
-import { OrderCard } from './order-card';
 import { OrderListStore, type OrderRow } from './order-list-store';
+import { ReviewCard } from './review-card';
 import { ReviewHeader } from './review-header';
 import type { Shelf } from './shelf';
 import { pasteStrings } from './strings';
@@ -98,7 +98,7 @@ export const ReviewStep = observer(function ReviewStep(props: ReviewStepProps): 
             <ReviewHeader {...{ reviews, shelf, chosen, corrections }} unread={list.unread} />
           }
           renderItem={({ item: review }) => (
-            <OrderCard
+            <ReviewCard
               {...{ review, shelf, chosen, corrections }}
               onOpen={(part) => setOpened({ row: review.row, part })}
             />

@@ -7,7 +7,7 @@ import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { OtherLanguageButton } from '../account/language-setting';
 import { CONSENT_KEY, NOTICE_VERSION } from './consent';
-import { Notice } from './notice';
+import { PrivacyNotice } from './notice';
 import { privacyStrings } from './strings';
 
 /** Until the notice is accepted, its children are not mounted and monitoring is not started. */
@@ -53,7 +53,7 @@ function ConsentQuestion({ onAccept }: { onAccept: () => Promise<void> }): React
         </>
       }
     >
-      <Notice />
+      <PrivacyNotice />
     </Screen>
   );
 }

@@ -52,7 +52,7 @@ const strings = defineStrings({
   },
 });
 
-export function Notice(): ReactNode {
+export function PrivacyNotice(): ReactNode {
   const { name, contact } = usePorts().operator;
   const { operator, ...others } = useStrings(strings);
   const sections = [{ ...operator, text: operator.text(name, contact) }, ...Object.values(others)];

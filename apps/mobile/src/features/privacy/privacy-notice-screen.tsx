@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n/strings';
 import { Screen } from '../../ui/screen';
-import { Notice } from './notice';
+import { PrivacyNotice } from './notice';
 import { privacyStrings } from './strings';
 
 export function PrivacyNoticeScreen(): ReactNode {
   const t = useStrings(privacyStrings);
   return (
     <Screen title={t.notice}>
-      <Notice />
+      <PrivacyNotice />
     </Screen>
   );
 }

@@ -15,8 +15,8 @@ import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
+import { GoodsRow } from '../orders/shared/goods-row';
 import { usePlainCopy } from '../sharing/use-copy';
-import { GoodsRow } from './order-parts';
 import type { ShippingRoutes } from './routes';
 import { shippingStrings } from './strings';
 

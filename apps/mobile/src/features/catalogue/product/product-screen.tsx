@@ -19,6 +19,7 @@ import { forwardingStrings } from '../../forwarding/strings';
 import { useForwardBlock } from '../../forwarding/use-forward-block';
 import { AddButton } from '../../selection/add-button';
 import { DealClock } from '../deal-clock';
+import type { CatalogueRoutes } from '../routes';
 import { catalogueStrings } from '../strings';
 import { Gallery } from './gallery';
 import { Summary } from './summary';
@@ -26,7 +27,7 @@ import { Terms } from './terms';
 import { Variants } from './variants';
 import { WaysToOrder } from './ways-to-order';
 
-export function ProductScreen({ productId }: { productId: string }): ReactNode {
+export function ProductScreen({ productId }: CatalogueRoutes['Product']): ReactNode {
   const t = useStrings(catalogueStrings);
   const resource = useResource('getProduct', { productId }, { offline: true });
 

@@ -1,35 +1,13 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { z } from 'zod';
-import { usePersisted } from '../../../data/use-persisted';
 import { useStrings } from '../../../i18n/strings';
 import { Card } from '../../../ui/card';
 import { Chip, Chips } from '../../../ui/chip';
 import { IconButton } from '../../../ui/icon-button';
 import { useToast } from '../../../ui/overlays';
 import { catalogueStrings } from '../strings';
-
-const MAX_RECENT = 12;
-const keywordsSchema = z.array(z.string());
-
-interface Recent {
-  /** Latest first. */
-  keywords: string[];
-  remember: (keyword: string) => void;
-  replace: (keywords: string[]) => void;
-}
-
-export function useRecentSearches(): Recent {
-  const [keywords = [], replace] = usePersisted('recentSearches', keywordsSchema);
-  return {
-    keywords,
-    replace,
-    remember(keyword) {
-      if (keyword !== '') replace([...new Set([keyword, ...keywords])].slice(0, MAX_RECENT));
-    },
-  };
-}
+import type { Recent } from './use-recent-searches';
 
 interface RecentSearchesProps {
   recent: Recent;

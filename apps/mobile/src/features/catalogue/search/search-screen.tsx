@@ -16,7 +16,8 @@ import { catalogueStrings } from '../strings';
 import { CategoryChips } from './category-chips';
 import { FilterBar } from './filter-bar';
 import { type Filters, hasFilters } from './filters';
-import { RecentSearches, useRecentSearches } from './recent-searches';
+import { RecentSearches } from './recent-searches';
+import { useRecentSearches } from './use-recent-searches';
 
 export function SearchScreen(): ReactNode {
   const t = useStrings(catalogueStrings);

@@ -16,9 +16,10 @@ import { space, TOUCH } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { logisticsStrings } from '../../logistics/strings';
 import { useCopyTracking } from '../../logistics/use-copy-tracking';
-import { GoodsRow } from '../../shipping/order-parts';
-import { LateBadge, OrderNews, StateBadge } from '../order-status';
+import { OrderNews } from '../order-news';
 import { PayButton } from '../pay-button';
+import { GoodsRow } from '../shared/goods-row';
+import { LateBadge, StateBadge } from '../shared/state-badges';
 import { ordersStrings } from '../strings';
 
 const LINES_SHOWN = 3;

@@ -11,7 +11,7 @@ import { Divider, Row } from '../../../ui/layout';
 import { Earn, Price } from '../../../ui/price';
 import { Text } from '../../../ui/text';
 import { Touchable } from '../../../ui/touchable';
-import { GoodsRow } from '../../shipping/order-parts';
+import { GoodsRow } from '../shared/goods-row';
 import { sharedOrderStrings } from '../shared/strings';
 
 export function GoodsCard({ order }: { order: OrderDetail }): ReactNode {

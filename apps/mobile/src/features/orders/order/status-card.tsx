@@ -10,8 +10,9 @@ import { Divider, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { formatTracking } from '../../logistics/format-tracking';
 import { useCopy } from '../../sharing/use-copy';
-import { RecipientAndSender } from '../../shipping/order/copyable-address';
-import { LateBadge, OrderNews } from '../order-status';
+import { OrderNews } from '../order-news';
+import { RecipientAndSender } from '../shared/copyable-address';
+import { LateBadge } from '../shared/state-badges';
 import { ordersStrings } from '../strings';
 import { orderDetailStrings } from './strings';
 

@@ -13,9 +13,11 @@ import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { PhotoUploads } from '../../media/photo-uploads';
 import type { ReturnsRoutes } from '../routes';
-import { LinesCard, ReasonCard, WishCard } from './request-cards';
+import { LinesCard } from './lines-card';
+import { ReasonCard } from './reason-card';
 import { requestStrings } from './strings';
 import { useReturnForm } from './use-return-form';
+import { WishCard } from './wish-card';
 
 export function RequestReturnScreen({ orderId }: ReturnsRoutes['RequestReturn']): ReactNode {
   const t = useStrings(requestStrings);

@@ -18,32 +18,32 @@ import { shippingStrings } from '../strings';
 import { useAcceptOrders, usePrintout } from '../use-order-actions';
 
 interface BatchFooterProps {
-  selection: Picks<MerchantOrder>;
+  picks: Picks<MerchantOrder>;
   toShip: number;
 }
 
 /** The tools that work on the selected orders or, with none selected, on all that are to ship. */
-export function BatchFooter({ selection, toShip }: BatchFooterProps): ReactNode {
+export function BatchFooter({ picks, toShip }: BatchFooterProps): ReactNode {
   const t = useStrings(shippingStrings);
   const { navigate } = useNavigation();
   const accept = useAcceptOrders();
   const sheet = usePrintout('exportOrders');
   const labels = usePrintout('printLabels');
 
-  const orders = selection.items;
-  const hasSelection = orders.length > 0;
-  const batch = hasSelection ? { orderIds: idsOf(orders) } : {};
-  const idle = !hasSelection && toShip === 0;
-  const allShipped = hasSelection && orders.every(({ actions }) => actions.ship !== 'allowed');
+  const orders = picks.items;
+  const hasPicks = orders.length > 0;
+  const batch = hasPicks ? { orderIds: idsOf(orders) } : {};
+  const idle = !hasPicks && toShip === 0;
+  const allShipped = hasPicks && orders.every(({ actions }) => actions.ship !== 'allowed');
 
   return (
     <>
-      {hasSelection && (
-        <Row style={styles.selection}>
+      {hasPicks && (
+        <Row style={styles.picks}>
           <Text grow bold>
             {t.selectedCount(orders.length)}
           </Text>
-          <Button variant="text" label={t.clearSelection} onPress={selection.close} />
+          <Button variant="text" label={t.clearSelection} onPress={picks.close} />
         </Row>
       )}
       <Row>
@@ -106,7 +106,7 @@ function Tool({ icon, label, idle, busy = false, onPress }: ToolProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  selection: { marginVertical: -space.sm, paddingLeft: space.xs },
+  picks: { marginVertical: -space.sm, paddingLeft: space.xs },
   tool: {
     minWidth: TOUCH,
     minHeight: TOUCH,

@@ -8,10 +8,10 @@ import { Screen } from '../../../ui/screen';
 import { TopTabs } from '../../../ui/top-tabs';
 import { useDebounced } from '../../../ui/use-debounced';
 import { HeaderButtons } from '../../inbox/header-buttons';
-import { OrderSearchField } from '../../orders/order-search';
+import { OrderSearchField } from '../../orders/shared/order-search';
 import { shippingStrings } from '../strings';
 import { BatchFooter } from './batch-footer';
-import { SearchResults, StageList } from './order-lists';
+import { FoundOrders, StageOrders } from './order-lists';
 import { SummaryBar } from './summary-bar';
 
 export function MerchantOrdersScreen(): ReactNode {
@@ -19,34 +19,34 @@ export function MerchantOrdersScreen(): ReactNode {
   const [stage, setStage] = useState<ShippingStage>('toShip');
   const [typed, setTyped] = useState('');
   const keyword = useDebounced(typed.trim());
-  const selection = usePicks<MerchantOrder>();
+  const picks = usePicks<MerchantOrder>();
   const { data: summary } = useResource('getShippingSummary', {}, { refreshOn: ['ordersChanged'] });
   const toShip = summary?.toShip ?? 0;
   const showsWork = stage === 'toShip' && keyword === '';
-  const hasSelection = selection.items.length > 0;
+  const hasPicks = picks.items.length > 0;
 
   return (
     <Screen
       scroll={false}
       header={<OrderSearchField value={typed} onChangeText={setTyped} />}
       action={<HeaderButtons />}
-      footer={(showsWork || hasSelection) && <BatchFooter selection={selection} toShip={toShip} />}
+      footer={(showsWork || hasPicks) && <BatchFooter picks={picks} toShip={toShip} />}
     >
       {keyword ? (
-        <SearchResults shown keyword={keyword} selection={selection} />
+        <FoundOrders shown keyword={keyword} picks={picks} />
       ) : (
         <TopTabs
           tabs={SHIPPING_STAGES.map((key) => ({ key, label: t.stages[key] }))}
           value={stage}
           onChange={(next) => {
             setStage(next);
-            selection.close();
+            picks.close();
           }}
           renderTab={(key) => (
-            <StageList
+            <StageOrders
               stage={key}
               shown={key === stage}
-              selection={selection}
+              picks={picks}
               header={
                 key === 'toShip' && summary && toShip > 0 ? <SummaryBar {...summary} /> : null
               }

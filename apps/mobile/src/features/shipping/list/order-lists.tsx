@@ -8,19 +8,19 @@ import { type Paged, usePagedList } from '../../../data/use-paged-list';
 import type { Picks } from '../../../data/use-picks';
 import { useStrings } from '../../../i18n/strings';
 import { EmptyState } from '../../../ui/empty-state';
+import { NoOrdersFound } from '../../orders/shared/order-search';
 import { ShipSheet } from '../ship-sheet';
-import { NoOrdersFound } from '../../orders/order-search';
 import { shippingStrings } from '../strings';
-import { OrderCard } from './order-card';
+import { MerchantOrderCard } from './merchant-order-card';
 
 interface ListProps {
-  selection: Picks<MerchantOrder>;
+  picks: Picks<MerchantOrder>;
   /** False for a tab that is off screen. */
   shown: boolean;
   header?: ReactElement | null;
 }
 
-export function StageList({ stage, ...props }: ListProps & { stage: ShippingStage }): ReactNode {
+export function StageOrders({ stage, ...props }: ListProps & { stage: ShippingStage }): ReactNode {
   const t = useStrings(shippingStrings);
   const list = usePagedList(
     'listMerchantOrders',
@@ -32,7 +32,7 @@ export function StageList({ stage, ...props }: ListProps & { stage: ShippingStag
   );
 }
 
-export function SearchResults({ keyword, ...props }: ListProps & { keyword: string }): ReactNode {
+export function FoundOrders({ keyword, ...props }: ListProps & { keyword: string }): ReactNode {
   const list = usePagedList('searchMerchantOrders', { keyword }, { refreshOn: ['ordersChanged'] });
   return <OrderList {...props} list={list} empty={<NoOrdersFound />} />;
 }
@@ -42,10 +42,10 @@ interface OrderListProps extends ListProps {
   empty: ReactElement;
 }
 
-function OrderList({ list, empty, header, selection, shown }: OrderListProps): ReactNode {
+function OrderList({ list, empty, header, picks, shown }: OrderListProps): ReactNode {
   // Held here and not in the card, which the list may hand to another order while the sheet is open.
   const [shipping, setShipping] = useState<MerchantOrder>();
-  const { follow } = selection;
+  const { follow } = picks;
   useEffect(() => {
     if (shown && list.items) follow(list.items);
   }, [shown, list.items, follow]);
@@ -58,10 +58,10 @@ function OrderList({ list, empty, header, selection, shown }: OrderListProps): R
         ListHeaderComponent={header}
         keyExtractor={(order) => order.id}
         renderItem={({ item }) => (
-          <OrderCard
+          <MerchantOrderCard
             order={item}
-            selected={selection.has(item)}
-            onSelect={() => selection.toggle(item)}
+            selected={picks.has(item)}
+            onSelect={() => picks.toggle(item)}
             onShip={() => setShipping(item)}
           />
         )}

@@ -12,10 +12,11 @@ import { Price } from '../../../ui/price';
 import { Text } from '../../../ui/text';
 import { formatTracking } from '../../logistics/format-tracking';
 import { ParcelTimeline } from '../../logistics/parcel-timeline';
+import { RecipientAndSender } from '../../orders/shared/copyable-address';
+import { GoodsRow } from '../../orders/shared/goods-row';
 import { sharedOrderStrings } from '../../orders/shared/strings';
-import { GoodsRow, OrderBadges } from '../order-parts';
+import { OrderBadges } from '../order-badges';
 import { shippingStrings } from '../strings';
-import { RecipientAndSender } from './copyable-address';
 import { CorrectButton } from './order-buttons';
 import { merchantOrderStrings } from './strings';
 

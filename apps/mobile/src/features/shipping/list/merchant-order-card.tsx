@@ -15,18 +15,24 @@ import { Text } from '../../../ui/text';
 import { space } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { formatTracking } from '../../logistics/format-tracking';
-import { GoodsRow, OrderBadges } from '../order-parts';
+import { GoodsRow } from '../../orders/shared/goods-row';
+import { OrderBadges } from '../order-badges';
 import { shippingStrings } from '../strings';
 import { useAcceptOrders } from '../use-order-actions';
 
-interface OrderCardProps {
+interface MerchantOrderCardProps {
   order: MerchantOrder;
   selected: boolean;
   onSelect: () => void;
   onShip: () => void;
 }
 
-export function OrderCard({ order, selected, onSelect, onShip }: OrderCardProps): ReactNode {
+export function MerchantOrderCard({
+  order,
+  selected,
+  onSelect,
+  onShip,
+}: MerchantOrderCardProps): ReactNode {
   const t = useStrings(shippingStrings);
   const common = useStrings(commonStrings);
   const language = useLanguage();

@@ -1,10 +1,10 @@
 import { MAX_ORDER_KEYWORD } from '@huoyuan/contract/endpoints/shipping';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../i18n/strings';
-import { EmptyState } from '../../ui/empty-state';
-import { SearchField } from '../../ui/search-field';
-import { ordersStrings } from './strings';
+import { useStrings } from '../../../i18n/strings';
+import { EmptyState } from '../../../ui/empty-state';
+import { SearchField } from '../../../ui/search-field';
+import { ordersStrings } from '../strings';
 
 // A buyer and a shop search their orders alike.
 

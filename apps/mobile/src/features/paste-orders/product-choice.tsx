@@ -51,14 +51,14 @@ function AnyProduct(): ReactNode {
   );
 }
 
-interface ProductCardProps {
+interface ProductChoiceProps {
   products: Orderable[];
   chosen: Orderable | undefined;
   onChoose: (productId: string | undefined) => void;
 }
 
 /** Lets her say which product the next paste is for. */
-export function ProductCard({ products, chosen, onChoose }: ProductCardProps): ReactNode {
+export function ProductChoice({ products, chosen, onChoose }: ProductChoiceProps): ReactNode {
   const t = useStrings(pasteStrings);
   const [open, setOpen] = useState(false);
   const hint = chosen ? t.oneProductHint : t.anyProductHint;

@@ -1,5 +1,3 @@
-import { MAX_RETURN_REASON, type ReturnableLine } from '@huoyuan/contract/endpoints/returns';
-import { formatYuan } from '@huoyuan/domain/money';
 import { RETURN_KINDS, type ReturnKind } from '@huoyuan/domain/returns';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
@@ -7,76 +5,15 @@ import { commonStrings } from '../../../i18n/common-strings';
 import { useStrings } from '../../../i18n/strings';
 import { Banner } from '../../../ui/banner';
 import { Card } from '../../../ui/card';
-import { CheckMark } from '../../../ui/checkbox';
 import { Chip, Chips } from '../../../ui/chip';
-import { FormField } from '../../../ui/form-field';
 import { Column, Row } from '../../../ui/layout';
 import { Price } from '../../../ui/price';
 import { Segmented } from '../../../ui/segmented';
 import { Stepper } from '../../../ui/stepper';
 import { Text } from '../../../ui/text';
-import { Touchable } from '../../../ui/touchable';
-import { GoodsRow } from '../../shipping/order-parts';
 import { returnsStrings } from '../strings';
+import { type LineProps, presetVariant } from './chosen-line';
 import { requestStrings } from './strings';
-import type { ReturnForm } from './use-return-form';
-
-interface LineProps {
-  form: ReturnForm;
-  /** The chosen one. */
-  line: ReturnableLine;
-}
-
-/** An exchange with one variant on offer leaves nothing to choose. */
-function presetVariant(
-  kind: ReturnKind | undefined,
-  { variants }: ReturnableLine,
-): string | undefined {
-  return kind === 'exchange' && variants.length === 1 ? variants[0]?.id : undefined;
-}
-
-export function LinesCard({
-  form,
-  line: chosen,
-  lines,
-}: LineProps & { lines: ReturnableLine[] }): ReactNode {
-  const t = useStrings(requestStrings);
-  const { obstacles } = useStrings(returnsStrings);
-
-  function choose(line: ReturnableLine): void {
-    if (line.id === chosen.id) return;
-    form.setValue('lineId', line.id);
-    form.setValue('qty', 1);
-    form.setValue('exchangeSkuId', presetVariant(form.getValues('kind'), line));
-  }
-
-  return (
-    <Card role="radiogroup" aria-label={t.goods}>
-      {lines.map((line) => (
-        <Column key={line.id} gap="xs">
-          <Touchable
-            role="radio"
-            aria-checked={line === chosen}
-            disabled={line.verdict !== 'allowed'}
-            onPress={() => choose(line)}
-          >
-            <GoodsRow goods={line}>
-              <Text color="muted">{formatYuan(line.unitPrice)}</Text>
-              {lines.length > 1 && line.verdict === 'allowed' && (
-                <CheckMark checked={line === chosen} />
-              )}
-            </GoodsRow>
-          </Touchable>
-          {line.verdict !== 'allowed' && (
-            <Text variant="caption" color="amber">
-              {obstacles[line.verdict]}
-            </Text>
-          )}
-        </Column>
-      ))}
-    </Card>
-  );
-}
 
 export function WishCard({ form, line }: LineProps): ReactNode {
   const t = useStrings(requestStrings);
@@ -151,31 +88,5 @@ function Variants({
       </Chips>
       {wanted && wanted.stock < qty && <Banner message={t.short} />}
     </Column>
-  );
-}
-
-export function ReasonCard({ form: { control, setValue } }: { form: ReturnForm }): ReactNode {
-  const t = useStrings(requestStrings);
-  const given = useWatch({ control, name: 'reason' });
-  return (
-    <Card title={t.reason}>
-      <Chips label={t.reason}>
-        {t.reasons.map((reason) => (
-          <Chip
-            key={reason}
-            label={reason}
-            selected={reason === given}
-            onPress={() => setValue('reason', reason === given ? '' : reason)}
-          />
-        ))}
-      </Chips>
-      <FormField
-        control={control}
-        name="reason"
-        label={t.ownWords}
-        maxLength={MAX_RETURN_REASON}
-        multiline
-      />
-    </Card>
   );
 }

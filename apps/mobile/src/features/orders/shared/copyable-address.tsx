@@ -6,8 +6,8 @@ import { useStrings } from '../../../i18n/strings';
 import { IconButton } from '../../../ui/icon-button';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
-import { sharedOrderStrings } from '../../orders/shared/strings';
 import { usePlainCopy } from '../../sharing/use-copy';
+import { sharedOrderStrings } from './strings';
 
 /** Where a parcel goes, with a button that copies it for a carrier's app. */
 export function CopyableAddress({ address }: { address: PostalAddress }): ReactNode {

@@ -7,7 +7,8 @@ import { useLanguage } from '../../i18n/language';
 import { useStrings } from '../../i18n/strings';
 import { Chip, Chips } from '../../ui/chip';
 import { contactOf } from '../addresses/contact-of';
-import { DraftCard, Question } from '../addresses/draft-card';
+import { DraftCard } from '../addresses/draft-card';
+import { Question } from '../addresses/question';
 import { addressStrings } from '../addresses/strings';
 import { withFields } from '../addresses/suggestions';
 import { ItemQuestion } from './item-question';
@@ -16,7 +17,7 @@ import { type Shelf, shortTitle } from './shelf';
 import { pasteStrings } from './strings';
 import type { Corrections } from './use-review';
 
-interface OrderCardProps {
+interface ReviewCardProps {
   review: Review;
   shelf: Shelf;
   /** The product that the screen already names. */
@@ -25,13 +26,13 @@ interface OrderCardProps {
   onOpen: (part: 'recipient' | 'goods') => void;
 }
 
-export function OrderCard({
+export function ReviewCard({
   review,
   shelf,
   chosen,
   corrections,
   onOpen,
-}: OrderCardProps): ReactNode {
+}: ReviewCardProps): ReactNode {
   const t = useStrings(pasteStrings);
   const words = useStrings(addressStrings);
   const common = useStrings(commonStrings);

@@ -1,7 +1,6 @@
 import type { Order } from '@huoyuan/contract/endpoints/orders';
 import { stepPhrase } from '@huoyuan/domain/customer-parcel';
 import { formatYuan } from '@huoyuan/domain/money';
-import type { OrderState } from '@huoyuan/domain/order-states';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
@@ -10,30 +9,13 @@ import type { ReactNode } from 'react';
 import { formatDateTime } from '../../i18n/format';
 import { useLanguage } from '../../i18n/language';
 import { useStrings } from '../../i18n/strings';
-import { Badge } from '../../ui/badge';
 import { type Glyph, Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import type { Color, Tone } from '../../ui/theme';
+import type { Color } from '../../ui/theme';
 import { ordersStrings } from './strings';
 
 const NO_BREAK_SPACE = '\u00A0';
-
-export const STATE_TONES: Partial<Record<OrderState, Tone>> = {
-  pending_payment: 'red',
-  shipped: 'green',
-  return_requested: 'amber',
-};
-
-export function StateBadge({ order: { state } }: { order: Order }): ReactNode {
-  const t = useStrings(ordersStrings);
-  return <Badge tone={STATE_TONES[state]} label={t.states[state]} />;
-}
-
-export function LateBadge({ order }: { order: Pick<Order, 'late' | 'trackingNo'> }): ReactNode {
-  const t = useStrings(ordersStrings);
-  return order.late && <Badge tone="amber" label={order.trackingNo ? t.shippedLate : t.late} />;
-}
 
 /** What she would be asked about: where the parcel is or why there is none, and any refund. */
 export function OrderNews({ order }: { order: Order }): ReactNode {
