@@ -119,8 +119,19 @@ describe('workbooks', () => {
     );
   });
 
-  test('writes formulas and empty cells as text', async () => {
-    const { base64 } = await writeSheet('orders', columns, [{ order: '=1+1', tracking: '' }]);
+  test('keeps what looks like an escape, and leaves out what XML cannot hold', async () => {
+    const items = [{ order: '_x0041_', tracking: 'Y\u0001T\uFFFF1' }];
+    const { base64 } = await writeSheet('orders', columns, items);
+    const strings = strFromU8(unzipSync(Buffer.from(base64, 'base64'))['xl/sharedStrings.xml']);
+
+    expect(strings).toContain('>_x005F_x0041_<');
+    expect(strings).toContain('>YT1<');
+  });
+
+  test.each([1, MAX_SHEET_ROWS])('writes a formula and %i empty rows as text', async (count) => {
+    const empty = { order: '', tracking: '' };
+    const items = [{ ...empty, order: '=1+1' }, ...Array(count).fill(empty)];
+    const { base64 } = await writeSheet('orders', columns, items);
     const parts = unzipSync(Buffer.from(base64, 'base64'));
     const sheet = strFromU8(parts['xl/worksheets/sheet1.xml']);
     const formats = strFromU8(parts['xl/styles.xml'])
@@ -128,7 +139,7 @@ describe('workbooks', () => {
       .match(/<xf\b[^>]*>/g);
 
     expect(sheet).not.toContain('<f>');
-    for (const address of ['A2', 'B2']) {
+    for (const address of ['A2', 'B2', `A${count + 2}`]) {
       const [, style] = sheet.match(new RegExp(`<c r="${address}"[^>]* s="(\\d+)"`));
       expect(formats[style]).toContain('numFmtId="49"');
     }

@@ -1,6 +1,9 @@
+import { PassThrough, type Writable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { EncodedFile } from '@huoyuan/contract/fields';
-import { XLSX_MEDIA_TYPE } from '@huoyuan/contract/sheets';
-import { type Cell, writeWorkbook } from './write-workbook';
+import { MAX_SHEET_ROWS, XLSX_MEDIA_TYPE } from '@huoyuan/contract/sheets';
+import type { Cell } from 'exceljs';
 
 /** A column's width is in Latin characters. Its kind is told by the function that it has. */
 export type SheetColumn<Item> = { header: string; width: number } & (
@@ -9,13 +12,51 @@ export type SheetColumn<Item> = { header: string; width: number } & (
   | { cents: (item: Item) => number }
 );
 
-/** Under this format a spreadsheet neither rounds a long number nor runs "=1+1", even on editing. */
-const TEXT_FORMAT = '@';
+/** Between turns, other requests are answered and the rows so far are compressed. */
+const ROWS_PER_TURN = 100;
 
-function cellOf<Item>(column: SheetColumn<Item>, item: Item): Cell {
-  if ('text' in column) return { value: column.text(item), format: TEXT_FORMAT };
-  if ('count' in column) return { value: column.count(item) };
-  return { value: column.cents(item) / 100, format: '0.00' };
+/** Cells share these objects, since the writer works out each style object once. */
+const STYLES = {
+  header: { font: { name: 'Calibri', size: 11, bold: true } },
+  // Under this format a spreadsheet neither rounds a long number nor runs "=1+1", even on editing.
+  text: { numFmt: '@' },
+  count: {},
+  cents: { numFmt: '0.00' },
+};
+
+/** Two cases that the writer leaves: "_x0041_" would read as "A", and XML has no U+FFFE or U+FFFF. */
+function escapeText(text: string): string {
+  return text.replace(/[\uFFFE\uFFFF]/g, '').replace(/_(?=x[\dA-Fa-f]{4}_)/g, '_x005F_');
+}
+
+function cellOf<Item>(column: SheetColumn<Item>, item: Item): Pick<Cell, 'value' | 'style'> {
+  if ('text' in column) return { value: escapeText(column.text(item)) || null, style: STYLES.text };
+  if ('count' in column) return { value: column.count(item), style: STYLES.count };
+  return { value: column.cents(item) / 100, style: STYLES.cents };
+}
+
+async function streamWorkbook<Item>(
+  stream: Writable,
+  columns: SheetColumn<Item>[],
+  items: Item[],
+): Promise<void> {
+  const { WorkbookWriter } = (await import('exceljs')).default.stream.xlsx;
+  // A table of strings is what importers expect, but it is held whole, so a long sheet goes without.
+  const useSharedStrings = items.length <= MAX_SHEET_ROWS;
+  const workbook = new WorkbookWriter({ stream, useStyles: true, useSharedStrings });
+  const sheet = workbook.addWorksheet('Sheet1', { views: [{ state: 'frozen', ySplit: 1 }] });
+  sheet.columns = columns.map(({ header, width }) => ({ header, width }));
+  sheet.getRow(1).eachCell((cell) => (cell.style = STYLES.header));
+
+  for (const item of items) {
+    const row = sheet.addRow([]);
+    columns.forEach((column, index) => Object.assign(row.getCell(index + 1), cellOf(column, item)));
+    // The writer drops an empty row, formats and all, unless it has a height.
+    if (!row.hasValues) row.height = sheet.properties.defaultRowHeight;
+    row.commit();
+    if (row.number % ROWS_PER_TURN === 0) await nextTurn();
+  }
+  await workbook.commit();
 }
 
 /** An xlsx file of one sheet: a frozen header, then a row for each item. `name` has no extension. */
@@ -24,11 +65,7 @@ export async function writeSheet<Item>(
   columns: SheetColumn<Item>[],
   items: Item[],
 ): Promise<EncodedFile> {
-  const header = columns.map(({ header }): Cell => ({ value: header, fontWeight: 'bold' }));
-  const rows = items.map((item) => columns.map((column) => cellOf(column, item)));
-  const base64 = await writeWorkbook([header, ...rows], {
-    columns: columns.map(({ width }) => ({ width })),
-    stickyRowsCount: 1,
-  });
-  return { name: `${name}.xlsx`, mediaType: XLSX_MEDIA_TYPE, base64 };
+  const file = new PassThrough();
+  const [bytes] = await Promise.all([buffer(file), streamWorkbook(file, columns, items)]);
+  return { name: `${name}.xlsx`, mediaType: XLSX_MEDIA_TYPE, base64: bytes.toString('base64') };
 }
