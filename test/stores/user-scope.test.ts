@@ -99,10 +99,12 @@ describe('queries', () => {
     await phone.restart();
 
     const { queries } = phone.scope;
-    expect(outdated(phone.scope)).toHaveLength(100);
-    expect(queries.getQueryData(keyOf(1))).toMatchObject({ displayName: '小美' });
-    expect(queries.getQueryData(keyOf(0))).toBeUndefined();
-    expect(queries.getQueryData(keyOf('plain'))).toBeUndefined();
+    const onFirstUse = (name) =>
+      queries.getQueryCache().build(queries, { queryKey: keyOf(name) }).state;
+    expect(onFirstUse(1)).toMatchObject({ data: { displayName: '小美' }, isInvalidated: true });
+    expect(onFirstUse(100).data).toBeDefined();
+    expect(onFirstUse(0).data).toBeUndefined();
+    expect(onFirstUse('plain').data).toBeUndefined();
   });
 });
 

@@ -1,80 +1,81 @@
 import { isUndecided } from '@huoyuan/contract/calls';
 import type { Endpoint } from '@huoyuan/contract/endpoint';
-import { endpointNames, endpoints } from '@huoyuan/contract/endpoints';
+import { endpoints } from '@huoyuan/contract/endpoints';
 import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 import type { Unsubscribe } from '../ports/signals';
 import type { QueryKey } from './queries';
 import type { UserStorage } from './user-storage';
 
-const PREFIX = 'reply/';
 const MAX_KEPT = { resource: 100, list: 12 };
 const MAX_KEPT_PAGES = 5;
 
-const keptSchema = z.object({
-  queryKey: z.tuple([z.enum(endpointNames), z.enum(['resource', 'list']), z.unknown()]),
-  updatedAt: z.number(),
-  data: z.unknown(),
-});
+const keptSchema = z.object({ updatedAt: z.number(), data: z.unknown() });
 
-/** Fills the cache with the replies kept on the phone, and keeps those of `offline` queries. */
+/**
+ * Keeps the replies of `offline` queries on the phone. Each is read back only when its query is
+ * first used, so that the start pays for Home's alone.
+ */
 export function keepOfflineReplies(queries: QueryClient, storage: UserStorage): Unsubscribe {
-  /** Storage keys, oldest first. Lists count apart, so that no run of products pushes a feed out. */
-  const kept = { resource: new Set<string>(), list: new Set<string>() };
+  const times = new Map<string, number>();
 
-  for (const { key, queryKey, data, updatedAt } of readReplies(storage)) {
-    kept[queryKey[1]].add(key);
-    // An unwatched query is otherwise dropped within minutes, long before she opens it.
-    const query = queries.getQueryCache().build(queries, { queryKey, gcTime: Infinity });
-    query.setData(data, { updatedAt, manual: true });
-    query.invalidate();
+  function timeOf(key: string): number {
+    const time = times.get(key) ?? storage.read(key, keptSchema)?.updatedAt ?? 0;
+    times.set(key, time);
+    return time;
   }
 
-  function keep({ queryKey, queryHash, state }: Query): void {
-    const [, shape] = queryKey;
-    const key = PREFIX + queryHash;
-    const data = shape === 'list' ? firstPages(state.data as InfiniteData<unknown>) : state.data;
-    void storage.write(key, { queryKey, data, updatedAt: state.dataUpdatedAt });
-
-    kept[shape].delete(key);
-    kept[shape].add(key);
-    for (const oldest of [...kept[shape]].slice(0, -MAX_KEPT[shape])) forget(shape, oldest);
-  }
-
-  function forget(shape: QueryKey[1], key: string): void {
-    kept[shape].delete(key);
+  function forget(key: string): void {
+    times.delete(key);
     void storage.remove(key);
-    queries.removeQueries({
-      predicate: (query) => PREFIX + query.queryHash === key && query.getObserversCount() === 0,
-    });
+  }
+
+  /** A reply that today's contract no longer accepts is dropped. */
+  function restore(key: string, query: Query): void {
+    const reply = storage.read(key, keptSchema);
+    if (!reply) return;
+    const { data, updatedAt: dataUpdatedAt } = reply;
+    if (!schemaOf(query.queryKey).safeParse(data).success) return forget(key);
+    query.setState({ data, dataUpdatedAt, status: 'success', isInvalidated: true });
+  }
+
+  function keep(key: string, { queryKey, state }: Query): void {
+    const [, shape] = queryKey;
+    const data = shape === 'list' ? firstPages(state.data as InfiniteData<unknown>) : state.data;
+    void storage.write(key, { data, updatedAt: state.dataUpdatedAt });
+    times.set(key, state.dataUpdatedAt);
+
+    // Lists count apart, so that no run of products pushes a feed out.
+    const alike = storage.keys().filter((other) => other.startsWith(folderOf(queryKey)));
+    if (alike.length <= MAX_KEPT[shape]) return;
+    const oldestFirst = alike
+      .filter((other) => other !== key)
+      .sort((a, b) => timeOf(a) - timeOf(b));
+    oldestFirst.slice(0, alike.length - MAX_KEPT[shape]).forEach(forget);
   }
 
   return queries.getQueryCache().subscribe((event) => {
     const query = event.query as Query;
+    const key = folderOf(query.queryKey) + query.queryHash;
+    if (event.type === 'added') restore(key, query);
     if (event.type !== 'updated' || !query.meta?.offline) return;
     const { error } = query.state;
-    if (event.action.type === 'success') keep(query);
-    else if (error && !isUndecided(error.problem))
-      forget(query.queryKey[1], PREFIX + query.queryHash);
+    if (event.action.type === 'success' && !isPastKeptPages(query)) keep(key, query);
+    else if (error && !isUndecided(error.problem)) forget(key);
   });
+}
+
+function folderOf([, shape]: QueryKey): string {
+  return `reply/${shape}/`;
+}
+
+function isPastKeptPages({ state }: Query): boolean {
+  const isNextPage = state.fetchMeta?.fetchMore !== undefined;
+  return isNextPage && (state.data as InfiniteData<unknown>).pages.length > MAX_KEPT_PAGES;
 }
 
 function firstPages({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> {
   return { pages: pages.slice(0, MAX_KEPT_PAGES), pageParams: pageParams.slice(0, MAX_KEPT_PAGES) };
-}
-
-/** Oldest first. A reply that today's contract no longer accepts is dropped. */
-function readReplies(storage: UserStorage): (z.output<typeof keptSchema> & { key: string })[] {
-  return storage
-    .keys()
-    .filter((key) => key.startsWith(PREFIX))
-    .flatMap((key) => {
-      const reply = storage.read(key, keptSchema);
-      if (reply && schemaOf(reply.queryKey).safeParse(reply.data).success) return { ...reply, key };
-      void storage.remove(key);
-      return [];
-    })
-    .sort((a, b) => a.updatedAt - b.updatedAt);
 }
 
 function schemaOf([name, shape]: QueryKey): z.ZodType {

@@ -11,7 +11,6 @@ export interface LoadOptions extends Upkeep {
 interface SharedQueryOptions {
   enabled: boolean;
   staleTime: number;
-  gcTime: number | undefined;
   refetchInterval: number | undefined;
   meta: Upkeep;
 }
@@ -27,8 +26,6 @@ export function useQueryOptions({
     // A covered screen keeps its data without fetching, and catches up when it is back in view.
     enabled: enabled && focused,
     staleTime: upkeep.steady ? Infinity : 0,
-    // Offline replies are limited in number instead of age.
-    gcTime: upkeep.offline ? Infinity : undefined,
     refetchInterval: pollMs,
     meta: upkeep,
   };
