@@ -57,6 +57,7 @@ test('acceptance 7: Merged shares one 3×3 image, and the history records it', a
   await test.step('a save that fails halfway is no forward, and goes on with the rest', async () => {
     const photos = outside(page, 'Save to Photos');
     await page.getByRole('radio', { name: 'Nine images' }).click();
+    await field(page, 'Caption').fill('Only 78 yuan');
     await setSwitch(page, 'photosFull', true);
     await tap(page, 'Save to Photos');
     await tap(photos, 'Done');
@@ -72,10 +73,25 @@ test('acceptance 7: Merged shares one 3×3 image, and the history records it', a
     await tap(page, 'Done');
   });
 
+  const forwardAgain = (caption: string) =>
+    tap(
+      page.getByRole('tabpanel').getByText(caption).first().locator('../..'),
+      'Forward again: Dress',
+    );
+
   await test.step('from then on, forwarding again saves to Photos', async () => {
-    await expect(button(page, 'Forward again: Dress')).toHaveCount(2);
-    await button(page, 'Forward again: Dress').first().click();
-    await expect(outside(page, 'Save to Photos')).toBeVisible();
+    await forwardAgain('Only 78 yuan');
+    await tap(outside(page, 'Save to Photos'), 'Done');
+    await expect(page.getByText('9 images saved')).toBeVisible();
+    await tap(page, 'Done');
+  });
+
+  await test.step('a caption that may name an old price waits for her', async () => {
+    await editProduct(merchant, dress.id, { everySku: { price: 7000 } });
+    await forwardAgain('Only 78 yuan');
+    await expect(page.getByText('Your price is now ¥84')).toBeInViewport();
+    await tap(page, 'Share');
+    await expect(outside(page, 'Share')).toBeVisible();
   });
 });
 

@@ -8,6 +8,8 @@ import { type Press, Touchable } from './touchable';
 
 interface ListRowProps {
   title: string;
+  /** Cuts a longer title short. */
+  titleLines?: number;
   subtitle?: string;
   icon?: Glyph;
   /** In place of an icon: a picture, say. */
@@ -23,6 +25,7 @@ interface ListRowProps {
 
 export function ListRow({
   title,
+  titleLines,
   subtitle,
   icon,
   leading,
@@ -39,7 +42,9 @@ export function ListRow({
       {icon && <Icon icon={icon} color={ink} />}
       {leading}
       <View style={styles.words}>
-        <Text color={ink}>{title}</Text>
+        <Text color={ink} numberOfLines={titleLines}>
+          {title}
+        </Text>
         {subtitle ? (
           <Text variant="caption" color="muted">
             {subtitle}

@@ -13,8 +13,9 @@ ul { display: grid; grid-template-columns: 1fr 1fr; gap: 10px }
 li a { display: flex; flex-direction: column; height: 100%; overflow: hidden; border-radius: 12px;
   background: #fff; color: inherit; text-decoration: none }
 li img { aspect-ratio: 1; object-fit: cover }
-li h2 { flex: 1; padding: 8px 10px 2px; font-size: 14px; font-weight: 400 }
-li p { padding: 0 10px 10px }
+li h2 { margin: 8px 10px 2px; font-size: 14px; font-weight: 400; overflow: hidden;
+  display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2 }
+li p { margin-top: auto; padding: 0 10px 10px }
 `;
 
 export const storefrontPage: PageRoute<{ key: string; after?: string }> = {

@@ -57,7 +57,7 @@ function RecordCard({ record }: { record: ForwardRecord }): ReactNode {
         </Text>
       </Row>
       <Row>
-        <Text grow variant="caption" color="muted">
+        <Text grow variant="caption" color="muted" style={styles.facts}>
           {formatDateTime(record.createdAt, language)} · {t.modes[mode]}
           {block && `\n${block}`}
         </Text>
@@ -74,4 +74,7 @@ function RecordCard({ record }: { record: ForwardRecord }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 0, paddingBottom: space.xs } });
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingBottom: space.xs },
+  facts: { paddingVertical: space.sm },
+});

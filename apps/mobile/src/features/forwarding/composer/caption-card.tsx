@@ -14,9 +14,10 @@ import type { Caption } from './use-caption';
 export function CaptionCard({ caption }: { caption: Caption }): ReactNode {
   const t = useStrings(forwardingStrings);
   const [focused, setFocused] = useState(false);
+  const atRest = caption.warning ? 'amber' : undefined;
 
   return (
-    <Card outline={focused ? 'text' : undefined} style={styles.card}>
+    <Card outline={focused ? 'text' : atRest} style={styles.card}>
       <Row justify="space-between">
         <Text aria-hidden variant="caption" color="muted">
           {t.caption}
@@ -50,11 +51,6 @@ export function CaptionCard({ caption }: { caption: Caption }): ReactNode {
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>
-      {caption.warning && (
-        <Text role="alert" variant="caption" color="amber">
-          {caption.warning}
-        </Text>
-      )}
     </Card>
   );
 }

@@ -82,6 +82,8 @@ export const Composer = observer(function Composer({
       {goods.problem && !block && (
         <Banner message={t.priceUnchecked} action={{ label: t.retry, onPress: goods.refresh }} />
       )}
+      {/* Here, since nine images push the caption out of sight. */}
+      {caption.warning && <Banner message={caption.warning} />}
       <SendButtons
         forward={{
           productId: product.id,

@@ -40,6 +40,7 @@ export function QueueList({ queue, items, onPick }: QueueListProps): ReactNode {
             <ListRow
               leading={<Picture uri={backend.url(product.thumbnailPath)} size={44} />}
               title={customTitle ?? product.title}
+              titleLines={2}
               subtitle={earlier ? t.sentAt(formatDateTime(earlier.time, language)) : undefined}
               value={<Badge tone={TONES[mark]} label={t.marks[mark]} />}
               onPress={() => onPick(product.id)}
