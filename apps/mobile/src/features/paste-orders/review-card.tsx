@@ -9,7 +9,6 @@ import { Chip, Chips } from '../../ui/chip';
 import { contactOf } from '../addresses/contact-of';
 import { DraftCard } from '../addresses/draft-card';
 import { Question } from '../addresses/question';
-import { addressStrings } from '../addresses/strings';
 import { withFields } from '../addresses/suggestions';
 import { ItemQuestion } from './item-question';
 import type { Repeat, Review } from './review';
@@ -34,7 +33,6 @@ export function ReviewCard({
   onOpen,
 }: ReviewCardProps): ReactNode {
   const t = useStrings(pasteStrings);
-  const words = useStrings(addressStrings);
   const common = useStrings(commonStrings);
   const language = useLanguage();
   const { row, itemDoubts, isNoteTooLong, repeat } = review;
