@@ -6,7 +6,7 @@ import type { Actor } from '../server/actor';
 import type { DevServer } from '../server/dev-server';
 import type { DemoProduct } from './listing';
 import { putFile } from './media';
-import { replay, type Step } from './shipping';
+import { replay, type Step } from './replay';
 
 /** The hours since its request, approval, sending back, receipt and exchange, as far as it has come. */
 type Story = [title: string, kind: ReturnKind, reason: string, hoursAgo: number[]];

@@ -4,6 +4,7 @@ import type { Actor } from '../server/actor';
 import type { DevServer } from '../server/dev-server';
 import { buy } from '../server/shopping';
 import type { DemoProduct } from './listing';
+import { replay, type Step } from './replay';
 
 type Fate = 'new' | 'accepted' | 'cancelled' | 'shipped';
 type Sale = [ago: number, title: string, customers: number[], fate: Fate, note?: string];
@@ -25,11 +26,6 @@ const SALES: Sale[] = [
 ];
 
 const NUMBER_PREFIXES = ['YT75123456', '781234567', 'JT31234567', 'SF14234567', '4331234567'];
-
-export interface Step {
-  ago: number;
-  take: () => Promise<unknown>;
-}
 
 /** What the carrier reports, by hours since payment. The first names the shop, as real ones do. */
 function journey(
@@ -107,13 +103,4 @@ export async function loadOrders(
 
   await replay(server, steps);
   await server.runJobs('flagLateOrders', 'sendRefunds');
-}
-
-/** Takes the steps whose time has come, oldest first, each with the clock turned back to it. */
-export async function replay(server: DevServer, steps: Step[]): Promise<void> {
-  const past = steps.filter(({ ago }) => ago > 0).sort((one, other) => other.ago - one.ago);
-  for (const { ago, take } of past) {
-    server.clock.advance(-ago);
-    await take().finally(() => server.clock.advance(ago));
-  }
 }

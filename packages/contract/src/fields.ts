@@ -1,3 +1,4 @@
+import { normaliseLogin } from '@huoyuan/domain/login';
 import { MAX_PRICE } from '@huoyuan/domain/money';
 import { z } from 'zod';
 
@@ -35,6 +36,9 @@ export function text(maxLength: number): z.ZodString {
 }
 
 export const mobilePhone = z.string().regex(/^1\d{10}$/, 'Not an 11-digit mobile number');
+
+/** A mobile number as typed: spaces, hyphens and +86 are tidied away. */
+export const typedPhone = text(30).overwrite(normaliseLogin).pipe(mobilePhone);
 
 /** A spreadsheet or PDF that the server made. */
 export const fileSchema = z.object({ name: z.string(), mediaType: z.string(), base64: z.string() });

@@ -11,6 +11,10 @@ import { text, timestamp } from './fields';
 
 export const carrier = z.enum(CARRIERS);
 
+export const optionalCarrier = carrier
+  .optional()
+  .describe('Left out, it is suggested from the number');
+
 /** As typed: spaces, hyphens, letter case and full-width digits are tidied away. */
 export const trackingNumber = z
   .string()

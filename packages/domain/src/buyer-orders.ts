@@ -1,4 +1,4 @@
-import { isLate, type OrderState } from './order-states';
+import { isLate, type OrderState, TO_SHIP_STATES } from './order-states';
 
 /** An order's states as its buyer groups them. */
 export const BUYER_STAGES = [
@@ -13,7 +13,7 @@ export type BuyerStage = (typeof BUYER_STAGES)[number];
 
 export const BUYER_STAGE_STATES: Record<BuyerStage, readonly OrderState[]> = {
   unpaid: ['pending_payment'],
-  toShip: ['paid', 'accepted'],
+  toShip: TO_SHIP_STATES,
   shipped: ['shipped'],
   delivered: ['delivered'],
   returns: ['return_requested', 'returned'],

@@ -93,6 +93,11 @@ export function suggestCarrier(typed: string): Carrier | undefined {
   return firstMatch(USUAL_NUMBERS, tidyNumber(typed));
 }
 
+/** The carrier that was named, or else the one that the number suggests. */
+export function carrierOf(given: { trackingNo: string; carrier?: Carrier }): Carrier {
+  return given.carrier ?? suggestCarrier(given.trackingNo) ?? 'other';
+}
+
 /** The carrier that a spreadsheet's cell names. */
 export function carrierNamed(name: string): Carrier | undefined {
   return firstMatch(SPELLINGS, name.normalize('NFKC').trim().toLowerCase());

@@ -64,11 +64,16 @@ export function nextPaymentCheck(expiresAt: Date, now: Date): Date | null {
   return overdue < DAY ? after(now, Math.max(MINUTE, overdue)) : null;
 }
 
-interface CheckoutActions {
-  pay: 'allowed' | 'expiring' | 'paid' | 'cancelled';
-  cancel: 'allowed' | 'paid' | 'cancelled';
-  putBack: 'allowed' | 'notCancelled' | 'alreadyPutBack' | 'groupPlace';
-}
+export const CHECKOUT_OBSTACLES = {
+  pay: ['expiring', 'paid', 'cancelled'],
+  cancel: ['paid', 'cancelled'],
+  putBack: ['notCancelled', 'alreadyPutBack', 'groupPlace'],
+} as const;
+
+type CheckoutActions = {
+  [Action in keyof typeof CHECKOUT_OBSTACLES]:
+    'allowed' | (typeof CHECKOUT_OBSTACLES)[Action][number];
+};
 
 const actionsByStage: Record<CheckoutStage, CheckoutActions> = {
   payable: { pay: 'allowed', cancel: 'allowed', putBack: 'notCancelled' },

@@ -27,8 +27,10 @@ export function canMove(from: OrderState, to: OrderState): boolean {
   return legalMoves[from].includes(to);
 }
 
+export const TO_SHIP_STATES: readonly OrderState[] = ['paid', 'accepted'];
+
 export function awaitsShipping(state: OrderState): boolean {
-  return state === 'paid' || state === 'accepted';
+  return TO_SHIP_STATES.includes(state);
 }
 
 /** Who made a move. `system` is the clock or the payment provider. */

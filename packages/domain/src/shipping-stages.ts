@@ -1,4 +1,4 @@
-import type { OrderState } from './order-states';
+import { type OrderState, TO_SHIP_STATES } from './order-states';
 import type { ReturnState } from './returns';
 
 /** An order's states as its merchant groups them. */
@@ -6,7 +6,7 @@ export const SHIPPING_STAGES = ['toShip', 'shipped', 'delivered', 'cancelled'] a
 export type ShippingStage = (typeof SHIPPING_STAGES)[number];
 
 export const STAGE_STATES: Record<ShippingStage, readonly OrderState[]> = {
-  toShip: ['paid', 'accepted'],
+  toShip: TO_SHIP_STATES,
   shipped: ['shipped'],
   delivered: ['delivered', 'return_requested', 'returned'],
   cancelled: ['cancelled'],

@@ -2,7 +2,7 @@ import { dealEndsAt } from '@huoyuan/domain/sections';
 import type { Handler } from '../kernel/handler';
 import { refuse } from '../kernel/refusal';
 import { loadSkus, toMerchantProduct } from '../listing/stored-product';
-import { mediaPath, thumbnailPath } from '../media/media-paths';
+import { imagePaths, mediaPath } from '../media/media-paths';
 import { selectCards, toCard } from './product-cards';
 
 export const getProduct: Handler<'getProduct'> = async ({ db, now }, { productId }) => {
@@ -19,10 +19,7 @@ export const getProduct: Handler<'getProduct'> = async ({ db, now }, { productId
   return {
     ...product,
     ...toCard(product, now),
-    images: product.imageKeys.map((key) => ({
-      path: mediaPath(key),
-      thumbnailPath: thumbnailPath(key),
-    })),
+    images: product.imageKeys.map(imagePaths),
     videoPath: product.videoKey && mediaPath(product.videoKey),
     remoteFee: product.remoteFee ?? 0,
     skus,

@@ -1,3 +1,4 @@
+import { idsOf } from '@huoyuan/domain/collections';
 import { type CompiledQuery, type Insertable, type RawBuilder, sql, type Updateable } from 'kysely';
 import { v7 } from 'uuid';
 import type { Db } from './database';
@@ -83,6 +84,6 @@ export async function updateRows<Table extends keyof Tables>(
 ): Promise<void> {
   if (!rows[0]) return;
   const fields = Object.keys(rows[0]);
-  const args = { records: asRecords(fields, rows), ids: rows.map((row) => row.id) };
+  const args = { records: asRecords(fields, rows), ids: idsOf(rows) };
   await write(db, update(db, { table, fields }, args));
 }

@@ -1,7 +1,7 @@
 import { canForward } from '@huoyuan/domain/selection';
 import type { Handler } from '../kernel/handler';
 import { refuse } from '../kernel/refusal';
-import { mediaPath, thumbnailPath } from '../media/media-paths';
+import { imagePaths } from '../media/media-paths';
 import { loadItems } from '../selection/load-items';
 
 export const prepareForward: Handler<'prepareForward'> = async (reading, { productIds }) => {
@@ -13,10 +13,7 @@ export const prepareForward: Handler<'prepareForward'> = async (reading, { produ
   return {
     items: items.map(({ imageKeys = [], ...item }) => ({
       ...item,
-      images: (canForward(item) ? imageKeys : []).map((key) => ({
-        path: mediaPath(key),
-        thumbnailPath: thumbnailPath(key),
-      })),
+      images: (canForward(item) ? imageKeys : []).map(imagePaths),
     })),
   };
 };

@@ -1,8 +1,8 @@
 import { type CustomerParcel, customerParcelSchema } from '@huoyuan/contract/endpoints/logistics';
 import type { Db } from '../database/database';
 import type { Reading } from '../kernel/handler';
+import { loadOrderLines, type OrderRow } from '../order-state/order-rows';
 import { exchangeParcels } from '../returns/exchange-parcels';
-import { loadLines, type OrderRow } from '../shipping/merchant-orders';
 import { loadTrackingEvents } from '../shipping/tracking-events';
 import { ownParcel, type ShippedParcel } from './parcel';
 import { stepsOf } from './parcel-steps';
@@ -11,7 +11,7 @@ import { trackingLink } from './tracking-link';
 /** Everything that was shipped for an order. */
 async function parcelsOf(db: Db, order: OrderRow): Promise<ShippedParcel[]> {
   const [lines, exchanges] = await Promise.all([
-    loadLines(db, [order]),
+    loadOrderLines(db, [order]),
     exchangeParcels(db, [order.id]),
   ]);
   return [...ownParcel(order, lines), ...exchanges];

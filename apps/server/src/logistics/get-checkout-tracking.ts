@@ -1,9 +1,9 @@
 import { groupBy, idsOf } from '@huoyuan/domain/collections';
 import type { Handler } from '../kernel/handler';
 import { refuse } from '../kernel/refusal';
+import { loadOrderLines } from '../order-state/order-rows';
 import { ownOrders } from '../orders/own-orders';
 import { exchangeParcels } from '../returns/exchange-parcels';
-import { loadLines } from '../shipping/merchant-orders';
 import { recipientOf } from './customer-parcels';
 
 export const getCheckoutTracking: Handler<'getCheckoutTracking'> = async (
@@ -18,7 +18,7 @@ export const getCheckoutTracking: Handler<'getCheckoutTracking'> = async (
   if (orders.length === 0) return refuse('notFound');
 
   const live = orders.filter(({ state }) => state !== 'cancelled');
-  const lines = groupBy(await loadLines(db, live), (line) => line.orderId);
+  const lines = groupBy(await loadOrderLines(db, live), (line) => line.orderId);
   const exchanges = groupBy(await exchangeParcels(db, idsOf(live)), (parcel) => parcel.orderId);
   const byCustomer = [...groupBy(live, (order) => order.addressId).values()].flat();
   return {

@@ -1,5 +1,5 @@
 import type { Carrier } from '@huoyuan/domain/carriers';
-import type { OrderRow } from '../shipping/merchant-orders';
+import type { OrderRow } from '../order-state/order-rows';
 
 /** Something shipped to an order's recipient: the order itself, or an exchange. */
 export interface ShippedParcel {

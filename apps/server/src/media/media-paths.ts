@@ -22,6 +22,10 @@ export function thumbnailPath(imageKey: string): string {
   return mediaPath(thumbnailKey(imageKey));
 }
 
+export function imagePaths(imageKey: string): { path: string; thumbnailPath: string } {
+  return { path: mediaPath(imageKey), thumbnailPath: thumbnailPath(imageKey) };
+}
+
 export interface UploadFiles {
   /** The bytes as they were sent, until they are processed. It is never served. */
   incoming: string;

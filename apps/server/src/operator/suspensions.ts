@@ -1,13 +1,9 @@
 import { id } from '@huoyuan/contract/fields';
-import { idsOf } from '@huoyuan/domain/collections';
 import { normaliseLogin } from '@huoyuan/domain/login';
 import { z } from 'zod';
-import { expireShopGroups } from '../groups/expire-groups';
 import { sessionsEnded } from '../kernel/topics';
 import type { Work } from '../kernel/work';
-import { takeOffSale } from '../listing/publish-product';
-import { cutStream } from '../live/end-live-session';
-import { cancelShopOrders } from '../order-state/cancel-orders';
+import { closeShop, markShop } from '../listing/close-shop';
 import { defineCommand, line, OperatorError } from './command';
 
 const oneUser = z.tuple([z.string()]);
@@ -39,46 +35,23 @@ async function findShopOf(work: Work, named: string): Promise<string> {
   return merchantId;
 }
 
-/** Returns the shop's name. */
-async function markShop(
-  { db }: Work,
-  merchantId: string,
-  suspendedAt: Date | null,
-): Promise<string> {
-  const { shopName } = await db
-    .updateTable('merchants')
-    .set({ suspendedAt })
-    .where('id', '=', merchantId)
-    .returning('shopName')
-    .executeTakeFirstOrThrow();
-  return shopName;
-}
-
-export async function closeShop(work: Work, merchantId: string): Promise<string> {
-  // Groups first, as in a payment, which holds its group while it waits for the shop.
-  await expireShopGroups(work, merchantId);
-  const shopName = await markShop(work, merchantId, work.now);
-  await cutStream(work, { merchantId });
-  const refunded = await cancelShopOrders(work, merchantId);
-  const onSale = await work.db
-    .selectFrom('products')
-    .select('id')
-    .where((row) => row.and({ merchantId, status: 'published' }))
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-  await takeOffSale(work, idsOf(onSale));
+async function closeAndDescribe(work: Work, merchantId: string): Promise<string> {
+  const { shopName, takenOffSale, refunded } = await closeShop(work, merchantId);
   return line(
     shopName,
-    `suspended; products off sale: ${onSale.length}; orders refunded: ${refunded}`,
+    `suspended; products off sale: ${takenOffSale}; orders refunded: ${refunded}`,
   );
+}
+
+async function markUser({ db }: Work, user: User, suspendedAt: Date | null): Promise<void> {
+  await db.updateTable('users').set({ suspendedAt }).where('id', '=', user.id).execute();
 }
 
 export const suspendShop = defineCommand({
   usage: 'USER',
   summary: "Take her shop's products off sale, end its stream and refund its unshipped orders",
   args: oneUser,
-  run: async (work, [named]) => closeShop(work, await findShopOf(work, named)),
+  run: async (work, [named]) => closeAndDescribe(work, await findShopOf(work, named)),
 });
 
 export const restoreShop = defineCommand({
@@ -95,13 +68,9 @@ export const suspendUser = defineCommand({
   args: oneUser,
   async run(work, [named]) {
     const user = await findUser(work, named);
-    await work.db
-      .updateTable('users')
-      .set({ suspendedAt: work.now })
-      .where('id', '=', user.id)
-      .execute();
+    await markUser(work, user, work.now);
     work.publish(sessionsEnded(user.id), null);
-    const shop = user.merchantId ? [await closeShop(work, user.merchantId)] : [];
+    const shop = user.merchantId ? [await closeAndDescribe(work, user.merchantId)] : [];
     return [line(user.displayName, 'suspended'), ...shop].join('\n');
   },
 });
@@ -112,11 +81,7 @@ export const restoreUser = defineCommand({
   args: oneUser,
   async run(work, [named]) {
     const user = await findUser(work, named);
-    await work.db
-      .updateTable('users')
-      .set({ suspendedAt: null })
-      .where('id', '=', user.id)
-      .execute();
+    await markUser(work, user, null);
     return line(user.displayName, 'restored');
   },
 });

@@ -1,4 +1,4 @@
-import type { CancelReason, OrderActor } from '@huoyuan/domain/order-states';
+import { type CancelReason, type OrderActor, TO_SHIP_STATES } from '@huoyuan/domain/order-states';
 import type { Work } from '../kernel/work';
 import { refundOrders } from '../refunds/owe-refunds';
 import { settleStock } from '../stock/move-stock';
@@ -39,7 +39,7 @@ export async function cancelOrders(
  * No more can become paid meanwhile, because `payOrders` waits for the shop's lock.
  */
 export async function cancelShopOrders(work: Work, sellerId: string): Promise<number> {
-  const unshipped = await lockOrders(work.db, { sellerId, states: ['paid', 'accepted'] });
+  const unshipped = await lockOrders(work.db, { sellerId, states: TO_SHIP_STATES });
   await cancelOrders(work, unshipped, 'shop_suspended');
   return unshipped.length;
 }

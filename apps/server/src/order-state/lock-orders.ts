@@ -1,10 +1,9 @@
 import type { OrderState } from '@huoyuan/domain/order-states';
-import type { Selectable } from 'kysely';
 import type { Tx } from '../database/database';
 import { anyOf } from '../database/rows';
-import type { OrderTables } from './tables';
+import type { OrderRow } from './order-rows';
 
-export interface LockedOrder extends Selectable<OrderTables['orders']> {
+export interface LockedOrder extends OrderRow {
   merchantUserId: string;
 }
 
@@ -13,7 +12,7 @@ interface OrderFilter {
   ids?: string[];
   numbers?: string[];
   checkoutId?: string;
-  states?: OrderState[];
+  states?: readonly OrderState[];
   buyerId?: string;
   /** Matches only what this merchant may see, which is never an unpaid order. */
   sellerId?: string;

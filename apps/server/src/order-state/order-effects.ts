@@ -3,6 +3,7 @@ import type { NoticeKind } from '@huoyuan/domain/notices';
 import type { Tx } from '../database/database';
 import { anyOf } from '../database/rows';
 import { addNotices } from '../inbox/add-notices';
+import { phonesOf } from '../kernel/topics';
 import type { Work } from '../kernel/work';
 import type { MovedUnits } from '../stock/move-stock';
 import type { LockedOrder } from './lock-orders';
@@ -20,6 +21,13 @@ export function tellMerchants(work: Work, kind: NoticeKind, orders: Parties[]): 
     subjectId: id,
   }));
   return addNotices(work, kind, notices);
+}
+
+/** For a change that moves no state, and so is pushed by nothing else. */
+export function announceChange(work: Work, orders: Parties[]): void {
+  for (const userId of new Set(orders.flatMap((order) => [order.userId, order.merchantUserId]))) {
+    work.publish(phonesOf(userId), { type: 'ordersChanged' });
+  }
 }
 
 /** The units that these orders hold. */

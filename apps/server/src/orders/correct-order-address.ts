@@ -9,8 +9,7 @@ import { updateRows } from '../database/rows';
 import type { Handler } from '../kernel/handler';
 import { isRefusal, refuse } from '../kernel/refusal';
 import type { LockedOrder } from '../order-state/lock-orders';
-import { tellMerchants, unitsOf } from '../order-state/order-effects';
-import { announceChange } from '../shipping/announce-change';
+import { announceChange, tellMerchants, unitsOf } from '../order-state/order-effects';
 import { lockOwnOrder } from './own-orders';
 
 /** Within its province an order keeps the fee that it was sold with. Elsewhere, today's terms hold. */

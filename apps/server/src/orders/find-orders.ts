@@ -3,7 +3,7 @@ import { tidyNumber } from '@huoyuan/domain/carriers';
 import { type RawBuilder, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import { PAGE_LIMIT } from '../database/paging';
 import type { Tables } from '../database/tables';
-import type { OrderQuery, OrderRow } from '../shipping/merchant-orders';
+import type { OrderQuery, OrderRow } from '../order-state/order-rows';
 
 // Paging and search, for a buyer's orders and a shop's alike. Give the rows to `toPage`.
 

@@ -2,7 +2,7 @@ import { BUYER_STAGE_STATES } from '@huoyuan/domain/buyer-orders';
 import { mergePages, toPage } from '../database/paging';
 import { literals } from '../database/rows';
 import type { Handler, Reading, Reply } from '../kernel/handler';
-import type { OrderRow } from '../shipping/merchant-orders';
+import type { OrderRow } from '../order-state/order-rows';
 import { findOrders, newestOrders, newestPage } from './find-orders';
 import { ownOrders } from './own-orders';
 import { presentOwnOrders } from './present-orders';

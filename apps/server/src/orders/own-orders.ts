@@ -4,7 +4,7 @@ import type { RefusalOf } from '../kernel/handler';
 import { refuse } from '../kernel/refusal';
 import type { Work } from '../kernel/work';
 import { type LockedOrder, lockOrders } from '../order-state/lock-orders';
-import type { OrderQuery, OrderRow } from '../shipping/merchant-orders';
+import type { OrderQuery, OrderRow } from '../order-state/order-rows';
 
 /** Every read of a buyer's starts here. */
 export function ownOrders(db: Db, userId: string): OrderQuery {

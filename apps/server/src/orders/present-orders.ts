@@ -6,8 +6,8 @@ import type { Reading, Reply } from '../kernel/handler';
 import { ownParcel } from '../logistics/parcel';
 import { loadLatestSteps } from '../logistics/parcel-steps';
 import { thumbnailPath } from '../media/media-paths';
+import type { OrderRow } from '../order-state/order-rows';
 import { refundProgress } from '../refunds/refund-progress';
-import type { OrderRow } from '../shipping/merchant-orders';
 
 /** Orders as their buyer sees them, in three statements however many there are. */
 export async function presentOwnOrders(

@@ -4,7 +4,7 @@ import { EVERY_HOUR, forEachDue, type Job } from '../kernel/jobs';
 import { refuse } from '../kernel/refusal';
 import { sessionsEnded } from '../kernel/topics';
 import { transact } from '../kernel/work';
-import { closeShop } from '../operator/suspensions';
+import { closeShop } from '../listing/close-shop';
 import { eraseUser } from './erase-user';
 import { findOpenBusiness } from './open-business';
 

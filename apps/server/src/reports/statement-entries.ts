@@ -6,7 +6,8 @@ import { RETURN_WINDOW } from '@huoyuan/domain/returns';
 import { after, HOUR, MINUTE } from '@huoyuan/domain/time';
 import { type RawBuilder, sql } from 'kysely';
 import type { Reading } from '../kernel/handler';
-import { type OrderQuery, ordersAt, ordersOf } from '../shipping/merchant-orders';
+import type { OrderQuery } from '../order-state/order-rows';
+import { ordersAt, ordersOf } from '../shipping/merchant-orders';
 
 /** A sale or a refund, dated by the moment at which it counts. */
 interface Entry extends StatementSums {

@@ -1,4 +1,4 @@
-import { type Carrier, suggestCarrier } from '@huoyuan/domain/carriers';
+import { type Carrier, carrierOf } from '@huoyuan/domain/carriers';
 import type { Party } from '@huoyuan/domain/return-actions';
 import { updateRows } from '../database/rows';
 import type { Work } from '../kernel/work';
@@ -21,7 +21,8 @@ export async function numberParcel(
 ): Promise<void> {
   const { request } = locked;
   const { to, ...column } = PARCELS[by];
-  const { trackingNo, carrier = suggestCarrier(trackingNo) ?? 'other' } = given;
+  const { trackingNo } = given;
+  const carrier = carrierOf(given);
   const changes = { [column.carrier]: carrier, [column.number]: trackingNo };
   if (request.state !== to) return moveReturn(work, locked, { to, by, changes });
 

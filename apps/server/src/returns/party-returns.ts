@@ -4,8 +4,9 @@ import type { Caller, Reading, RefusalOf } from '../kernel/handler';
 import { refuse } from '../kernel/refusal';
 import type { Work } from '../kernel/work';
 import { type LockedOrder, lockOrders } from '../order-state/lock-orders';
+import type { OrderRow } from '../order-state/order-rows';
 import { ownOrders } from '../orders/own-orders';
-import { type OrderRow, ordersOf } from '../shipping/merchant-orders';
+import { ordersOf } from '../shipping/merchant-orders';
 import type { ReturnRow } from './tables';
 
 export interface LockedReturn {

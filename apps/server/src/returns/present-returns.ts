@@ -6,7 +6,7 @@ import { anyOf } from '../database/rows';
 import type { Tables } from '../database/tables';
 import type { Caller, Reading, Reply } from '../kernel/handler';
 import { thumbnailPath } from '../media/media-paths';
-import type { OrderRow } from '../shipping/merchant-orders';
+import type { OrderRow } from '../order-state/order-rows';
 import { partyOf } from './party-returns';
 import type { ReturnRow } from './tables';
 

@@ -1,10 +1,10 @@
 import { MAX_PRINTED_EXCHANGES } from '@huoyuan/contract/endpoints/returns';
 import { returnActions } from '@huoyuan/domain/return-actions';
-import { formatBeijing } from '@huoyuan/domain/time';
 import type { Handler } from '../kernel/handler';
 import { refuse } from '../kernel/refusal';
 import { writeCarrierSheet } from '../shipping/carrier-sheet';
 import { writeLabels } from '../shipping/labels/write-labels';
+import { printoutName } from '../shipping/waybill';
 import { exchangeWaybills } from './exchange-parcels';
 
 function printWith(
@@ -25,7 +25,7 @@ function printWith(
     const requests = found.filter((row) => returnActions(row, 'merchant', now).print === 'allowed');
     if (requests.length === 0) return refuse('nothingToSend');
 
-    const name = `${kind}-${formatBeijing(now, 'YYYYMMDD-HHmm')}`;
+    const name = printoutName(kind, now);
     const file = await write(name, await exchangeWaybills(db, requests));
     return { file, count: requests.length };
   };

@@ -13,8 +13,7 @@ import { addNotices } from '../inbox/add-notices';
 import type { Work } from '../kernel/work';
 import type { LockedOrder } from '../order-state/lock-orders';
 import { moveOrders } from '../order-state/move-orders';
-import { unitsOf } from '../order-state/order-effects';
-import { announceChange } from '../shipping/announce-change';
+import { announceChange, unitsOf } from '../order-state/order-effects';
 import { type LockedReturn, returnsOfOrder } from './party-returns';
 import type { ReturnRow } from './tables';
 

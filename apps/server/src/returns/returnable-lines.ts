@@ -4,7 +4,7 @@ import { supplierContactIn } from '@huoyuan/domain/supplier-contact';
 import { anyOf } from '../database/rows';
 import type { Reading, Reply } from '../kernel/handler';
 import { thumbnailPath } from '../media/media-paths';
-import type { OrderRow } from '../shipping/merchant-orders';
+import type { OrderRow } from '../order-state/order-rows';
 import type { ReturnRow } from './tables';
 
 type ReturnableLine = Reply<'getOrderReturns'>['lines'][number] & {

@@ -2,7 +2,7 @@ import { lockUser } from '../accounts/lock-user';
 import { updateRows } from '../database/rows';
 import type { Handler } from '../kernel/handler';
 import { isRefusal, refuse } from '../kernel/refusal';
-import { announceChange } from '../shipping/announce-change';
+import { announceChange } from '../order-state/order-effects';
 import { giveNumbers } from '../shipping/give-numbers';
 import { recordTrackingEvent } from '../shipping/tracking-events';
 import { numberParcel } from './number-parcel';

@@ -37,8 +37,8 @@ export const addToSelection: Handler<'addToSelection'> = async (work, { items })
 async function countItems(db: Db, userId: string): Promise<number> {
   const { count } = await db
     .selectFrom('selectionItems')
-    .select((row) => row.fn.countAll().as('count'))
+    .select(({ fn }) => fn.countAll<number>().as('count'))
     .where('userId', '=', userId)
     .executeTakeFirstOrThrow();
-  return Number(count);
+  return count;
 }

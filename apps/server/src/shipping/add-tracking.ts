@@ -4,7 +4,7 @@ import type { Handler, RefusalOf } from '../kernel/handler';
 import { isRefusal, refuse } from '../kernel/refusal';
 import { deliverOrders } from '../order-state/fulfil-orders';
 import { lockOrders } from '../order-state/lock-orders';
-import { announceChange } from './announce-change';
+import { announceChange } from '../order-state/order-effects';
 import { giveNumber, type MerchantWork } from './give-numbers';
 import { recordTrackingEvent } from './tracking-events';
 

@@ -2,7 +2,8 @@ import { MAX_BATCH_ORDERS } from '@huoyuan/contract/endpoints/shipping';
 import { idsOf, unique } from '@huoyuan/domain/collections';
 import type { Db, Tx } from '../database/database';
 import { type LockedOrder, lockOrders } from '../order-state/lock-orders';
-import { type OrderQuery, ordersAt } from './merchant-orders';
+import type { OrderQuery } from '../order-state/order-rows';
+import { ordersAt } from './merchant-orders';
 
 /** What a batch that names no orders stands for. */
 export function dueFirst(db: Db, merchantId: string): OrderQuery {

@@ -8,9 +8,8 @@ import { transact, type Work } from '../kernel/work';
 import { askForRating } from '../listing/rate-shops';
 import { deliverOrders } from '../order-state/fulfil-orders';
 import { type LockedOrder, lockOrders } from '../order-state/lock-orders';
-import { tellBuyers, tellMerchants } from '../order-state/order-effects';
-import { announceChange } from './announce-change';
-import type { OrderQuery } from './merchant-orders';
+import { announceChange, tellBuyers, tellMerchants } from '../order-state/order-effects';
+import type { OrderQuery } from '../order-state/order-rows';
 
 /** After an outage, the rest waits for the next minute. */
 const ORDERS_PER_RUN = 20_000;

@@ -1,6 +1,7 @@
 import type { Handler } from '../kernel/handler';
 import { refuse } from '../kernel/refusal';
-import { ordersOf, presentOrders } from './merchant-orders';
+import { ordersOf } from './merchant-orders';
+import { presentMerchantOrders } from './present-orders';
 import { loadTrackingEvents } from './tracking-events';
 
 export const getMerchantOrder: Handler<'getMerchantOrder'> = async (context, { orderId }) => {
@@ -9,7 +10,7 @@ export const getMerchantOrder: Handler<'getMerchantOrder'> = async (context, { o
     .selectAll()
     .where('id', '=', orderId)
     .execute();
-  const [order] = await presentOrders(context, rows);
+  const [order] = await presentMerchantOrders(context, rows);
   if (!order) return refuse('notFound');
 
   const history = await db

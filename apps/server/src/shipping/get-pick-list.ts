@@ -4,8 +4,9 @@ import { anyOf } from '../database/rows';
 import type { Handler } from '../kernel/handler';
 import { refuse } from '../kernel/refusal';
 import { thumbnailPath } from '../media/media-paths';
+import { loadOrderLines } from '../order-state/order-rows';
 import { dueFirst } from './batches';
-import { loadLines, ordersOf } from './merchant-orders';
+import { ordersOf } from './merchant-orders';
 
 /** Shelves run by item code, A9 before A10. */
 const shelfOrder = new Intl.Collator('zh', { numeric: true });
@@ -22,7 +23,7 @@ export const getPickList: Handler<'getPickList'> = async ({ db, caller }, { orde
   if (orderIds && found.length < unique(orderIds).length) return refuse('notFound');
 
   const orders = found.filter(({ state }) => awaitsShipping(state));
-  const linesBySku = groupBy(await loadLines(db, orders), (line) => line.skuId);
+  const linesBySku = groupBy(await loadOrderLines(db, orders), (line) => line.skuId);
   // Variants follow the merchant's own order, since the alphabet would put L before M and S.
   const skuOf = lookUpById(
     await db

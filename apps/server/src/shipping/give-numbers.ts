@@ -1,4 +1,4 @@
-import { type Carrier, suggestCarrier } from '@huoyuan/domain/carriers';
+import { type Carrier, carrierOf } from '@huoyuan/domain/carriers';
 import { idsOf, lookUpById } from '@huoyuan/domain/collections';
 import { judgeShipments, type ShipmentOutcome, takesNumber } from '@huoyuan/domain/shipments';
 import { lockUser } from '../accounts/lock-user';
@@ -8,11 +8,10 @@ import { refuse } from '../kernel/refusal';
 import type { Work } from '../kernel/work';
 import { shipOrders } from '../order-state/fulfil-orders';
 import type { LockedOrder } from '../order-state/lock-orders';
-import { tellBuyers, unitsOf } from '../order-state/order-effects';
+import { announceChange, tellBuyers, unitsOf } from '../order-state/order-effects';
 import { exchangeUnits } from '../returns/move-return';
 import { numberParcel } from '../returns/number-parcel';
 import { lockLevels } from '../stock/move-stock';
-import { announceChange } from './announce-change';
 import { lockBatch } from './batches';
 import { findParcels, loadHolders } from './parcels';
 
@@ -70,7 +69,7 @@ async function judgeNumbers(
   return judgeShipments(rows, holders, replacing).map((row) => ({
     ...row,
     order: orderWithId(row.orderId),
-    carrier: row.carrier ?? suggestCarrier(row.trackingNo) ?? 'other',
+    carrier: carrierOf(row),
   }));
 }
 

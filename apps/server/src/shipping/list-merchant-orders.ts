@@ -1,15 +1,17 @@
 import { sql, type SqlBool } from 'kysely';
 import { PAGE_LIMIT, toPage } from '../database/paging';
 import type { Handler, Reading, Reply } from '../kernel/handler';
+import type { OrderRow } from '../order-state/order-rows';
 import { findOrders, newestOrders } from '../orders/find-orders';
-import { type OrderRow, ordersAt, ordersOf, presentOrders } from './merchant-orders';
+import { ordersAt, ordersOf } from './merchant-orders';
+import { presentMerchantOrders } from './present-orders';
 
 async function presentPage(
   reading: Reading,
   rows: OrderRow[],
 ): Promise<Reply<'listMerchantOrders'>> {
   const { items, nextCursor } = toPage(rows, (last) => last.id);
-  return { items: await presentOrders(reading, items), nextCursor };
+  return { items: await presentMerchantOrders(reading, items), nextCursor };
 }
 
 export const listMerchantOrders: Handler<'listMerchantOrders'> = async (

@@ -1,9 +1,4 @@
-import {
-  carrierNamed,
-  MAX_TRACKING_LENGTH,
-  suggestCarrier,
-  tidyNumber,
-} from '@huoyuan/domain/carriers';
+import { carrierNamed, carrierOf, MAX_TRACKING_LENGTH, tidyNumber } from '@huoyuan/domain/carriers';
 import { judgeShipments } from '@huoyuan/domain/shipments';
 import type { Handler } from '../kernel/handler';
 import { isRefusal } from '../kernel/refusal';
@@ -54,7 +49,7 @@ export const previewShipments: Handler<'previewShipments'> = async (
   return {
     rows: (replacing ? ifReplacing : judgeShipments(rows, holders, false)).map((row) => ({
       ...row,
-      carrier: row.carrier ?? suggestCarrier(row.trackingNo) ?? 'other',
+      carrier: carrierOf(row),
     })),
     replaceable: ifReplacing.filter(({ outcome }) => outcome === 'replaces').length,
   };

@@ -1,25 +1,25 @@
 import type { EncodedFile } from '@huoyuan/contract/fields';
 import { groupBy, lookUpById, unique } from '@huoyuan/domain/collections';
 import { merchantMay } from '@huoyuan/domain/shipping-stages';
-import { formatBeijing, MINUTE } from '@huoyuan/domain/time';
+import { MINUTE } from '@huoyuan/domain/time';
 import type { Db } from '../database/database';
 import type { Handler, RefusalOf } from '../kernel/handler';
 import { type RateLimit, spendAllowance } from '../kernel/rate-limit';
 import { isRefusal, refuse } from '../kernel/refusal';
 import { transact, type Work } from '../kernel/work';
+import { loadOrderLines, type OrderRow } from '../order-state/order-rows';
 import { acceptNew } from './accept-orders';
 import { dueFirst, fetchIds, lockBatch } from './batches';
 import { writeCarrierSheet } from './carrier-sheet';
 import { writeLabels } from './labels/write-labels';
-import { loadLines, type OrderRow } from './merchant-orders';
-import { type Waybill, waybillSchema } from './waybill';
+import { printoutName, type Waybill, waybillSchema } from './waybill';
 
 /** A large file takes seconds of a processor. Labels printed one by one are not limited. */
 const LARGE_PRINTOUT = 100;
 const LARGE_PRINTOUTS: RateLimit = { name: 'printout', max: 30, windowMs: 10 * MINUTE };
 
 async function toWaybills(db: Db, orders: OrderRow[]): Promise<Waybill[]> {
-  const lines = groupBy(await loadLines(db, orders), (line) => line.orderId);
+  const lines = groupBy(await loadOrderLines(db, orders), (line) => line.orderId);
   return orders.map((order) =>
     waybillSchema.parse({
       number: order.number,
@@ -62,7 +62,7 @@ function printWith(
     );
     if (isRefusal(waybills)) return waybills;
 
-    const name = `${kind}-${formatBeijing(context.clock.now(), 'YYYYMMDD-HHmm')}`;
+    const name = printoutName(kind, context.clock.now());
     return { file: await write(name, waybills), orderCount: waybills.length };
   };
 }

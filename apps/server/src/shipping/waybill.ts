@@ -1,5 +1,6 @@
 import { CARRIERS } from '@huoyuan/domain/carriers';
 import { sumBy } from '@huoyuan/domain/collections';
+import { formatBeijing } from '@huoyuan/domain/time';
 import { z } from 'zod';
 
 /**
@@ -30,4 +31,9 @@ export type Waybill = z.output<typeof waybillSchema>;
 
 export function unitCount({ items }: Waybill): number {
   return sumBy(items, ({ qty }) => qty);
+}
+
+/** The name of a file of waybills, without its extension. */
+export function printoutName(kind: string, now: Date): string {
+  return `${kind}-${formatBeijing(now, 'YYYYMMDD-HHmm')}`;
 }

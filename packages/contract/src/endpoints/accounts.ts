@@ -2,7 +2,7 @@ import { normaliseLogin } from '@huoyuan/domain/login';
 import { MAX_MARKUP } from '@huoyuan/domain/markup';
 import { z } from 'zod';
 import { action, command, query } from '../endpoint';
-import { id, language, mobilePhone, nothing, text } from '../fields';
+import { id, language, mobilePhone, nothing, text, typedPhone } from '../fields';
 
 export const CODE_LENGTH = 6;
 export const RESEND_CODE_SECONDS = 60;
@@ -21,7 +21,6 @@ export const password = z.string().min(8).max(128);
 const enteredPassword = z.string().min(1).max(128);
 export const personName = text(20).min(1);
 export const shopName = text(30).min(2);
-export const senderPhone = text(30).overwrite(normaliseLogin).pipe(mobilePhone);
 
 const accountSchema = z.object({
   id,
@@ -92,7 +91,7 @@ export const accountsEndpoints = {
       .object({
         displayName: personName,
         senderName: personName,
-        senderPhone,
+        senderPhone: typedPhone,
         defaultMarkupBp: z.int().min(0).max(MAX_MARKUP),
       })
       .partial(),

@@ -1,10 +1,9 @@
 import { checkRegion } from '@huoyuan/address/regions';
-import { normaliseLogin } from '@huoyuan/domain/login';
 import type { PostalAddress } from '@huoyuan/domain/postal-address';
 import { z } from 'zod';
 import { addressSchema } from '../address';
 import { command, query } from '../endpoint';
-import { id, mobilePhone, nothing, pageOf, text } from '../fields';
+import { id, nothing, pageOf, text, typedPhone } from '../fields';
 import { notFound } from '../problems';
 import { MAX_SHEET_ROWS, sheetTransport } from '../sheets';
 import { addLinesRefusals } from './cart';
@@ -21,7 +20,7 @@ function oneLine(maxLength: number): z.ZodString {
 /** The rules for each field by itself. `addressInput` adds that the regions belong together. */
 export const addressFields = z.object({
   name: oneLine(MAX_NAME_LENGTH).min(MIN_NAME_LENGTH),
-  phone: text(30).overwrite(normaliseLogin).pipe(mobilePhone),
+  phone: typedPhone,
   /** The digits dialled after a privacy number. */
   phoneExtension: text(8).normalize('NFKC').regex(/^\d*$/).default(''),
   /** Regions go by their full Chinese names. */

@@ -6,6 +6,7 @@ import { query } from '../endpoint';
 import { cents, id, pageOf, text, timestamp } from '../fields';
 import { notFound } from '../problems';
 import { groupOfferSchema } from './listing';
+import { imagePathsSchema } from './media';
 
 export const MAX_KEYWORD_LENGTH = 100;
 export const MAX_COUNTED_ARRIVALS = 99;
@@ -34,7 +35,7 @@ const productSchema = productCardSchema.extend({
   description: z.string(),
   itemCode: z.string(),
   category: z.enum(categories),
-  images: z.array(z.object({ path: z.string(), thumbnailPath: z.string() })),
+  images: z.array(imagePathsSchema),
   videoPath: z.string().nullable(),
   suggestedPrice: cents,
   freeShipExcludedRegions: z.array(z.string()).describe('Province codes'),

@@ -1,4 +1,5 @@
 import {
+  CHECKOUT_OBSTACLES,
   checkoutStages,
   MAX_CHECKOUT_TOTAL,
   MAX_ORDERS_PER_CHECKOUT,
@@ -45,9 +46,9 @@ export const checkoutSchema = z.object({
   refunded: cents,
   refundPending: cents,
   actions: z.object({
-    pay: allowedUnless(['expiring', 'paid', 'cancelled']),
-    cancel: allowedUnless(['paid', 'cancelled']),
-    putBack: allowedUnless(['notCancelled', 'alreadyPutBack', 'groupPlace']),
+    pay: allowedUnless(CHECKOUT_OBSTACLES.pay),
+    cancel: allowedUnless(CHECKOUT_OBSTACLES.cancel),
+    putBack: allowedUnless(CHECKOUT_OBSTACLES.putBack),
   }),
 });
 export type Checkout = z.output<typeof checkoutSchema>;

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { command, query } from '../endpoint';
 import { cents, id, pageOf, price, text, timestamp } from '../fields';
 import { notFound } from '../problems';
+import { imagePathsSchema } from './media';
 import { selectionItemSchema } from './selection';
 
 export const MAX_CAPTION_LENGTH = 2000;
@@ -12,9 +13,7 @@ export type ForwardMode = (typeof forwardModes)[number];
 
 const forwardItemSchema = selectionItemSchema.extend({
   isSelected: z.boolean().describe('If not, the markup is her default'),
-  images: z
-    .array(z.object({ path: z.string(), thumbnailPath: z.string() }))
-    .describe('Empty for a product that cannot be forwarded'),
+  images: z.array(imagePathsSchema).describe('Empty for a product that cannot be forwarded'),
 });
 export type ForwardItem = z.output<typeof forwardItemSchema>;
 

@@ -4,6 +4,7 @@ import { query } from '../endpoint';
 import { id, language, timestamp } from '../fields';
 import { notFound } from '../problems';
 import { carrier } from '../tracking';
+import { byCheckoutId } from './checkout';
 
 // These schemas are allow-lists of what may reach a reseller's customer. They have no place for a
 // shop, a price, a whole phone, an address or the merchant's words about an event.
@@ -47,7 +48,7 @@ export const logisticsEndpoints = {
   getCheckoutTracking: query({
     summary: "The tracking numbers of a checkout's orders, as customers may see them",
     access: 'reseller',
-    input: z.object({ checkoutId: id }),
+    input: byCheckoutId,
     output: z.object({
       /** Cancelled orders are left out. An unshipped one has no carrier and no number. */
       orders: z.array(

@@ -29,6 +29,9 @@ export type MediaFile = z.output<typeof mediaFile>;
 export const imageKey = z.string().regex(/^[\w/-]{1,100}\.jpg$/, 'Not the key of an image');
 export const videoKey = z.string().regex(/^[\w/-]{1,100}\.mp4$/, 'Not the key of a video');
 
+/** Where an image and its small copy are served. */
+export const imagePathsSchema = z.object({ path: z.string(), thumbnailPath: z.string() });
+
 /** PUT the file to `path` on this server, with its declared type and length, then use `key`. */
 export const uploadGrant = z.object({ key: z.string(), path: z.string(), expiresAt: timestamp });
 export type UploadGrant = z.output<typeof uploadGrant>;

@@ -3,24 +3,15 @@ import { cancelReasons, orderActors, orderStates } from '@huoyuan/domain/order-s
 import { z } from 'zod';
 import { postalAddressSchema } from '../address';
 import { command, query } from '../endpoint';
-import { allowedUnless, cents, id, nothing, pageOf, text, timestamp } from '../fields';
+import { allowedUnless, cents, id, nothing, pageOf, timestamp } from '../fields';
+import { byOrderId, orderLineSchema } from '../order';
 import { notFound } from '../problems';
 import { carrier, trackingEventSchema } from '../tracking';
 import { addressInput } from './addresses';
 import { parcelStepSchema } from './logistics';
-import { MAX_ORDER_KEYWORD } from './shipping';
+import { orderSearch } from './shipping';
 
-const lineSchema = z.object({
-  id,
-  productId: id,
-  title: z.string(),
-  variant: z.string(),
-  itemCode: z.string(),
-  image: z.string(),
-  qty: z.int(),
-  unitPrice: cents,
-  resalePrice: cents,
-});
+const lineSchema = orderLineSchema.extend({ productId: id, resalePrice: cents });
 
 const orderSchema = z.object({
   id,
@@ -75,8 +66,6 @@ const orderDetailSchema = orderSchema.extend({
 });
 export type OrderDetail = z.output<typeof orderDetailSchema>;
 
-const byOrderId = z.object({ orderId: id });
-
 const notAllowed = {
   message: 'The order does not allow this now',
   details: z.object({ reason: z.enum(Object.values(BUYER_OBSTACLES).flat()) }),
@@ -93,7 +82,7 @@ export const ordersEndpoints = {
   searchOrders: query({
     summary: 'Finds her orders by customer, phone ending, product, or order or tracking number',
     access: 'reseller',
-    input: z.object({ keyword: text(MAX_ORDER_KEYWORD).min(1), cursor: id.optional() }),
+    input: orderSearch,
     output: pageOf(orderSchema),
   }),
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { action, query } from '../endpoint';
-import { fileSchema, id } from '../fields';
+import { fileSchema, id, nothing } from '../fields';
 
 export const EXPORT_ROWS_PER_FILE = 5000;
 
@@ -37,15 +37,15 @@ export const privacyEndpoints = {
   getOpenBusiness: query({
     summary: 'What must end before the account can be deleted',
     access: 'session',
-    input: z.object({}),
+    input: nothing,
     output: stillOpen,
   }),
 
   deleteAccount: action({
     summary: "Erase the caller's data for good, except the records of orders and money",
     access: 'session',
-    input: z.object({}),
-    output: z.object({}),
+    input: nothing,
+    output: nothing,
     refusals: {
       businessOpen: { message: 'Some of its business is still open', details: stillOpen },
     },

@@ -20,10 +20,12 @@ import {
   text,
   timestamp,
 } from '../fields';
+import { byOrderId, soldGoodsSchema } from '../order';
 import { notFound } from '../problems';
 import {
   carrier,
   eventInFuture,
+  optionalCarrier,
   sharedNumber,
   trackingEventInput,
   trackingEventSchema,
@@ -34,14 +36,6 @@ import { imageFile, imageKey, uploadGrant, uploadsMissing } from './media';
 export const MAX_RETURN_PHOTOS = 6;
 export const MAX_RETURN_REASON = 200;
 export const MAX_PRINTED_EXCHANGES = 100;
-
-const goodsSchema = z.object({
-  title: z.string(),
-  variant: z.string(),
-  itemCode: z.string(),
-  image: z.string(),
-  unitPrice: cents,
-});
 
 const parcelSchema = z.object({ carrier, trackingNo: z.string() });
 
@@ -55,7 +49,7 @@ const returnSchema = z.object({
   state: z.enum(RETURN_STATES),
   actions: z.record(z.enum(RETURN_ACTIONS), allowedUnless(ACTION_OBSTACLES)),
   recipient: postalAddressSchema,
-  goods: goodsSchema,
+  goods: soldGoodsSchema,
   qty: z.int(),
   /** What a refund of it comes to. */
   amount: cents,
@@ -85,7 +79,7 @@ const returnDetailSchema = returnSchema.extend({
 });
 export type ReturnDetail = z.output<typeof returnDetailSchema>;
 
-const returnableLineSchema = goodsSchema.extend({
+const returnableLineSchema = soldGoodsSchema.extend({
   id,
   verdict: allowedUnless(RETURN_OBSTACLES),
   qtyLeft: z.int(),
@@ -115,7 +109,7 @@ const byReturnId = z.object({ returnId: id });
 
 const numbered = byReturnId.extend({
   trackingNo: trackingNumber,
-  carrier: carrier.optional().describe('Left out, it is suggested from the number'),
+  carrier: optionalCarrier,
 });
 
 const returnMoved = {
@@ -141,7 +135,7 @@ export const returnsEndpoints = {
   getOrderReturns: query({
     summary: "Says what of an order can be returned, or why not, and lists the order's requests",
     access: 'member',
-    input: z.object({ orderId: id }),
+    input: byOrderId,
     output: z.object({
       verdict: allowedUnless(RETURN_OBSTACLES),
       /** Null until delivery. */

@@ -5,11 +5,13 @@ import { z } from 'zod';
 import { postalAddressSchema } from '../address';
 import { action, command, query, type RefusalSpec } from '../endpoint';
 import { allowedUnless, cents, fileSchema, id, nothing, pageOf, text, timestamp } from '../fields';
+import { byOrderId, orderLineSchema } from '../order';
 import { notFound } from '../problems';
 import { MAX_SHEET_ROWS, sheetRefusals, sheetSource, sheetTransport } from '../sheets';
 import {
   carrier,
   eventInFuture,
+  optionalCarrier,
   sharedNumber,
   trackingEventInput,
   trackingEventSchema,
@@ -20,6 +22,11 @@ import {
 export const MAX_BATCH_ORDERS = MAX_SHEET_ROWS;
 
 export const MAX_ORDER_KEYWORD = 60;
+
+export const orderSearch = z.object({
+  keyword: text(MAX_ORDER_KEYWORD).min(1),
+  cursor: id.optional(),
+});
 
 /** A whole order or tracking number is found at any age; other words, among this many newest orders. */
 export const SEARCHED_ORDERS = 10_000;
@@ -47,17 +54,7 @@ const merchantOrderSchema = z.object({
   senderName: z.string(),
   senderPhone: z.string(),
   note: z.string(),
-  lines: z.array(
-    z.object({
-      id,
-      title: z.string(),
-      variant: z.string(),
-      itemCode: z.string(),
-      image: z.string(),
-      qty: z.int(),
-      unitPrice: cents,
-    }),
-  ),
+  lines: z.array(orderLineSchema),
   shippingFee: cents,
   total: cents,
   refundTotal: cents,
@@ -111,13 +108,13 @@ export const shippingEndpoints = {
   searchMerchantOrders: query({
     summary: 'Finds orders by number, tracking number, recipient, phone, sender or product',
     access: 'merchant',
-    input: z.object({ keyword: text(MAX_ORDER_KEYWORD).min(1), cursor: id.optional() }),
+    input: orderSearch,
     output: pageOf(merchantOrderSchema),
   }),
   getMerchantOrder: query({
     summary: 'Gives an order with its history and tracking events, newest first',
     access: 'merchant',
-    input: z.object({ orderId: id }),
+    input: byOrderId,
     output: merchantOrderSchema.extend({
       history: z.array(z.object({ state: z.enum(orderStates), time: timestamp })),
       events: z.array(trackingEventSchema),
@@ -158,7 +155,7 @@ export const shippingEndpoints = {
   cancelMerchantOrder: command({
     summary: 'Cancels an unshipped order as out of stock, and refunds the buyer',
     access: 'merchant',
-    input: z.object({ orderId: id }),
+    input: byOrderId,
     output: nothing,
     refusals: { notFound, orderMoved },
   }),
@@ -169,7 +166,7 @@ export const shippingEndpoints = {
       .extend({
         orderId: id,
         trackingNo: trackingNumber.optional(),
-        carrier: carrier.optional().describe('Left out, it is suggested from the number'),
+        carrier: optionalCarrier,
       })
       .refine(
         ({ trackingNo, kind, text }) => trackingNo ?? kind ?? text,

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { senderPhone } from '@huoyuan/contract/endpoints/accounts';
+import { typedPhone } from '@huoyuan/contract/fields';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -12,7 +12,7 @@ import { accountStrings } from '../account/strings';
 import { useSession } from '../account/use-account';
 import { checkoutStrings } from './strings';
 
-const phoneForm = z.object({ senderPhone });
+const phoneForm = z.object({ senderPhone: typedPhone });
 
 interface SenderPhoneSheetProps {
   onSaved: () => unknown;
