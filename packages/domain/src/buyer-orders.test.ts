@@ -1,17 +1,17 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { BUYER_STAGE_STATES, buyerActions } from './buyer-orders';
-import { awaitsShipping, canMove, isLate, orderStates } from './order-states';
+import { awaitsShipping, canMove, isLate, ORDER_STATES } from './order-states';
 
 const moment = fc.date({ noInvalidDate: true });
 const anyOrder = fc.record({
-  state: fc.constantFrom(...orderStates),
+  state: fc.constantFrom(...ORDER_STATES),
   dispatchBy: moment,
   shippedAt: fc.constant(null),
 });
 
 test('every state is under exactly one tab', () => {
-  expect(Object.values(BUYER_STAGE_STATES).flat().sort()).toEqual([...orderStates].sort());
+  expect(Object.values(BUYER_STAGE_STATES).flat().sort()).toEqual([...ORDER_STATES].sort());
 });
 
 test('she is offered only legal moves', () => {

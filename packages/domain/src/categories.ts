@@ -1,4 +1,4 @@
-export const categories = [
+export const CATEGORIES = [
   'women',
   'men',
   'kids',
@@ -11,4 +11,4 @@ export const categories = [
   'digital',
   'other',
 ] as const;
-export type Category = (typeof categories)[number];
+export type Category = (typeof CATEGORIES)[number];

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { checkoutActions, checkoutStages, nextPaymentCheck, paymentStateOf } from './checkout';
+import { checkoutActions, CHECKOUT_STAGES, nextPaymentCheck, paymentStateOf } from './checkout';
 import { after, DAY, HOUR } from './time';
 
 const expiresAt = new Date('2027-01-08T10:30:00Z');
@@ -17,7 +17,7 @@ test('a checkout can be paid only before it expires, and cancelled until it is c
 
 test('a payment never reads refunded while a cent is still out', () => {
   const facts = fc.record({
-    stage: fc.constantFrom(...checkoutStages),
+    stage: fc.constantFrom(...CHECKOUT_STAGES),
     isDeclined: fc.boolean(),
     refunded: fc.nat(1000),
     stillOut: fc.integer({ min: 1, max: 1000 }),

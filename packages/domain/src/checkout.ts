@@ -10,12 +10,12 @@ export const MAX_CHECKOUT_TOTAL: Cents = 1_000_000_000;
 /** Runs from confirmation, whatever happens to the payment. */
 export const PAYMENT_WINDOW = 30 * MINUTE;
 
-export const paymentStates = ['pending', 'paid', 'failed', 'refunded'] as const;
-type PaymentState = (typeof paymentStates)[number];
+export const PAYMENT_STATES = ['pending', 'paid', 'failed', 'refunded'] as const;
+type PaymentState = (typeof PAYMENT_STATES)[number];
 
 /** `expiring`: the time is up, and the provider is about to be asked one last time. */
-export const checkoutStages = ['payable', 'expiring', 'paid', 'cancelled'] as const;
-type CheckoutStage = (typeof checkoutStages)[number];
+export const CHECKOUT_STAGES = ['payable', 'expiring', 'paid', 'cancelled'] as const;
+type CheckoutStage = (typeof CHECKOUT_STAGES)[number];
 
 interface CheckoutTimes {
   expiresAt: Date;

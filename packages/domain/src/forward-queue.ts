@@ -2,8 +2,8 @@ import { unique } from './collections';
 
 export const MAX_QUEUE_LENGTH = 200;
 
-export const queueMarks = ['waiting', 'sent', 'skipped'] as const;
-export type QueueMark = (typeof queueMarks)[number];
+export const QUEUE_MARKS = ['waiting', 'sent', 'skipped'] as const;
+export type QueueMark = (typeof QUEUE_MARKS)[number];
 
 /** Products that she forwards one after another. */
 export interface ForwardQueue {

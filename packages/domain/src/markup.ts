@@ -1,10 +1,10 @@
 import { type BasisPoints, type Cents, formatPercent, formatYuan, percentOf } from './money';
 
-export const markupTypes = ['pct', 'fixed'] as const;
+export const MARKUP_TYPES = ['pct', 'fixed'] as const;
 
 /** `markupValue` is in basis points for `pct`, and in cents for `fixed`. */
 export interface Markup {
-  markupType: (typeof markupTypes)[number];
+  markupType: (typeof MARKUP_TYPES)[number];
   markupValue: number;
 }
 

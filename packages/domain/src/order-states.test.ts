@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { canMove, isLate, orderStates } from './order-states';
+import { canMove, isLate, ORDER_STATES } from './order-states';
 import { after, HOUR } from './time';
 
 test('no path ships an unpaid order, cancels a shipped one or revives a cancelled one', () => {
-  const wishes = fc.array(fc.constantFrom(...orderStates), { minLength: 60, maxLength: 60 });
+  const wishes = fc.array(fc.constantFrom(...ORDER_STATES), { minLength: 60, maxLength: 60 });
   fc.assert(
     fc.property(wishes, (states) => {
       const path = ['pending_payment'];

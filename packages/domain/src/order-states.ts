@@ -1,6 +1,6 @@
 import { DAY } from './time';
 
-export const orderStates = [
+export const ORDER_STATES = [
   'pending_payment',
   'paid',
   'accepted',
@@ -10,7 +10,7 @@ export const orderStates = [
   'return_requested',
   'returned',
 ] as const;
-export type OrderState = (typeof orderStates)[number];
+export type OrderState = (typeof ORDER_STATES)[number];
 
 const legalMoves: Record<OrderState, readonly OrderState[]> = {
   pending_payment: ['paid', 'cancelled'],
@@ -34,11 +34,11 @@ export function awaitsShipping(state: OrderState): boolean {
 }
 
 /** Who made a move. `system` is the clock or the payment provider. */
-export const orderActors = ['buyer', 'merchant', 'operator', 'system'] as const;
-export type OrderActor = (typeof orderActors)[number];
+export const ORDER_ACTORS = ['buyer', 'merchant', 'operator', 'system'] as const;
+export type OrderActor = (typeof ORDER_ACTORS)[number];
 
-export const cancelReasons = ['expired', 'by_buyer', 'out_of_stock', 'shop_suspended'] as const;
-export type CancelReason = (typeof cancelReasons)[number];
+export const CANCEL_REASONS = ['expired', 'by_buyer', 'out_of_stock', 'shop_suspended'] as const;
+export type CancelReason = (typeof CANCEL_REASONS)[number];
 
 /** A parcel of which nothing more is heard counts as delivered this long after shipping. */
 export const AUTO_DELIVERY = 10 * DAY;

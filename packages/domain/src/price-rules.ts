@@ -1,12 +1,12 @@
 import type { Cents } from './money';
 
-export const priceFaults = [
+export const PRICE_FAULTS = [
   'dealPriceTooHigh',
   'brandPriceTooLow',
   'groupPriceNotLower',
   'groupPriceTooLow',
 ] as const;
-export type PriceFault = (typeof priceFaults)[number];
+export type PriceFault = (typeof PRICE_FAULTS)[number];
 
 /** What a product's prices are held against. */
 export interface PriceTerms {

@@ -3,8 +3,8 @@ import type { PriceTerms } from './price-rules';
 import { after, beijingDay, DAY, startOfBeijingDay } from './time';
 
 /** What a merchant may list a product as. The other two sections are the operator's flags. */
-export const listedSections = ['new', 'factory'] as const;
-export type ListedSection = (typeof listedSections)[number];
+export const LISTED_SECTIONS = ['new', 'factory'] as const;
+export type ListedSection = (typeof LISTED_SECTIONS)[number];
 export type Section = ListedSection | 'deal' | 'brand';
 
 export interface Flags {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { markupTypes, MAX_MARKUP, percentMarkup } from './markup';
+import { MARKUP_TYPES, MAX_MARKUP, percentMarkup } from './markup';
 import { MAX_PRICE } from './money';
 import { changeOf, publicPrice } from './selection';
 
@@ -8,7 +8,7 @@ const prices = fc.integer({ min: 1, max: MAX_PRICE });
 
 test('a public price is always above her cost', () => {
   const markups = fc.record({
-    markupType: fc.constantFrom(...markupTypes),
+    markupType: fc.constantFrom(...MARKUP_TYPES),
     markupValue: fc.nat(MAX_MARKUP),
   });
   fc.assert(

@@ -1,7 +1,7 @@
 import { groupBy, sumBy } from './collections';
 
 /** What one unit of each move does to the units that can be bought, and to those awaiting shipping. */
-export const stockEffects = {
+export const STOCK_EFFECTS = {
   /** The merchant's own count; its quantity is the difference, and may be negative. */
   set: { stock: 1, reserved: 0 },
   reserve: { stock: -1, reserved: 1 },
@@ -11,7 +11,7 @@ export const stockEffects = {
   write_off: { stock: 0, reserved: -1 },
 } as const;
 
-export type StockMove = keyof typeof stockEffects;
+export type StockMove = keyof typeof STOCK_EFFECTS;
 
 export interface Units {
   skuId: string;

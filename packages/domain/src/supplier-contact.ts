@@ -1,5 +1,5 @@
-export const contactKinds = ['shopName', 'phone', 'wechat', 'link'] as const;
-type ContactKind = (typeof contactKinds)[number];
+export const CONTACT_KINDS = ['shopName', 'phone', 'wechat', 'link'] as const;
+type ContactKind = (typeof CONTACT_KINDS)[number];
 
 const INVISIBLE = /[\p{Cf}\p{Mn}\p{Me}]/gu;
 const NOT_A_LETTER_OR_DIGIT = /[^\p{L}\p{N}]/gu;

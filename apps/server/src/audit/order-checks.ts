@@ -1,4 +1,4 @@
-import { canMove, orderStates } from '@huoyuan/domain/order-states';
+import { canMove, ORDER_STATES } from '@huoyuan/domain/order-states';
 import { canMoveReturn, RETURN_STATES } from '@huoyuan/domain/returns';
 import { type RawBuilder, sql } from 'kysely';
 import type { Check } from './check';
@@ -41,7 +41,7 @@ export const orderChecks = {
       table: 'orders',
       history: 'order_history',
       key: 'order_id',
-      states: orderStates,
+      states: ORDER_STATES,
       first: 'pending_payment',
       allows: canMove,
     }),

@@ -1,5 +1,5 @@
 import type { Shop } from '@huoyuan/contract/endpoints/listing';
-import { type PriceFault, priceFault, priceFaults } from '@huoyuan/domain/price-rules';
+import { type PriceFault, priceFault, PRICE_FAULTS } from '@huoyuan/domain/price-rules';
 import { priceTermsOf } from '@huoyuan/domain/sections';
 import { supplierContactIn } from '@huoyuan/domain/supplier-contact';
 import type { RefusalOf } from '../kernel/handler';
@@ -27,7 +27,7 @@ export function brokenPriceRule(
   now: Date,
 ): Refusal<PriceFault, { skus: { skuId: string; variant: string }[] }> | null {
   const terms = priceTermsOf(product, now);
-  for (const fault of priceFaults) {
+  for (const fault of PRICE_FAULTS) {
     const offending = skus.filter((sku) => priceFault(sku, terms) === fault);
     if (offending.length > 0) {
       return refuse(fault, { skus: offending.map(({ id, variant }) => ({ skuId: id, variant })) });

@@ -2,7 +2,7 @@ import { lookUpById } from '@huoyuan/domain/collections';
 import {
   findShortages,
   type Shortage,
-  stockEffects,
+  STOCK_EFFECTS,
   type StockMove,
   sumBySku,
   type Units,
@@ -92,7 +92,7 @@ async function writeMove(
   lines: MovedUnits[],
   levelOf: LevelOf,
 ): Promise<void> {
-  const effect = stockEffects[kind];
+  const effect = STOCK_EFFECTS[kind];
   await updateRows(
     db,
     'skus',

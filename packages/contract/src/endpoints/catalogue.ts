@@ -1,4 +1,4 @@
-import { categories } from '@huoyuan/domain/categories';
+import { CATEGORIES } from '@huoyuan/domain/categories';
 import { MAX_PRICE } from '@huoyuan/domain/money';
 import type { Section } from '@huoyuan/domain/sections';
 import { z } from 'zod';
@@ -12,14 +12,14 @@ export const MAX_KEYWORD_LENGTH = 100;
 export const MAX_COUNTED_ARRIVALS = 99;
 
 /** Home's tabs, in order. */
-export const sections = ['new', 'deal', 'brand', 'factory'] as const satisfies Section[];
+export const SECTIONS = ['new', 'deal', 'brand', 'factory'] as const satisfies Section[];
 
 /** A product in any list. It is the same for every user; her margin is worked out on the phone. */
 export const productCardSchema = z.object({
   id,
   title: z.string(),
   thumbnailPath: z.string(),
-  section: z.enum(sections),
+  section: z.enum(SECTIONS),
   price: cents.describe('Of the cheapest SKU in stock, or of the cheapest when all are sold out'),
   pricesDiffer: z.boolean(),
   originalPrice: cents,
@@ -34,7 +34,7 @@ export type ProductCard = z.output<typeof productCardSchema>;
 const productSchema = productCardSchema.extend({
   description: z.string(),
   itemCode: z.string(),
-  category: z.enum(categories),
+  category: z.enum(CATEGORIES),
   images: z.array(imagePathsSchema),
   videoPath: z.string().nullable(),
   suggestedPrice: cents,
@@ -71,7 +71,7 @@ export const catalogueEndpoints = {
   listFeed: query({
     summary: 'A section of Home, newest first. `new` lists everything on sale',
     access: 'reseller',
-    input: z.object({ section: z.enum(sections), cursor: id.optional() }),
+    input: z.object({ section: z.enum(SECTIONS), cursor: id.optional() }),
     output: pageOf(productCardSchema).extend({
       now: timestamp,
       dayEndsAt: timestamp.describe('The next midnight in Beijing, when the deals change'),
@@ -95,7 +95,7 @@ export const catalogueEndpoints = {
     access: 'reseller',
     input: priceRangeSchema.safeExtend({
       keyword: text(MAX_KEYWORD_LENGTH).default(''),
-      category: z.enum(categories).optional(),
+      category: z.enum(CATEGORIES).optional(),
       freeShipping: z
         .boolean()
         .optional()

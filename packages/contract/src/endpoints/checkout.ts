@@ -1,10 +1,10 @@
 import {
   CHECKOUT_OBSTACLES,
-  checkoutStages,
+  CHECKOUT_STAGES,
   MAX_CHECKOUT_TOTAL,
   MAX_ORDERS_PER_CHECKOUT,
   MAX_UNPAID_CHECKOUTS,
-  paymentStates,
+  PAYMENT_STATES,
 } from '@huoyuan/domain/checkout';
 import { formatYuan } from '@huoyuan/domain/money';
 import { z } from 'zod';
@@ -36,8 +36,8 @@ export type Quote = z.output<typeof quoteSchema>;
 export const checkoutSchema = z.object({
   id,
   total: cents,
-  stage: z.enum(checkoutStages),
-  paymentState: z.enum(paymentStates),
+  stage: z.enum(CHECKOUT_STAGES),
+  paymentState: z.enum(PAYMENT_STATES),
   providerRef: z.string().nullable(),
   /** When it is cancelled for want of payment. */
   expiresAt: timestamp,

@@ -8,8 +8,8 @@ import { selectionItemSchema } from './selection';
 
 export const MAX_CAPTION_LENGTH = 2000;
 
-export const forwardModes = ['nine', 'merged'] as const;
-export type ForwardMode = (typeof forwardModes)[number];
+export const FORWARD_MODES = ['nine', 'merged'] as const;
+export type ForwardMode = (typeof FORWARD_MODES)[number];
 
 const forwardItemSchema = selectionItemSchema.extend({
   isSelected: z.boolean().describe('If not, the markup is her default'),
@@ -20,7 +20,7 @@ export type ForwardItem = z.output<typeof forwardItemSchema>;
 /** What she handed over, at the prices that she saw. */
 export const forwardSchema = z.object({
   productId: id,
-  mode: z.enum(forwardModes),
+  mode: z.enum(FORWARD_MODES),
   caption: text(MAX_CAPTION_LENGTH),
   supplierPrice: price,
   resalePrice: z.int32().min(1),
@@ -29,7 +29,7 @@ export type Forward = z.output<typeof forwardSchema>;
 
 const forwardRecordSchema = selectionItemSchema.pick({ product: true, onSale: true }).extend({
   id,
-  mode: z.enum(forwardModes),
+  mode: z.enum(FORWARD_MODES),
   caption: z.string(),
   resalePrice: cents,
   createdAt: timestamp,

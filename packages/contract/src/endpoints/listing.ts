@@ -1,8 +1,8 @@
 import { listProvinces } from '@huoyuan/address/regions';
-import { categories } from '@huoyuan/domain/categories';
+import { CATEGORIES } from '@huoyuan/domain/categories';
 import { MAX_PRICE } from '@huoyuan/domain/money';
-import { listedSections } from '@huoyuan/domain/sections';
-import { contactKinds } from '@huoyuan/domain/supplier-contact';
+import { LISTED_SECTIONS } from '@huoyuan/domain/sections';
+import { CONTACT_KINDS } from '@huoyuan/domain/supplier-contact';
 import { variantOf } from '@huoyuan/domain/variants';
 import { z } from 'zod';
 import { postalAddressSchema } from '../address';
@@ -24,8 +24,8 @@ export const MAX_DISPATCH_HOURS = 30 * 24;
 export const MAX_GROUP_SIZE = 100;
 export const MAX_GROUP_HOURS = 7 * 24;
 
-export const productStatuses = ['published', 'draft', 'unpublished'] as const;
-export type ProductStatus = (typeof productStatuses)[number];
+export const PRODUCT_STATUSES = ['published', 'draft', 'unpublished'] as const;
+export type ProductStatus = (typeof PRODUCT_STATUSES)[number];
 
 function allDiffer(values: string[]): boolean {
   return new Set(values).size === values.length;
@@ -60,8 +60,8 @@ export const productInput = z.object({
   title: text(MAX_TITLE_LENGTH).min(1),
   description: text(MAX_DESCRIPTION_LENGTH),
   itemCode: text(MAX_ITEM_CODE_LENGTH),
-  category: z.enum(categories),
-  section: z.enum(listedSections),
+  category: z.enum(CATEGORIES),
+  section: z.enum(LISTED_SECTIONS),
   imageKeys: z.array(imageKey).max(MAX_IMAGES).refine(allDiffer, 'An image is given twice'),
   videoKey: videoKey.nullable(),
   originalPrice: price,
@@ -89,7 +89,7 @@ const standing = {
   id,
   title: z.string(),
   itemCode: z.string(),
-  status: z.enum(productStatuses),
+  status: z.enum(PRODUCT_STATUSES),
   isTakenDown: z.boolean(),
   isBrand: z.boolean(),
   dealDays: z.array(z.string()).describe('Today and later days in Beijing on which it is a deal'),
@@ -119,7 +119,7 @@ export type MerchantProductRow = z.output<typeof merchantProductRow>;
 
 const offendingSku = z.object({ skuId: id, variant: z.string() });
 const offendingSkus = z.object({ skus: z.array(offendingSku) });
-const contactKind = z.enum(contactKinds);
+const contactKind = z.enum(CONTACT_KINDS);
 
 /** What keeps a product off sale. An edit of a published product is held to the same. */
 const publishingRefusals = {
@@ -159,7 +159,7 @@ export const listingEndpoints = {
     summary: "The shop's own products, newest first",
     access: 'merchant',
     input: z.object({
-      status: z.enum(productStatuses).optional(),
+      status: z.enum(PRODUCT_STATUSES).optional(),
       search: text(MAX_TITLE_LENGTH).optional().describe('Part of a title or an item code'),
       cursor: id.optional(),
     }),

@@ -1,5 +1,5 @@
 import { BUYER_OBSTACLES, BUYER_STAGES } from '@huoyuan/domain/buyer-orders';
-import { cancelReasons, orderActors, orderStates } from '@huoyuan/domain/order-states';
+import { CANCEL_REASONS, ORDER_ACTORS, ORDER_STATES } from '@huoyuan/domain/order-states';
 import { z } from 'zod';
 import { postalAddressSchema } from '../address';
 import { command, query } from '../endpoint';
@@ -18,8 +18,8 @@ const orderSchema = z.object({
   number: z.string(),
   checkoutId: id,
   shopName: z.string(),
-  state: z.enum(orderStates),
-  cancelReason: z.enum(cancelReasons).nullable(),
+  state: z.enum(ORDER_STATES),
+  cancelReason: z.enum(CANCEL_REASONS).nullable(),
   actions: z.object({
     pay: allowedUnless(BUYER_OBSTACLES.pay),
     cancel: allowedUnless(BUYER_OBSTACLES.cancel),
@@ -57,7 +57,7 @@ const orderDetailSchema = orderSchema.extend({
   checkoutOrderCount: z.int(),
   /** Newest first, as are `events` and `refunds`. */
   history: z.array(
-    z.object({ state: z.enum(orderStates), actor: z.enum(orderActors), time: timestamp }),
+    z.object({ state: z.enum(ORDER_STATES), actor: z.enum(ORDER_ACTORS), time: timestamp }),
   ),
   events: z.array(trackingEventSchema),
   refunds: z.array(

@@ -1,4 +1,4 @@
-import { orderActors } from '@huoyuan/domain/order-states';
+import { ORDER_ACTORS } from '@huoyuan/domain/order-states';
 import { ACTION_OBSTACLES, RETURN_ACTIONS } from '@huoyuan/domain/return-actions';
 import {
   RETURN_KINDS,
@@ -73,7 +73,7 @@ const returnDetailSchema = returnSchema.extend({
   returnAddress: postalAddressSchema.nullable(),
   /** Newest first, as are the `events` of the exchange's parcel. */
   history: z.array(
-    z.object({ state: z.enum(RETURN_STATES), actor: z.enum(orderActors), time: timestamp }),
+    z.object({ state: z.enum(RETURN_STATES), actor: z.enum(ORDER_ACTORS), time: timestamp }),
   ),
   events: z.array(trackingEventSchema),
 });

@@ -1,4 +1,4 @@
-import { markupTypes, MAX_MARKUP } from '@huoyuan/domain/markup';
+import { MARKUP_TYPES, MAX_MARKUP } from '@huoyuan/domain/markup';
 import { MAX_PRICE } from '@huoyuan/domain/money';
 import { MAX_SELECTION_ITEMS } from '@huoyuan/domain/selection';
 import { z } from 'zod';
@@ -13,7 +13,7 @@ const MAX_ADD_BYTES = 2 * 1024 * 1024;
 
 export const markupSchema = z
   .object({
-    markupType: z.enum(markupTypes),
+    markupType: z.enum(MARKUP_TYPES),
     markupValue: z.int().min(0).max(MAX_PRICE).describe('Basis points for `pct`, else cents'),
   })
   .refine(({ markupType, markupValue }) => markupType === 'fixed' || markupValue <= MAX_MARKUP, {

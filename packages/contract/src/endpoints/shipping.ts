@@ -1,4 +1,4 @@
-import { cancelReasons, orderStates } from '@huoyuan/domain/order-states';
+import { CANCEL_REASONS, ORDER_STATES } from '@huoyuan/domain/order-states';
 import { SHIPMENT_OUTCOMES } from '@huoyuan/domain/shipments';
 import { MERCHANT_ACTIONS, SHIPPING_STAGES } from '@huoyuan/domain/shipping-stages';
 import { z } from 'zod';
@@ -45,9 +45,9 @@ const batch = z.object({
 const merchantOrderSchema = z.object({
   id,
   number: z.string(),
-  state: z.enum(orderStates),
-  actions: z.record(z.enum(MERCHANT_ACTIONS), allowedUnless(orderStates)),
-  cancelReason: z.enum(cancelReasons).nullable(),
+  state: z.enum(ORDER_STATES),
+  actions: z.record(z.enum(MERCHANT_ACTIONS), allowedUnless(ORDER_STATES)),
+  cancelReason: z.enum(CANCEL_REASONS).nullable(),
   dispatchBy: timestamp,
   late: z.boolean(),
   recipient: postalAddressSchema,
@@ -87,7 +87,7 @@ const printout = z.object({ file: fileSchema, orderCount: z.int() });
 
 const orderMoved = {
   message: "The order's state does not allow this",
-  details: z.object({ state: z.enum(orderStates) }),
+  details: z.object({ state: z.enum(ORDER_STATES) }),
 } satisfies RefusalSpec;
 
 const nothingToShip = { message: 'There are no orders to ship' };
@@ -116,7 +116,7 @@ export const shippingEndpoints = {
     access: 'merchant',
     input: byOrderId,
     output: merchantOrderSchema.extend({
-      history: z.array(z.object({ state: z.enum(orderStates), time: timestamp })),
+      history: z.array(z.object({ state: z.enum(ORDER_STATES), time: timestamp })),
       events: z.array(trackingEventSchema),
     }),
     refusals: { notFound },

@@ -1,4 +1,4 @@
-import { sections } from '@huoyuan/contract/endpoints/catalogue';
+import { SECTIONS } from '@huoyuan/contract/endpoints/catalogue';
 import type { Section } from '@huoyuan/domain/sections';
 import { type ReactNode, useState } from 'react';
 import { useStrings } from '../../i18n/strings';
@@ -25,7 +25,7 @@ export function HomeScreen(): ReactNode {
     >
       <ResumeBanner />
       <TopTabs
-        tabs={sections.map((key) => ({ key, label: t.sections[key] }))}
+        tabs={SECTIONS.map((key) => ({ key, label: t.sections[key] }))}
         value={shown}
         onChange={setShown}
         renderTab={(section) => (

@@ -2,14 +2,14 @@ import { isUndecided } from '@huoyuan/contract/calls';
 import {
   type Forward,
   type ForwardMode,
-  forwardModes,
+  FORWARD_MODES,
   forwardSchema,
 } from '@huoyuan/contract/endpoints/forwarding';
 import type { WrittenCaption } from '@huoyuan/domain/caption';
 import {
   type ForwardQueue,
   MAX_QUEUE_LENGTH,
-  queueMarks,
+  QUEUE_MARKS,
   withMark,
 } from '@huoyuan/domain/forward-queue';
 import { action, computed, makeObservable, observableRef } from 'mobx';
@@ -21,11 +21,11 @@ import { SelectionStore } from '../selection/selection-store';
 const STORAGE_KEY = 'forwarding';
 
 const stateSchema = z.object({
-  mode: z.enum(forwardModes),
+  mode: z.enum(FORWARD_MODES),
   way: z.enum(['share', 'save']),
   queue: z
     .object({
-      entries: z.array(z.object({ productId: z.string(), mark: z.enum(queueMarks) })),
+      entries: z.array(z.object({ productId: z.string(), mark: z.enum(QUEUE_MARKS) })),
       currentId: z.string().nullable(),
     })
     .nullable(),

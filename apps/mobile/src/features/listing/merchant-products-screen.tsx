@@ -1,4 +1,4 @@
-import { MAX_TITLE_LENGTH, productStatuses } from '@huoyuan/contract/endpoints/listing';
+import { MAX_TITLE_LENGTH, PRODUCT_STATUSES } from '@huoyuan/contract/endpoints/listing';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Shirt from 'lucide-react-native/icons/shirt';
@@ -21,7 +21,7 @@ import { ProductRow } from './product-row';
 import { Reminders } from './reminders';
 import { listingStrings } from './strings';
 
-const tabs = ['all', ...productStatuses] as const;
+const tabs = ['all', ...PRODUCT_STATUSES] as const;
 type Tab = (typeof tabs)[number];
 
 export function MerchantProductsScreen(): ReactNode {

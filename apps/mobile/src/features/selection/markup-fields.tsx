@@ -1,5 +1,5 @@
 import { customTitle, markupSchema } from '@huoyuan/contract/endpoints/selection';
-import { markupTypes } from '@huoyuan/domain/markup';
+import { MARKUP_TYPES } from '@huoyuan/domain/markup';
 import type { ReactNode } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -24,7 +24,7 @@ export function MarkupFields({ form, onSubmit }: MarkupFieldsProps): ReactNode {
     <>
       <Segmented
         label={t.markupType}
-        options={markupTypes.map((value) => ({ value, label: t.markupTypes[value] }))}
+        options={MARKUP_TYPES.map((value) => ({ value, label: t.markupTypes[value] }))}
         value={markupType}
         onChange={(type) => form.setValue('markup.markupType', type)}
       />

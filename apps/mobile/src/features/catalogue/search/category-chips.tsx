@@ -1,4 +1,4 @@
-import { categories, type Category } from '@huoyuan/domain/categories';
+import { CATEGORIES, type Category } from '@huoyuan/domain/categories';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../../i18n/strings';
 import { Chip, Chips } from '../../../ui/chip';
@@ -13,7 +13,7 @@ export function CategoryChips({ value, onPick }: CategoryChipsProps): ReactNode 
   const names = useStrings(categoryNames);
   return (
     <Chips>
-      {categories.map((category) => (
+      {CATEGORIES.map((category) => (
         <Chip
           key={category}
           label={names[category]}

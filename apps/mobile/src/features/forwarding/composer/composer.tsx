@@ -1,4 +1,4 @@
-import { type ForwardItem, forwardModes } from '@huoyuan/contract/endpoints/forwarding';
+import { type ForwardItem, FORWARD_MODES } from '@huoyuan/contract/endpoints/forwarding';
 import { resalePrice } from '@huoyuan/domain/markup';
 import { canForward } from '@huoyuan/domain/selection';
 import Ban from 'lucide-react-native/icons/ban';
@@ -106,7 +106,7 @@ export const Composer = observer(function Composer({
       <SentBefore item={item} isSent={isSent} />
       <Segmented
         label={t.mode}
-        options={forwardModes.map((value) => ({ value, label: t.modes[value] }))}
+        options={FORWARD_MODES.map((value) => ({ value, label: t.modes[value] }))}
         value={mode}
         onChange={setMode}
       />

@@ -3,8 +3,8 @@ import {
   MAX_ITEM_CODE_LENGTH,
   MAX_TITLE_LENGTH,
 } from '@huoyuan/contract/endpoints/listing';
-import { categories } from '@huoyuan/domain/categories';
-import { listedSections } from '@huoyuan/domain/sections';
+import { CATEGORIES } from '@huoyuan/domain/categories';
+import { LISTED_SECTIONS } from '@huoyuan/domain/sections';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useStrings } from '../../../i18n/strings';
@@ -32,7 +32,7 @@ export function DetailsCard({ form: { control } }: { form: ProductForm }): React
           {category.fieldState.invalid ? t.chooseCategory : t.category}
         </Text>
         <Chips label={t.category}>
-          {categories.map((value) => (
+          {CATEGORIES.map((value) => (
             <Chip
               key={value}
               label={names[value]}
@@ -48,7 +48,7 @@ export function DetailsCard({ form: { control } }: { form: ProductForm }): React
         </Text>
         <Segmented
           label={t.section}
-          options={listedSections.map((value) => ({ value, label: t.sections[value] }))}
+          options={LISTED_SECTIONS.map((value) => ({ value, label: t.sections[value] }))}
           value={section.value}
           onChange={section.onChange}
         />
