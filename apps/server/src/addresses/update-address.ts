@@ -2,7 +2,7 @@ import { addressIdentity } from '@huoyuan/domain/address-identity';
 import { idsOf } from '@huoyuan/domain/collections';
 import { type LockedUser, lockUser } from '../accounts/lock-user';
 import { addLines } from '../cart/add-lines';
-import { loadLines } from '../cart/load-cart';
+import { selectLines } from '../cart/load-cart';
 import { removeLines } from '../cart/remove-lines';
 import type { Tx } from '../database/database';
 import type { Handler } from '../kernel/handler';
@@ -18,7 +18,7 @@ async function giveWay(
   toId: string,
 ): ReturnType<typeof addLines> {
   await db.updateTable('addresses').set({ inBook: false }).where('id', '=', fromId).execute();
-  const moved = (await loadLines(db, user.id))
+  const moved = (await selectLines(db, user.id).execute())
     .filter(({ addressId }) => addressId === fromId)
     .map((line) => ({ ...line, addressId: toId }));
   await removeLines(db, user, idsOf(moved));

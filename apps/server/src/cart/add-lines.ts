@@ -1,16 +1,37 @@
 import { MAX_QUANTITY } from '@huoyuan/contract/fields';
 import { type CartLine, MAX_CART_LINES, mergeLines } from '@huoyuan/domain/cart';
+import { unique } from '@huoyuan/domain/collections';
 import { type LockedUser, lockUser } from '../accounts/lock-user';
+import { selectAddresses } from '../addresses/select-addresses';
 import type { Tx } from '../database/database';
-import { insertRows, newId, updateRows } from '../database/rows';
+import { prepareLists, type Slot } from '../database/prepared';
+import { anyOf, insertRows, newId, updateRows } from '../database/rows';
 import type { Handler } from '../kernel/handler';
 import { type Refusal, refuse } from '../kernel/refusal';
-import { addressIdsOf, loadLines, loadOffers, loadRecipients, skuIdsOf } from './load-cart';
+import { selectLines } from './load-cart';
+import { selectOffers } from './offers';
 
 export const addCartLines: Handler<'addCartLines'> = async ({ db, caller }, { lines }) => {
   const user = await lockUser(db, caller.userId);
   return (await addLines(db, user, lines)) ?? {};
 };
+
+interface Named {
+  userId: string;
+  skuIds: string[];
+  addressIds: string[];
+}
+
+/** What new lines name, her lines that they may fold into, and the size of her cart. */
+const findNamed = prepareLists((db, _shape: null, slot: Slot<Named>) => ({
+  offers: selectOffers(db, slot('userId'), slot('skuIds')),
+  recipients: selectAddresses(db, slot('userId')).where('id', '=', anyOf(slot('addressIds'))),
+  present: selectLines(db, slot('userId')).where('skuId', '=', anyOf(slot('skuIds'))),
+  cart: db
+    .selectFrom('cartLines')
+    .select(({ fn }) => fn.countAll<number>().as('size'))
+    .where('userId', '=', slot('userId')),
+}));
 
 /** Adds lines to her cart, folding each into a line of the same SKU, recipient and note. */
 export async function addLines(
@@ -18,14 +39,14 @@ export async function addLines(
   { id: userId }: LockedUser,
   lines: (Omit<CartLine, 'id'> & { id?: string })[],
 ): Promise<Refusal<'notFound' | 'quantityTooHigh' | 'cartFull', undefined> | null> {
-  const [skuIds, addressIds] = [skuIdsOf(lines), addressIdsOf(lines)];
-  const skus = await loadOffers(db, userId, skuIds);
-  const recipients = await loadRecipients(db, userId, addressIds);
-  if (skus.length < skuIds.length || recipients.length < addressIds.length) {
+  const skuIds = unique(lines.map((line) => line.skuId));
+  const addressIds = unique(lines.flatMap((line) => line.addressId ?? []));
+  const named = { userId, skuIds, addressIds };
+  const { offers, recipients, present, cart } = await findNamed(db, null, named);
+  if (offers.length < skuIds.length || recipients.length < addressIds.length) {
     return refuse('notFound');
   }
 
-  const present = await loadLines(db, userId, { skuIds });
   const merged = mergeLines([
     ...present,
     ...lines.map((line) => ({ ...line, id: line.id ?? newId() })),
@@ -35,7 +56,7 @@ export async function addLines(
   const qtyBefore = new Map(present.map((line) => [line.id, line.qty]));
   const added = merged.filter((line) => !qtyBefore.has(line.id));
   const raised = merged.filter((line) => line.qty > (qtyBefore.get(line.id) ?? Infinity));
-  if ((await countLines(db, userId)) + added.length > MAX_CART_LINES) return refuse('cartFull');
+  if ((cart[0]?.size ?? 0) + added.length > MAX_CART_LINES) return refuse('cartFull');
 
   await updateRows(db, 'cartLines', raised);
   await insertRows(
@@ -51,13 +72,4 @@ export async function addLines(
     })),
   );
   return null;
-}
-
-async function countLines(db: Tx, userId: string): Promise<number> {
-  const { count } = await db
-    .selectFrom('cartLines')
-    .select(({ fn }) => fn.countAll<number>().as('count'))
-    .where('userId', '=', userId)
-    .executeTakeFirstOrThrow();
-  return count;
 }

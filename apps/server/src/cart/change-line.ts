@@ -11,7 +11,7 @@ import { removeLines } from './remove-lines';
 export const changeCartLine: Handler<'changeCartLine'> = async ({ db, caller }, input) => {
   const { lineId, addressIds, ...changes } = input;
   const user = await lockUser(db, caller.userId);
-  const [line] = await loadLines(db, user.id, { ids: [lineId] });
+  const [line] = await loadLines(db, user.id, [lineId]);
   if (!line) return refuse('notFound');
 
   const shares = splitLine({ ...line, ...changes }, unique(addressIds ?? [line.addressId]));

@@ -8,7 +8,7 @@ import { removeLines } from './remove-lines';
 export const changeCartVariant: Handler<'changeCartVariant'> = async ({ db, caller }, input) => {
   const { lineIds, skuId } = input;
   const user = await lockUser(db, caller.userId);
-  const lines = await loadLines(db, user.id, { ids: lineIds });
+  const lines = await loadLines(db, user.id, lineIds);
   if (lines.length < new Set(lineIds).size) return refuse('notFound');
 
   const changed = lines.map((line) => ({ ...line, skuId }));

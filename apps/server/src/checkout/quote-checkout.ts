@@ -5,7 +5,7 @@ import { MAX_ORDERS_PER_CHECKOUT } from '@huoyuan/domain/checkout';
 import { idsOf, lookUpById } from '@huoyuan/domain/collections';
 import { type PlannedOrder, planOrders, totalsOf } from '@huoyuan/domain/order-plan';
 import { findShortages } from '@huoyuan/domain/stock';
-import { addressIdsOf, loadLines, loadOffers, loadRecipients, skuIdsOf } from '../cart/load-cart';
+import { loadCart } from '../cart/load-cart';
 import type { Db } from '../database/database';
 import { fingerprintOf } from '../kernel/fingerprint';
 import type { Handler, RefusalOf } from '../kernel/handler';
@@ -23,19 +23,19 @@ export async function quoteLines(
   userId: string,
   lineIds: string[],
 ): Promise<(Omit<Quote, 'orders'> & { orders: QuotedOrder[] }) | RefusalOf<'quoteCheckout'>> {
-  const lines = await loadLines(db, userId, { ids: lineIds });
+  const { lines, skus, addresses } = await loadCart(db, userId, lineIds);
   if (lines.length < new Set(lineIds).size) return refuse('notFound');
   if (!lines.every(hasRecipient)) {
     return refuse('recipientMissing', { lineIds: idsOf(lines.filter((line) => !line.addressId)) });
   }
 
-  const skuOf = lookUpById(await loadOffers(db, userId, skuIdsOf(lines)));
+  const skuOf = lookUpById(skus);
   const withdrawn = lines.filter((line) => !skuOf(line.skuId).isOnSale);
   if (withdrawn.length > 0) return refuse('notOnSale', { lineIds: idsOf(withdrawn) });
   const shortages = findShortages(lines, (skuId) => skuOf(skuId).stock);
   if (shortages.length > 0) return refuse('outOfStock', { shortages });
 
-  const addressOf = lookUpById(await loadRecipients(db, userId, addressIdsOf(lines)));
+  const addressOf = lookUpById(addresses);
   const orders = planOrders(
     lines.map((line) => ({ ...line, sku: skuOf(line.skuId), address: addressOf(line.addressId) })),
   );

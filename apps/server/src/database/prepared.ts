@@ -1,4 +1,11 @@
-import { CamelCasePlugin, type CompiledQuery, type Expression, type RawBuilder, sql } from 'kysely';
+import {
+  CamelCasePlugin,
+  type CompiledQuery,
+  type Expression,
+  type RawBuilder,
+  sql,
+  type UnknownRow,
+} from 'kysely';
 import type { Db } from './database';
 
 // For the busiest statements, which take less time to run than Kysely takes to build them.
@@ -44,17 +51,37 @@ export function prepare<Args, Row>(
 
 const camelCase = new CamelCasePlugin({ maintainNestedObjectKeys: true });
 
-/** A list whose rows travel as one JSON value, which is quicker to read. Times in it are text. */
-export function prepareList<Shape, Args, Row>(
-  build: Build<Shape, Args, Expression<Row>>,
-): (db: Db, shape: Shape, args: Args) => Promise<Row[]> {
-  const fill = template<Shape, Args, { found: Record<string, unknown>[] | null }>(
-    (...parts) => sql`select json_agg(found) as found from ${build(...parts)} as found`,
-  );
+type Lists<Rows> = { [Name in keyof Rows]: Rows[Name][] };
+
+/**
+ * Several lists in one statement, and so from one moment. Each travels as one JSON value, which is
+ * quicker to read than rows. Times in it are text.
+ */
+export function prepareLists<Shape, Args, Rows extends object>(
+  build: Build<Shape, Args, { [Name in keyof Rows]: Expression<Rows[Name]> }>,
+): (db: Db, shape: Shape, args: Args) => Promise<Lists<Rows>> {
+  const fill = template<Shape, Args, Record<string, UnknownRow[] | null>>((...parts) => {
+    const columns = Object.entries(build(...parts)).map(
+      ([name, list]) => sql`(select json_agg(found) from ${list} as found) as ${sql.ref(name)}`,
+    );
+    return sql`select ${sql.join(columns)}`;
+  });
 
   return async (db, shape, args) => {
     const statement = fill(db, shape, args);
-    const result = { rows: (await db.executeQuery(statement)).rows[0]?.found ?? [] };
-    return (await camelCase.transformResult({ result, queryId: statement.queryId })).rows as Row[];
+    const { queryId } = statement;
+    const [lists = {}] = (await db.executeQuery(statement)).rows;
+    for (const [name, rows] of Object.entries(lists)) {
+      const result = { rows: rows ?? [] };
+      lists[name] = (await camelCase.transformResult({ result, queryId })).rows;
+    }
+    return lists as Lists<Rows>;
   };
+}
+
+export function prepareList<Shape, Args, Row>(
+  build: Build<Shape, Args, Expression<Row>>,
+): (db: Db, shape: Shape, args: Args) => Promise<Row[]> {
+  const find = prepareLists<Shape, Args, { list: Row }>((...parts) => ({ list: build(...parts) }));
+  return async (db, shape, args) => (await find(db, shape, args)).list;
 }

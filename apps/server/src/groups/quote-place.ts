@@ -1,6 +1,7 @@
 import type { PlaceQuote } from '@huoyuan/contract/endpoints/groups';
 import { type PlannedOrder, planOrder } from '@huoyuan/domain/order-plan';
-import { loadOffers, loadRecipients } from '../cart/load-cart';
+import { loadRecipients } from '../cart/load-cart';
+import { loadOffers } from '../cart/offers';
 import { agreedTerms } from '../checkout/quote-checkout';
 import type { Db } from '../database/database';
 import { fingerprintOf } from '../kernel/fingerprint';

@@ -3,7 +3,7 @@ import type { Cents } from '@huoyuan/domain/money';
 import { planOrders, totalsOf } from '@huoyuan/domain/order-plan';
 import { lockUser } from '../accounts/lock-user';
 import { storeAddresses } from '../addresses/save-addresses';
-import { loadOffers, skuIdsOf } from '../cart/load-cart';
+import { loadOffers } from '../cart/offers';
 import type { Tx } from '../database/database';
 import { updateRows } from '../database/rows';
 import type { Handler } from '../kernel/handler';
@@ -15,7 +15,8 @@ import { lockOwnOrder } from './own-orders';
 /** Within its province an order keeps the fee that it was sold with. Elsewhere, today's terms hold. */
 async function feeTo(db: Tx, order: LockedOrder, address: Address): Promise<Cents> {
   if (address.provinceCode === order.addressSnapshot.provinceCode) return order.shippingFee;
-  const skus = await loadOffers(db, order.userId, skuIdsOf(await unitsOf(db, [order])));
+  const skuIds = (await unitsOf(db, [order])).map((units) => units.skuId);
+  const skus = await loadOffers(db, order.userId, skuIds);
   return totalsOf(planOrders(skus.map((sku) => ({ sku, address, qty: 1 })))).shippingFee;
 }
 
