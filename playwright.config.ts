@@ -7,8 +7,8 @@ export default defineConfig({
   globalSetup: './test/browser/support/build-host.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // Each worker runs a server with its database pools, and PostgreSQL allows 100 connections.
-  workers: Math.min(availableParallelism(), 4),
+  // One more than the cores fills the waits. Each has database pools, of PostgreSQL's 100 connections.
+  workers: Math.min(availableParallelism() + 1, 4),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -8,7 +7,7 @@ export default defineConfig({
     // No test replaces a module, so the files of one worker can share what it has loaded.
     isolate: false,
     // Each worker holds a few database pools, and PostgreSQL allows 100 connections by default.
-    maxWorkers: Math.min(availableParallelism(), 3),
+    maxWorkers: 3,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

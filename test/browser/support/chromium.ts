@@ -4,6 +4,26 @@ import type { LaunchOptions } from '@playwright/test';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+/**
+ * Each new window would draw the address bar's pop-ups, in a renderer of their own. The flag
+ * replaces Playwright's, so the rest are those of its list that call out or change page loads.
+ */
+const UNWANTED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'InitialWebUI',
+  'AimEnabled',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'Translate',
+];
+
 function findOnPath() {
   const folders = (process.env.PATH ?? '').split(delimiter);
   return NAMES.flatMap((name) => folders.map((folder) => join(folder, name))).find(existsSync);
@@ -13,5 +33,9 @@ function findOnPath() {
 export function launchOptions(): LaunchOptions {
   const executablePath = process.env.CHROMIUM_PATH ?? findOnPath();
   if (!executablePath) throw new Error('Put chromium on PATH, or set CHROMIUM_PATH.');
-  return { executablePath, args: ['--disable-background-networking'] };
+  const args = [
+    '--disable-background-networking',
+    `--disable-features=${UNWANTED_FEATURES.join()}`,
+  ];
+  return { executablePath, args };
 }
