@@ -1,5 +1,5 @@
 import { defineStrings } from '../../i18n/strings';
-import { stateNames } from './shared/strings';
+import { stateNames } from './parts/strings';
 
 export const ordersStrings = defineStrings({
   en: {

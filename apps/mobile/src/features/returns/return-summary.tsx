@@ -9,7 +9,7 @@ import { Badge } from '../../ui/badge';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import type { Tone } from '../../ui/theme';
-import { GoodsRow } from '../orders/shared/goods-row';
+import { GoodsRow } from '../orders/parts/goods-row';
 import { returnsStrings } from './strings';
 
 const TONES: Record<ReturnState, Tone> = {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n/strings';
 import { Badge } from '../../ui/badge';
 import { Column } from '../../ui/layout';
-import { LateBadge, STATE_TONES } from '../orders/shared/state-badges';
+import { LateBadge, STATE_TONES } from '../orders/parts/state-badges';
 import { shippingStrings } from './strings';
 
 /** Red marks what waits for the shop. */

@@ -15,7 +15,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
-import { GoodsRow } from '../orders/shared/goods-row';
+import { GoodsRow } from '../orders/parts/goods-row';
 import { usePlainCopy } from '../sharing/use-copy';
 import type { ShippingRoutes } from './routes';
 import { shippingStrings } from './strings';

@@ -1,5 +1,5 @@
 import { defineStrings, plural } from '../../i18n/strings';
-import { stateNames } from '../orders/shared/strings';
+import { stateNames } from '../orders/parts/strings';
 
 export const shippingStrings = defineStrings({
   en: {

@@ -18,8 +18,8 @@ import { logisticsStrings } from '../../logistics/strings';
 import { useCopyTracking } from '../../logistics/use-copy-tracking';
 import { OrderNews } from '../order-news';
 import { PayButton } from '../pay-button';
-import { GoodsRow } from '../shared/goods-row';
-import { LateBadge, StateBadge } from '../shared/state-badges';
+import { GoodsRow } from '../parts/goods-row';
+import { LateBadge, StateBadge } from '../parts/state-badges';
 import { ordersStrings } from '../strings';
 
 const LINES_SHOWN = 3;

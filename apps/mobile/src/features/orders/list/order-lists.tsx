@@ -7,7 +7,7 @@ import { usePagedList } from '../../../data/use-paged-list';
 import { useStrings } from '../../../i18n/strings';
 import { useNavigation } from '../../../navigation/use-navigation';
 import { EmptyState } from '../../../ui/empty-state';
-import { NoOrdersFound } from '../shared/order-search';
+import { NoOrdersFound } from '../parts/order-search';
 import { ordersStrings } from '../strings';
 import { OrderCard } from './order-card';
 

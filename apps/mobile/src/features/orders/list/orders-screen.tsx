@@ -10,7 +10,7 @@ import { TopTabs } from '../../../ui/top-tabs';
 import { useDebounced } from '../../../ui/use-debounced';
 import { HeaderButtons } from '../../inbox/header-buttons';
 import { reportsStrings } from '../../reports/strings';
-import { OrderSearchField } from '../shared/order-search';
+import { OrderSearchField } from '../parts/order-search';
 import { ordersStrings } from '../strings';
 import { FoundOrders, type OrdersTab, TabOrders } from './order-lists';
 

@@ -19,7 +19,7 @@ import { ListRow } from '../../../ui/list-row';
 import { useConfirm } from '../../../ui/overlays';
 import { useCopyCheckoutTracking } from '../../logistics/use-copy-tracking';
 import { useCopy } from '../../sharing/use-copy';
-import { sharedOrderStrings } from '../shared/strings';
+import { sharedOrderStrings } from '../parts/strings';
 import { ordersStrings } from '../strings';
 import { orderDetailStrings } from './strings';
 

@@ -11,8 +11,8 @@ import { Divider, Row } from '../../../ui/layout';
 import { Earn, Price } from '../../../ui/price';
 import { Text } from '../../../ui/text';
 import { Touchable } from '../../../ui/touchable';
-import { GoodsRow } from '../shared/goods-row';
-import { sharedOrderStrings } from '../shared/strings';
+import { GoodsRow } from '../parts/goods-row';
+import { sharedOrderStrings } from '../parts/strings';
 
 export function GoodsCard({ order }: { order: OrderDetail }): ReactNode {
   const shared = useStrings(sharedOrderStrings);

@@ -14,7 +14,7 @@ import { sharingStrings } from '../../sharing/strings';
 import { OrderReturns } from '../../returns/order-returns';
 import { PayButton } from '../pay-button';
 import type { OrdersRoutes } from '../routes';
-import { sharedOrderStrings } from '../shared/strings';
+import { sharedOrderStrings } from '../parts/strings';
 import { ordersStrings } from '../strings';
 import { ActionsCard } from './actions-card';
 import { GoodsCard } from './goods-card';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useStrings } from '../../../i18n/strings';
 import { Card } from '../../../ui/card';
 import { ParcelTimeline } from '../../logistics/parcel-timeline';
-import { sharedOrderStrings } from '../shared/strings';
+import { sharedOrderStrings } from '../parts/strings';
 import { ordersStrings } from '../strings';
 import { orderDetailStrings } from './strings';
 

@@ -11,8 +11,8 @@ import { Text } from '../../../ui/text';
 import { formatTracking } from '../../logistics/format-tracking';
 import { useCopy } from '../../sharing/use-copy';
 import { OrderNews } from '../order-news';
-import { RecipientAndSender } from '../shared/copyable-address';
-import { LateBadge } from '../shared/state-badges';
+import { RecipientAndSender } from '../parts/copyable-address';
+import { LateBadge } from '../parts/state-badges';
 import { ordersStrings } from '../strings';
 import { orderDetailStrings } from './strings';
 

@@ -10,7 +10,7 @@ import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Screen } from '../../../ui/screen';
 import { logisticsStrings } from '../../logistics/strings';
-import { CopyableAddress } from '../../orders/shared/copyable-address';
+import { CopyableAddress } from '../../orders/parts/copyable-address';
 import { merchantOrderStrings } from '../../shipping/order/strings';
 import { TrackingEventSheet } from '../../shipping/order/tracking-event-sheet';
 import type { ReturnsRoutes } from '../routes';

@@ -7,7 +7,7 @@ import { CheckMark } from '../../../ui/checkbox';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { Touchable } from '../../../ui/touchable';
-import { GoodsRow } from '../../orders/shared/goods-row';
+import { GoodsRow } from '../../orders/parts/goods-row';
 import { returnsStrings } from '../strings';
 import { type LineProps, presetVariant } from './chosen-line';
 import { requestStrings } from './strings';

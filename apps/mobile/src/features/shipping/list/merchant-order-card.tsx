@@ -15,7 +15,7 @@ import { Text } from '../../../ui/text';
 import { space } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { formatTracking } from '../../logistics/format-tracking';
-import { GoodsRow } from '../../orders/shared/goods-row';
+import { GoodsRow } from '../../orders/parts/goods-row';
 import { OrderBadges } from '../order-badges';
 import { shippingStrings } from '../strings';
 import { useAcceptOrders } from '../use-order-actions';

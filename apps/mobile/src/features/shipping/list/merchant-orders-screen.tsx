@@ -8,7 +8,7 @@ import { Screen } from '../../../ui/screen';
 import { TopTabs } from '../../../ui/top-tabs';
 import { useDebounced } from '../../../ui/use-debounced';
 import { HeaderButtons } from '../../inbox/header-buttons';
-import { OrderSearchField } from '../../orders/shared/order-search';
+import { OrderSearchField } from '../../orders/parts/order-search';
 import { shippingStrings } from '../strings';
 import { BatchFooter } from './batch-footer';
 import { FoundOrders, StageOrders } from './order-lists';

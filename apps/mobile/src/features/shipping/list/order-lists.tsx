@@ -8,7 +8,7 @@ import { type Paged, usePagedList } from '../../../data/use-paged-list';
 import type { Picks } from '../../../data/use-picks';
 import { useStrings } from '../../../i18n/strings';
 import { EmptyState } from '../../../ui/empty-state';
-import { NoOrdersFound } from '../../orders/shared/order-search';
+import { NoOrdersFound } from '../../orders/parts/order-search';
 import { ShipSheet } from '../ship-sheet';
 import { shippingStrings } from '../strings';
 import { MerchantOrderCard } from './merchant-order-card';

@@ -5,7 +5,7 @@ import { useResource } from '../../../data/use-resource';
 import { useStrings } from '../../../i18n/strings';
 import { Button } from '../../../ui/button';
 import { Screen } from '../../../ui/screen';
-import { sharedOrderStrings } from '../../orders/shared/strings';
+import { sharedOrderStrings } from '../../orders/parts/strings';
 import { OrderReturns } from '../../returns/order-returns';
 import type { ShippingRoutes } from '../routes';
 import { usePrintout } from '../use-order-actions';

@@ -8,7 +8,7 @@ import { Button } from '../../../ui/button';
 import { IconButton } from '../../../ui/icon-button';
 import { Row } from '../../../ui/layout';
 import { useConfirm, useToast } from '../../../ui/overlays';
-import { sharedOrderStrings } from '../../orders/shared/strings';
+import { sharedOrderStrings } from '../../orders/parts/strings';
 import { ShipSheet } from '../ship-sheet';
 import { shippingStrings } from '../strings';
 import { useAcceptOrders, useOrderMoved } from '../use-order-actions';

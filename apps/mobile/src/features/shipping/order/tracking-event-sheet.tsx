@@ -17,7 +17,7 @@ import { Column } from '../../../ui/layout';
 import { useConfirm } from '../../../ui/overlays';
 import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
-import { sharedOrderStrings } from '../../orders/shared/strings';
+import { sharedOrderStrings } from '../../orders/parts/strings';
 import { merchantOrderStrings } from './strings';
 
 interface TrackingEventSheetProps {
