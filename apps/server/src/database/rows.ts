@@ -17,7 +17,9 @@ export function anyOf<Value>(values: readonly Value[] | RawBuilder<Value[]>): Ra
 }
 
 /** For `where('state', 'in', literals(states))`. A parameter hides its value from a partial index. */
-export function literals<Value extends string>(values: readonly Value[]): RawBuilder<Value>[] {
+export function literals<const Value extends string>(
+  values: readonly Value[],
+): RawBuilder<Value>[] {
   return values.map((value) => sql.lit(value));
 }
 
