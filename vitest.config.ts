@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -7,7 +8,7 @@ export default defineConfig({
     // No test replaces a module, so the files of one worker can share what it has loaded.
     isolate: false,
     // Each worker holds a few database pools, and PostgreSQL allows 100 connections by default.
-    maxWorkers: 3,
+    maxWorkers: Math.min(availableParallelism(), 3),
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
