@@ -18,9 +18,8 @@ async function giveWay(
   toId: string,
 ): ReturnType<typeof addLines> {
   await db.updateTable('addresses').set({ inBook: false }).where('id', '=', fromId).execute();
-  const moved = (await selectLines(db, user.id).execute())
-    .filter(({ addressId }) => addressId === fromId)
-    .map((line) => ({ ...line, addressId: toId }));
+  const lines = await selectLines(db, user.id).where('addressId', '=', fromId).execute();
+  const moved = lines.map((line) => ({ ...line, addressId: toId }));
   await removeLines(db, user, idsOf(moved));
   return addLines(db, user, moved);
 }
