@@ -3,6 +3,7 @@ import { type Expression, type RawBuilder, sql } from 'kysely';
 import type { Db } from '../database/database';
 import { prepareList, type Slot } from '../database/prepared';
 import { anyOf } from '../database/rows';
+import { coverImageKey, skuIsOnSale } from '../listing/sale-columns';
 import { thumbnailPath } from '../media/media-paths';
 import type { OfferedSku } from '../order-state/new-order';
 
@@ -26,8 +27,8 @@ export function selectOffers(
     .select(['products.merchantId', 'shopName', 'products.title', 'products.itemCode'])
     .select(['freeShipExcludedRegions', 'returnsAllowed', 'dispatchHours'])
     .select([
-      sql<string>`coalesce(image_keys[1], '')`.as('imageKey'),
-      sql<boolean>`status = 'published' and archived_at is null`.as('isOnSale'),
+      coverImageKey.as('imageKey'),
+      skuIsOnSale.as('isOnSale'),
       sql<number>`coalesce(remote_fee, 0)`.as('remoteFee'),
       sql<Markup['markupType']>`coalesce(markup_type, 'pct')`.as('markupType'),
       sql<number>`coalesce(markup_value, default_markup_bp)`.as('markupValue'),

@@ -5,6 +5,7 @@ import { PAGE_LIMIT, toPage } from '../database/paging';
 import { anyOf } from '../database/rows';
 import type { Handler, Reading, Reply } from '../kernel/handler';
 import { refuse } from '../kernel/refusal';
+import { skuIsOnSale } from '../listing/sale-columns';
 import { thumbnailPath } from '../media/media-paths';
 import { inviteUrl } from './invite-page';
 import { selectGroups } from './select-groups';
@@ -20,7 +21,7 @@ export const getGroup: Handler<'getGroup'> = async (reading, { groupId }) => {
  */
 function isShown(now: Date): RawBuilder<boolean> {
   return sql`(
-    select expires_at > ${now} and status = 'published' and archived_at is null and stock > 0
+    select expires_at > ${now} and ${skuIsOnSale} and stock > 0
       and (select bool_or(state = 'paid') from group_places where group_id = group_buys.id)
     from skus join products on products.id = product_id where skus.id = sku_id
   )`;

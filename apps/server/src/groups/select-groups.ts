@@ -2,6 +2,7 @@ import type { Cents } from '@huoyuan/domain/money';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Db } from '../database/database';
 import type { Tables } from '../database/tables';
+import { coverImageKey, skuIsOnSale } from '../listing/sale-columns';
 import type { GroupRow } from './tables';
 
 interface GroupWithGoods extends GroupRow {
@@ -30,9 +31,5 @@ export function selectGroups(
     .innerJoin('products', 'products.id', 'skus.productId')
     .selectAll('groupBuys')
     .select(['skus.productId', 'products.title', 'skus.variant', 'skus.price', 'skus.stock'])
-    .select([
-      sql<string>`coalesce(image_keys[1], '')`.as('imageKey'),
-      sql<boolean>`status = 'published' and archived_at is null`.as('isOnSale'),
-      memberNames.as('members'),
-    ]);
+    .select([coverImageKey.as('imageKey'), skuIsOnSale.as('isOnSale'), memberNames.as('members')]);
 }
