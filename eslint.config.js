@@ -11,7 +11,7 @@ export default defineConfig(
   globalIgnores([
     '**/dist',
     '**/*.generated.*',
-    '.data',
+    '**/.data',
     'apps/mobile/android',
     'apps/mobile/ios',
     'test-results',
