@@ -12,8 +12,9 @@ import { colors, radius, space, TOUCH } from './theme';
 import { type Press, Touchable } from './touchable';
 
 interface SearchFieldProps {
-  /** Both the placeholder and what screen readers say. */
+  /** What screen readers say, and the placeholder unless one is given. */
   label: string;
+  placeholder?: string;
   value: string;
   onChangeText: (text: string) => void;
   onSubmit?: () => void;
@@ -21,7 +22,12 @@ interface SearchFieldProps {
   maxLength?: number;
 }
 
-export function SearchField({ label, onSubmit, ...input }: SearchFieldProps): ReactNode {
+export function SearchField({
+  label,
+  placeholder = label,
+  onSubmit,
+  ...input
+}: SearchFieldProps): ReactNode {
   const t = useStrings(kitStrings);
   return (
     <View style={styles.field}>
@@ -29,7 +35,7 @@ export function SearchField({ label, onSubmit, ...input }: SearchFieldProps): Re
       <TextInput
         {...input}
         aria-label={label}
-        placeholder={label}
+        placeholder={placeholder}
         placeholderTextColor={colors.muted}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         autoCapitalize="none"
