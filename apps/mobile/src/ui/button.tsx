@@ -58,6 +58,7 @@ export function Button({
         style={[
           styles.pill,
           small && styles.small,
+          grow && styles.shared,
           variant === 'text' && styles.bare,
           { backgroundColor: ground },
         ]}
@@ -85,5 +86,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   small: { minHeight: 32, paddingHorizontal: space.md },
+  // It gets its width from the row, and on a narrow phone the label needs all of that.
+  shared: { paddingHorizontal: space.sm },
   bare: { paddingHorizontal: 0 },
 });
