@@ -1,5 +1,5 @@
-export const groupStates = ['open', 'succeeded', 'failed'] as const;
-export type GroupState = (typeof groupStates)[number];
+export const GROUP_STATES = ['open', 'succeeded', 'failed'] as const;
+export type GroupState = (typeof GROUP_STATES)[number];
 
 interface Group {
   state: GroupState;
@@ -14,18 +14,30 @@ export function groupStateAt(group: Group, members: number, now: Date): GroupSta
   return members >= group.targetSize ? 'succeeded' : 'open';
 }
 
-export const joinBlocks = ['alreadyJoined', 'groupClosed', 'notOnSale', 'soldOut'] as const;
+/** Each thing that a reseller does with a group, and what can stand in its way. */
+export const GROUP_OBSTACLES = {
+  join: ['alreadyJoined', 'groupClosed', 'notOnSale', 'soldOut'],
+  invite: ['groupClosed', 'notOnSale', 'soldOut'],
+} as const;
 
-interface JoinFacts {
+type GroupActions = {
+  [Action in keyof typeof GROUP_OBSTACLES]: 'allowed' | (typeof GROUP_OBSTACLES)[Action][number];
+};
+
+interface Vacancy {
   state: GroupState;
-  hasPlace: boolean;
   isOnSale: boolean;
   stock: number;
 }
 
-export function mayJoin(facts: JoinFacts): 'allowed' | (typeof joinBlocks)[number] {
-  if (facts.state !== 'open') return 'groupClosed';
-  if (facts.hasPlace) return 'alreadyJoined';
-  if (!facts.isOnSale) return 'notOnSale';
-  return facts.stock > 0 ? 'allowed' : 'soldOut';
+function newcomerVerdict({ state, isOnSale, stock }: Vacancy): GroupActions['invite'] {
+  if (state !== 'open') return 'groupClosed';
+  if (!isOnSale) return 'notOnSale';
+  return stock > 0 ? 'allowed' : 'soldOut';
+}
+
+/** She may invite for as long as a friend could join. */
+export function groupActions(group: Vacancy, hasPlace: boolean): GroupActions {
+  const invite = newcomerVerdict(group);
+  return { invite, join: hasPlace && group.state === 'open' ? 'alreadyJoined' : invite };
 }

@@ -188,3 +188,16 @@ test('the invite page shows the goods, price and places left, and no shop or mem
     expect(page).not.toContain(hidden);
   }
 });
+
+test('nobody is invited to goods that are off sale, whose title may name the supplier', async () => {
+  const { merchant, reseller, product, groupId } = await openGroup(world);
+  const group = () => reseller.call('getGroup', { groupId });
+  expect((await group()).actions).toEqual({ join: 'alreadyJoined', invite: 'allowed' });
+
+  await merchant.call('unpublishProduct', { productId: product.id });
+  await editProduct(merchant, product.id, { title: '连衣裙 13700009999' });
+
+  const { actions, inviteUrl } = await group();
+  expect(actions.invite).toBe('notOnSale');
+  expect((await fetch(inviteUrl)).status).toBe(404);
+});

@@ -48,7 +48,8 @@ export const invitePage: PageRoute<{ groupId: string }> = {
   input: z.object({ groupId: id }),
   async render({ db, now, language }, { groupId }) {
     const group = await selectGroups(db).where('groupBuys.id', '=', groupId).executeTakeFirst();
-    if (!group) return null;
+    // Goods that are off sale can get a title that publishing has never checked.
+    if (!group?.isOnSale) return null;
 
     const invitation = invitationSchema.parse({
       ...group,

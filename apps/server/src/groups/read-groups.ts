@@ -1,5 +1,5 @@
-import { groupStateAt, mayJoin } from '@huoyuan/domain/group-buy';
 import { idsOf } from '@huoyuan/domain/collections';
+import { groupActions, groupStateAt } from '@huoyuan/domain/group-buy';
 import { type RawBuilder, sql } from 'kysely';
 import { PAGE_LIMIT, toPage } from '../database/paging';
 import { anyOf } from '../database/rows';
@@ -76,7 +76,7 @@ async function describeGroups(
       thumbnailPath: thumbnailPath(group.imageKey),
       inviteUrl: inviteUrl(settings, group.id),
       myPlace: checkoutId ? { checkoutId, isPaid, recipientName, orderId } : null,
-      actions: { join: mayJoin({ ...group, state, hasPlace: checkoutId !== null }) },
+      actions: groupActions({ ...group, state }, checkoutId !== null),
     };
   });
 }

@@ -1,4 +1,4 @@
-import { groupStates, joinBlocks } from '@huoyuan/domain/group-buy';
+import { GROUP_OBSTACLES, GROUP_STATES } from '@huoyuan/domain/group-buy';
 import { z } from 'zod';
 import { addressSchema } from '../address';
 import { command, query } from '../endpoint';
@@ -22,7 +22,7 @@ const groupSchema = z.object({
   ...terms,
   id,
   variant: z.string(),
-  state: z.enum(groupStates),
+  state: z.enum(GROUP_STATES),
   members: z.array(z.string()).describe('The display names of those who have paid, in order'),
   expiresAt: timestamp,
   now: timestamp,
@@ -35,7 +35,10 @@ const groupSchema = z.object({
       orderId: id.nullable(),
     })
     .nullable(),
-  actions: z.object({ join: allowedUnless(joinBlocks) }),
+  actions: z.object({
+    join: allowedUnless(GROUP_OBSTACLES.join),
+    invite: allowedUnless(GROUP_OBSTACLES.invite),
+  }),
 });
 export type Group = z.output<typeof groupSchema>;
 
