@@ -1,3 +1,5 @@
+import { type Attrs, variantOf } from './variants';
+
 export const CONTACT_KINDS = ['shopName', 'phone', 'wechat', 'link'] as const;
 type ContactKind = (typeof CONTACT_KINDS)[number];
 
@@ -96,4 +98,10 @@ export function supplierContactIn(text: string, shopName: string): ContactKind |
   const readings = [plainText, inDigits(plainText)];
   const found = patterns.find(([, pattern]) => readings.some((reading) => pattern.test(reading)));
   return found?.[0] ?? null;
+}
+
+/** An option's name and value can give the supplier away together: "微信" and an id. */
+export function supplierContactInVariant(attrs: Attrs, shopName: string): ContactKind | null {
+  const spelledOut = Object.entries(attrs).flat().join(' ');
+  return supplierContactIn(variantOf(attrs), shopName) ?? supplierContactIn(spelledOut, shopName);
 }

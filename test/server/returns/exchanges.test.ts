@@ -109,12 +109,19 @@ test('an exchange is for a variant of the same price that names no supplier', as
   const skus = (await merchant.call('getMerchantProduct', { productId: product.id })).skus.map(
     (sku) => ({ ...sku, stockSeen: sku.stock }),
   );
+  const planted = (attrs) => ({ ...skus[0], attrs, stockSeen: 0 });
+  async function offeredAmong(skus) {
+    await editProduct(merchant, product.id, { skus });
+    const { lines } = await reseller.call('getOrderReturns', { orderId });
+    return lines[0].variants.map(({ variant }) => variant);
+  }
   await merchant.call('unpublishProduct', { productId: product.id });
-  const planted = { ...skus[0], attrs: { 颜色: '红色', 尺码: '13700009999' }, stockSeen: 0 };
-  await editProduct(merchant, product.id, { skus: [...skus, planted] });
 
-  const { lines } = await reseller.call('getOrderReturns', { orderId });
-  expect(lines[0].variants.map(({ variant }) => variant)).toEqual(['红色 / M', '红色 / L']);
+  expect(await offeredAmong([planted({ 微信: 'xiaoman88' })])).toEqual([]);
+  expect(await offeredAmong([...skus, planted({ 颜色: '红色', 尺码: '13700009999' })])).toEqual([
+    '红色 / M',
+    '红色 / L',
+  ]);
   const dearer = await returnInputFor(reseller, orderId, { exchangeSkuId: skus[2].id });
   expect(await reseller.outcome('requestReturn', dearer)).toBe('variantNotOffered');
 });

@@ -1,7 +1,7 @@
 import type { Shop } from '@huoyuan/contract/endpoints/listing';
 import { type PriceFault, priceFault, PRICE_FAULTS } from '@huoyuan/domain/price-rules';
 import { priceTermsOf } from '@huoyuan/domain/sections';
-import { supplierContactIn } from '@huoyuan/domain/supplier-contact';
+import { supplierContactIn, supplierContactInVariant } from '@huoyuan/domain/supplier-contact';
 import type { RefusalOf } from '../kernel/handler';
 import { type Refusal, refuse } from '../kernel/refusal';
 import type { StoredProduct, StoredSku } from './stored-product';
@@ -39,9 +39,7 @@ export function brokenPriceRule(
 function revealedSupplier({ shop: { shopName }, product, skus }: Listing): Obstacle {
   const title = supplierContactIn(product.title, shopName);
   const offending = skus.flatMap(({ id, variant, attrs }) => {
-    // An option's name and value can give it away together: "微信" and an id.
-    const spelledOut = Object.entries(attrs).flat().join(' ');
-    const kind = supplierContactIn(variant, shopName) ?? supplierContactIn(spelledOut, shopName);
+    const kind = supplierContactInVariant(attrs, shopName);
     return kind ? [{ skuId: id, variant, kind }] : [];
   });
   if (!title && offending.length === 0) return null;

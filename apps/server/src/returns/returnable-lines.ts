@@ -1,6 +1,6 @@
 import { groupBy, unique } from '@huoyuan/domain/collections';
 import { lineVerdict, samePriced, unitsLeft } from '@huoyuan/domain/returns';
-import { supplierContactIn } from '@huoyuan/domain/supplier-contact';
+import { supplierContactInVariant } from '@huoyuan/domain/supplier-contact';
 import { anyOf } from '../database/rows';
 import type { Reading, Reply } from '../kernel/handler';
 import { thumbnailPath } from '../media/media-paths';
@@ -26,7 +26,8 @@ export async function loadReturnableLines(
     .execute();
   const allSkus = await db
     .selectFrom(['skus', 'merchants'])
-    .select(['skus.id', 'productId', 'variant', 'price', 'stock', 'archivedAt', 'shopName'])
+    .select(['skus.id', 'productId', 'attrs', 'variant', 'price', 'stock', 'archivedAt'])
+    .select('shopName')
     .where('productId', '=', anyOf(unique(lines.map((line) => line.productId))))
     .where('merchants.id', '=', order.merchantId)
     .orderBy('position')
@@ -45,7 +46,7 @@ export async function loadReturnableLines(
       verdict: lineVerdict({ ...line, qtyLeft }, order.deliveredAt, now),
       // A product that is off sale can get variants that publishing has never checked.
       variants: samePriced(line, skus).filter(
-        (sku) => !sku.archivedAt && !supplierContactIn(sku.variant, sku.shopName),
+        (sku) => !sku.archivedAt && !supplierContactInVariant(sku.attrs, sku.shopName),
       ),
     };
   });
