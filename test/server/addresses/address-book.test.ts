@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { checkOut } from '../../../dev/server/shopping';
 import { addRecipient, addRecipients, someAddress, URUMQI } from '../../actors/addresses';
 import { newSale } from '../../actors/checkout';
 import { worldForFile } from '../../support/world-for-file';
@@ -137,5 +138,17 @@ describe('the Address Book', () => {
     expect((await reseller.call('getCart', {})).lines).toMatchObject([
       { addressId: recipient.id, qty: 2 * line.qty },
     ]);
+  });
+
+  test('a merged recipient does not come back with a cancelled checkout', async () => {
+    const { reseller, recipient, line } = await newSale(world);
+    const { id: addressId } = await addRecipient(reseller, { name: '李名' });
+    const { checkoutId } = await checkOut(reseller, [{ ...line, addressId }]);
+    await reseller.call('cancelCheckout', { checkoutId });
+
+    await reseller.call('updateAddress', { addressId, address: recipient, isOwn: false });
+    await reseller.call('putBackInCart', { checkoutId });
+
+    expect((await reseller.call('getCart', {})).addresses).toEqual([recipient]);
   });
 });
