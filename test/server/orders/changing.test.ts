@@ -88,11 +88,17 @@ test('an address is corrected where the fee stays the same, until the order is a
   expect(await correct({})).toMatchObject(refusedFor('accepted'));
 });
 
-test('an order that she turns to her own address earns no margin', async () => {
-  const { reseller, orderId } = await paidOrder(world);
-  const address = await addRecipient(reseller, { isOwn: true });
-  await reseller.call('correctOrderAddress', { orderId, address });
-  expect((await reseller.call('getOrder', { orderId })).margin).toBe(0);
+test('a corrected order earns a margin exactly while it goes to a customer', async () => {
+  const { reseller, recipient, orderId } = await paidOrder(world);
+  const home = await addRecipient(reseller, { name: '小美', isOwn: true });
+  async function marginTo(address) {
+    await reseller.call('correctOrderAddress', { orderId, address });
+    return (await reseller.call('getOrder', { orderId })).margin;
+  }
+
+  expect(await marginTo(home)).toBe(0);
+  expect(await marginTo({ ...home, detail: '文三路11号' })).toBe(0);
+  expect(await marginTo(recipient)).toBe(1180);
 });
 
 test("an unpaid order's correction stays from the merchant, and goes back into the cart", async () => {
