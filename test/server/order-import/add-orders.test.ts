@@ -2,7 +2,8 @@ import { DAY } from '@huoyuan/domain/time';
 import { expect, test } from 'vitest';
 import { addRecipient, someAddress } from '../../actors/addresses';
 import { newSale, paidOrder, unpaidOrder } from '../../actors/checkout';
-import { draftProduct } from '../../actors/listing';
+import { forwardOf } from '../../actors/forwarding';
+import { draftProduct, listProduct } from '../../actors/listing';
 import { cartInWords, listTeapot } from '../../actors/order-import';
 import { select } from '../../actors/selection';
 import { worldForFile } from '../../support/world-for-file';
@@ -40,13 +41,18 @@ test('saves no recipient when a line is refused', async () => {
   expect(await cartInWords(reseller)).toEqual([]);
 });
 
-test('offers the products of her cart and those asked for, but no draft', async () => {
+test('offers the products of her cart, her forwards and those asked for, but no draft', async () => {
   const { merchant, reseller, line } = await newSale(world);
   await reseller.call('addCartLines', { lines: [line] });
+  await reseller.call('recordForward', forwardOf(await listProduct(merchant, { title: '帆布包' })));
   const asked = [await listTeapot(merchant), await draftProduct(merchant, { title: '草稿' })];
   const productIds = asked.map(({ id }) => id);
   const { products } = await reseller.call('getPasteContext', { productIds });
-  expect(products.map(({ title }) => title)).toEqual(['景德镇陶瓷茶壶', '法式碎花连衣裙']);
+  expect(products.map(({ title }) => title)).toEqual([
+    '景德镇陶瓷茶壶',
+    '帆布包',
+    '法式碎花连衣裙',
+  ]);
 });
 
 test("matches the title that she gave a selected product, and not another reseller's", async () => {

@@ -4,14 +4,24 @@ import type { Db } from '../database/database';
 import { anyOf } from '../database/rows';
 import { thumbnailPath } from '../media/media-paths';
 
-/** The products in her cart and her selection. */
+/** Nearly two weeks' worth, at 40 a day. */
+const LATEST_FORWARDS = 500;
+
+/** What her customers may ask for: the products in her cart, her selection and her latest forwards. */
 export async function loadHerProductIds(db: Db, userId: string): Promise<string[]> {
+  const forwards = db
+    .selectFrom('forwardRecords')
+    .select('productId')
+    .where('userId', '=', userId)
+    .orderBy('id', 'desc')
+    .limit(LATEST_FORWARDS);
   const rows = await db
     .selectFrom('cartLines')
     .innerJoin('skus', 'skus.id', 'cartLines.skuId')
     .select('productId')
     .where('userId', '=', userId)
     .union(db.selectFrom('selectionItems').select('productId').where('userId', '=', userId))
+    .union(db.selectFrom(forwards.as('forwards')).select('productId'))
     .execute();
   return rows.map(({ productId }) => productId);
 }
