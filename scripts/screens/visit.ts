@@ -1,0 +1,110 @@
+import { randomUUID } from 'node:crypto';
+import type { Browser, Page } from '@playwright/test';
+import type { Language } from '../../apps/mobile/src/i18n/language';
+import type { Actor } from '../../dev/server/actor';
+import type { ScratchServer } from '../../dev/server/scratch-server';
+import { ConsoleErrors } from '../../test/browser/support/console-errors';
+import { preparePhone } from '../../test/browser/support/prepare-phone';
+import { setAirplaneMode } from '../../test/browser/support/steps';
+import type { Case, Step } from './cases/case';
+import { examine, type Examined, SMALL } from './examine';
+import type { Market } from './fill-market';
+import { Network } from './network';
+import { type Words, wordsIn } from './words';
+
+export interface Stage {
+  browser: Browser;
+  server: ScratchServer;
+  appUrl: string;
+  /** Left out while the server is still empty. */
+  market?: Market;
+}
+
+export interface Sight extends Examined {
+  language: Language;
+  state: 'full' | 'empty' | 'loading' | 'failing';
+}
+
+/**
+ * Walks to a screen on a new phone. On the full market its last step meets a server that first
+ * says nothing, then fails and then recovers, so that one walk shows three states.
+ */
+export async function visit(stage: Stage, visited: Case, language: Language): Promise<Sight[]> {
+  const phone = await stage.browser.newContext({
+    locale: language,
+    viewport: SMALL,
+    reducedMotion: 'reduce',
+  });
+  const errors = new ConsoleErrors();
+  errors.watch(phone);
+  errors.allow(/status of 500 .*\/api\/\w+$/);
+  const page = await phone.newPage();
+  page.setDefaultTimeout(15_000);
+  const network = new Network();
+  await network.attachTo(page);
+
+  const t = wordsIn(language);
+  const sights: Sight[] = [];
+  const mishaps: string[] = [];
+
+  async function see(state: Sight['state']): Promise<void> {
+    const unroll = state === visited.markets[0];
+    sights.push({ language, state, ...(await examine(page, { unroll })) });
+  }
+
+  async function walk(steps: Step[]): Promise<void> {
+    for (const step of steps) await step(page, t);
+    await network.quiet();
+  }
+
+  async function walkIntoTrouble(steps: Step[]): Promise<void> {
+    await network.set('hold');
+    await walk(steps);
+    if (!network.isHolding) return network.set('answer');
+    await see('loading');
+    await network.set('fail');
+    await network.quiet();
+    await see('failing');
+    await network.set('answer');
+    await walk([recover]);
+  }
+
+  const steps = [opening(stage, visited), ...visited.steps];
+  const loadsAt = visited.loadsAtStart ? 0 : -1;
+  try {
+    await walk(steps.slice(0, loadsAt));
+    await (stage.market ? walkIntoTrouble : walk)(steps.slice(loadsAt));
+  } catch (error) {
+    mishaps.push(`not reached: ${String(error)}`);
+  }
+  await see(stage.market ? 'full' : 'empty');
+  sights.at(-1)?.findings.push(...mishaps, ...errors.unexpected());
+  await phone.close();
+  return sights;
+}
+
+function opening(stage: Stage, { start }: Case): Step {
+  return async (page) => {
+    if (typeof start === 'object') {
+      await page.goto(stage.market?.links[start.link] ?? '');
+      return;
+    }
+    if (start !== 'firstStart') await preparePhone(page, (await userFor(stage, start))?.token);
+    await page.goto(stage.appUrl);
+    await page.getByRole('button').first().waitFor();
+  };
+}
+
+async function userFor({ server, market }: Stage, start: Case['start']): Promise<Actor | null> {
+  if (start === 'reseller') return market?.reseller ?? server.newReseller();
+  if (start === 'merchant') return market?.merchant ?? server.newMerchant();
+  return start === 'noRole' ? server.signIn(`${randomUUID()}@example.com`) : null;
+}
+
+/** Retry brings back the screen's own data, and a new connection its badges and banners. */
+async function recover(page: Page, t: Words): Promise<void> {
+  const retry = page.getByRole('button', { name: t.common.retry, exact: true }).last();
+  if (await retry.isVisible()) await retry.click();
+  await setAirplaneMode(page, true);
+  await setAirplaneMode(page, false);
+}
