@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setTimeout as pause } from 'node:timers/promises';
 import type pg from 'pg';
 import { connect } from '../database/database';
 import type { Report } from './report';
@@ -25,6 +25,9 @@ export const eventsResumed: Topic<undefined> = { name: 'eventsResumed' };
 const CHANNEL = 'huoyuan_events';
 const RECONNECT_MS = 500;
 
+/** An event waits this long for others to share its statement, as each one takes a global lock. */
+const BATCH_MS = 20;
+
 /** The serial number keeps PostgreSQL from folding equal events of one batch into one. */
 type Envelope = [topic: string, payload: unknown, serial: number];
 
@@ -40,7 +43,7 @@ export async function openEvents(
   let sending = Promise.resolve();
 
   async function sendOutbox(): Promise<void> {
-    await nextTurn();
+    await pause(BATCH_MS);
     const batch = outbox.splice(0);
     await pool.query('select pg_notify($1, unnest($2::text[]))', [CHANNEL, batch]).catch(fail);
   }
