@@ -1,5 +1,6 @@
 import { type LockedUser, lockUser } from '../accounts/lock-user';
 import type { Tx } from '../database/database';
+import { prepare, type Slot } from '../database/prepared';
 import { anyOf } from '../database/rows';
 import type { Handler } from '../kernel/handler';
 import { refuse } from '../kernel/refusal';
@@ -10,12 +11,15 @@ export const removeCartLines: Handler<'removeCartLines'> = async ({ db, caller }
   return removed === new Set(lineIds).size ? {} : refuse('notFound');
 };
 
+const deleteLines = prepare((db, slot: Slot<{ userId: string; lineIds: string[] }>) =>
+  db
+    .deleteFrom('cartLines')
+    .where('id', '=', anyOf(slot('lineIds')))
+    .where('userId', '=', slot('userId'))
+    .returning('id'),
+);
+
 /** Returns how many of the lines were hers to remove. */
 export async function removeLines(db: Tx, user: LockedUser, lineIds: string[]): Promise<number> {
-  const { numDeletedRows } = await db
-    .deleteFrom('cartLines')
-    .where('id', '=', anyOf(lineIds))
-    .where('userId', '=', user.id)
-    .executeTakeFirstOrThrow();
-  return Number(numDeletedRows);
+  return (await deleteLines(db, { userId: user.id, lineIds })).length;
 }

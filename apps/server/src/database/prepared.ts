@@ -41,12 +41,20 @@ export function template<Shape, Args, Row>(
   };
 }
 
+/** A statement of a few shapes, as a function that gives its rows. */
+export function prepareShapes<Shape, Args, Row>(
+  build: Build<Shape, Args, Compilable<Row>>,
+): (db: Db, shape: Shape, args: Args) => Promise<Row[]> {
+  const fill = template(build);
+  return async (db, shape, args) => (await db.executeQuery(fill(db, shape, args))).rows;
+}
+
 /** A statement of one shape, as a function that gives its rows. */
 export function prepare<Args, Row>(
   build: (db: Db, slot: Slot<Args>) => Compilable<Row>,
 ): (db: Db, args: Args) => Promise<Row[]> {
-  const fill = template((db, _shape: null, slot: Slot<Args>) => build(db, slot));
-  return async (db, args) => (await db.executeQuery(fill(db, null, args))).rows;
+  const run = prepareShapes((db, _shape: null, slot: Slot<Args>) => build(db, slot));
+  return (db, args) => run(db, null, args);
 }
 
 const camelCase = new CamelCasePlugin({ maintainNestedObjectKeys: true });

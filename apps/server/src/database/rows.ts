@@ -12,7 +12,9 @@ export function newId(): string {
 }
 
 /** For `where(column, '=', anyOf(values))`: one parameter, and valid for an empty list too. */
-export function anyOf<Value>(values: readonly Value[] | RawBuilder<Value[]>): RawBuilder<Value> {
+export function anyOf<Value>(
+  values: readonly Value[] | RawBuilder<readonly Value[]>,
+): RawBuilder<Value> {
   return sql<Value>`any(${values})`;
 }
 
@@ -37,12 +39,21 @@ interface Shape {
   fields: string[];
 }
 
+const columnNames = new Map<string, string>();
+
+function columnOf(field: string): string {
+  const column = columnNames.get(field) ?? field.replace(/[A-Z]/g, '_$&').toLowerCase();
+  columnNames.set(field, column);
+  return column;
+}
+
 /** Rows go as one JSON parameter, so that the statement stays the same however many there are. */
 function asRecords(fields: string[], rows: object[]): string {
-  const columns = fields.map((field) => field.replace(/[A-Z]/g, '_$&').toLowerCase());
-  const records = rows.map((row) =>
-    Object.fromEntries(fields.map((field, at) => [columns[at] ?? field, Reflect.get(row, field)])),
-  );
+  const records = rows.map((row) => {
+    const record: Record<string, unknown> = {};
+    for (const field of fields) record[columnOf(field)] = Reflect.get(row, field);
+    return record;
+  });
   return JSON.stringify(records);
 }
 

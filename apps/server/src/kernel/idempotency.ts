@@ -1,4 +1,5 @@
 import { after, DAY } from '@huoyuan/domain/time';
+import { prepare, type Slot, template } from '../database/prepared';
 import { write } from '../database/rows';
 import { fingerprintOf } from './fingerprint';
 import { EVERY_HOUR, type Job } from './jobs';
@@ -15,6 +16,29 @@ interface KeyedRequest {
   content: unknown;
 }
 
+type Key = Pick<KeyedRequest, 'userId' | 'key'>;
+
+const claimKey = prepare((db, slot: Slot<Key & { fingerprint: string; now: Date }>) =>
+  db
+    .insertInto('requestKeys')
+    .values({
+      userId: slot('userId'),
+      key: slot('key'),
+      fingerprint: slot('fingerprint'),
+      createdAt: slot('now'),
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('key'),
+);
+
+const keepReply = template((db, _shape: null, slot: Slot<Key & { reply: string }>) =>
+  db
+    .updateTable('requestKeys')
+    .set({ reply: slot('reply') })
+    .where('userId', '=', slot('userId'))
+    .where('key', '=', slot('key')),
+);
+
 /**
  * Runs a command unless its key has run before, and then repeats that reply. The key's row is the
  * transaction's first lock, so a repeat that arrives meanwhile waits for the outcome.
@@ -25,12 +49,7 @@ export async function runOnce(
   run: () => Promise<unknown>,
 ): Promise<unknown> {
   const fingerprint = fingerprintOf(content);
-  const claimed = await db
-    .insertInto('requestKeys')
-    .values({ userId, key, fingerprint, createdAt: now })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('key')
-    .executeTakeFirst();
+  const [claimed] = await claimKey(db, { userId, key, fingerprint, now });
 
   if (!claimed) {
     const earlier = await db
@@ -44,11 +63,7 @@ export async function runOnce(
 
   const outcome = await run();
   if (isRefusal(outcome)) return outcome;
-  const keepReply = db
-    .updateTable('requestKeys')
-    .set({ reply: JSON.stringify(outcome) })
-    .where((row) => row.and({ userId, key }));
-  await write(db, keepReply.compile());
+  await write(db, keepReply(db, null, { userId, key, reply: JSON.stringify(outcome) }));
   return outcome;
 }
 

@@ -1,5 +1,6 @@
 import type { OrderState } from '@huoyuan/domain/order-states';
 import type { Tx } from '../database/database';
+import { prepareShapes, type Slot } from '../database/prepared';
 import { anyOf } from '../database/rows';
 import type { OrderRow } from './order-rows';
 
@@ -18,19 +19,31 @@ interface OrderFilter {
   sellerId?: string;
 }
 
-/** Locks orders in id order, after any checkout and before any return or SKU. */
-export function lockOrders(db: Tx, filter: OrderFilter): Promise<LockedOrder[]> {
-  const { ids, numbers, checkoutId, states, buyerId, sellerId } = filter;
-  let orders = db
+type Criterion = keyof OrderFilter;
+
+const selectOrders = prepareShapes((db, given: Criterion[], slot: Slot<Required<OrderFilter>>) =>
+  db
     .selectFrom('orders')
     .innerJoin('merchants', 'merchants.id', 'orders.merchantId')
     .selectAll('orders')
-    .select('merchants.userId as merchantUserId');
-  if (ids) orders = orders.where('orders.id', '=', anyOf(ids));
-  if (numbers) orders = orders.where('number', '=', anyOf(numbers));
-  if (checkoutId) orders = orders.where('checkoutId', '=', checkoutId);
-  if (states) orders = orders.where('state', '=', anyOf(states));
-  if (buyerId) orders = orders.where('orders.userId', '=', buyerId);
-  if (sellerId) orders = orders.where('merchantId', '=', sellerId).where('paidAt', 'is not', null);
-  return orders.orderBy('orders.id').forNoKeyUpdate('orders').execute();
+    .select('merchants.userId as merchantUserId')
+    .where((row) => {
+      const conditions = {
+        ids: row('orders.id', '=', anyOf(slot('ids'))),
+        numbers: row('number', '=', anyOf(slot('numbers'))),
+        checkoutId: row('checkoutId', '=', slot('checkoutId')),
+        states: row('state', '=', anyOf(slot('states'))),
+        buyerId: row('orders.userId', '=', slot('buyerId')),
+        sellerId: row('merchantId', '=', slot('sellerId')).and('paidAt', 'is not', null),
+      };
+      return row.and(given.map((criterion) => conditions[criterion]));
+    })
+    .orderBy('orders.id')
+    .forNoKeyUpdate('orders'),
+);
+
+/** Locks orders in id order, after any checkout and before any return or SKU. */
+export function lockOrders(db: Tx, filter: OrderFilter): Promise<LockedOrder[]> {
+  const given = (Object.keys(filter) as Criterion[]).filter((criterion) => filter[criterion]);
+  return selectOrders(db, given, filter as Required<OrderFilter>);
 }

@@ -1,5 +1,6 @@
 import { after, HOUR } from '@huoyuan/domain/time';
 import type { Tx } from '../database/database';
+import { prepareShapes, type Slot } from '../database/prepared';
 import { anyOf } from '../database/rows';
 import type { Work } from '../kernel/work';
 import { cancelOrders } from './cancel-orders';
@@ -26,21 +27,26 @@ export async function payOrders(work: Work, which: Which): Promise<void> {
   await cancelOrders(work, stranded, 'shop_suspended');
 }
 
+const selectShops = prepareShapes((db, by: 'id' | 'checkoutId', slot: Slot<{ ids: string[] }>) => {
+  const sellers = db
+    .selectFrom('orders')
+    .select('merchantId')
+    .where(by, '=', anyOf(slot('ids')));
+  return db
+    .selectFrom('merchants')
+    .select(['id', 'suspendedAt'])
+    .where('id', 'in', sellers)
+    .orderBy('id')
+    .forShare();
+});
+
 /**
  * Gives those of the orders' shops that are suspended. Shops are locked after a group or checkout
  * and before any order, so a suspension either is seen here or waits and finds the orders paid.
  */
 async function holdShops(db: Tx, which: Which): Promise<string[]> {
-  const sellers = db
-    .selectFrom('orders')
-    .select('merchantId')
-    .where((row) => ('ids' in which ? row('id', '=', anyOf(which.ids)) : row.and(which)));
-  const shops = await db
-    .selectFrom('merchants')
-    .select(['id', 'suspendedAt'])
-    .where('id', 'in', sellers)
-    .orderBy('id')
-    .forShare()
-    .execute();
+  const shops = await ('ids' in which
+    ? selectShops(db, 'id', which)
+    : selectShops(db, 'checkoutId', { ids: [which.checkoutId] }));
   return shops.flatMap(({ id, suspendedAt }) => (suspendedAt ? id : []));
 }

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+import { prepare, type Slot } from '../database/prepared';
 import type { Services } from '../kernel/services';
 import { transact } from '../kernel/work';
 import type { PaymentOutcome, PaymentProvider } from '../ports/payments';
@@ -24,18 +26,23 @@ export async function checkAttempt(services: Services, attempt: Attempt): Promis
   return outcome.status;
 }
 
+const selectOpenAttempt = prepare((db, slot: Slot<{ userId: string; checkoutId: string }>) =>
+  db
+    .selectFrom('paymentAttempts')
+    .innerJoin('checkouts', 'checkouts.id', 'checkoutId')
+    .select(['paymentAttempts.id', 'checkoutId'])
+    .where('checkoutId', '=', slot('checkoutId'))
+    .where('userId', '=', slot('userId'))
+    .where('state', '=', sql.lit('open')),
+);
+
 /** Checks the open attempt of this buyer's checkout. Null where there is none. */
 export async function checkOpenAttempt(
   services: Services,
   userId: string,
   checkoutId: string,
 ): Promise<Answer | null> {
-  const attempt = await services.db
-    .selectFrom('paymentAttempts')
-    .innerJoin('checkouts', 'checkouts.id', 'checkoutId')
-    .select(['paymentAttempts.id', 'checkoutId'])
-    .where((row) => row.and({ checkoutId, userId, state: 'open' }))
-    .executeTakeFirst();
+  const [attempt] = await selectOpenAttempt(services.db, { userId, checkoutId });
   return attempt ? checkAttempt(services, attempt) : null;
 }
 

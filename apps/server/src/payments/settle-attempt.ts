@@ -2,6 +2,7 @@ import { isUnpaid } from '@huoyuan/domain/checkout';
 import { closeAsPaid } from '../checkout/close-checkout';
 import { lockCheckout } from '../checkout/lock-checkout';
 import type { CheckoutRow } from '../checkout/tables';
+import { prepare, type Slot } from '../database/prepared';
 import { phonesOf } from '../kernel/topics';
 import type { Work } from '../kernel/work';
 import type { Capture } from '../ports/payments';
@@ -29,6 +30,25 @@ export async function settleAttempt(
   work.publish(phonesOf(checkout.userId), { type: 'checkoutChanged', checkoutId: checkout.id });
 }
 
+type Booking = Pick<Capture, 'amount' | 'providerRef'> & {
+  attemptId: string;
+  state: 'paid' | 'stray';
+};
+
+const recordCapture = prepare((db, slot: Slot<Booking>) =>
+  db
+    .updateTable('paymentAttempts')
+    .set({
+      state: slot('state'),
+      captured: slot('amount'),
+      providerRef: slot('providerRef'),
+      nextCheckAt: null,
+    })
+    .where('id', '=', slot('attemptId'))
+    .where('captured', 'is', null)
+    .returning('id'),
+);
+
 /** Money that comes late, twice or in the wrong amount buys nothing, and all of it goes back. */
 async function bookCapture(
   work: Work,
@@ -37,13 +57,8 @@ async function bookCapture(
   { amount, providerRef }: Capture,
 ): Promise<void> {
   const isWanted = isUnpaid(checkout) && amount === checkout.total;
-  const isNews = await work.db
-    .updateTable('paymentAttempts')
-    .set({ state: isWanted ? 'paid' : 'stray', captured: amount, providerRef, nextCheckAt: null })
-    .where('id', '=', attemptId)
-    .where('captured', 'is', null)
-    .returning('id')
-    .executeTakeFirst();
+  const state = isWanted ? 'paid' : 'stray';
+  const [isNews] = await recordCapture(work.db, { attemptId, state, amount, providerRef });
   if (!isNews) return;
 
   if (isWanted) return closeAsPaid(work, checkout);

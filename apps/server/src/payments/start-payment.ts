@@ -1,6 +1,7 @@
 import { checkoutActions, nextPaymentCheck } from '@huoyuan/domain/checkout';
 import { sql } from 'kysely';
 import { lockCheckout } from '../checkout/lock-checkout';
+import { prepare, type Slot } from '../database/prepared';
 import { newId } from '../database/rows';
 import type { Handler, RefusalOf } from '../kernel/handler';
 import { isRefusal, refuse } from '../kernel/refusal';
@@ -28,6 +29,32 @@ export const startPayment: Handler<'startPayment'> = async (context, { checkoutI
   }
 };
 
+interface NewAttempt {
+  id: string;
+  checkoutId: string;
+  now: Date;
+  nextCheckAt: Date | null;
+}
+
+const beginOrResume = prepare((db, slot: Slot<NewAttempt>) =>
+  db
+    .insertInto('paymentAttempts')
+    .values({
+      id: slot('id'),
+      checkoutId: slot('checkoutId'),
+      state: 'open',
+      createdAt: slot('now'),
+      nextCheckAt: slot('nextCheckAt'),
+    })
+    .onConflict((conflict) =>
+      conflict
+        .column('checkoutId')
+        .where('state', '=', sql.lit('open'))
+        .doUpdateSet({ nextCheckAt: slot('nextCheckAt') }),
+    )
+    .returning('id'),
+);
+
 /** Resumes the checkout's open attempt, or begins one. */
 async function openAttempt(
   { db, now, settings }: Work,
@@ -40,17 +67,8 @@ async function openAttempt(
 
   const { total: amount, expiresAt } = checkout;
   const nextCheckAt = nextPaymentCheck(expiresAt, now);
-  const attempt = await db
-    .insertInto('paymentAttempts')
-    .values({ id: newId(), checkoutId, state: 'open', createdAt: now, nextCheckAt })
-    .onConflict((conflict) =>
-      conflict
-        .column('checkoutId')
-        .where('state', '=', sql.lit('open'))
-        .doUpdateSet({ nextCheckAt }),
-    )
-    .returning('id')
-    .executeTakeFirstOrThrow();
+  const [attempt] = await beginOrResume(db, { id: newId(), checkoutId, now, nextCheckAt });
+  if (!attempt) throw new Error(`No attempt was opened for ${checkoutId}`);
 
   const notifyUrl = settings.publicUrl + NOTIFICATION_PATH;
   return { reference: referenceOf(attempt.id), checkoutId, amount, expiresAt, notifyUrl };

@@ -7,6 +7,7 @@ import {
   sumBySku,
   type Units,
 } from '@huoyuan/domain/stock';
+import { prepare, type Slot } from '../database/prepared';
 import { anyOf, insertRows, updateRows } from '../database/rows';
 import { type Refusal, refuse } from '../kernel/refusal';
 import type { Work } from '../kernel/work';
@@ -71,19 +72,21 @@ export async function setStock(
   return null;
 }
 
+const selectLevels = prepare((db, slot: Slot<{ skuIds: string[] }>) =>
+  db
+    .selectFrom('skus')
+    .select(['id', 'stock', 'reserved'])
+    .where('id', '=', anyOf(slot('skuIds')))
+    .orderBy('id')
+    .forNoKeyUpdate(),
+);
+
 /**
  * SKUs are a transaction's last locks, taken in id order so that overlapping batches cannot
  * deadlock. `no key update` leaves other transactions free to insert rows that point at them.
  */
 export async function lockLevels({ db }: Work, lines: { skuId: string }[]): Promise<LevelOf> {
-  const levels = await db
-    .selectFrom('skus')
-    .select(['id', 'stock', 'reserved'])
-    .where('id', '=', anyOf(lines.map((line) => line.skuId)))
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-  return lookUpById(levels);
+  return lookUpById(await selectLevels(db, { skuIds: lines.map((line) => line.skuId) }));
 }
 
 async function writeMove(
