@@ -1,9 +1,10 @@
 import { endpointNames, endpoints } from '@huoyuan/contract/endpoints';
 import { describe, expect, test } from 'vitest';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { createVisitor } from '../../dev/server/actor';
 import { worldForFile } from '../support/world-for-file';
 import { cases } from './every-case';
+import { fieldsOf } from './schema-fields';
 
 const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
 const world = worldForFile();
@@ -17,16 +18,9 @@ function idPaths(value: unknown, path: string[] = []): string[][] {
 
 /** The names of the fields that an input's schema declares as ids. */
 function idFields(schema: z.ZodType): string[] {
-  const fields = new Set<string>();
-  const visit = (node, field) => {
-    if (node.format === 'uuid' && field !== 'cursor') fields.add(field);
-    for (const [key, inner] of Object.entries(node.properties ?? {})) visit(inner, key);
-    for (const inner of [node.items ?? [], node.anyOf ?? [], node.oneOf ?? []].flat()) {
-      visit(inner, field);
-    }
-  };
-  visit(z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' }), '');
-  return [...fields];
+  return fieldsOf(schema, 'input')
+    .filter(({ name, format }) => format === 'uuid' && name !== 'cursor')
+    .map(({ name }) => name);
 }
 
 const fieldOf = (path: string[]) => path.findLast((key) => Number.isNaN(Number(key)));

@@ -1,7 +1,8 @@
 import { describe, expect, test } from 'vitest';
-import { checkOut } from '../../../dev/server/shopping';
+import { checkOut, fillCart } from '../../../dev/server/shopping';
 import { addRecipient, addRecipients, someAddress, URUMQI } from '../../actors/addresses';
 import { newSale } from '../../actors/checkout';
+import { REMOTE_FEE } from '../../actors/listing';
 import { worldForFile } from '../../support/world-for-file';
 
 const world = worldForFile();
@@ -84,6 +85,18 @@ describe('saving', () => {
     expect((await addRecipients(reseller, 5000)).at(-1).name).toBe('顾客5000');
     expect(await namesInBook(reseller, '顾客1234')).toEqual(['顾客1234']);
   });
+});
+
+test("a fee follows the product's excluded regions, and not an address's remote hint", async () => {
+  const { reseller, line } = await newSale(world, { freeShipExcludedRegions: ['330000'] });
+  const { id: addressId } = await addRecipient(reseller, URUMQI);
+
+  const input = await fillCart(reseller, [line, { ...line, addressId }]);
+
+  expect((await reseller.call('quoteCheckout', input)).orders).toMatchObject([
+    { address: { isRemote: false }, shippingFee: REMOTE_FEE },
+    { address: { isRemote: true }, shippingFee: 0 },
+  ]);
 });
 
 describe('the Address Book', () => {

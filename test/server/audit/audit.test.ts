@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
 import { DAY } from '@huoyuan/domain/time';
 import { audit, isBroken, runChecks } from '@huoyuan/server/audit/audit';
@@ -58,6 +59,19 @@ for (const [check, planted] of Object.entries(corruptions)) {
     expect(await brokenChecksAfter(corruption)).toContain(check);
   });
 }
+
+test.each([
+  ['skus_stock_check', 'update skus set stock = -1'],
+  ['skus_reserved_check', 'update skus set reserved = -1'],
+  ['refunds_within_total', 'update orders set refund_total = total + 1'],
+  [
+    'refunds_cause_cause_id_key',
+    `update refunds set cause = 'return', cause_id = '${randomUUID()}'`,
+  ],
+  ['orders_confidential_waybill_check', 'update orders set confidential_waybill = false'],
+])('the database itself upholds %s', async (constraint, corruption) => {
+  await expect(brokenChecksAfter(corruption)).rejects.toMatchObject({ constraint });
+});
 
 test('the command prints the offending rows, and fails', async () => {
   const { db, settings } = world.services;

@@ -94,6 +94,16 @@ test('nobody joins twice, but whoever gave her place up may join again', async (
   expect((await buyer.call('getGroup', { groupId })).members).toHaveLength(1);
 });
 
+test('an unpaid place holds the last unit until it is given up', async () => {
+  const { groupId, skuId } = await openGroup(world, { stock: 2 });
+  const { buyer, checkoutId } = await newJoiner(world, groupId);
+  await expect(newJoiner(world, groupId)).rejects.toThrow('soldOut');
+
+  await buyer.call('cancelCheckout', { checkoutId });
+
+  expect(await levelsOf(world, skuId)).toEqual({ stock: 1, reserved: 1 });
+});
+
 test('she starts no second group on the same goods until she has paid for the first', async () => {
   const { reseller, skuId, recipient } = await groupSale(world);
   const { groupId, checkoutId } = await holdPlace(reseller, { skuId, addressId: recipient.id });
@@ -200,4 +210,5 @@ test('nobody is invited to goods that are off sale, whose title may name the sup
   const { actions, inviteUrl } = await group();
   expect(actions.invite).toBe('notOnSale');
   expect((await fetch(inviteUrl)).status).toBe(404);
+  await expect(newJoiner(world, groupId)).rejects.toThrow('notOnSale');
 });

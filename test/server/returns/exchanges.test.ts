@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { buy } from '../../../dev/server/shopping';
 import { addRecipient } from '../../actors/addresses';
 import { inboxOf } from '../../actors/inbox';
-import { editProduct } from '../../actors/listing';
+import { editOf, editProduct } from '../../actors/listing';
 import {
   advanceReturn,
   askReturn,
@@ -100,6 +100,19 @@ test('of two exchanges for the last unit, one becomes a refund', async () => {
   ]);
   expect(await levelsOf(world, exchangeSkuId)).toEqual({ stock: 0, reserved: 1 });
   expect((await inboxOf(reseller)).map(({ kind }) => kind)).toContain('exchange_no_stock');
+});
+
+test('an exchange for a variant that has since been dropped becomes a refund', async () => {
+  const { merchant, reseller, product, returnId, otherSkuId } = await exchangeAt(
+    world,
+    'requested',
+  );
+  await editProduct(merchant, product.id, { skus: editOf(product).skus.slice(0, 1) });
+
+  await merchant.call('approveReturn', { returnId });
+
+  expect((await reseller.call('getReturn', { returnId })).kind).toBe('refund');
+  expect(await levelsOf(world, otherSkuId)).toEqual({ stock: 100, reserved: 0 });
 });
 
 test('an exchange is for a variant of the same price that names no supplier', async () => {

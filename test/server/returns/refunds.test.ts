@@ -11,6 +11,7 @@ import {
   returnInputFor,
   uploadReturnPhoto,
 } from '../../actors/returns';
+import { levelsOf } from '../../support/books';
 import { worldForFile } from '../../support/world-for-file';
 
 const world = worldForFile();
@@ -58,6 +59,7 @@ test('a return goes from request to refund, and each step tells the other party'
   expect(await addressSeenBy(reseller)).toMatchObject(RETURN_ADDRESS);
   expect(await addressSeenBy(merchant)).toBeNull();
   expect(await orderOf(sale)).toMatchObject({ state: 'delivered', refunded: 11_800 });
+  expect(await levelsOf(world, sale.skuId)).toEqual({ stock: 97, reserved: 0 });
   expect(
     (await reseller.call('getReturn', { returnId })).history.map(({ state }) => state),
   ).toEqual(['refunded', 'received', 'returning', 'approved', 'requested']);
@@ -106,7 +108,10 @@ test('a rejection needs a reason, and frees the units as a withdrawal does', asy
   const returnId = await askReturn(reseller, orderId, { qty: 3 });
   expect(await merchant.outcome('rejectReturn', { returnId, reason: ' ' })).toBe('invalidInput');
   await merchant.call('rejectReturn', { returnId, reason: '吊牌已剪' });
-  expect((await reseller.call('getReturn', { returnId })).rejectionReason).toBe('吊牌已剪');
+  expect(await reseller.call('getReturn', { returnId })).toMatchObject({
+    rejectionReason: '吊牌已剪',
+    returnAddress: null,
+  });
   expect((await orderOf(sale)).state).toBe('delivered');
 
   await reseller.call('withdrawReturn', {
