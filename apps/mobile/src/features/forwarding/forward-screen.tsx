@@ -1,19 +1,24 @@
 import type { ReactNode } from 'react';
 import { useResource } from '../../data/use-resource';
+import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { useNavigation } from '../../navigation/use-navigation';
 import { Composer } from './composer/composer';
 import { Unloaded } from './composer/unloaded';
 import type { ForwardingRoutes } from './routes';
-import { forwardingStrings } from './strings';
 
 export function ForwardScreen({ productId, atOnce }: ForwardingRoutes['Forward']): ReactNode {
-  const t = useStrings(forwardingStrings);
+  const common = useStrings(commonStrings);
   const { finish } = useNavigation();
   const goods = useResource('prepareForward', { productIds: [productId] });
   const item = goods.data?.items[0];
   if (!item) return <Unloaded goods={goods} />;
   return (
-    <Composer item={item} goods={goods} atOnce={atOnce} onward={{ label: t.done, go: finish }} />
+    <Composer
+      item={item}
+      goods={goods}
+      atOnce={atOnce}
+      onward={{ label: common.done, go: finish }}
+    />
   );
 }

@@ -18,7 +18,6 @@ export const forwardingStrings = defineStrings({
     image: (place: number) => `Picture ${place}`,
     imagesFailed: 'The images could not be fetched',
     priceUnchecked: 'The latest price could not be checked',
-    retry: 'Retry',
     caption: 'Caption',
     captionHint: 'Copied for you to paste in WeChat',
     resetCaption: 'Reset',
@@ -37,7 +36,6 @@ export const forwardingStrings = defineStrings({
     saving: 'Saving to Photos',
     saved: (count: number) => `${plural(count, 'image')} saved. The caption is copied.`,
     next: 'Next',
-    done: 'Done',
 
     forwardCount: (count: number) => (count > 0 ? `Forward ${count}` : 'Forward'),
     leftOut: (count: number) => `${count} cannot be forwarded, and will be left out`,
@@ -76,7 +74,6 @@ export const forwardingStrings = defineStrings({
     image: (place) => `第 ${place} 张图`,
     imagesFailed: '图片没有下载成功',
     priceUnchecked: '暂时无法核对最新价格',
-    retry: '重试',
     caption: '文案',
     captionHint: '自动复制，到微信里粘贴即可',
     resetCaption: '恢复默认',
@@ -94,7 +91,6 @@ export const forwardingStrings = defineStrings({
     saving: '正在保存到相册',
     saved: (count) => `已保存 ${count} 张图片，文案已复制`,
     next: '下一件',
-    done: '完成',
 
     forwardCount: (count) => (count > 0 ? `转发 ${count} 件` : '转发'),
     leftOut: (count) => `${count} 件不可转发，将自动略过`,

@@ -1,10 +1,10 @@
 import type { ProductCard } from '@huoyuan/contract/endpoints/catalogue';
+import type { SelectionItem } from '@huoyuan/contract/endpoints/selection';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import { type ReactNode, useState } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import type { SelectionItem } from '@huoyuan/contract/endpoints/selection';
 import { useStore } from '../../data/store';
 import { useStrings } from '../../i18n/strings';
 import { Icon } from '../../ui/icon';

@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { usePorts } from '../../data/ports';
 import type { Picks } from '../../data/use-picks';
+import { commonStrings } from '../../i18n/common-strings';
 import { formatDate } from '../../i18n/format';
 import { useLanguage } from '../../i18n/language';
 import { useStrings } from '../../i18n/strings';
@@ -83,6 +84,7 @@ export function ItemRow({ item, picks, onEdit }: ItemRowProps): ReactNode {
 /** What has changed, and when she last forwarded it. */
 function Standing({ item }: { item: SelectionItem }): ReactNode {
   const t = useStrings(selectionStrings);
+  const common = useStrings(commonStrings);
   const language = useLanguage();
   const { product, lastForward } = item;
   const change = changeOf(item);
@@ -97,7 +99,9 @@ function Standing({ item }: { item: SelectionItem }): ReactNode {
           label={(change.by > 0 ? t.costUp : t.costDown)(formatYuan(Math.abs(change.by)))}
         />
       ) : (
-        change && <Badge tone="amber" label={t[change.kind]} />
+        change && (
+          <Badge tone="amber" label={change.kind === 'soldOut' ? common.soldOut : t.withdrawn} />
+        )
       )}
       {!product.forwardAllowed && <Badge label={t.noForwarding} />}
     </Row>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useStore } from '../../data/store';
 import { useTask } from '../../data/use-action';
+import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { Button } from '../../ui/button';
 import { useToast } from '../../ui/overlays';
@@ -21,6 +22,7 @@ interface MarkupSheetProps {
 /** One markup for many products. */
 export function MarkupSheet({ productIds, onClose }: MarkupSheetProps): ReactNode {
   const t = useStrings(selectionStrings);
+  const common = useStrings(commonStrings);
   const toast = useToast();
   const form = useForm({
     resolver: zodResolver(termsForm),
@@ -39,7 +41,7 @@ export function MarkupSheet({ productIds, onClose }: MarkupSheetProps): ReactNod
     <Sheet
       title={t.markupFor(productIds.length)}
       onClose={onClose}
-      footer={<Button label={t.save} busy={save.busy} onPress={submit} />}
+      footer={<Button label={common.save} busy={save.busy} onPress={submit} />}
     >
       <MarkupFields form={form} onSubmit={submit} />
     </Sheet>

@@ -1,13 +1,14 @@
 import type { ProductCard } from '@huoyuan/contract/endpoints/catalogue';
 import type { SelectionItem } from '@huoyuan/contract/endpoints/selection';
+import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Picks } from '../../data/use-picks';
+import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { Button } from '../../ui/button';
 import { Checkbox } from '../../ui/checkbox';
 import { IconButton } from '../../ui/icon-button';
-import Trash from 'lucide-react-native/icons/trash';
 import { Row } from '../../ui/layout';
 import { useToast } from '../../ui/overlays';
 import { Text } from '../../ui/text';
@@ -19,10 +20,12 @@ import { useAddToSelection, useRemoveFromSelection } from './use-selection-actio
 
 interface BarProps {
   picks: Picks<ProductCard>;
+  /** What the list in view has loaded so far, which one tap can tick. */
+  listed?: ProductCard[];
 }
 
 /** The footer of a feed or a search while she picks several products. */
-export function PickedProductsBar({ picks }: BarProps): ReactNode {
+export function PickedProductsBar({ picks, listed = [] }: BarProps): ReactNode {
   const t = useStrings(selectionStrings);
   const toast = useToast();
   const add = useAddToSelection();
@@ -36,7 +39,12 @@ export function PickedProductsBar({ picks }: BarProps): ReactNode {
 
   return (
     <>
-      <Tally count={products.length} onCancel={picks.close} />
+      <Tally
+        picks={picks}
+        listed={listed}
+        count={products.length}
+        allLabel={t.selectFirst(listed.length)}
+      />
       <ForwardPicked
         items={products.map((product) => ({ product, onSale: true }))}
         onStarted={picks.close}
@@ -54,7 +62,8 @@ export function PickedProductsBar({ picks }: BarProps): ReactNode {
   );
 }
 
-interface PickedItemsBarProps extends BarProps {
+interface PickedItemsBarProps {
+  picks: Picks<ProductCard>;
   picked: SelectionItem[];
   /** What the search and the filter leave, which is what Select all takes. */
   listed: SelectionItem[];
@@ -63,6 +72,7 @@ interface PickedItemsBarProps extends BarProps {
 /** The footer of My Selection while she picks several products. */
 export function PickedItemsBar({ picks, picked, listed }: PickedItemsBarProps): ReactNode {
   const t = useStrings(selectionStrings);
+  const common = useStrings(commonStrings);
   const remove = useRemoveFromSelection(picks.close);
   const [pricing, setPricing] = useState(false);
   const products = listed.map(({ product }) => product);
@@ -70,17 +80,11 @@ export function PickedItemsBar({ picks, picked, listed }: PickedItemsBarProps): 
 
   return (
     <>
-      <Tally count={picked.length} onCancel={picks.close}>
-        <Checkbox
-          label={t.selectAll}
-          checked={products.length > 0 && products.every(picks.has)}
-          onChange={(all) => picks.set(all ? [...picks.items, ...products] : [])}
-        />
-      </Tally>
+      <Tally picks={picks} listed={products} count={picked.length} allLabel={t.selectAll} />
       <ForwardPicked items={picked} onStarted={picks.close}>
         <IconButton
           icon={Trash}
-          label={t.remove}
+          label={common.remove}
           disabled={none || remove.busy}
           onPress={() => remove.run(picked)}
         />
@@ -102,21 +106,28 @@ export function PickedItemsBar({ picks, picked, listed }: PickedItemsBarProps): 
   );
 }
 
-interface TallyProps {
+interface TallyProps extends BarProps {
   count: number;
-  onCancel: () => void;
-  children?: ReactNode;
+  /** The name of the box that ticks all that is listed. */
+  allLabel: string;
 }
 
-function Tally({ count, onCancel, children }: TallyProps): ReactNode {
+function Tally({ picks, listed = [], count, allLabel }: TallyProps): ReactNode {
   const t = useStrings(selectionStrings);
+  const common = useStrings(commonStrings);
   return (
     <Row gap="lg" style={styles.tally}>
-      {children}
+      {listed.length > 0 && (
+        <Checkbox
+          label={allLabel}
+          checked={listed.every(picks.has)}
+          onChange={(all) => picks.set(all ? [...picks.items, ...listed] : [])}
+        />
+      )}
       <Text grow bold>
         {t.selected(count)}
       </Text>
-      <Button variant="text" label={t.cancel} onPress={onCancel} />
+      <Button variant="text" label={common.cancel} onPress={picks.close} />
     </Row>
   );
 }

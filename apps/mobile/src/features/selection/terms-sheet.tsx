@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useStore } from '../../data/store';
 import { useTask } from '../../data/use-action';
+import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { Button } from '../../ui/button';
 import { FormField } from '../../ui/form-field';
@@ -27,6 +28,7 @@ interface TermsSheetProps {
 /** Her markup and her title for one product. */
 export function TermsSheet({ item, isSelected, onClose }: TermsSheetProps): ReactNode {
   const t = useStrings(selectionStrings);
+  const common = useStrings(commonStrings);
   const selection = useStore(SelectionStore);
   const { id: productId, title, price, pricesDiffer } = item.product;
   const form = useForm({
@@ -55,12 +57,12 @@ export function TermsSheet({ item, isSelected, onClose }: TermsSheetProps): Reac
             <Button
               grow
               variant="soft"
-              label={t.remove}
+              label={common.remove}
               busy={remove.busy}
               onPress={() => remove.run([item])}
             />
           )}
-          <Button grow label={t.save} busy={save.busy} onPress={submit} />
+          <Button grow label={common.save} busy={save.busy} onPress={submit} />
         </Row>
       }
     >

@@ -5,6 +5,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import { observer } from 'mobx-react-lite';
 import { type ReactNode, useState } from 'react';
 import { useStore } from '../../../data/store';
+import { commonStrings } from '../../../i18n/common-strings';
 import { formatDateTime } from '../../../i18n/format';
 import { useLanguage } from '../../../i18n/language';
 import { useStrings } from '../../../i18n/strings';
@@ -47,6 +48,7 @@ export const Composer = observer(function Composer({
   action,
 }: ComposerProps): ReactNode {
   const t = useStrings(forwardingStrings);
+  const common = useStrings(commonStrings);
   const { mode, setMode } = useStore(ForwardStore);
   const { product, markup } = item;
   const block = useForwardBlock(product, item.onSale);
@@ -80,7 +82,10 @@ export const Composer = observer(function Composer({
         </Text>
       )}
       {goods.problem && !block && (
-        <Banner message={t.priceUnchecked} action={{ label: t.retry, onPress: goods.refresh }} />
+        <Banner
+          message={t.priceUnchecked}
+          action={{ label: common.retry, onPress: goods.refresh }}
+        />
       )}
       {/* Here, since nine images push the caption out of sight. */}
       {caption.warning && <Banner message={caption.warning} />}

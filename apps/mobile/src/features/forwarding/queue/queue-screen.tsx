@@ -9,6 +9,7 @@ import { observer } from 'mobx-react-lite';
 import { type ReactNode, useState } from 'react';
 import { useStore } from '../../../data/store';
 import { useResource } from '../../../data/use-resource';
+import { commonStrings } from '../../../i18n/common-strings';
 import { useStrings } from '../../../i18n/strings';
 import { useNavigation } from '../../../navigation/use-navigation';
 import { Banner } from '../../../ui/banner';
@@ -30,6 +31,7 @@ export const QueueScreen = observer(function QueueScreen(): ReactNode {
 /** Forward, for one product after another, and at the end what became of each. */
 function Queue({ queue }: { queue: ForwardQueue }): ReactNode {
   const t = useStrings(forwardingStrings);
+  const common = useStrings(commonStrings);
   const { finish } = useNavigation();
   const store = useStore(ForwardStore);
   const [listing, setListing] = useState(false);
@@ -54,7 +56,7 @@ function Queue({ queue }: { queue: ForwardQueue }): ReactNode {
   if (!item) {
     const outcome = t.outcome(countMarked(queue, 'sent'), countMarked(queue, 'skipped'));
     return (
-      <Screen title={t.queue} scroll={false} footer={<Button label={t.done} onPress={end} />}>
+      <Screen title={t.queue} scroll={false} footer={<Button label={common.done} onPress={end} />}>
         <Banner flush tone="green" message={outcome} />
         {list}
       </Screen>
