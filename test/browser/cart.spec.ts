@@ -36,7 +36,7 @@ test('she splits a line, changes a note and a variant, and undoes a removal', as
 
   await tap(page, /^李明/);
   await page.getByRole('radio', { name: 'L', exact: true }).click();
-  await field(page, 'Note to the merchant').fill('周末送');
+  await field(page, 'Note to the supplier').fill('周末送');
   await tap(page, 'Close');
   await tap(page, 'Keep editing');
   await shot(page, 'cart-line');

@@ -38,7 +38,7 @@ test('a reseller finds, corrects, cancels and receives her orders', async ({ wor
     await openTab(page, 'To ship');
     await tap(page.getByRole('tabpanel', { name: 'To ship' }), /顾客2.*Late/);
     await expect(row('Correct address')).toBeDisabled();
-    await expect(row('Correct address')).toContainText('The shop has accepted the order.');
+    await expect(row('Correct address')).toContainText('The supplier has accepted the order.');
     await expectAccessible(page);
     await row('Cancel order').click();
     await tap(question, 'Cancel order');

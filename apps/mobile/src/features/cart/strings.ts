@@ -33,7 +33,7 @@ export const cartStrings = defineStrings({
     quantityEach: 'Quantity for each',
     quantityFor: (name: string) => `Quantity for ${name}`,
     variant: 'Variant',
-    note: 'Note to the merchant',
+    note: 'Note to the supplier',
     appliesTo: (count: number) => `Applies to all ${count} lines of this variant.`,
     removeGoods: (goods: string) => `Remove ${goods}`,
     removed: (count: number) => (count === 1 ? 'Removed' : `${count} lines removed`),

@@ -4,7 +4,7 @@ export const logisticsStrings = defineStrings({
   en: {
     shareLogistics: 'Share Logistics',
     forms: { text: 'Text', image: 'Image', link: 'Link' },
-    confidential: 'Your customer sees you as the sender, and no shop or price.',
+    confidential: 'Your customer sees you as the sender, and no supplier or price.',
     linkHint:
       'The page always shows the latest tracking. It needs no app, and shows no full phone number or address.',
     preview: 'Preview the page',

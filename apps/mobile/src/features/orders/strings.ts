@@ -19,7 +19,7 @@ export const ordersStrings = defineStrings({
     noneHere: 'No orders here',
     noneHereHints: {
       unpaid: 'An order waits here for 30 minutes to be paid.',
-      toShip: 'Paid orders wait here until the shop ships them.',
+      toShip: 'Paid orders wait here until the supplier ships them.',
       shipped: 'Parcels on their way show here, with their latest tracking.',
       delivered: 'Orders move here when they are signed for.',
       returns: 'Open a delivered order to return or exchange it.',
@@ -32,8 +32,8 @@ export const ordersStrings = defineStrings({
     cancelReasons: {
       expired: 'Not paid in time',
       by_buyer: 'Cancelled by you',
-      out_of_stock: 'The shop ran out of stock',
-      shop_suspended: 'The shop was suspended',
+      out_of_stock: 'The supplier ran out of stock',
+      shop_suspended: 'The supplier was suspended',
     },
     moreGoods: (count: number) => `and ${count} more`,
     late: 'Late',
@@ -48,7 +48,7 @@ export const ordersStrings = defineStrings({
     obstacles: {
       unpaid: 'Cancel an unpaid checkout on the Pay screen.',
       paid: 'The order is already paid.',
-      accepted: 'The shop has accepted the order.',
+      accepted: 'The supplier has accepted the order.',
       notShipped: 'The order has not shipped yet.',
       shipped: 'The order has already shipped.',
       delivered: 'The order is already delivered.',

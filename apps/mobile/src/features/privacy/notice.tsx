@@ -17,7 +17,7 @@ const strings = defineStrings({
     },
     shared: {
       title: 'Who else sees it',
-      text: 'The merchant and the carrier get a parcel’s sender and recipient. Others in a live room or a group see your display name. The payment provider gets the amount, and the SMS or mail service gets the number or e-mail that your code goes to. When something fails, Sentry gets your account’s id and the place in the program, never a name or address.',
+      text: 'The supplier and the carrier get a parcel’s sender and recipient. Others in a live room or a group see your display name. The payment provider gets the amount, and the SMS or mail service gets the number or e-mail that your code goes to. When something fails, Sentry gets your account’s id and the place in the program, never a name or address.',
     },
     phone: {
       title: 'On your phone',

@@ -32,7 +32,7 @@ export const privacyStrings = defineStrings({
     merchant: {
       erased:
         'Your sign-in and name, return address, drafts, product descriptions, videos and messages. Your products go off sale and your stream ends.',
-      kept: 'Orders, returns, the shop’s name, and the titles and pictures of what was on sale. You can no longer open your statement, so have it paid first.',
+      kept: 'Orders, returns, your shop’s name, and the titles and pictures of what was on sale. You can no longer open your statement, so have it paid first.',
     },
     question: {
       title: 'Delete your account?',

@@ -2,7 +2,7 @@ import { defineStrings } from '../../../i18n/strings';
 
 export const orderDetailStrings = defineStrings({
   en: {
-    lateHint: 'The shop is late. You can cancel for a full refund.',
+    lateHint: 'The supplier is late. You can cancel for a full refund.',
     autoDelivery: (time: string) => `Counts as delivered on ${time} at the latest`,
     copyTrackingNo: 'Copy tracking number',
     ordered: 'Ordered',
@@ -17,7 +17,8 @@ export const orderDetailStrings = defineStrings({
     receiptTitle: 'Has the parcel arrived?',
     notYet: 'Not yet',
     cancel: 'Cancel order',
-    cancelLater: 'The shop has accepted the order. You can cancel if it is not shipped in time.',
+    cancelLater:
+      'The supplier has accepted the order. You can cancel if it is not shipped in time.',
     cancelTitle: 'Cancel this order?',
     cancelMessage: (amount: string) => `You get ${amount} back, the way you paid it.`,
   },
