@@ -150,11 +150,9 @@ async function orderForSixty({ reseller, open, photograph }: Studio): Promise<vo
   await photograph(page, 'checkout');
 
   await tap(page, 'Confirm');
-  await tap(page, /^Pay ¥/);
   await see(page, /^Check out the other/);
   await photograph(page, 'paid');
 
-  for (const button of [/^Check out the other/, 'Confirm', /^Pay ¥/, 'Done'])
-    await tap(page, button);
+  for (const button of [/^Check out the other/, 'Confirm', 'Done']) await tap(page, button);
   await see(page, 'Your cart is empty');
 }

@@ -26,6 +26,9 @@ function ordersIn(world: World) {
     .execute();
 }
 
+const amountsAsked = (world: World) =>
+  [...world.cashier.trades.values()].map(({ amount }) => amount);
+
 const statesIn = async (world: World) => (await ordersIn(world)).map(({ state }) => state);
 
 test('acceptance 5: three products from two merchants for two recipients make one checkout of four orders', async ({
@@ -64,8 +67,8 @@ test('acceptance 5: three products from two merchants for two recipients make on
   await expectAccessible(page);
   await shot(page, 'quote');
   await tap(page, 'Confirm');
-  await tap(page, 'Pay ¥328');
   await expectStanding(page, 'Paid');
+  expect(amountsAsked(world)).toEqual([32_800]);
   await shot(page, 'paid');
 
   const orders = await ordersIn(world);
@@ -90,7 +93,6 @@ test('acceptance 6: a failed payment leaves the orders pending, and 30 minutes c
   const page = await open(reseller);
 
   await confirmCart(page);
-  await tap(page, 'Pay ¥118');
   await expectStanding(page, 'Failed');
   await expect(page.getByText(/^\d\d:\d\d left to pay$/)).toBeVisible();
   await expectAccessible(page);
@@ -137,14 +139,16 @@ test('a first checkout of 52 orders shows a changed quote, asks for her phone, a
   await field(page, 'Sender phone').fill('138 0000 0001');
   await shot(page, 'sender-phone');
   await tap(page, 'Save and continue');
-  await tap(page, /^Pay ¥3,?000$/);
   await tap(page, 'Check out the other 2 orders');
-  await expect(page.getByText('Sender: 小美 138 0000 0001')).toBeVisible();
+  await tap(page, /^Sender: 小美 138 0000 0001/);
+  await field(page, 'Sender name').fill('小美优选');
+  await tap(page, 'Save');
+  await expect(page.getByText('Sender: 小美优选 138 0000 0001')).toBeVisible();
   await tap(page, 'Confirm');
-  await tap(page, 'Pay ¥120');
   await tap(page, 'Done');
   await expect(page.getByText('Your cart is empty')).toBeVisible();
   expect(await statesIn(world)).toEqual(Array(52).fill('paid'));
+  expect(amountsAsked(world)).toEqual([300_000, 12_000]);
 });
 
 test('a confirm whose reply was lost leads to its one checkout, also after a restart', async ({
@@ -169,7 +173,7 @@ test('a confirm whose reply was lost leads to its one checkout, also after a res
 
   await confirmUnanswered();
   await tap(page, 'Confirm');
-  await tap(page, 'Pay ¥59');
+  await expectStanding(page, 'Paid');
   await reseller.call('addCartLines', { lines: [{ ...line, qty: 2 }] });
   await tap(page, 'Done');
 
@@ -215,7 +219,6 @@ test('at five unpaid checkouts she cancels one, and sees its late payment refund
 
   await tap(page, 'Back');
   await tap(page, 'Confirm');
-  await tap(page, 'Pay ¥590');
   await expectStanding(page, 'Waiting for the result');
 
   // She pays on the provider's page, whose notification never comes.

@@ -19,7 +19,7 @@ async function importSheet(page: Page, name: string, buffer: Buffer) {
   await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
 }
 
-test('one paste of 50 clean orders is Paid in six taps', async ({ open, world }) => {
+test('one paste of 50 clean orders is Paid in five taps', async ({ open, world }) => {
   const [merchant, reseller] = await Promise.all([world.newMerchant(), world.newReseller()]);
   await listDress(merchant);
   const places = ['杭州西湖区文三路', '广东深圳南山区科苑路', '成都市武侯区科华路'];
@@ -32,14 +32,7 @@ test('one paste of 50 clean orders is Paid in six taps', async ({ open, world })
   const page = await open(reseller);
   await page.getByText('法式碎花连衣裙').first().click();
   await page.evaluate((text) => navigator.clipboard.writeText(text), chat);
-  for (const label of [
-    /^Paste orders/,
-    'Recognise',
-    'Add 50 to cart',
-    'Checkout',
-    'Confirm',
-    /^Pay ¥/,
-  ]) {
+  for (const label of [/^Paste orders/, 'Recognise', 'Add 50 to cart', 'Checkout', 'Confirm']) {
     await tap(page, label);
   }
 

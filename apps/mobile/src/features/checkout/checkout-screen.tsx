@@ -58,7 +58,8 @@ export const CheckoutScreen = observer(function CheckoutScreen(): ReactNode {
       senderPhoneMissing: null,
       tooManyUnpaid: null,
     },
-    onDone: ({ checkoutId }) => replace('Pay', { checkoutId, hasNext: ordersLeft > 0 }),
+    onDone: ({ checkoutId }) =>
+      replace('Pay', { checkoutId, atOnce: true, hasNext: ordersLeft > 0 }),
     onProblem: (problem) => problem.code === 'quoteChanged' && resource.set(problem.details.quote),
   });
 

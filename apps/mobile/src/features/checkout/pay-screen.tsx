@@ -22,9 +22,13 @@ import type { CheckoutRoutes } from './routes';
 import { payStrings } from './strings';
 import { type Payment, standingOf, usePayment } from './use-payment';
 
-export function PayScreen({ checkoutId, hasNext = false }: CheckoutRoutes['Pay']): ReactNode {
+export function PayScreen({
+  checkoutId,
+  atOnce = false,
+  hasNext = false,
+}: CheckoutRoutes['Pay']): ReactNode {
   const t = useStrings(payStrings);
-  const payment = usePayment(checkoutId);
+  const payment = usePayment(checkoutId, atOnce);
   const checkout = payment.resource.data;
 
   const footer =

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { CardList, headerOfCards } from '../../data/card-list';
 import { formatPhone } from '../../i18n/format';
 import { useStrings } from '../../i18n/strings';
+import { useNavigation } from '../../navigation/use-navigation';
 import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
@@ -20,9 +21,12 @@ interface QuoteListProps {
 
 export function QuoteList({ quote, ordersLeft }: QuoteListProps): ReactNode {
   const t = useStrings(checkoutStrings);
+  const { navigate } = useNavigation();
   const { senderName, senderPhone } = useAccount();
   const { orders, remoteOrderCount, shippingFee } = quote;
   const sender = `${senderName} ${formatPhone(senderPhone ?? '')}`.trim();
+  // She has to ask these customers for the fee, and would not find them among fifty.
+  const remoteFirst = [...orders].sort((one, other) => other.shippingFee - one.shippingFee);
 
   return (
     <>
@@ -33,11 +37,16 @@ export function QuoteList({ quote, ordersLeft }: QuoteListProps): ReactNode {
         <Banner flush message={t.remoteWarning(remoteOrderCount, formatYuan(shippingFee))} />
       )}
       <CardList
-        data={orders}
+        data={remoteFirst}
         ListHeaderComponentStyle={headerOfCards}
         ListHeaderComponent={
           <Card rows>
-            <ListRow icon={ShieldCheck} title={t.sender(sender)} subtitle={t.senderHint} />
+            <ListRow
+              icon={ShieldCheck}
+              title={t.sender(sender)}
+              subtitle={t.senderHint}
+              onPress={() => navigate('EditAccount', { field: 'senderName' })}
+            />
           </Card>
         }
         renderItem={({ item }) => <QuotedOrder order={item} />}

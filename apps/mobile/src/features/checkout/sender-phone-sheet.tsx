@@ -22,7 +22,7 @@ interface SenderPhoneSheetProps {
 /** Asks for the phone that her waybills show. It is the answer to a `senderPhoneMissing` refusal. */
 export function SenderPhoneSheet({ onSaved, onClose }: SenderPhoneSheetProps): ReactNode {
   const t = useStrings(checkoutStrings);
-  const { phoneInvalid } = useStrings(accountStrings);
+  const { senderPhone, phoneInvalid } = useStrings(accountStrings);
   const session = useSession();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(phoneForm),
@@ -41,14 +41,14 @@ export function SenderPhoneSheet({ onSaved, onClose }: SenderPhoneSheetProps): R
 
   return (
     <Sheet
-      title={t.senderPhone}
+      title={senderPhone}
       onClose={onClose}
       footer={<Button label={t.saveAndGoOn} busy={save.busy} onPress={submit} />}
     >
       <FormField
         control={control}
         name="senderPhone"
-        label={t.senderPhone}
+        label={senderPhone}
         hideLabel
         hint={t.senderHint}
         invalid={phoneInvalid}

@@ -7,6 +7,7 @@ import { useAction } from '../../data/use-action';
 import { type Resource, useResource } from '../../data/use-resource';
 import { useStrings } from '../../i18n/strings';
 import { useToast } from '../../ui/overlays';
+import { useOnceReady } from '../sharing/use-once-ready';
 import { payStrings } from './strings';
 
 /** How often the provider is asked while a result is awaited, in case its notification is lost. */
@@ -24,7 +25,7 @@ export interface Payment {
 }
 
 /** Follows a checkout, and sends her to the provider. Only the server ever says that it is paid. */
-export function usePayment(checkoutId: string): Payment {
+export function usePayment(checkoutId: string, atOnce: boolean): Payment {
   const t = useStrings(payStrings);
   const { links } = usePorts();
   const toast = useToast();
@@ -59,6 +60,9 @@ export function usePayment(checkoutId: string): Payment {
         () => setWasSent(true),
         () => toast(t.cannotOpen),
       ),
+  });
+  useOnceReady(resource.data !== undefined, () => {
+    if (atOnce && resource.data?.actions.pay === 'allowed') void start.run({ checkoutId });
   });
 
   return {

@@ -1,5 +1,5 @@
 import type { Forward } from '@huoyuan/contract/endpoints/forwarding';
-import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { useStrings } from '../../../i18n/strings';
 import type { LocalFile } from '../../../ports/files';
 import { Button } from '../../../ui/button';
@@ -7,6 +7,7 @@ import { Row } from '../../../ui/layout';
 import { ProgressBar } from '../../../ui/progress-bar';
 import { Text } from '../../../ui/text';
 import { sharingStrings } from '../../sharing/strings';
+import { useOnceReady } from '../../sharing/use-once-ready';
 import { forwardingStrings } from '../strings';
 import { useSending } from './use-sending';
 
@@ -41,16 +42,7 @@ export function SendButtons({
     onward.go,
   );
   const unready = disabled || files.length === 0;
-
-  // Only the first moment counts: after a cancelled share or a warning, the next move is hers.
-  const wasReady = useRef(false);
-  const becomeReady = useEffectEvent(() => {
-    if (atOnce && !wasReady.current) void sendAsBefore();
-    wasReady.current = true;
-  });
-  useEffect(() => {
-    if (!unready) becomeReady();
-  }, [unready]);
+  useOnceReady(!unready, () => atOnce && sendAsBefore());
 
   if (savedCount > 0 && savedCount === files.length) {
     return (
