@@ -4,16 +4,10 @@ import { expect, test, vi } from 'vitest';
 import { checkOut, pay } from '../../../dev/server/shopping';
 import { newSale } from '../../actors/checkout';
 import { ordersOf } from '../../support/books';
+import { somebodyWaitsForALock } from '../../support/locks';
 import { worldForFile } from '../../support/world-for-file';
 
 const world = worldForFile();
-
-async function somebodyWaitsForALock() {
-  const { rowCount } = await world.services.pool.query(
-    `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-  );
-  return rowCount > 0;
-}
 
 test('an order that is both placed and paid while its shop is being suspended is refunded', async () => {
   const { merchant, reseller, line } = await newSale(world);
@@ -23,7 +17,7 @@ test('an order that is both placed and paid while its shop is being suspended is
     const checkout = await checkOut(reseller, [line]);
     let isBooked = false;
     const payment = pay(reseller, checkout.checkoutId).finally(() => (isBooked = true));
-    await vi.waitUntil(() => isBooked || somebodyWaitsForALock(), { timeout: 30_000 });
+    await vi.waitUntil(() => isBooked || somebodyWaitsForALock(world), { timeout: 30_000 });
     return { ...checkout, payment };
   });
   await payment;

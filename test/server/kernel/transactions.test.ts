@@ -2,7 +2,8 @@ import { insertRows } from '@huoyuan/server/database/rows';
 import { refuse } from '@huoyuan/server/kernel/refusal';
 import { transact } from '@huoyuan/server/kernel/work';
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
+import { somebodyWaitsForALock } from '../../support/locks';
 import { worldForFile } from '../../support/world-for-file';
 
 const world = worldForFile();
@@ -41,6 +42,26 @@ test('a write that fails on its way with a read is thrown as itself', async () =
     });
     await expect(attempt).rejects.toMatchObject({ constraint: 'rate_limits_pkey' });
   }
+});
+
+test('a read that travels with a lock sees what the holder of that lock committed', async () => {
+  await addRow(world.services.db, 'lock');
+  const lock = (db) => sql`select from rate_limits where key = ${'lock'} for update`.execute(db);
+
+  let second;
+  await transact(world.services, async (first) => {
+    await lock(first.db);
+    second = transact(world.services, ({ db }) => Promise.all([lock(db), rowsOf(db, 'meanwhile')]));
+    await vi.waitUntil(() => somebodyWaitsForALock(world), { timeout: 30_000 });
+    await addRow(first.db, 'meanwhile');
+  });
+  expect((await second)[1]).toHaveLength(1);
+});
+
+test('a statement that comes after its transaction has ended does not run', async () => {
+  const { db } = await transact(world.services, async (work) => work);
+  await expect(addRow(db, 'late')).rejects.toThrow('The transaction has ended');
+  expect(await rowsOf(world.services.db, 'late')).toEqual([]);
 });
 
 test('a prepared statement works again after another release has added a column', async () => {

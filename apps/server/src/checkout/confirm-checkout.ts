@@ -12,9 +12,11 @@ import { quoteLines } from './quote-checkout';
 
 /** Takes the same statements for fifty orders as for one. A refusal at any step undoes them all. */
 export const confirmCheckout: Handler<'confirmCheckout'> = async (work, input) => {
-  const buyer = await lockUser(work.db, work.caller.userId);
-
-  const quote = await quoteLines(work.db, buyer.id, input.lineIds);
+  const { db, caller } = work;
+  const [buyer, quote] = await Promise.all([
+    lockUser(db, caller.userId),
+    quoteLines(db, caller.userId, input.lineIds),
+  ]);
   if (isRefusal(quote)) return quote;
   if (quote.fingerprint !== input.fingerprint) return refuse('quoteChanged', { quote });
 
@@ -23,10 +25,12 @@ export const confirmCheckout: Handler<'confirmCheckout'> = async (work, input) =
 
   const orders = quote.orders.map((order) => ({ ...order, id: newId(), purchase }));
   await placeOrders(work, orders);
-  await removeLines(work.db, buyer, input.lineIds);
 
-  // Last, because other buyers wait for these SKUs from here until the commit.
-  const shortage = await reserveStock(work, orders.flatMap(unitsWanted));
+  // Stock comes last, because other buyers wait for these SKUs from there until the commit.
+  const [, shortage] = await Promise.all([
+    removeLines(db, buyer, input.lineIds),
+    reserveStock(work, orders.flatMap(unitsWanted)),
+  ]);
   return (
     shortage ?? { checkoutId: purchase.checkoutId, orderIds: idsOf(orders), total: quote.total }
   );

@@ -2,18 +2,20 @@ import { userInfo } from 'node:os';
 import { MINUTE } from '@huoyuan/domain/time';
 import {
   CamelCasePlugin,
+  type Driver,
   Kysely,
+  type KyselyConfig,
   PostgresAdapter,
   PostgresIntrospector,
   PostgresQueryCompiler,
-  type Transaction,
 } from 'kysely';
 import pg from 'pg';
-import { createDriver } from './driver';
+import { Connection } from './connection';
+import { poolDriver, transactionDriver } from './driver';
 import type { Tables } from './tables';
 
 export type Db = Kysely<Tables>;
-export type Tx = Transaction<Tables>;
+export type Tx = Transaction;
 
 // As psql does. pg reads $USER, which services and containers often leave unset.
 pg.defaults.user ??= userInfo().username;
@@ -66,14 +68,50 @@ export async function connect(databaseUrl: string): Promise<pg.Client> {
  * Names are snake_case in SQL and camelCase here. Keys inside JSON are left alone, since some are
  * users' words: nest rows with `jsonBuildObject`, which keeps the keys that it is given.
  */
-export function createDb(pool: pg.Pool): Db {
-  return new Kysely<Tables>({
+export const camelCase = new CamelCasePlugin({ maintainNestedObjectKeys: true });
+
+function configFor(driver: Driver): KyselyConfig {
+  return {
     dialect: {
-      createDriver: () => createDriver(pool),
+      createDriver: () => driver,
       createAdapter: () => new PostgresAdapter(),
       createIntrospector: (db) => new PostgresIntrospector(db),
       createQueryCompiler: () => new PostgresQueryCompiler(),
     },
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
+    plugins: [camelCase],
+  };
+}
+
+export function createDb(pool: pg.Pool): Db {
+  return new Kysely<Tables>(configFor(poolDriver(pool)));
+}
+
+class Transaction extends Kysely<Tables> {
+  override get isTransaction(): true {
+    return true;
+  }
+}
+
+/**
+ * Kysely's own transaction awaits each answer before it sends the next statement. In this one,
+ * statements begun together travel together, and each still sees what those before it did or locked.
+ */
+export async function inTransaction<Result>(
+  pool: pg.Pool,
+  perform: (tx: Tx) => Promise<Result>,
+): Promise<Result> {
+  const connection = new Connection(await pool.connect());
+  let isOpen = true;
+  const tx = new Transaction(configFor(transactionDriver(connection, () => isOpen)));
+  try {
+    connection.begin();
+    const result = await perform(tx).finally(() => (isOpen = false));
+    await connection.commit();
+    return result;
+  } catch (error) {
+    await connection.rollBack();
+    throw error;
+  } finally {
+    connection.release();
+  }
 }

@@ -1,12 +1,5 @@
-import {
-  CamelCasePlugin,
-  type CompiledQuery,
-  type Expression,
-  type RawBuilder,
-  sql,
-  type UnknownRow,
-} from 'kysely';
-import type { Db } from './database';
+import { type CompiledQuery, type Expression, type RawBuilder, sql, type UnknownRow } from 'kysely';
+import { camelCase, type Db } from './database';
 
 // For the busiest statements, which take less time to run than Kysely takes to build them.
 
@@ -56,8 +49,6 @@ export function prepare<Args, Row>(
   const run = prepareShapes((db, _shape: null, slot: Slot<Args>) => build(db, slot));
   return (db, args) => run(db, null, args);
 }
-
-const camelCase = new CamelCasePlugin({ maintainNestedObjectKeys: true });
 
 type Lists<Rows> = { [Name in keyof Rows]: Rows[Name][] };
 

@@ -1,8 +1,8 @@
 import { idsOf } from '@huoyuan/domain/collections';
 import { type CompiledQuery, type Insertable, type RawBuilder, sql, type Updateable } from 'kysely';
 import { v7 } from 'uuid';
+import type { Statement } from './connection';
 import type { Db } from './database';
-import type { Statement } from './driver';
 import { type Slot, template } from './prepared';
 import type { Tables } from './tables';
 

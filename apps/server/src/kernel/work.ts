@@ -1,4 +1,4 @@
-import type { Tx } from '../database/database';
+import { inTransaction, type Tx } from '../database/database';
 import type { Topic } from './events';
 import { isRefusal, type Refusal } from './refusal';
 import type { Services } from './services';
@@ -11,7 +11,7 @@ export interface Work extends Pick<Services, 'settings' | 'tokens'> {
   publish: <Payload>(topic: Topic<Payload>, payload: Payload) => void;
 }
 
-/** Carries a refusal out through Kysely, which rolls back only on a throw. */
+/** Carries a refusal out of the transaction, which rolls back only on a throw. */
 class RolledBack extends Error {
   constructor(readonly refusal: Refusal) {
     super(refusal.code);
@@ -20,7 +20,7 @@ class RolledBack extends Error {
 
 /** Runs `perform` in one transaction, which a refusal or an error rolls back. */
 export async function transact<Outcome>(
-  { db, clock, events, settings, tokens }: Services,
+  { pool, clock, events, settings, tokens }: Services,
   perform: (work: Work) => Promise<Outcome>,
 ): Promise<Outcome> {
   const afterCommit = new Map<string, () => void>();
@@ -29,7 +29,7 @@ export async function transact<Outcome>(
   };
 
   try {
-    const committed = await db.transaction().execute(async (tx) => {
+    const committed = await inTransaction(pool, async (tx) => {
       const outcome = await perform({ db: tx, now: clock.now(), publish, settings, tokens });
       if (isRefusal(outcome)) throw new RolledBack(outcome);
       return outcome;

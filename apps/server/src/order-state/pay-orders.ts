@@ -12,8 +12,11 @@ type Which = { checkoutId: string } | { ids: string[] };
 
 /** Starts the dispatch clock. An order whose shop was suspended meanwhile is refunded at once. */
 export async function payOrders(work: Work, which: Which): Promise<void> {
-  const suspendedShops = await holdShops(work.db, which);
-  const paid = await moveOrders(work, await lockOrders(work.db, which), {
+  const [suspendedShops, orders] = await Promise.all([
+    holdShops(work.db, which),
+    lockOrders(work.db, which),
+  ]);
+  const paid = await moveOrders(work, orders, {
     to: 'paid',
     by: 'system',
     changes: ({ dispatchHours }) => ({
