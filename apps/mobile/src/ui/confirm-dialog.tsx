@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { commonStrings } from '../i18n/common-strings';
 import { useStrings } from '../i18n/strings';
 import { Button } from './button';
 import { Row } from './layout';
+import { ModalLayer } from './modal-layer';
 import { Text } from './text';
 import { colors, radius, space } from './theme';
 
@@ -29,15 +30,8 @@ export function ConfirmDialog({
   const common = useStrings(commonStrings);
   const decline = (): void => onAnswer(false);
   return (
-    <Modal
-      aria-label={title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={decline}
-    >
-      <View style={styles.scrim}>
+    <ModalLayer label={title} onDismiss={decline}>
+      <View style={styles.place}>
         <View style={styles.dialog}>
           <Text role="heading" variant="title">
             {title}
@@ -49,18 +43,12 @@ export function ConfirmDialog({
           </Row>
         </View>
       </View>
-    </Modal>
+    </ModalLayer>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: space.xl,
-    backgroundColor: colors.scrim,
-  },
+  place: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl },
   dialog: {
     width: '100%',
     maxWidth: 360,

@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../i18n/strings';
 import { IconButton } from './icon-button';
+import { ModalLayer } from './modal-layer';
 import { OverlayOutlet } from './overlays';
 import { kitStrings } from './strings';
 import { Text } from './text';
@@ -36,17 +37,10 @@ export function Sheet({
   if (!visible) return null;
 
   return (
-    <Modal
-      aria-label={title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={close}
-    >
+    <ModalLayer label={title} onDismiss={close}>
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.scrim, { paddingTop: insets.top + space.xxl }]}
+        style={[styles.place, { paddingTop: insets.top + space.xxl }]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
         <View style={[styles.sheet, !scroll && styles.tall, { paddingBottom: insets.bottom }]}>
@@ -67,12 +61,12 @@ export function Sheet({
         </View>
       </KeyboardAvoidingView>
       <OverlayOutlet />
-    </Modal>
+    </ModalLayer>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  place: { flex: 1, justifyContent: 'flex-end' },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,
