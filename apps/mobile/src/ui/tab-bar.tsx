@@ -1,17 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CountBadge, labelWithCount } from './badge';
+import { CountBadge } from './badge';
 import { type Glyph, Icon } from './icon';
+import { Tab, type TabListProps } from './tab';
 import { Text } from './text';
 import { colors } from './theme';
-import { Touchable } from './touchable';
 
-interface TabBarProps<Key> {
-  tabs: readonly { key: Key; label: string; icon: Glyph; badge?: number }[];
-  value: Key;
-  onChange: (key: NoInfer<Key>) => void;
-}
+type TabBarProps<Key> = TabListProps<Key, { icon: Glyph }>;
 
 export function TabBar<Key extends string>({ tabs, value, onChange }: TabBarProps<Key>): ReactNode {
   const insets = useSafeAreaInsets();
@@ -20,11 +16,11 @@ export function TabBar<Key extends string>({ tabs, value, onChange }: TabBarProp
       {tabs.map(({ key, label, icon, badge = 0 }) => {
         const ink = key === value ? 'red' : 'muted';
         return (
-          <Touchable
+          <Tab
             key={key}
-            role="tab"
-            aria-label={labelWithCount(label, badge)}
-            aria-selected={key === value}
+            label={label}
+            badge={badge}
+            selected={key === value}
             onPress={() => onChange(key)}
             style={styles.tab}
           >
@@ -33,7 +29,7 @@ export function TabBar<Key extends string>({ tabs, value, onChange }: TabBarProp
               {label}
             </Text>
             <CountBadge count={badge} style={styles.badge} />
-          </Touchable>
+          </Tab>
         );
       })}
     </View>

@@ -1,18 +1,12 @@
 import { type ComponentRef, type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TabView } from 'react-native-tab-view';
-import { CountBadge, labelWithCount } from './badge';
+import { CountBadge } from './badge';
+import { Tab, type TabListProps } from './tab';
 import { Text } from './text';
 import { colors, space, TOUCH } from './theme';
-import { Touchable } from './touchable';
 
-interface TabStripProps<Key> {
-  tabs: readonly { key: Key; label: string; badge?: number }[];
-  value: Key;
-  onChange: (key: NoInfer<Key>) => void;
-}
-
-interface TopTabsProps<Key> extends TabStripProps<Key> {
+interface TopTabsProps<Key> extends TabListProps<Key> {
   /** A tab's page is rendered when it is first shown, and then kept. */
   renderTab: (key: Key) => ReactNode;
 }
@@ -43,7 +37,7 @@ export function TopTabs<Key extends string>({ renderTab, ...strip }: TopTabsProp
   );
 }
 
-function TabStrip<Key extends string>({ tabs, value, onChange }: TabStripProps<Key>): ReactNode {
+function TabStrip<Key extends string>({ tabs, value, onChange }: TabListProps<Key>): ReactNode {
   const strip = useRef<ComponentRef<typeof ScrollView>>(null);
   const middles = useRef(new Map<Key, number>());
   const { width } = useWindowDimensions();
@@ -62,11 +56,11 @@ function TabStrip<Key extends string>({ tabs, value, onChange }: TabStripProps<K
       >
         <View role="tablist" style={[styles.stretch, styles.tabs]}>
           {tabs.map(({ key, label, badge = 0 }) => (
-            <Touchable
+            <Tab
               key={key}
-              role="tab"
-              aria-label={labelWithCount(label, badge)}
-              aria-selected={key === value}
+              label={label}
+              badge={badge}
+              selected={key === value}
               onPress={() => onChange(key)}
               onLayout={({ nativeEvent: { layout } }) => {
                 middles.current.set(key, layout.x + layout.width / 2);
@@ -79,7 +73,7 @@ function TabStrip<Key extends string>({ tabs, value, onChange }: TabStripProps<K
                 </Text>
                 <CountBadge count={badge} />
               </View>
-            </Touchable>
+            </Tab>
           ))}
         </View>
       </ScrollView>

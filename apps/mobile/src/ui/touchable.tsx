@@ -10,7 +10,7 @@ import {
 /** What a tap runs. It may be async, and then reports its own failures. */
 export type Press = () => unknown;
 
-interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
   onPress: Press;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
