@@ -24,7 +24,12 @@ export const Badge = memo(function Badge({
     <View style={styles.hug}>
       <View style={[styles.badge, small && styles.small, { backgroundColor: colors[ground] }]}>
         {icon && <Icon icon={icon} size={small ? 11 : 13} color={ink} />}
-        <Text variant="micro" color={ink} numberOfLines={1} style={!small && styles.label}>
+        <Text
+          variant="micro"
+          color={ink}
+          numberOfLines={small ? 1 : 2}
+          style={!small && styles.label}
+        >
           {label}
         </Text>
       </View>

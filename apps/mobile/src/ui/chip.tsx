@@ -70,7 +70,13 @@ export function Chips({ label, children }: { label?: string; children: ReactNode
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  target: { minHeight: TOUCH, minWidth: TOUCH, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: TOUCH,
+    minWidth: TOUCH,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+  },
   face: {
     minHeight: 32,
     flexDirection: 'row',
@@ -78,6 +84,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.xs,
     paddingHorizontal: 10,
+    paddingVertical: space.xs,
     borderWidth: 1,
     borderColor: colors.fill,
     borderRadius: radius.md,
