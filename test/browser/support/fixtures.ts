@@ -4,7 +4,7 @@ import { serveDevRoutes } from '../../../dev/server/dev-routes';
 import type { ScratchOptions } from '../../../dev/server/scratch-server';
 import { startWorld, type World } from '../../support/world';
 import { ConsoleErrors } from './console-errors';
-import { preparePhone } from './prepare-phone';
+import { preparePhone, switchOffProfiling } from './prepare-phone';
 import { serveHost } from './serve-host';
 
 interface PhoneOptions {
@@ -57,6 +57,7 @@ export const test = base.extend<Fixtures>({
       consoleErrors.watch(phone);
 
       const page = findingOnlyWhatIsVisible(await phone.newPage());
+      await switchOffProfiling(page);
       if (!isFirstStart) await preparePhone(page, actor?.token);
       await page.goto(link ? `${host.url}?${new URLSearchParams({ link })}` : host.url);
       await page.getByRole('tab').or(page.getByRole('button')).first().waitFor();
