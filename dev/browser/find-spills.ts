@@ -11,7 +11,8 @@ const RIBBON = { lines: 4, characters: 6 };
 
 /** Describes whatever does not fit sideways: what sticks out, breaks or is squeezed. */
 export function findSpills(): string[] {
-  const elements = [...document.body.querySelectorAll('*')].filter(isShown);
+  const topmost = [...document.querySelectorAll('[aria-modal]')].at(-1) ?? document.body;
+  const elements = [...topmost.querySelectorAll('*')].filter(isShown);
   const spills = elements.flatMap((element) => {
     const fault = faultOf(element);
     return fault ? [{ element, fault }] : [];

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { stripVTControlCharacters } from 'node:util';
 import type { Browser, Page } from '@playwright/test';
 import type { Language } from '../../apps/mobile/src/i18n/language';
 import type { Actor } from '../../dev/server/actor';
 import type { ScratchServer } from '../../dev/server/scratch-server';
 import { ConsoleErrors } from '../../test/browser/support/console-errors';
-import { preparePhone } from '../../test/browser/support/prepare-phone';
+import { preparePhone, switchOffProfiling } from '../../test/browser/support/prepare-phone';
 import { setAirplaneMode } from '../../test/browser/support/steps';
-import type { Case, Step } from './cases/case';
+import { type Case, inReach, type Step } from './cases/case';
 import { examine, type Examined, SMALL } from './examine';
 import type { Market } from './fill-market';
 import { Network } from './network';
@@ -39,7 +40,8 @@ export async function visit(stage: Stage, visited: Case, language: Language): Pr
   errors.watch(phone);
   errors.allow(/status of 500 .*\/api\/\w+$/);
   const page = await phone.newPage();
-  page.setDefaultTimeout(15_000);
+  page.setDefaultTimeout(20_000);
+  await switchOffProfiling(page);
   const network = new Network();
   await network.attachTo(page);
 
@@ -66,7 +68,8 @@ export async function visit(stage: Stage, visited: Case, language: Language): Pr
     await network.quiet();
     await see('failing');
     await network.set('answer');
-    await walk([recover]);
+    await walk([tapRetry]);
+    await walk([reconnect]);
   }
 
   const steps = [opening(stage, visited), ...visited.steps];
@@ -75,7 +78,7 @@ export async function visit(stage: Stage, visited: Case, language: Language): Pr
     await walk(steps.slice(0, loadsAt));
     await (stage.market ? walkIntoTrouble : walk)(steps.slice(loadsAt));
   } catch (error) {
-    mishaps.push(`not reached: ${String(error)}`);
+    mishaps.push(`not reached: ${stripVTControlCharacters(String(error))}`);
   }
   await see(stage.market ? 'full' : 'empty');
   sights.at(-1)?.findings.push(...mishaps, ...errors.unexpected());
@@ -101,10 +104,13 @@ async function userFor({ server, market }: Stage, start: Case['start']): Promise
   return start === 'noRole' ? server.signIn(`${randomUUID()}@example.com`) : null;
 }
 
-/** Retry brings back the screen's own data, and a new connection its badges and banners. */
-async function recover(page: Page, t: Words): Promise<void> {
-  const retry = page.getByRole('button', { name: t.common.retry, exact: true }).last();
+async function tapRetry(page: Page, t: Words): Promise<void> {
+  const retry = await inReach(page, 'button', { name: t.common.retry, exact: true });
   if (await retry.isVisible()) await retry.click();
+}
+
+/** Brings back what has no Retry of its own, such as a tab's badge. */
+async function reconnect(page: Page): Promise<void> {
   await setAirplaneMode(page, true);
   await setAirplaneMode(page, false);
 }

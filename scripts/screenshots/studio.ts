@@ -4,13 +4,10 @@ import { signInDemoUser } from '../../dev/demo/demo-users';
 import { loadDemo } from '../../dev/demo/load-demo';
 import type { Actor } from '../../dev/server/actor';
 import { type ScratchServer, startScratchServer } from '../../dev/server/scratch-server';
+import { picturesLoaded } from '../../test/browser/support/inspect';
 
 export const SCREEN = { width: 390, height: 800 };
 export const PIXELS_PER_POINT = 1.5;
-
-const IMAGES_LOADED = `Promise.allSettled(
-  [...document.images].map((image) => Object.assign(image, { loading: 'eager' }).decode()),
-)`;
 
 /** The real app and server on a scratch copy of the demo data. */
 export interface Studio {
@@ -47,7 +44,7 @@ export async function openStudio(): Promise<Studio> {
       return page;
     },
     async photograph(page, name) {
-      await page.evaluate(IMAGES_LOADED);
+      await picturesLoaded(page);
       pictures.set(name, await stillPicture(page));
     },
     closePhones: () => Promise.all(pages.splice(0).map((page) => page.context().close())),

@@ -37,17 +37,23 @@ export function onlyEmpty(visited: Case): Case {
 
 const say = (phrase: Phrase, t: Words): string => (typeof phrase === 'string' ? phrase : phrase(t));
 
-/** What a finger can reach: the top sheet if there is one, and never a top tab's other pages. */
-async function inReach(page: Page, find: (within: Page | Locator) => Locator): Promise<Locator> {
+type Control = 'button' | 'radio' | 'checkbox';
+
+/** The first that a finger can reach: in the top sheet if any, and not on a top tab's other pages. */
+export async function inReach(
+  page: Page,
+  role: Control,
+  named: { name: string; exact: boolean },
+): Promise<Locator> {
   const sheet = page.locator('[aria-modal]').last();
-  return find((await sheet.count()) > 0 ? sheet : page).and(page.locator(':not([inert] *)'));
+  const within = (await sheet.count()) > 0 ? sheet : page;
+  return within.getByRole(role, named).and(page.locator(':not([inert] *)')).first();
 }
 
-function pressing(role: 'button' | 'radio' | 'checkbox', exact: boolean): (name: Phrase) => Step {
+function pressing(role: Control, exact: boolean): (name: Phrase) => Step {
   return (name) => async (page, t) => {
-    const options = { name: say(name, t), exact };
-    const targets = await inReach(page, (within) => within.getByRole(role, options));
-    await targets.first().click();
+    const target = await inReach(page, role, { name: say(name, t), exact });
+    await target.click();
   };
 }
 
