@@ -41,23 +41,25 @@ export function ListRow({
     <>
       {icon && <Icon icon={icon} color={ink} />}
       {leading}
-      <View style={styles.words}>
-        <Text color={ink} numberOfLines={titleLines}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="muted">
-            {subtitle}
+      <View style={styles.facts}>
+        <View style={styles.words}>
+          <Text color={ink} numberOfLines={titleLines}>
+            {title}
           </Text>
-        ) : null}
+          {subtitle ? (
+            <Text variant="caption" color="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {typeof value === 'string' || typeof value === 'number' ? (
+          <Text color="muted" style={styles.value}>
+            {value}
+          </Text>
+        ) : (
+          value
+        )}
       </View>
-      {typeof value === 'string' || typeof value === 'number' ? (
-        <Text color="muted" style={styles.value}>
-          {value}
-        </Text>
-      ) : (
-        value
-      )}
     </>
   );
   return (
@@ -85,6 +87,15 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingVertical: space.sm,
   },
-  words: { flex: 1 },
+  // A wide value moves under the words rather than squeeze them.
+  facts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 10,
+  },
+  words: { flexGrow: 1, flexBasis: '42%' },
   value: { maxWidth: '50%', textAlign: 'right' },
 });
