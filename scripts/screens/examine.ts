@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import type { Page, ViewportSize } from '@playwright/test';
 import { build } from 'esbuild';
 import { findViolations, picturesLoaded, settle } from '../../test/browser/support/inspect';
+import { laidOut } from './laid-out';
 
 export const SMALL = { width: 320, height: 568 };
 const LARGE = { width: 430, height: 932 };
@@ -23,17 +24,6 @@ const { outputFiles } = await build({
 });
 const FIND_SPILLS = `${outputFiles[0]?.text}; spills.findSpills()`;
 
-/** Lists and pagers measure themselves, and then lay out again. */
-const LAID_OUT = `new Promise((resolve) => {
-  let calmFrames = 0;
-  const changes = new MutationObserver(() => (calmFrames = 0));
-  changes.observe(document.body, { subtree: true, childList: true, attributes: true });
-  requestAnimationFrame(function count() {
-    if (++calmFrames < 5) requestAnimationFrame(count);
-    else resolve(changes.disconnect());
-  });
-})`;
-
 const SCROLLS = `[...document.querySelectorAll('*')].some((box) =>
   box.scrollHeight > box.clientHeight + 1 &&
   (box === document.scrollingElement || getComputedStyle(box).overflowY === 'auto') &&
@@ -45,7 +35,7 @@ export async function examine(page: Page, { unroll }: { unroll: boolean }): Prom
 
   async function resize(size: ViewportSize): Promise<void> {
     await page.setViewportSize(size);
-    await page.evaluate(LAID_OUT);
+    await laidOut(page);
   }
 
   async function lookAt(size: ViewportSize): Promise<Buffer> {

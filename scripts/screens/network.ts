@@ -3,11 +3,14 @@ import type { Endpoint } from '@huoyuan/contract/endpoint';
 import { endpoints } from '@huoyuan/contract/endpoints';
 import { commonRefusals } from '@huoyuan/contract/problems';
 import type { Page, Request, Route } from '@playwright/test';
+import { laidOut } from './laid-out';
 
 /** Longer than a search field waits for more typing. */
 const QUIET_MS = 400;
 /** Longer than the client waits before its last retry. */
 const QUIET_WHILE_FAILING_MS = 900;
+/** A screen that polls is never quiet for long. */
+const MOST_WAITS = 10;
 
 /** A phone knows its account from signing in, so that one always gets through. */
 const QUERY_PATHS = Object.entries<Endpoint>(endpoints)
@@ -24,22 +27,27 @@ export class Network {
   private mode: Mode = 'answer';
   private held: Route[] = [];
   private readonly underWay = new Set<Request>();
-  private lastTraffic = 0;
+  private ended = 0;
 
-  async attachTo(page: Page): Promise<void> {
+  private constructor(private readonly page: Page) {
     const end = (request: Request): void => {
       this.underWay.delete(request);
-      this.lastTraffic = performance.now();
+      this.ended += 1;
     };
     page.on('request', (request) => {
       if (request.isNavigationRequest()) this.underWay.clear();
       this.underWay.add(request);
     });
     page.on('requestfinished', end).on('requestfailed', end);
+  }
+
+  static async of(page: Page): Promise<Network> {
+    const network = new Network(page);
     await page.route(
       ({ pathname }) => QUERY_PATHS.includes(pathname),
-      (route) => this.handle(route),
+      (route) => network.handle(route),
     );
+    return network;
   }
 
   get isHolding(): boolean {
@@ -54,10 +62,12 @@ export class Network {
 
   /** Waits until the app has stopped asking for things. */
   async quiet(): Promise<void> {
-    const wanted = this.mode === 'fail' ? QUIET_WHILE_FAILING_MS : QUIET_MS;
-    this.lastTraffic = performance.now();
-    while (this.underWay.size > this.held.length || performance.now() - this.lastTraffic < wanted) {
-      await sleep(50);
+    for (let wait = 0; wait < MOST_WAITS; wait++) {
+      const endedBefore = this.ended;
+      await sleep(this.mode === 'fail' ? QUIET_WHILE_FAILING_MS : QUIET_MS);
+      // On a busy machine it may still be drawing what will ask next.
+      await laidOut(this.page);
+      if (this.ended === endedBefore && this.underWay.size <= this.held.length) return;
     }
   }
 

@@ -42,10 +42,10 @@ export async function visit(stage: Stage, visited: Case, language: Language): Pr
   const page = await phone.newPage();
   page.setDefaultTimeout(20_000);
   await switchOffProfiling(page);
-  const network = new Network();
-  await network.attachTo(page);
+  const network = await Network.of(page);
 
   const t = wordsIn(language);
+  const skeleton = page.getByRole('progressbar', { name: t.kit.loading }).first();
   const sights: Sight[] = [];
   const mishaps: string[] = [];
 
@@ -57,6 +57,8 @@ export async function visit(stage: Stage, visited: Case, language: Language): Pr
   async function walk(steps: Step[]): Promise<void> {
     for (const step of steps) await step(page, t);
     await network.quiet();
+    // A skeleton that outlasts the replies, good or bad, fails the visit here.
+    if (!network.isHolding) await skeleton.waitFor({ state: 'hidden' });
   }
 
   async function walkIntoTrouble(steps: Step[]): Promise<void> {
@@ -65,7 +67,7 @@ export async function visit(stage: Stage, visited: Case, language: Language): Pr
     if (!network.isHolding) return network.set('answer');
     await see('loading');
     await network.set('fail');
-    await network.quiet();
+    await walk([]);
     await see('failing');
     await network.set('answer');
     await walk([tapRetry]);

@@ -26,6 +26,7 @@ import { storefrontStrings } from '../../apps/mobile/src/features/storefront/str
 import { commonStrings } from '../../apps/mobile/src/i18n/common-strings';
 import type { Language } from '../../apps/mobile/src/i18n/language';
 import { shellStrings } from '../../apps/mobile/src/shell/strings';
+import { kitStrings } from '../../apps/mobile/src/ui/strings';
 
 const STRINGS = {
   account: accountStrings,
@@ -40,6 +41,7 @@ const STRINGS = {
   goLive: goLiveStrings,
   groups: groupStrings,
   inbox: inboxStrings,
+  kit: kitStrings,
   listing: listingStrings,
   live: liveStrings,
   logistics: logisticsStrings,
