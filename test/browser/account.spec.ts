@@ -22,13 +22,11 @@ test('a new merchant signs up with a code, through a failure and a restart', asy
 
   const code = world.outbox.latestCodeFor('13800001234')!;
   await field(page, 'Code').fill(code === '000000' ? '000001' : '000000');
-  await tap(page, 'Sign in');
   await expect(page.getByText('The code is wrong or has expired.')).toBeVisible();
 
   consoleErrors.allow(/ERR_FAILED/);
   await page.route('**/api/auth', (route) => route.abort(), { times: 3 });
   await field(page, 'Code').fill(code);
-  await tap(page, 'Sign in');
   await expect(page.getByText('Cannot reach the server.')).toBeVisible();
   await shot(page, 'sign-in-unreachable');
   await tap(page, 'Try again');

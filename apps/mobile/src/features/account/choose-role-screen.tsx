@@ -35,6 +35,7 @@ export function ChooseRoleScreen(): ReactNode {
     // The role may be set all the same: from another phone, or by a try whose reply was lost.
     onProblem: () => void session.catchUp(),
   });
+  const submit = (): void => void handleSubmit(choose.run)();
   // Signing in has made an account, and Settings is out of reach without a role.
   const deletion = useDeleteAccount();
 
@@ -42,7 +43,7 @@ export function ChooseRoleScreen(): ReactNode {
     <Screen
       title={t.welcome}
       action={<Button variant="text" label={t.signOut} onPress={() => session.signOut()} />}
-      footer={<Button label={t.start} busy={choose.busy} onPress={handleSubmit(choose.run)} />}
+      footer={<Button label={t.start} busy={choose.busy} onPress={submit} />}
     >
       <Text variant="heading">{t.role}</Text>
       <Column role="radiogroup" aria-label={t.role}>
@@ -63,7 +64,8 @@ export function ChooseRoleScreen(): ReactNode {
           control={control}
           name="displayName"
           label={t.displayName}
-          hint={t.displayNameHint}
+          hint={chosen === 'reseller' ? t.alsoSenderHint : t.displayNameHint}
+          onSubmitEditing={submit}
         />
         {chosen === 'merchant' && (
           <FormField
@@ -71,6 +73,7 @@ export function ChooseRoleScreen(): ReactNode {
             name="shopName"
             label={t.shopName}
             invalid={t.shopNameInvalid}
+            onSubmitEditing={submit}
           />
         )}
       </Card>

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type Input, isUndecided } from '@huoyuan/contract/calls';
 import { endpoints } from '@huoyuan/contract/endpoints';
+import { signInCode } from '@huoyuan/contract/endpoints/accounts';
 import { normaliseLogin } from '@huoyuan/domain/login';
 import { type ReactNode, useState } from 'react';
 import { type Resolver, useForm } from 'react-hook-form';
@@ -82,6 +83,7 @@ export function SignInForm(): ReactNode {
           hint={sent && t.sentTo(sent.to)}
           inputMode="numeric"
           autoComplete="one-time-code"
+          onChangeText={(typed) => signInCode.safeParse(typed).success && submit()}
           onSubmitEditing={submit}
           suffix={
             <SendCodeButton secondsLeft={sent?.secondsLeft} busy={sender.busy} onPress={sendCode} />
