@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { buy } from '../../dev/server/shopping';
 import { addRecipient } from '../actors/addresses';
-import { cartInWords, listDress } from '../actors/order-import';
+import { cartInWords, listDress, listTeapot } from '../actors/order-import';
 import { test } from './support/fixtures';
 import { expectAccessible, shot } from './support/inspect';
 import { field, tap } from './support/steps';
@@ -53,7 +53,8 @@ test('she settles the doubtful orders of a chat, and the unfinished one stays', 
   world,
 }) => {
   const reseller = await world.newReseller();
-  const dress = await listDress(await world.newMerchant());
+  const merchant = await world.newMerchant();
+  const [dress] = await Promise.all([listDress(merchant), listTeapot(merchant)]);
   const regular = await addRecipient(reseller, { phone: '13800001234' });
   await buy(reseller, [{ skuId: dress.skus[1].id, qty: 2, addressId: regular.id }]);
   const page = await open(reseller);
@@ -110,6 +111,21 @@ test('she settles the doubtful orders of a chat, and the unfinished one stays', 
   await tap(card(page, '孙悦'), 'A101 法式碎花连衣裙');
   await tap(page, 'Add 1 to cart');
   await expect.poll(() => cartInWords(reseller)).toContain('孙悦 红色 / S ×1');
+
+  await test.step('a product that she does not have is found once, for all who name it', async () => {
+    await tap(page, 'Paste orders');
+    await field(page, 'Customers’ messages').fill(
+      '周婷 13600006053 上海浦东新区张杨路500号 茶壶 2个\n邓琳 13600028339 太原小店区长风街113号 茶壶',
+    );
+    await tap(page, 'Recognise');
+    await tap(card(page, '周婷'), 'Other…');
+    await field(page, 'Search all goods').fill('茶壶');
+    await tap(page.getByRole('dialog'), /景德镇陶瓷茶壶/);
+    await tap(page, 'Add 2 to cart');
+    await expect
+      .poll(async () => (await cartInWords(reseller)).slice(-2))
+      .toEqual(['周婷 景德镇陶瓷茶壶 ×2', '邓琳 景德镇陶瓷茶壶 ×1']);
+  });
 });
 
 test('she imports 5,000 rows, and one answer settles all that ask the same', async ({

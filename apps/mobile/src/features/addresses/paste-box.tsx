@@ -6,7 +6,7 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { TextField } from '../../ui/text-field';
+import { PasteField } from './paste-field';
 import { addressStrings } from './strings';
 import { type Paste, useRecognise } from './use-recognise';
 
@@ -15,14 +15,10 @@ export function PasteBox({ paste, multiple }: { paste: Paste; multiple: boolean 
   const recognise = useRecognise(paste);
   return (
     <Card style={styles.card}>
-      <TextField
+      <PasteField
+        paste={paste}
         label={t.pasteLabel}
-        hideLabel
         placeholder={multiple ? t.pasteMany : t.pasteOne}
-        multiline
-        autoCorrect={false}
-        value={paste.text}
-        onChangeText={paste.setText}
         warning={recognise.warning}
         inputStyle={styles.box}
       />

@@ -131,7 +131,7 @@ function ItemEditor({ item, shelf, onChange, onRemove }: ItemEditorProps): React
       </Row>
       {choosing && (
         <ProductSheet
-          products={shelf.products}
+          shelf={shelf}
           onPick={(picked) => picked !== product && onChange(itemOf(picked, item.qty))}
           onClose={() => setChoosing(false)}
         />

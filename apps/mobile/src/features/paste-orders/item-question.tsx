@@ -8,16 +8,14 @@ import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { Chip, Chips } from '../../ui/chip';
 import { Question } from '../addresses/question';
+import { SourceText } from '../addresses/source-text';
 import { addressStrings } from '../addresses/strings';
-import type { OrderRow } from './order-list-store';
 import { ProductSheet } from './product-sheet';
 import { isCandidate, withItem, withProduct } from './read-goods';
 import type { ItemDoubt } from './review';
 import { type Shelf, shortTitle } from './shelf';
 import { pasteStrings } from './strings';
-
-/** Her answer, as a change that other rows with the same question can take too. */
-export type Answer = (rows: OrderRow[]) => OrderRow[];
+import type { Answer } from './use-review';
 
 const MOST_PRODUCTS = 4;
 const USUAL_QUANTITIES = [1, 2, 3];
@@ -26,6 +24,8 @@ interface ItemQuestionProps {
   item: ItemDraft;
   position: number;
   doubt: ItemDoubt;
+  /** The customer's words. */
+  source: string;
   shelf: Shelf;
   onAnswer: (answer: Answer) => void;
   onOpenGoods: () => void;
@@ -33,7 +33,7 @@ interface ItemQuestionProps {
 
 /** Asks for what is unclear about one item, with the likely answers as one tap. */
 export function ItemQuestion(props: ItemQuestionProps): ReactNode {
-  const { item, position, doubt, shelf, onAnswer, onOpenGoods } = props;
+  const { item, position, doubt, source, shelf, onAnswer, onOpenGoods } = props;
   const t = useStrings(pasteStrings);
   const common = useStrings(commonStrings);
   const words = useStrings(addressStrings);
@@ -48,10 +48,12 @@ export function ItemQuestion(props: ItemQuestionProps): ReactNode {
 
   function likelyAnswers(): { label: string; onPress: () => void }[] {
     if (!product) {
-      const likely = shelf.products
-        .filter((each) => isCandidate(item, each))
-        .slice(0, MOST_PRODUCTS);
-      return likely.map((each) => ({ label: shortTitle(each), onPress: () => setProduct(each) }));
+      const likely = shelf.products.filter((each) => isCandidate(item, each));
+      // With nothing to go by, the first few of many would look like a guess.
+      if (item.candidates.length === 0 && likely.length > MOST_PRODUCTS) return [];
+      return likely
+        .slice(0, MOST_PRODUCTS)
+        .map((each) => ({ label: shortTitle(each), onPress: () => setProduct(each) }));
     }
     if (doubt === 'quantity') {
       return USUAL_QUANTITIES.map((qty) => ({ label: `× ${qty}`, onPress: () => set({ qty }) }));
@@ -65,6 +67,7 @@ export function ItemQuestion(props: ItemQuestionProps): ReactNode {
   }
 
   const answers = likelyAnswers();
+  const choose = product ? t.change : t.chooseProduct;
   return (
     <Question text={t.doubts[doubt](goods)}>
       <Chips>
@@ -72,13 +75,14 @@ export function ItemQuestion(props: ItemQuestionProps): ReactNode {
           <Chip key={index} {...answer} />
         ))}
         <Chip
-          label={answers.length > 0 ? words.other : t.change}
+          label={answers.length > 0 ? words.other : choose}
           onPress={product ? onOpenGoods : () => setBrowsing(true)}
         />
       </Chips>
       {browsing && (
         <ProductSheet
-          products={shelf.products}
+          shelf={shelf}
+          header={<SourceText text={source} />}
           onPick={setProduct}
           onClose={() => setBrowsing(false)}
         />

@@ -1,7 +1,7 @@
 import type { Output } from '@huoyuan/contract/calls';
 import { unique } from '@huoyuan/domain/collections';
 import { observer } from 'mobx-react-lite';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
 import { PendingScreen } from '../../data/pending-screen';
 import { useStore } from '../../data/store';
@@ -19,8 +19,8 @@ import { ProductChoice } from './product-choice';
 import { readPastedOrders } from './read-goods';
 import { ReviewStep } from './review-step';
 import type { PasteOrdersRoutes } from './routes';
-import { createShelf } from './shelf';
 import { pasteStrings } from './strings';
+import { useShelf } from './use-shelf';
 
 type Params = PasteOrdersRoutes['PasteOrders'];
 
@@ -42,7 +42,7 @@ export function PasteOrdersScreen({ productId }: Params): ReactNode {
 }
 
 const Steps = observer(function Steps({
-  context: { products, earlier },
+  context,
   productId,
 }: Params & { context: Output<'getPasteContext'> }): ReactNode {
   const t = useStrings(pasteStrings);
@@ -50,7 +50,8 @@ const Steps = observer(function Steps({
   const words = useStrings(addressStrings);
   const toast = useToast();
   const list = useStore(OrderListStore);
-  const shelf = useMemo(() => createShelf(products), [products]);
+  const shelf = useShelf(context.products);
+  const { products } = shelf;
   const [chosenId, setChosenId] = useState(productId);
   const [box, setBox] = usePersisted('paste-orders/box', boxSchema);
   const chosen = products.length === 1 ? products[0] : shelf.product(chosenId);
@@ -61,7 +62,7 @@ const Steps = observer(function Steps({
       <ReviewStep
         shelf={shelf}
         chosen={chosen}
-        earlier={earlier}
+        earlier={context.earlier}
         onPasteMore={() => setBox({ text: '', isEdit: false })}
         onEditText={() => setBox({ text: list.text, isEdit: true })}
       />
@@ -95,7 +96,7 @@ const Steps = observer(function Steps({
           />
         )
       }
-      above={<ProductChoice products={products} chosen={chosen} onChoose={setChosenId} />}
+      above={<ProductChoice shelf={shelf} chosen={chosen} onChoose={setChosenId} />}
       below={
         !isEdit && (
           <ImportCard

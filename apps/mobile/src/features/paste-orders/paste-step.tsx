@@ -5,7 +5,7 @@ import { useStrings } from '../../i18n/strings';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Screen } from '../../ui/screen';
-import { TextField } from '../../ui/text-field';
+import { PasteField } from '../addresses/paste-field';
 import { addressStrings } from '../addresses/strings';
 import { type Paste, useRecognise } from '../addresses/use-recognise';
 import { pasteStrings } from './strings';
@@ -30,14 +30,10 @@ export function PasteStep({ paste, action, above, below }: PasteStepProps): Reac
     >
       {above}
       <Card>
-        <TextField
+        <PasteField
+          paste={paste}
           label={t.messages}
-          hideLabel
           placeholder={t.placeholder}
-          multiline
-          autoCorrect={false}
-          value={paste.text}
-          onChangeText={paste.setText}
           warning={recognise.warning}
           inputStyle={styles.box}
         />

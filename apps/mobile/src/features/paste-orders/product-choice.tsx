@@ -14,6 +14,7 @@ import { Text } from '../../ui/text';
 import { colors, radius } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { ProductSheet } from './product-sheet';
+import type { Shelf } from './shelf';
 import { pasteStrings } from './strings';
 
 const PICTURE_SIZE = 44;
@@ -52,24 +53,16 @@ function AnyProduct(): ReactNode {
 }
 
 interface ProductChoiceProps {
-  products: Orderable[];
+  shelf: Shelf;
   chosen: Orderable | undefined;
   onChoose: (productId: string | undefined) => void;
 }
 
 /** Lets her say which product the next paste is for. */
-export function ProductChoice({ products, chosen, onChoose }: ProductChoiceProps): ReactNode {
+export function ProductChoice({ shelf, chosen, onChoose }: ProductChoiceProps): ReactNode {
   const t = useStrings(pasteStrings);
   const [open, setOpen] = useState(false);
   const hint = chosen ? t.oneProductHint : t.anyProductHint;
-  const line = (
-    <ProductLine product={chosen}>
-      <Text variant="caption" color={products.length > 0 ? 'muted' : 'amber'}>
-        {products.length > 0 ? hint : t.noProductsHint}
-      </Text>
-    </ProductLine>
-  );
-  if (products.length <= 1) return <Card>{line}</Card>;
 
   function chooseAny(): void {
     setOpen(false);
@@ -80,20 +73,26 @@ export function ProductChoice({ products, chosen, onChoose }: ProductChoiceProps
     <Card>
       <Touchable accessibilityHint={t.chooseProduct} onPress={() => setOpen(true)}>
         <Row>
-          {line}
+          <ProductLine product={chosen}>
+            <Text variant="caption" color="muted">
+              {shelf.products.length > 0 ? hint : t.noProductsHint}
+            </Text>
+          </ProductLine>
           <Icon icon={ChevronDown} size={18} color="muted" />
         </Row>
       </Touchable>
       {open && (
         <ProductSheet
-          products={products}
+          shelf={shelf}
           header={
-            <ListRow
-              title={t.anyProduct}
-              subtitle={t.anyProductHint}
-              leading={<AnyProduct />}
-              onPress={chooseAny}
-            />
+            shelf.products.length < 2 ? undefined : (
+              <ListRow
+                title={t.anyProduct}
+                subtitle={t.anyProductHint}
+                leading={<AnyProduct />}
+                onPress={chooseAny}
+              />
+            )
           }
           onPick={({ id }) => onChoose(id)}
           onClose={() => setOpen(false)}

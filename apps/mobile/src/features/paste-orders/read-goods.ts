@@ -9,6 +9,7 @@ import {
   type Orderable,
 } from '@huoyuan/contract/order-draft';
 import { unique } from '@huoyuan/domain/collections';
+import { compareStructural } from 'mobx';
 import type { OrderRow, Reading } from './order-list-store';
 
 function itemsIn(message: string, index: ProductIndex): ItemDraft[] {
@@ -29,21 +30,60 @@ function withProductInDoubt(item: ItemDraft): ItemDraft {
   return productId ? { productId: null, skuId: null, qty, candidates: [productId] } : item;
 }
 
-export function readPastedOrders(text: string, products: Orderable[], chosen?: Orderable): Reading {
+/** Gives a function that reads pasted text. It indexes the products once. */
+function orderReader(products: Orderable[], chosen?: Orderable): (text: string) => Reading {
   const all = indexOrderables(products);
   const narrowed = products.length > 1 ? chosen : undefined;
-  const { orders, unread } = readOrders(text, narrowed ? indexOrderables([narrowed]) : all);
-  const drafts = orders.map(({ recipient, items, note, namesOtherGoods }) => {
-    const disputed = narrowed && itemsInDispute(recipient.source, all, narrowed.id);
-    const read = items.map(itemDraft);
-    return {
-      recipient: recognisedDraft(recipient),
-      items: disputed ?? (namesOtherGoods ? read.map(withProductInDoubt) : read),
-      note,
-      sheet: null,
-    };
-  });
-  return { orders: drafts, unread };
+  const index = narrowed ? indexOrderables([narrowed]) : all;
+
+  return (text) => {
+    const { orders, unread } = readOrders(text, index);
+    const drafts = orders.map(({ recipient, items, note, namesOtherGoods }) => {
+      const disputed = narrowed && itemsInDispute(recipient.source, all, narrowed.id);
+      const read = items.map(itemDraft);
+      return {
+        recipient: recognisedDraft(recipient),
+        items: disputed ?? (namesOtherGoods ? read.map(withProductInDoubt) : read),
+        note,
+        sheet: null,
+      };
+    });
+    return { orders: drafts, unread };
+  };
+}
+
+export function readPastedOrders(text: string, products: Orderable[], chosen?: Orderable): Reading {
+  return orderReader(products, chosen)(text);
+}
+
+export function lacksProduct(item: ItemDraft): boolean {
+  return !item.productId;
+}
+
+/**
+ * The pasted rows that name a product which was not `known` when they were read. Its name may have
+ * gone into the address or the note, so those are read again too, unless she has corrected them.
+ */
+export function rowsNaming(product: Orderable, rows: OrderRow[], known: Orderable[]): OrderRow[] {
+  // A reader with one product takes it for granted, whatever a message names.
+  if (known.length === 0) return [];
+  const readers = [orderReader(known), orderReader([product, ...known])];
+
+  return rows
+    .filter(({ items }) => items.some(lacksProduct))
+    .flatMap((row) => {
+      const [before, after] = readers.map((read) => read(row.recipient.source).orders[0]);
+      const isNamed = after?.items.some(({ productId }) => productId === product.id);
+      if (!before || !after || !isNamed) return [];
+      if (!row.items.every(lacksProduct) && !compareStructural(row.items, before.items)) return [];
+      const isAsRead = compareStructural(row.recipient.fields, before.recipient.fields);
+      return {
+        ...row,
+        items: after.items,
+        recipient: isAsRead ? after.recipient : row.recipient,
+        note: row.note === before.note ? after.note : row.note,
+      };
+    });
 }
 
 /** A product whose variant is still to be chosen, unless it comes in only one. */

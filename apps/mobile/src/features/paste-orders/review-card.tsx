@@ -1,4 +1,4 @@
-import type { ItemDraft, Orderable } from '@huoyuan/contract/order-draft';
+import type { Orderable } from '@huoyuan/contract/order-draft';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
 import { commonStrings } from '../../i18n/common-strings';
@@ -11,8 +11,9 @@ import { DraftCard } from '../addresses/draft-card';
 import { Question } from '../addresses/question';
 import { withFields } from '../addresses/suggestions';
 import { ItemQuestion } from './item-question';
+import { OrderedGoods } from './ordered-goods';
 import type { Repeat, Review } from './review';
-import { type Shelf, shortTitle } from './shelf';
+import type { Shelf } from './shelf';
 import { pasteStrings } from './strings';
 import type { Corrections } from './use-review';
 
@@ -40,16 +41,6 @@ export function ReviewCard({
   const above = recipient.fields.phone ? undefined : sheet?.above;
   const openGoods = (): void => onOpen('goods');
 
-  function labelsOf(item: ItemDraft): string[] {
-    const product = shelf.product(item.productId);
-    return [
-      product && product !== chosen ? shortTitle(product) : '',
-      shelf.sku(item.skuId)?.variant ?? '',
-      item.qty ? `× ${item.qty}` : '',
-      item === items.at(-1) ? note : '',
-    ].filter(Boolean);
-  }
-
   function describe(earlier: Repeat): string {
     if (earlier === 'list') return t.repeatInList;
     if (earlier === 'cart') return t.repeatInCart;
@@ -65,6 +56,7 @@ export function ReviewCard({
             <ItemQuestion
               key={`${row.id}/${position}`}
               {...{ item, position, doubt, shelf }}
+              source={recipient.source}
               onAnswer={(answer) => corrections.answer(review, position, answer)}
               onOpenGoods={openGoods}
             />
@@ -112,11 +104,12 @@ export function ReviewCard({
         </Chips>
       )}
       {items.map((item, position) => (
-        <Chips key={position}>
-          {labelsOf(item).map((label, index) => (
-            <Chip key={index} label={label} onPress={openGoods} />
-          ))}
-        </Chips>
+        <OrderedGoods
+          key={position}
+          {...{ item, shelf, chosen }}
+          note={position === items.length - 1 ? note : ''}
+          onPress={openGoods}
+        />
       ))}
     </DraftCard>
   );

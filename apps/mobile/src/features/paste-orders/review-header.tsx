@@ -1,4 +1,4 @@
-import type { ItemDraft, Orderable } from '@huoyuan/contract/order-draft';
+import type { Orderable } from '@huoyuan/contract/order-draft';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -11,7 +11,7 @@ import { FoundCount } from '../addresses/found-count';
 import { NotUsed } from '../addresses/not-used';
 import { ProductLine } from './product-choice';
 import { ProductSheet } from './product-sheet';
-import { withProduct } from './read-goods';
+import { lacksProduct, withProduct } from './read-goods';
 import type { Review } from './review';
 import type { Shelf } from './shelf';
 import { pasteStrings } from './strings';
@@ -24,8 +24,6 @@ interface ReviewHeaderProps {
   chosen: Orderable | undefined;
   corrections: Corrections;
 }
-
-const lacksProduct = (item: ItemDraft): boolean => !item.productId;
 
 /** What was found, and what can be settled for many rows at once. */
 export function ReviewHeader(props: ReviewHeaderProps): ReactNode {
@@ -68,8 +66,10 @@ export function ReviewHeader(props: ReviewHeaderProps): ReactNode {
       )}
       {choosing && (
         <ProductSheet
-          products={shelf.products}
-          onPick={(product) => corrections.put(withProduct(withoutProduct, product, lacksProduct))}
+          shelf={shelf}
+          onPick={(product) =>
+            corrections.change(withoutProduct, (some) => withProduct(some, product, lacksProduct))
+          }
           onClose={() => setChoosing(false)}
         />
       )}

@@ -7,12 +7,14 @@ export interface Shelf {
   products: Orderable[];
   product: (id: string | null | undefined) => Orderable | undefined;
   sku: (id: string | null) => OrderableSku | undefined;
+  /** Takes in a product that she has found among all goods. */
+  add: (product: Orderable) => void;
 }
 
-export function createShelf(products: Orderable[]): Shelf {
+export function createShelf(products: Orderable[], add: Shelf['add']): Shelf {
   const byId = new Map(products.map((product) => [product.id, product]));
   const skus = new Map(products.flatMap((product) => product.skus.map((sku) => [sku.id, sku])));
-  return { products, product: (id) => byId.get(id ?? ''), sku: (id) => skus.get(id ?? '') };
+  return { products, add, product: (id) => byId.get(id ?? ''), sku: (id) => skus.get(id ?? '') };
 }
 
 const SHORT_TITLE_LENGTH = 12;

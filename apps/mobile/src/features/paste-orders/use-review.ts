@@ -3,14 +3,18 @@ import { useMemo, useState } from 'react';
 import { useStore } from '../../data/store';
 import { useStrings } from '../../i18n/strings';
 import { useToast } from '../../ui/overlays';
-import type { Answer } from './item-question';
 import { OrderListStore, type OrderRow } from './order-list-store';
 import { askingTheSame, createReviewer, doubtfulFirst, type Review } from './review';
 import type { Shelf } from './shelf';
 import { pasteStrings } from './strings';
 
+/** Her answer, as a change that other rows with the same question can take too. */
+export type Answer = (rows: OrderRow[]) => OrderRow[];
+
 export interface Corrections {
   put: (rows: OrderRow[]) => void;
+  /** Passes over the rows that have been changed or removed since she saw them. */
+  change: (rows: OrderRow[], answer: Answer) => void;
   /** With Undo. */
   remove: (rows: OrderRow[]) => void;
   /** Answers a question about one item, and offers that answer to the rows that ask the same. */
@@ -36,19 +40,24 @@ export function useReview(
     list.put(changed);
   }
 
+  function change(some: OrderRow[], answer: Answer): void {
+    const seen = new Set(some);
+    put(answer(list.rows.filter((row) => seen.has(row))));
+  }
+
   const corrections: Corrections = {
     put,
+    change,
     remove(removed) {
       list.remove(removed);
       toast(t.removed(removed.length), { undo: () => list.put(removed) });
     },
     answer(asked, position, answer) {
-      const alike = new Set(askingTheSame(reviews, asked, position));
-      put(answer([asked.row]));
-      if (alike.size === 0) return;
-      // She may have changed or removed some of them while the offer stood.
-      const onPress = (): void => put(answer(list.rows.filter((row) => alike.has(row))));
-      toast(t.alike(alike.size), { action: { label: t.applyToAll, onPress } });
+      const alike = askingTheSame(reviews, asked, position);
+      change([asked.row], answer);
+      if (alike.length === 0) return;
+      const onPress = (): void => change(alike, answer);
+      toast(t.alike(alike.length), { action: { label: t.applyToAll, onPress } });
     },
   };
   return { reviews, corrections };
