@@ -139,7 +139,7 @@ test('what stands in the way of a forward is explained', async ({ world, open, c
   expect((await reseller.call('listForwards', {})).items).toEqual([]);
 });
 
-test('forty products go out, at one tap each or two through Photos, past a skip and a restart', async ({
+test('forty products go out, at one tap each, also through Photos, past a skip and a restart', async ({
   world,
   open,
 }) => {
@@ -151,10 +151,9 @@ test('forty products go out, at one tap each or two through Photos, past a skip 
     await tap(page, 'Share');
     await tap(outside(page, 'Share'), 'Done');
   }
-  async function save() {
-    await tap(page, 'Save to Photos');
+  async function save(label: string) {
+    await tap(page, label);
     await tap(outside(page, 'Save to Photos'), 'Done');
-    await expect(page.getByText('1 image saved. The caption is copied.')).toBeVisible();
   }
 
   await openTab(page, 'Selection');
@@ -163,14 +162,16 @@ test('forty products go out, at one tap each or two through Photos, past a skip 
   await tap(page, 'Forward 40');
 
   await expect(button(page, '1 of 40')).toBeVisible();
-  await save();
+  await save('Save to Photos');
+  await expect(page.getByText('1 image saved. The caption is copied.')).toBeVisible();
   await tap(page, 'Open WeChat');
   await tap(outside(page, 'WeChat'), 'Back to Huoyuan');
   expect(await clipboardOf(page)).toBe('Dress\n¥70.80 Free shipping');
 
   await expect(button(page, '2 of 40')).toBeVisible();
   await tap(page, 'Skip');
-  await save();
+  await save('Save, open WeChat');
+  await expect(outside(page, 'WeChat')).toBeVisible();
   await page.reload();
   await expect(page.getByText('37 products left to forward')).toBeVisible();
   await tap(page, 'Resume');

@@ -1,6 +1,5 @@
 import { MAX_ORDERS_PER_CHECKOUT } from '@huoyuan/domain/checkout';
 import { type Cents, formatYuan } from '@huoyuan/domain/money';
-import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { observer } from 'mobx-react-lite';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -14,10 +13,11 @@ import { useStrings } from '../../i18n/strings';
 import { useNavigation } from '../../navigation/use-navigation';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
+import { useToast } from '../../ui/overlays';
 import { Screen } from '../../ui/screen';
 import { Skeleton } from '../../ui/skeleton';
 import { space } from '../../ui/theme';
+import { useOnce } from '../../ui/use-once';
 import { CartStore } from '../cart/cart-store';
 import { TotalsBar } from '../cart/totals-bar';
 import { QuoteList } from './quote-list';
@@ -29,6 +29,7 @@ export const CheckoutScreen = observer(function CheckoutScreen(): ReactNode {
   const t = useStrings(checkoutStrings);
   const { queries } = useUserScope();
   const { replace, finish } = useNavigation();
+  const toast = useToast();
   const online = useOnline();
   const cart = useStore(CartStore);
 
@@ -71,14 +72,11 @@ export const CheckoutScreen = observer(function CheckoutScreen(): ReactNode {
 
   const refusal = (confirm.problem ?? resource.problem)?.code;
   const cartFault = Object.entries(t.cartFaults).find(([code]) => code === refusal)?.[1];
-  if (cartFault) {
-    const back = { label: t.backToCart, onPress: finish };
-    return (
-      <Screen title={t.title}>
-        <EmptyState icon={ShoppingCart} title={cartFault} action={back} />
-      </Screen>
-    );
-  }
+  // The Cart loads again as it comes into view, and highlights the lines at fault.
+  useOnce(cartFault !== undefined, () => {
+    finish();
+    if (cartFault) toast(cartFault);
+  });
 
   const footer = quote && (
     <>

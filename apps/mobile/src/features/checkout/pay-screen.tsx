@@ -16,8 +16,8 @@ import { useConfirm } from '../../ui/overlays';
 import { Screen } from '../../ui/screen';
 import { Bone, Skeleton } from '../../ui/skeleton';
 import { CartStore } from '../cart/cart-store';
-import { cartStrings } from '../cart/strings';
 import { PaymentStatus } from './payment-status';
+import { PutBackButton } from './put-back-button';
 import type { CheckoutRoutes } from './routes';
 import { payStrings } from './strings';
 import { type Payment, standingOf, usePayment } from './use-payment';
@@ -99,13 +99,8 @@ interface NextStepsProps {
 const NextSteps = observer(function NextSteps({ checkout, hasNext }: NextStepsProps): ReactNode {
   const t = useStrings(payStrings);
   const common = useStrings(commonStrings);
-  const { refusals } = useStrings(cartStrings);
   const { navigate, replace, finish } = useNavigation();
   const cart = useStore(CartStore);
-  const putBack = useAction('putBackInCart', {
-    refusals: { ...refusals, ...t.putBackRefusals },
-    onDone: () => navigate('Cart'),
-  });
 
   const { id: checkoutId, stage, actions, orderIds } = checkout;
   const ordersLeft = hasNext ? (cart.view?.orderCount ?? 0) : 0;
@@ -113,11 +108,7 @@ const NextSteps = observer(function NextSteps({ checkout, hasNext }: NextStepsPr
   if (orderIds.length === 0 || actions.putBack === 'alreadyPutBack') {
     return <Button label={common.done} onPress={finish} />;
   }
-  if (stage === 'cancelled') {
-    return (
-      <Button label={t.putBack} busy={putBack.busy} onPress={() => putBack.run({ checkoutId })} />
-    );
-  }
+  if (stage === 'cancelled') return <PutBackButton checkoutId={checkoutId} />;
   if (ordersLeft > 0) {
     return <Button label={t.next(ordersLeft)} onPress={() => replace('Checkout')} />;
   }

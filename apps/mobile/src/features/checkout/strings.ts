@@ -10,7 +10,6 @@ export const checkoutStrings = defineStrings({
   en: {
     title: 'Confirm orders',
     confirm: 'Confirm',
-    backToCart: 'Back to cart',
     firstPart: (count: number, rest: number) =>
       `These are the first ${count} orders. The other ${rest} follow once you have paid.`,
     remoteWarning: (count: number, fee: string) =>
@@ -44,7 +43,6 @@ export const checkoutStrings = defineStrings({
   zh: {
     title: '确认订单',
     confirm: '提交订单',
-    backToCart: '返回购物车',
     firstPart: (count, rest) => `本次结算前 ${count} 个订单，付款后继续结算其余 ${rest} 个。`,
     remoteWarning: (count, fee) => `${count} 个订单发往偏远地区，已含运费 ${fee}。`,
     changed: (before, after) =>

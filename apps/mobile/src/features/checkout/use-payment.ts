@@ -7,7 +7,7 @@ import { useAction } from '../../data/use-action';
 import { type Resource, useResource } from '../../data/use-resource';
 import { useStrings } from '../../i18n/strings';
 import { useToast } from '../../ui/overlays';
-import { useOnceReady } from '../sharing/use-once-ready';
+import { useOnce } from '../../ui/use-once';
 import { payStrings } from './strings';
 
 /** How often the provider is asked while a result is awaited, in case its notification is lost. */
@@ -61,7 +61,7 @@ export function usePayment(checkoutId: string, atOnce: boolean): Payment {
         () => toast(t.cannotOpen),
       ),
   });
-  useOnceReady(resource.data !== undefined, () => {
+  useOnce(resource.data !== undefined, () => {
     if (atOnce && resource.data?.actions.pay === 'allowed') void start.run({ checkoutId });
   });
 

@@ -31,6 +31,7 @@ export const forwardingStrings = defineStrings({
       `There is no markup on this product, so your customers would see what you pay: ${price}.`,
     forwardAtCost: 'Forward at cost',
 
+    saveAndOpen: 'Save, open WeChat',
     saveRest: (count: number) => `Save ${count} more`,
     shared: 'Handed over. The caption is copied.',
     saving: 'Saving to Photos',
@@ -86,6 +87,7 @@ export const forwardingStrings = defineStrings({
     atCostMessage: (price) => `这件商品没有加价，顾客会看到你的进价 ${price}。`,
     forwardAtCost: '按进价转发',
 
+    saveAndOpen: '存图并打开微信',
     saveRest: (count) => `保存其余 ${count} 张`,
     shared: '已转发，文案已复制',
     saving: '正在保存到相册',

@@ -20,10 +20,11 @@ import { useForwardBlock } from '../use-forward-block';
 import { CaptionCard } from './caption-card';
 import { MarkupCard } from './markup-card';
 import { Preview } from './preview';
-import { type Onward, SendButtons } from './send-buttons';
+import { SendButtons } from './send-buttons';
 import type { Goods } from './unloaded';
 import { useCaption } from './use-caption';
 import { useImages } from './use-images';
+import type { Onward } from './use-sending';
 
 interface ComposerProps {
   item: ForwardItem;

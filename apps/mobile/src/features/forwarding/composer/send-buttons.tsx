@@ -6,16 +6,10 @@ import { Button } from '../../../ui/button';
 import { Row } from '../../../ui/layout';
 import { ProgressBar } from '../../../ui/progress-bar';
 import { Text } from '../../../ui/text';
+import { useOnce } from '../../../ui/use-once';
 import { sharingStrings } from '../../sharing/strings';
-import { useOnceReady } from '../../sharing/use-once-ready';
 import { forwardingStrings } from '../strings';
-import { useSending } from './use-sending';
-
-/** What follows once a product is sent. */
-export interface Onward {
-  label: string;
-  go: () => void;
-}
+import { type Onward, useSending } from './use-sending';
 
 interface SendButtonsProps {
   forward: Forward;
@@ -36,13 +30,10 @@ export function SendButtons({
 }: SendButtonsProps): ReactNode {
   const t = useStrings(forwardingStrings);
   const words = useStrings(sharingStrings);
-  const { savedCount, share, save, sendAsBefore, openWeChat } = useSending(
-    forward,
-    files,
-    onward.go,
-  );
+  const { savedCount, share, save, sendAsBefore, openWeChat } = useSending(forward, files, onward);
   const unready = disabled || files.length === 0;
-  useOnceReady(!unready, () => atOnce && sendAsBefore());
+  const saveAll = onward.opensWeChat ? t.saveAndOpen : words.save;
+  useOnce(!unready, () => atOnce && sendAsBefore());
 
   if (savedCount > 0 && savedCount === files.length) {
     return (
@@ -64,7 +55,7 @@ export function SendButtons({
         <Button
           grow
           variant="soft"
-          label={savedCount > 0 ? t.saveRest(files.length - savedCount) : words.save}
+          label={savedCount > 0 ? t.saveRest(files.length - savedCount) : saveAll}
           disabled={unready}
           onPress={save}
         />

@@ -12,6 +12,15 @@ import { useSaveToPhotos } from '../../sharing/use-save-to-photos';
 import { ForwardStore } from '../forward-store';
 import { forwardingStrings } from '../strings';
 
+/** What follows once a product is sent. */
+export interface Onward {
+  label: string;
+  go: () => void;
+  /** In a queue, once she has gone from Photos to WeChat, saving takes her there by itself. */
+  opensWeChat?: boolean;
+  onOpenedWeChat?: () => void;
+}
+
 interface Sending {
   /** How many of the files are in Photos so far. */
   savedCount: number;
@@ -23,7 +32,7 @@ interface Sending {
 }
 
 /** The two ways to WeChat. It takes no caption from another app, so both begin by copying it. */
-export function useSending(forward: Forward, files: LocalFile[], onSent: () => void): Sending {
+export function useSending(forward: Forward, files: LocalFile[], onward: Onward): Sending {
   const t = useStrings(forwardingStrings);
   const { noWeChat } = useStrings(sharingStrings);
   const ports = usePorts();
@@ -51,7 +60,7 @@ export function useSending(forward: Forward, files: LocalFile[], onSent: () => v
     if (!(await begin())) return;
     if ((await ports.share.images(files, forward.caption)) === 'cancelled') return;
     void store.record(forward, 'share');
-    onSent();
+    onward.go();
     toast(t.shared);
   }
 
@@ -61,14 +70,17 @@ export function useSending(forward: Forward, files: LocalFile[], onSent: () => v
     const outcome = await saveToPhotos(files.slice(savedCount), (count) =>
       setSaved({ files, count: savedCount + count }),
     );
-    if (outcome === 'saved') void store.record(forward, 'save');
+    if (outcome !== 'saved') return;
+    void store.record(forward, 'save');
+    if (onward.opensWeChat) await openWeChat();
   }
 
   async function openWeChat(): Promise<void> {
     // She may have changed it since saving.
     await ports.clipboard.write(forward.caption);
-    if ((await ports.links.openWeChat()) === 'opened') onSent();
-    else toast(noWeChat);
+    if ((await ports.links.openWeChat()) !== 'opened') return toast(noWeChat);
+    onward.onOpenedWeChat?.();
+    onward.go();
   }
 
   return {

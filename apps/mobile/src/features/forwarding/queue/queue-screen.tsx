@@ -35,6 +35,7 @@ function Queue({ queue }: { queue: ForwardQueue }): ReactNode {
   const { finish } = useNavigation();
   const store = useStore(ForwardStore);
   const [listing, setListing] = useState(false);
+  const [opensWeChat, setOpensWeChat] = useState(false);
   const productIds = queue.entries.map(({ productId }) => productId);
   const goods = useResource('prepareForward', { productIds });
   if (!goods.data) return <Unloaded goods={goods} />;
@@ -64,14 +65,21 @@ function Queue({ queue }: { queue: ForwardQueue }): ReactNode {
   }
 
   const nextId = nextIn(queue);
-  const goOn = (): void => store.updateQueue(moveOn);
+  // She may skip while its images are being saved. Their end must not pass over the next one too.
+  const goOn = (): void =>
+    store.updateQueue((now) => (now.currentId === item.product.id ? moveOn(now) : now));
   return (
     <>
       <Composer
         key={item.product.id}
         item={item}
         goods={goods}
-        onward={{ label: t.next, go: goOn }}
+        onward={{
+          label: t.next,
+          go: goOn,
+          opensWeChat,
+          onOpenedWeChat: () => setOpensWeChat(true),
+        }}
         next={items.find(({ product }) => product.id === nextId)}
         isSent={queue.entries[place]?.mark === 'sent'}
         action={
