@@ -4,6 +4,7 @@ import { checkOut } from '../../dev/server/shopping';
 import { addRecipient, addRecipients, URUMQI } from '../actors/addresses';
 import { newSale, unpaidOrder } from '../actors/checkout';
 import { editProduct, listProduct } from '../actors/listing';
+import { ship } from '../actors/shipping';
 import type { World } from '../support/world';
 import { test } from './support/fixtures';
 import { expectAccessible, shot } from './support/inspect';
@@ -22,7 +23,7 @@ async function confirmCart(page: Page) {
 function ordersIn(world: World) {
   return world.services.db
     .selectFrom('orders')
-    .select(['checkoutId', 'merchantId', 'addressId', 'state'])
+    .select(['id', 'checkoutId', 'merchantId', 'addressId', 'state'])
     .execute();
 }
 
@@ -77,16 +78,25 @@ test('acceptance 5: three products from two merchants for two recipients make on
   for (const { account } of [merchant, cobbler]) {
     for (const { id: addressId } of [recipient, remote]) {
       const merchantId = account.merchant.id;
-      expect(orders).toContainEqual({ checkoutId, merchantId, addressId, state: 'paid' });
+      expect(orders).toContainEqual(
+        expect.objectContaining({ checkoutId, merchantId, addressId, state: 'paid' }),
+      );
     }
   }
+
+  const shoes = orders.filter(({ merchantId }) => merchantId === cobbler.account.merchant.id);
+  for (const { id } of shoes) await ship(cobbler, id);
+  await tap(page, 'View orders');
+  await openTab(page, 'Shipped');
+  await tap(page, 'Copy all tracking');
+  await expect(page.getByText('Tracking of 4 orders copied')).toBeVisible();
 });
 
 test('acceptance 6: a failed payment leaves the orders pending, and 30 minutes cancel them', async ({
   world,
   open,
 }) => {
-  const { reseller, line } = await newSale(world);
+  const { merchant, product, reseller, line } = await newSale(world);
   const other = await addRecipient(reseller, { name: '王芳' });
   await reseller.call('addCartLines', { lines: [line, { ...line, addressId: other.id }] });
   world.cashier.buyer = 'isDeclined';
@@ -113,6 +123,13 @@ test('acceptance 6: a failed payment leaves the orders pending, and 30 minutes c
   await tap(page, 'Put back in cart');
   await expect(field(page, 'Quantity for 王芳')).toHaveValue('1');
   await expect(page.getByText('2 orders · Free shipping')).toBeVisible();
+
+  // Meanwhile somebody else has bought nearly all of it.
+  await tap(page, 'Checkout');
+  await page.getByText(/^Sender:/).waitFor();
+  await editProduct(merchant, product.id, { everySku: { stock: 1 } });
+  await tap(page, 'Confirm');
+  await expect(page.getByText('Only 1 left, 2 in cart')).toBeVisible();
 });
 
 test('a first checkout of 52 orders shows a changed quote, asks for her phone, and goes in two parts', async ({

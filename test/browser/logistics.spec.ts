@@ -29,6 +29,9 @@ test('acceptance 8: a tracking number ships the order, and its card names no mer
     await tap(page, 'Copy tracking');
     await expect(page.getByText('Tracking for 李明 copied')).toBeVisible();
     expect(await clipboard()).toContain('Departed sorting center · Hangzhou');
+    await page.reload();
+    await openTab(page, 'Orders');
+    await expect(page.getByRole('button', { name: 'Copy again' })).toBeVisible();
     await tap(page, /李明.*法式碎花连衣裙/);
     await expect(page.getByRole('listitem').filter({ hasText: 'Hangzhou hub' })).toContainText(
       'Departed sorting center',

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { Loaded } from '../../data/loaded';
 import { usePorts } from '../../data/ports';
+import { useStore } from '../../data/store';
 import { usePersisted } from '../../data/use-persisted';
 import { useResource } from '../../data/use-resource';
 import { useLanguage } from '../../i18n/language';
@@ -23,6 +24,7 @@ import { radius } from '../../ui/theme';
 import { ImageButtons, TextButtons } from '../sharing/share-buttons';
 import { sharingStrings } from '../sharing/strings';
 import type { LogisticsRoutes } from './routes';
+import { SharedParcels } from './shared-parcels';
 import { logisticsStrings } from './strings';
 import { useCardImage } from './use-card-image';
 
@@ -40,12 +42,19 @@ export function ShareLogisticsScreen(params: LogisticsRoutes['ShareLogistics']):
   const language = useLanguage();
   const resource = useResource('getParcel', params, { refreshOn: ['ordersChanged'] });
   const [form = 'text', setForm] = usePersisted('logisticsForm', formSchema);
+  const shared = useStore(SharedParcels);
   const { data } = resource;
   const card = useCardImage(form === 'image' ? data : undefined);
 
   function buttons(parcel: CustomerParcel): ReactNode {
-    if (form === 'image') return <ImageButtons file={card.value?.file} />;
-    return <TextButtons text={form === 'link' ? parcel.link : parcelText(parcel, language)} />;
+    const mark = (): void => shared.add(parcel.trackingNo);
+    if (form === 'image') return <ImageButtons file={card.value?.file} onHandedOver={mark} />;
+    return (
+      <TextButtons
+        text={form === 'link' ? parcel.link : parcelText(parcel, language)}
+        onHandedOver={mark}
+      />
+    );
   }
 
   function preview(parcel: CustomerParcel): ReactNode {

@@ -3,18 +3,21 @@ import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n/strings';
 import { useNavigation } from '../../navigation/use-navigation';
 import { Button } from '../../ui/button';
+import { PutBackButton } from '../checkout/put-back-button';
 import { ordersStrings } from './strings';
 
-/** For an order that was never paid. Pay takes the money, or puts a cancelled checkout back in the cart. */
+/** For an order that was never paid. Either way, it acts on the order's whole checkout. */
 export function PayButton({ order, small }: { order: Order; small?: boolean }): ReactNode {
   const t = useStrings(ordersStrings);
   const { navigate } = useNavigation();
+  const { checkoutId, state } = order;
+  if (state === 'cancelled') return <PutBackButton checkoutId={checkoutId} small={small} />;
   return (
     <Button
       small={small}
       variant={small ? 'soft' : 'primary'}
-      label={order.actions.pay === 'allowed' ? t.pay : t.orderAgain}
-      onPress={() => navigate('Pay', { checkoutId: order.checkoutId })}
+      label={t.pay}
+      onPress={() => navigate('Pay', { checkoutId })}
     />
   );
 }

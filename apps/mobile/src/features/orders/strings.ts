@@ -4,6 +4,7 @@ import { stateNames } from './parts/strings';
 export const ordersStrings = defineStrings({
   en: {
     search: 'Search orders',
+    searchHint: 'Name or phone',
     tabs: {
       all: 'All',
       unpaid: 'Unpaid',
@@ -36,6 +37,7 @@ export const ordersStrings = defineStrings({
       shop_suspended: 'The supplier was suspended',
     },
     moreGoods: (count: number) => `and ${count} more`,
+    orderedAt: (time: string) => `Ordered ${time}`,
     late: 'Late',
     shippedLate: 'Shipped late',
     shipsBy: (time: string) => `Ships by ${time}`,
@@ -44,7 +46,6 @@ export const ordersStrings = defineStrings({
     refunding: (amount: string) => `Refund of ${amount} on its way`,
     refunded: (amount: string) => `${amount} refunded`,
     pay: 'Pay',
-    orderAgain: 'Order again',
     obstacles: {
       unpaid: 'Cancel an unpaid checkout on the Pay screen.',
       paid: 'The order is already paid.',
@@ -62,6 +63,7 @@ export const ordersStrings = defineStrings({
   },
   zh: {
     search: '搜索订单',
+    searchHint: '姓名、尾号或单号',
     tabs: {
       all: '全部',
       unpaid: '待付款',
@@ -93,6 +95,7 @@ export const ordersStrings = defineStrings({
       shop_suspended: '店铺已被停用',
     },
     moreGoods: (count) => `另有 ${count} 款`,
+    orderedAt: (time) => `${time} 下单`,
     late: '已超时',
     shippedLate: '超时发货',
     shipsBy: (time) => `${time} 前发货`,
@@ -101,7 +104,6 @@ export const ordersStrings = defineStrings({
     refunding: (amount) => `${amount} 退款中`,
     refunded: (amount) => `已退款 ${amount}`,
     pay: '去付款',
-    orderAgain: '重新下单',
     obstacles: {
       unpaid: '未付款的订单请在付款页整批取消。',
       paid: '订单已付款。',

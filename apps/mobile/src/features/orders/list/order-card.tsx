@@ -1,9 +1,12 @@
 import type { Order } from '@huoyuan/contract/endpoints/orders';
 import { formatRegions } from '@huoyuan/domain/postal-address';
+import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import Share2 from 'lucide-react-native/icons/share-2';
+import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStore } from '../../../data/store';
 import { useStrings } from '../../../i18n/strings';
 import { useNavigation } from '../../../navigation/use-navigation';
 import { Button } from '../../../ui/button';
@@ -14,6 +17,7 @@ import { Price } from '../../../ui/price';
 import { Text } from '../../../ui/text';
 import { space, TOUCH } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
+import { SharedParcels } from '../../logistics/shared-parcels';
 import { logisticsStrings } from '../../logistics/strings';
 import { useCopyTracking } from '../../logistics/use-copy-tracking';
 import { OrderNews } from '../order-news';
@@ -70,7 +74,7 @@ export function OrderCard({ order }: { order: Order }): ReactNode {
       {hasButtons && (
         <Row justify="space-between" style={styles.buttons}>
           {total}
-          {canShare ? <ShareButtons orderId={orderId} /> : <PayButton small order={order} />}
+          {canShare ? <ShareButtons order={order} /> : <PayButton small order={order} />}
         </Row>
       )}
     </Card>
@@ -78,17 +82,19 @@ export function OrderCard({ order }: { order: Order }): ReactNode {
 }
 
 /** "Where is my parcel?" is answered from the list, without opening the order. */
-function ShareButtons({ orderId }: { orderId: string }): ReactNode {
+const ShareButtons = observer(function ShareButtons({ order }: { order: Order }): ReactNode {
   const t = useStrings(logisticsStrings);
   const { navigate } = useNavigation();
   const copy = useCopyTracking();
+  const { id: orderId, trackingNo } = order;
+  const isShared = useStore(SharedParcels).has(trackingNo);
   return (
     <Row gap="none" style={styles.share}>
       <Button
         small
-        variant="soft"
-        icon={Copy}
-        label={t.copyTracking}
+        variant={isShared ? 'neutral' : 'soft'}
+        icon={isShared ? Check : Copy}
+        label={isShared ? t.copyAgain : t.copyTracking}
         busy={copy.busy}
         onPress={() => copy.run({ orderId })}
       />
@@ -100,7 +106,7 @@ function ShareButtons({ orderId }: { orderId: string }): ReactNode {
       />
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   body: { gap: space.sm },

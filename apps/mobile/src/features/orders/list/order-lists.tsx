@@ -1,7 +1,7 @@
 import type { Order } from '@huoyuan/contract/endpoints/orders';
 import type { BuyerStage } from '@huoyuan/domain/buyer-orders';
 import Package from 'lucide-react-native/icons/package';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { PagedList } from '../../../data/paged-list';
 import { usePagedList } from '../../../data/use-paged-list';
 import { useStrings } from '../../../i18n/strings';
@@ -9,14 +9,10 @@ import { useNavigation } from '../../../navigation/use-navigation';
 import { EmptyState } from '../../../ui/empty-state';
 import { NoOrdersFound } from '../parts/order-search';
 import { ordersStrings } from '../strings';
+import { CheckoutHeading } from './checkout-heading';
 import { OrderCard } from './order-card';
 
 export type OrdersTab = 'all' | BuyerStage;
-
-const cards = {
-  keyExtractor: (order: Order): string => order.id,
-  renderItem: ({ item }: { item: Order }): ReactElement => <OrderCard order={item} />,
-};
 
 export function TabOrders({ tab, shown }: { tab: OrdersTab; shown: boolean }): ReactNode {
   const t = useStrings(ordersStrings);
@@ -37,10 +33,36 @@ export function TabOrders({ tab, shown }: { tab: OrdersTab; shown: boolean }): R
       action={{ label: t.pasteOrders, onPress: () => navigate('PasteOrders', {}) }}
     />
   );
-  return <PagedList list={list} empty={empty} {...cards} />;
+  const orders = list.items ?? [];
+  return (
+    <PagedList
+      list={list}
+      empty={empty}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => (
+        <>
+          {tab === 'shipped' && leadsSeveral(orders, index) && <CheckoutHeading order={item} />}
+          <OrderCard order={item} />
+        </>
+      )}
+    />
+  );
+}
+
+/** Whether an order is the first of several in a row from one checkout. */
+function leadsSeveral(orders: Order[], index: number): boolean {
+  const [before, own, after] = [-1, 0, 1].map((step) => orders[index + step]?.checkoutId);
+  return own !== before && own === after;
 }
 
 export function FoundOrders({ keyword }: { keyword: string }): ReactNode {
   const list = usePagedList('searchOrders', { keyword }, { refreshOn: ['ordersChanged'] });
-  return <PagedList list={list} empty={<NoOrdersFound />} {...cards} />;
+  return (
+    <PagedList
+      list={list}
+      empty={<NoOrdersFound />}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <OrderCard order={item} />}
+    />
+  );
 }

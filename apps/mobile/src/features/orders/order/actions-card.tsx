@@ -18,7 +18,7 @@ import { IconButton } from '../../../ui/icon-button';
 import { ListRow } from '../../../ui/list-row';
 import { useConfirm } from '../../../ui/overlays';
 import { useCopyCheckoutTracking } from '../../logistics/use-copy-tracking';
-import { useCopy } from '../../sharing/use-copy';
+import { usePlainCopy } from '../../sharing/use-copy';
 import { sharedOrderStrings } from '../parts/strings';
 import { ordersStrings } from '../strings';
 import { orderDetailStrings } from './strings';
@@ -40,7 +40,7 @@ function useFinalStep(
 /** What she can do with the order. What she cannot is dimmed, with the reason. */
 export function ActionsCard({ order }: { order: OrderDetail }): ReactNode {
   const t = useStrings(orderDetailStrings);
-  const copy = useCopy();
+  const copy = usePlainCopy();
   const copyCheckout = useCopyCheckoutTracking();
   const { number, checkoutId, checkoutOrderCount } = order;
   return (

@@ -13,7 +13,14 @@ export function OrderSearchField(props: {
   onChangeText: (text: string) => void;
 }): ReactNode {
   const t = useStrings(ordersStrings);
-  return <SearchField {...props} label={t.search} maxLength={MAX_ORDER_KEYWORD} />;
+  return (
+    <SearchField
+      {...props}
+      label={t.search}
+      placeholder={t.searchHint}
+      maxLength={MAX_ORDER_KEYWORD}
+    />
+  );
 }
 
 export function NoOrdersFound(): ReactNode {
