@@ -134,12 +134,12 @@ test('a new merchant lists a product, through a failed upload and a restart', as
   await field(page, 'Title').fill('针织开衫');
   await tap(page, 'Publish');
 
-  await tap(page, 'Set up');
-  await field(page, 'Remote fee').fill('12');
   await field(page, 'Paste an address').fill('林小满 13800000002 浙江省杭州市上城区杭海路31号');
   await tap(page, 'Recognise');
-  await tap(page, 'Save');
-  await tap(page, 'Publish');
+  await tap(page, 'Save and continue');
+  await expect(page.getByText('Enter an amount, such as 12')).toBeVisible();
+  await field(page, 'Remote fee').fill('12');
+  await tap(page, 'Save and continue');
   await expect(group(page, '针织开衫')).toContainText('On sale');
   await expect(page.getByText('Not saved yet')).toHaveCount(0);
 
@@ -160,6 +160,10 @@ test('a new merchant lists a product, through a failed upload and a restart', as
   });
   const colours = await Promise.all(product.thumbnails.map((path) => colourOf(world.url + path)));
   expect(colours).toEqual(['blue', 'red', 'lime']);
+
+  await tap(page, 'List similar');
+  await expect(field(page, 'Price, 黑色 / L')).toHaveValue('42');
+  await expect(field(page, 'Stock, 黑色 / L')).toBeEmpty();
 });
 
 test('an editor left open during sales does not bring stock back', async ({ world, open }) => {

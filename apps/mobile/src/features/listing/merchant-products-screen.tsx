@@ -1,11 +1,9 @@
 import { MAX_TITLE_LENGTH, PRODUCT_STATUSES } from '@huoyuan/contract/endpoints/listing';
-import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Shirt from 'lucide-react-native/icons/shirt';
 import Store from 'lucide-react-native/icons/store';
 import { type ReactNode, useState } from 'react';
 import { PagedList } from '../../data/paged-list';
-import { useAction } from '../../data/use-action';
 import { usePagedList } from '../../data/use-paged-list';
 import { useStrings } from '../../i18n/strings';
 import { useNavigation } from '../../navigation/use-navigation';
@@ -17,8 +15,10 @@ import { SearchField } from '../../ui/search-field';
 import { TopTabs } from '../../ui/top-tabs';
 import { useDebounced } from '../../ui/use-debounced';
 import { HeaderButtons } from '../inbox/header-buttons';
+import { NewProductButton } from './new-product-button';
 import { ProductRow } from './product-row';
 import { Reminders } from './reminders';
+import { shopStrings } from './shop/strings';
 import { listingStrings } from './strings';
 
 const tabs = ['all', ...PRODUCT_STATUSES] as const;
@@ -26,14 +26,11 @@ type Tab = (typeof tabs)[number];
 
 export function MerchantProductsScreen(): ReactNode {
   const t = useStrings(listingStrings);
+  const shop = useStrings(shopStrings);
   const { navigate } = useNavigation();
   const [tab, setTab] = useState<Tab>('all');
   const [typed, setTyped] = useState('');
   const search = useDebounced(typed.trim());
-  const create = useAction('createProduct', {
-    changes: [],
-    onDone: (created) => navigate('ProductEditor', created),
-  });
 
   return (
     <Screen
@@ -55,16 +52,10 @@ export function MerchantProductsScreen(): ReactNode {
               variant="soft"
               icon={Store}
               label={t.shop}
-              accessibilityLabel={t.shopSettings}
+              accessibilityLabel={shop.title}
               onPress={() => navigate('ShopSettings')}
             />
-            <Button
-              grow
-              icon={Plus}
-              label={t.newProduct}
-              busy={create.busy}
-              onPress={() => create.run({})}
-            />
+            <NewProductButton />
           </Row>
         </>
       }
@@ -96,7 +87,7 @@ function Products({ tab, search, shown }: { tab: Tab; search: string; shown: boo
         search ? (
           <EmptyState icon={SearchX} title={t.noMatch} hint={t.noMatchHint} />
         ) : (
-          <EmptyState icon={Shirt} title={t.empty} hint={t.emptyHint} />
+          <EmptyState icon={Shirt} {...t.empty[tab]} />
         )
       }
     />

@@ -17,6 +17,7 @@ import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { DeleteDraftButton } from './delete-draft-button';
+import { ListSimilarButton } from './list-similar-button';
 import { StandingBadges } from './standing-badges';
 import { listingStrings } from './strings';
 import { usePublishing } from './use-publishing';
@@ -45,22 +46,28 @@ export function ProductRow({ product }: { product: MerchantProductRow }): ReactN
           <Icon icon={ChevronRight} size={18} color="muted" />
         </Row>
       </Touchable>
-      <Row style={styles.foot}>
-        <Row grow wrap gap="xs">
+      <Row wrap justify="flex-end" style={styles.foot}>
+        <Row wrap gap="xs" style={styles.badges}>
           <StandingBadges product={product} />
           {soldOutSkus > 0 && (
             <Badge tone="amber" label={stock === 0 ? common.soldOut : t.soldOut(soldOutSkus)} />
           )}
         </Row>
-        {product.status === 'draft' && <DeleteDraftButton product={product} />}
-        <Button
-          small
-          variant={move === 'publish' ? 'soft' : 'neutral'}
-          label={t[move]}
-          busy={publishing[move].busy}
-          disabled={product.isTakenDown}
-          onPress={() => publishing[move].run({ productId })}
-        />
+        <Row>
+          {product.status === 'draft' ? (
+            <DeleteDraftButton product={product} />
+          ) : (
+            <ListSimilarButton productId={productId} />
+          )}
+          <Button
+            small
+            variant={move === 'publish' ? 'soft' : 'neutral'}
+            label={t[move]}
+            busy={publishing[move].busy}
+            disabled={product.isTakenDown}
+            onPress={() => publishing[move].run({ productId })}
+          />
+        </Row>
       </Row>
     </Card>
   );
@@ -68,5 +75,6 @@ export function ProductRow({ product }: { product: MerchantProductRow }): ReactN
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: space.xs },
-  foot: { marginTop: 2 },
+  foot: { marginTop: 2, rowGap: 0 },
+  badges: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs },
 });

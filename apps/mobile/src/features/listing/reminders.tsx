@@ -20,12 +20,6 @@ export const Reminders = observer(function Reminders(): ReactNode {
   return (
     <>
       {shop?.isSuspended && <Banner message={t.refusals.shopSuspended} />}
-      {shop?.returnAddress === null && (
-        <Banner
-          message={t.refusals.returnAddressMissing}
-          action={{ label: t.setUp, onPress: () => navigate('ShopSettings') }}
-        />
-      )}
       {[...drafts].slice(-DRAFTS_SHOWN).map(([productId, { title }]) => (
         <Banner
           key={productId}

@@ -1,6 +1,6 @@
 import { MerchantProductsScreen } from './merchant-products-screen';
 import { ProductEditorScreen } from './product-editor-screen';
-import { ShopSettingsScreen } from './shop-settings-screen';
+import { ShopSettingsScreen } from './shop/shop-settings-screen';
 
 export const listingScreens = {
   MerchantProducts: MerchantProductsScreen,

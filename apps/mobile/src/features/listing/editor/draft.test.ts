@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { contentOf, draftOf, draftShape, withDraft } from './draft';
+import { contentOf, draftLike, draftOf, draftShape, withDraft } from './draft';
 import { regrid, splitValues } from './product-form';
 
-function saved(stocks: number[], changes = {}) {
+function product(stocks: number[], changes = {}) {
   const skus = stocks.map((stock, index) => ({
     attrs: { 颜色: ['红色', '蓝色'][index] },
     price: 5900 + index,
@@ -19,8 +19,10 @@ function saved(stocks: number[], changes = {}) {
   const media = { imageKeys: ['a.jpg'], thumbnails: ['/a'], videoKey: null };
   const prices = { originalPrice: 12_900, suggestedPrice: 8900, freeShipExcludedRegions: [] };
   const terms = { returnsAllowed: true, dispatchHours: 48, forwardAllowed: true };
-  return contentOf({ ...words, ...media, ...prices, ...terms, skus, ...changes }, []);
+  return { ...words, ...media, ...prices, ...terms, skus, ...changes };
 }
+
+const saved = (stocks: number[], changes = {}) => contentOf(product(stocks, changes), []);
 
 test('an editor that was only looked at leaves no draft', () => {
   expect(draftOf(saved([10]), saved([10]))).toBeUndefined();
@@ -39,6 +41,24 @@ test('a draft brings back what she typed, and all else follows the server', () =
     skus: [
       { stock: 7, stockSeen: 7 },
       { stock: 30, stockSeen: 10 },
+    ],
+  });
+});
+
+test('a similar product takes variants, prices and terms, but no words, pictures or stock', () => {
+  const model = product([10, 20], { itemCode: 'A1', dispatchHours: 24 });
+  const blank = saved([], { title: '', imageKeys: [] });
+
+  expect(withDraft(blank, draftLike(model))).toMatchObject({
+    title: '',
+    itemCode: '',
+    images: [],
+    category: 'women',
+    dispatchHours: 24,
+    options: [{ name: '颜色', values: ['红色', '蓝色'] }],
+    skus: [
+      { price: 5900, stock: null, stockSeen: 0 },
+      { price: 5901, stock: null, stockSeen: 0 },
     ],
   });
 });

@@ -2,7 +2,7 @@ import type { MerchantProduct } from '@huoyuan/contract/endpoints/listing';
 import { variantOf } from '@huoyuan/domain/variants';
 import { z } from 'zod';
 import { savedUpload } from '../../media/upload-list';
-import { productFormShape, valuesOf } from './product-form';
+import { blankSku, productFormShape, valuesOf } from './product-form';
 
 const contentShape = productFormShape.extend({
   images: z.array(savedUpload),
@@ -35,6 +35,13 @@ export function draftOf(saved: Content, shown: Content): Draft | undefined {
   const kept = changed.includes('skus') ? [...changed, 'options' as const] : changed;
   const changes = Object.fromEntries(kept.map((field) => [field, shown[field]]));
   return { title: shown.title, changes };
+}
+
+/** What a shop's goods tend to share. Words, pictures, stock and group offers are each one's own. */
+export function draftLike(model: MerchantProduct): Draft {
+  const values = valuesOf(model, []);
+  const skus = values.skus.map(({ attrs, price }) => ({ ...blankSku, attrs, price }));
+  return { title: '', changes: { ...values, title: '', description: '', itemCode: '', skus } };
 }
 
 /** Her changes over what is saved now. Stock that she did not touch follows the sales since. */

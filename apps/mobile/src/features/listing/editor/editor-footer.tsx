@@ -1,14 +1,14 @@
 import type { MerchantProduct } from '@huoyuan/contract/endpoints/listing';
 import type { ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { commonStrings } from '../../../i18n/common-strings';
 import { useStrings } from '../../../i18n/strings';
-import { useNavigation } from '../../../navigation/use-navigation';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Row } from '../../../ui/layout';
+import { ShopSetupSheet } from '../shop/shop-setup-sheet';
 import { listingStrings } from '../strings';
-import { needsShopSettings, usePublishing } from '../use-publishing';
+import { usePublishing } from '../use-publishing';
 import { editorStrings } from './strings';
 import type { Editor } from './use-editor';
 import { useSave } from './use-save';
@@ -26,8 +26,9 @@ export function EditorFooter({
 }: EditorFooterProps): ReactNode {
   const t = { ...useStrings(listingStrings), ...useStrings(editorStrings) };
   const common = useStrings(commonStrings);
-  const { navigate } = useNavigation();
-  const { errors } = useFormState({ control: editor.form.control });
+  const { control } = editor.form;
+  const { errors } = useFormState({ control });
+  const excluded = useWatch({ control, name: 'freeShipExcludedRegions' });
   const { unpublish } = usePublishing();
   const save = useSave(id, editor);
 
@@ -37,21 +38,15 @@ export function EditorFooter({
     onSubmitted();
   }
 
-  function setUpShop(): void {
-    save.reset();
-    navigate('ShopSettings');
-  }
-
   // The category takes no focus, so nothing else would lead her to it.
   const unfilled = errors.category ? t.chooseCategory : t.checkFields;
   const message = save.error ?? (Object.keys(errors).length > 0 ? unfilled : undefined);
-  const fix = needsShopSettings(save.problem) ? { label: t.setUp, onPress: setUpShop } : undefined;
   const isOnSale = status === 'published';
   const saveLabel = status === 'draft' ? t.saveDraft : common.save;
 
   return (
     <>
-      {message ? <Banner tone="red" message={message} action={fix} /> : null}
+      {message ? <Banner tone="red" message={message} /> : null}
       <Row>
         <Button
           grow
@@ -68,6 +63,12 @@ export function EditorFooter({
           onPress={() => submit(!isOnSale)}
         />
       </Row>
+      <ShopSetupSheet
+        problem={save.problem}
+        excludesRegions={excluded.length > 0}
+        onSaved={() => void submit(!isOnSale)}
+        onClose={save.reset}
+      />
     </>
   );
 }

@@ -47,7 +47,13 @@ type CheckedProduct = z.output<typeof productRules>;
 
 export type ProductForm = UseFormReturn<ProductValues, unknown, CheckedProduct>;
 
-const blankSku: SkuValues = { attrs: {}, price: null, stock: null, stockSeen: 0, groupOffer: null };
+export const blankSku: SkuValues = {
+  attrs: {},
+  price: null,
+  stock: null,
+  stockSeen: 0,
+  groupOffer: null,
+};
 
 export function isUnsaved(product: MerchantProduct): boolean {
   return product.title === '';

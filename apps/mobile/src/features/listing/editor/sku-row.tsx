@@ -18,14 +18,16 @@ const ROOM_ABOVE = 120;
 
 type Cells = Partial<Record<'variant' | 'price' | 'stock' | 'group', ReactNode>>;
 
-/** The four columns that the table's heading and rows share. */
+/** The four columns that the table's heading and rows share. A narrow phone puts the first above. */
 export function SkuColumns({ variant, price, stock, group }: Cells): ReactNode {
   return (
     <View style={styles.columns}>
       <View style={styles.variant}>{variant}</View>
-      <View style={styles.price}>{price}</View>
-      <View style={styles.stock}>{stock}</View>
-      <View style={styles.group}>{group}</View>
+      <View style={styles.cells}>
+        <View style={styles.price}>{price}</View>
+        <View style={styles.stock}>{stock}</View>
+        <View style={styles.group}>{group}</View>
+      </View>
     </View>
   );
 }
@@ -121,10 +123,18 @@ export function SkuRow({
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  variant: { flex: 9 },
+  columns: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    rowGap: 2,
+  },
+  variant: { flexGrow: 2, flexBasis: 64, minWidth: 0 },
+  // Room for a stock of seven digits.
+  cells: { flexGrow: 1, flexBasis: 240, flexDirection: 'row', alignItems: 'center', gap: 6 },
   price: { flex: 11 },
-  stock: { flex: 9 },
+  stock: { flex: 10 },
   group: { width: TOUCH, alignItems: 'center', marginHorizontal: -space.xs },
   row: {
     gap: 2,

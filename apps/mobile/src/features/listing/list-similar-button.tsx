@@ -1,0 +1,40 @@
+import type { Output, Problem } from '@huoyuan/contract/calls';
+import type { ReactNode } from 'react';
+import { useStore } from '../../data/store';
+import { useTask } from '../../data/use-action';
+import { useUserScope } from '../../data/user-scope';
+import { useStrings } from '../../i18n/strings';
+import { useNavigation } from '../../navigation/use-navigation';
+import { Button } from '../../ui/button';
+import { DraftStore } from './draft-store';
+import { draftLike } from './editor/draft';
+import { listingStrings } from './strings';
+
+/** Opens the editor on a new product that is filled in after this one. */
+export function ListSimilarButton({ productId }: { productId: string }): ReactNode {
+  const t = useStrings(listingStrings);
+  const { api } = useUserScope();
+  const { navigate } = useNavigation();
+  const store = useStore(DraftStore);
+
+  const create = useTask<string, Output<'createProduct'>, Problem<'getMerchantProduct'>>(
+    async (modelId) => {
+      const model = await api('getMerchantProduct', { productId: modelId });
+      if (!model.ok) return model;
+      const created = await api('createProduct', {}, { changes: [] });
+      if (created.ok) store.set(created.value.productId, draftLike(model.value));
+      return created;
+    },
+    { onDone: (created) => navigate('ProductEditor', created) },
+  );
+
+  return (
+    <Button
+      small
+      variant="neutral"
+      label={t.listSimilar}
+      busy={create.busy}
+      onPress={() => create.run(productId)}
+    />
+  );
+}
