@@ -75,8 +75,8 @@ async function goLive({ server, merchant, reseller, open, photograph }: Studio):
     streamKey: await copy('Stream key'),
   });
   const streaming = encoder.stream();
-  await tap(page, 'Start');
   await see(page, 'Receiving video');
+  await tap(page, 'Start');
 
   const viewer = await open(reseller);
   await openTab(viewer, 'Live');
@@ -91,6 +91,7 @@ async function goLive({ server, merchant, reseller, open, photograph }: Studio):
   await viewer.waitForFunction('document.querySelector("video")?.readyState > 2');
   await photograph(viewer, 'live-room');
   await viewer.close();
+  await tap(page, 'Back');
   await see(page, '3 likes');
   await toastGone(page, 'Copied');
   await photograph(page, 'on-air');

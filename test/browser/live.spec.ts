@@ -67,9 +67,9 @@ test('acceptance 12: when the merchant ends the stream, the room says so and cha
   const credentials = { serverUrl: await copy('Server'), streamKey: await copy('Stream key') };
   let encoder = await StandInEncoder.connect(credentials);
   void encoder.stream();
-  await tap(host, 'Start');
   await expect(host.getByText('Receiving video')).toBeVisible();
   await expectAccessible(host);
+  await tap(host, 'Start');
 
   const viewer = await open(await world.newReseller());
   await openTab(viewer, 'Live');
@@ -79,14 +79,17 @@ test('acceptance 12: when the merchant ends the stream, the room says so and cha
   await expectVideoToAdvance(viewer);
   await say(viewer, '红色有 L 码吗？');
   await tap(viewer, 'Like');
-  await expect(host.getByText('1 watching')).toBeVisible();
-  await expect(host.getByText('1 like')).toBeVisible();
+  for (const news of ['1 watching', '1 like', '红色有 L 码吗？']) {
+    await expect(host.getByText(news).filter({ visible: true })).toBeVisible();
+  }
   await expectAccessible(viewer);
   await shot(host, 'live-on-air');
   await shot(viewer, 'live-room');
 
   await test.step('a product pinned on air opens Product', async () => {
+    await tap(host, /^Pinned products/);
     await tap(host, `Show first: ${COAT}`);
+    await tap(host, 'Close');
     await tap(viewer, new RegExp(COAT));
     await expect(viewer.getByRole('heading', { name: COAT })).toBeVisible();
     await tap(viewer, 'Back');
@@ -107,6 +110,7 @@ test('acceptance 12: when the merchant ends the stream, the room says so and cha
   await expect(viewer.getByText('红色有 L 码吗？')).toBeVisible();
   await expect(viewer.locator('video')).toHaveCount(0);
   await shot(viewer, 'live-ended');
+  await expect(host.getByText('Your last stream has ended')).toBeVisible();
 
   expect(await encoder.disconnected).toBe('The stream has ended');
   const latecomer = await watch(await world.newReseller(), (await ownSession(merchant)).id);

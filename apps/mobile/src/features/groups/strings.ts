@@ -32,7 +32,7 @@ export const groupStrings = defineStrings({
     payNow: 'Pay now',
     invite: 'Invite',
     inviteWarning: (price: string) =>
-      `Whoever opens this link sees the group price, ${price}. They see no shop and no member.`,
+      `Whoever opens this link sees the group price, ${price}. They see no supplier and no member.`,
     invitation: (title: string, price: string, url: string) =>
       `${title}: ${price} if we buy together. Join me: ${url}`,
     variant: 'Variant',

@@ -1,14 +1,14 @@
 import { type Encoder, LONG_KEYFRAME_SECONDS } from '@huoyuan/contract/endpoints/live';
 import type { ReactNode } from 'react';
-import { usePorts } from '../../../data/ports';
 import { useStrings } from '../../../i18n/strings';
 import { Badge } from '../../../ui/badge';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Column, Row } from '../../../ui/layout';
-import { useToast } from '../../../ui/overlays';
 import { Text } from '../../../ui/text';
+import { sharingStrings } from '../../sharing/strings';
+import { useCopy, usePlainCopy } from '../../sharing/use-copy';
 import { goLiveStrings } from './strings';
 
 const stateTones = { absent: 'neutral', connected: 'amber', streaming: 'green' } as const;
@@ -18,7 +18,8 @@ const INTERVALS_OF_DELAY = 3.5;
 
 export function EncoderCard({ encoder }: { encoder: Encoder }): ReactNode {
   const t = useStrings(goLiveStrings);
-  const { state, fault } = encoder;
+  const copy = useCopy();
+  const { state, fault, serverUrl, streamKey } = encoder;
   const interval = encoder.keyframeSeconds ?? 0;
 
   return (
@@ -40,8 +41,14 @@ export function EncoderCard({ encoder }: { encoder: Encoder }): ReactNode {
       {interval > LONG_KEYFRAME_SECONDS && (
         <Banner message={t.longKeyframes(interval, Math.round(interval * INTERVALS_OF_DELAY))} />
       )}
-      <Credential label={t.server} value={encoder.serverUrl} />
-      <Credential label={t.streamKey} value={encoder.streamKey} />
+      <Credential label={t.server} value={serverUrl} />
+      <Credential label={t.streamKey} value={streamKey} />
+      <Button
+        small
+        variant="neutral"
+        label={t.copyBoth}
+        onPress={() => copy([t.server, serverUrl, t.streamKey, streamKey].join('\n'))}
+      />
       <Text variant="caption" color="muted">
         {t.encoderHint}
       </Text>
@@ -50,14 +57,8 @@ export function EncoderCard({ encoder }: { encoder: Encoder }): ReactNode {
 }
 
 function Credential({ label, value }: { label: string; value: string }): ReactNode {
-  const t = useStrings(goLiveStrings);
-  const { clipboard } = usePorts();
-  const toast = useToast();
-
-  async function copy(): Promise<void> {
-    await clipboard.write(value);
-    toast(t.copied);
-  }
+  const t = useStrings(sharingStrings);
+  const copy = usePlainCopy();
 
   return (
     <Row>
@@ -65,14 +66,16 @@ function Credential({ label, value }: { label: string; value: string }): ReactNo
         <Text variant="caption" color="muted">
           {label}
         </Text>
-        <Text selectable>{value}</Text>
+        <Text selectable variant="caption">
+          {value}
+        </Text>
       </Column>
       <Button
         small
         variant="neutral"
         label={t.copy}
         accessibilityLabel={`${t.copy} ${label}`}
-        onPress={copy}
+        onPress={() => copy(value)}
       />
     </Row>
   );

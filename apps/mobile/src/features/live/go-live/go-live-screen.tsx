@@ -1,9 +1,8 @@
 import { SECOND } from '@huoyuan/domain/time';
 import type { ReactNode } from 'react';
-import { Loaded } from '../../../data/loaded';
+import { PendingScreen } from '../../../data/pending-screen';
 import { useResource } from '../../../data/use-resource';
 import { useStrings } from '../../../i18n/strings';
-import { Screen } from '../../../ui/screen';
 import { NewStream } from './new-stream';
 import { OpenStream } from './open-stream';
 import { goLiveStrings } from './strings';
@@ -13,20 +12,7 @@ export function GoLiveScreen(): ReactNode {
   const own = useResource('getOwnLiveSession', {}, { pollMs: 1.5 * SECOND });
   const session = own.data?.session;
 
-  if (session === undefined) {
-    return (
-      <Screen title={t.goLive}>
-        <Loaded resource={own}>{() => null}</Loaded>
-      </Screen>
-    );
-  }
+  if (session === undefined) return <PendingScreen title={t.goLive} resource={own} />;
   if (!session?.encoder) return <NewStream key={session?.id} last={session} />;
-  return (
-    <OpenStream
-      key={session.id}
-      session={session}
-      encoder={session.encoder}
-      refresh={own.refresh}
-    />
-  );
+  return <OpenStream key={session.id} session={session} encoder={session.encoder} />;
 }

@@ -1,4 +1,5 @@
 import type { OwnLiveSession } from '@huoyuan/contract/endpoints/live';
+import { idsOf } from '@huoyuan/domain/collections';
 import { type ReactNode, useState } from 'react';
 import { useAction } from '../../../data/use-action';
 import { useOnline } from '../../../data/use-online';
@@ -9,14 +10,16 @@ import { Card } from '../../../ui/card';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { HeaderButtons } from '../../inbox/header-buttons';
+import { liveStrings } from '../strings';
 import type { Pin } from './pin';
-import { PinsCard } from './pins-card';
+import { PinList } from './pin-list';
 import { goLiveStrings } from './strings';
 import { TitleField, useTitleForm } from './title-field';
 
 /** Sets up a stream, starting from the title and products of the last. */
 export function NewStream({ last }: { last: OwnLiveSession | null }): ReactNode {
   const t = useStrings(goLiveStrings);
+  const { pinnedProducts } = useStrings(liveStrings);
   const online = useOnline();
   const form = useTitleForm(last?.title ?? '');
   const [pins, setPins] = useState<Pin[]>(last?.pinnedProducts ?? []);
@@ -25,7 +28,7 @@ export function NewStream({ last }: { last: OwnLiveSession | null }): ReactNode 
     refusals: { shopSuspended: t.shopSuspended, alreadyOpen: null },
   });
   const submit = form.handleSubmit(({ title }) =>
-    create.run({ title, pinnedProductIds: pins.map((pin) => pin.id) }),
+    create.run({ title, pinnedProductIds: idsOf(pins) }),
   );
 
   return (
@@ -43,7 +46,9 @@ export function NewStream({ last }: { last: OwnLiveSession | null }): ReactNode 
       <Card>
         <TitleField form={form} />
       </Card>
-      <PinsCard pins={pins} onChange={setPins} />
+      <Card title={pinnedProducts}>
+        <PinList pins={pins} onChange={setPins} />
+      </Card>
       <Text variant="caption" color="muted" center>
         {t.howItWorks}
       </Text>

@@ -1,6 +1,5 @@
 import type { Encoder, OwnLiveSession } from '@huoyuan/contract/endpoints/live';
-import { type ReactNode, useState } from 'react';
-import { useAction } from '../../../data/use-action';
+import type { ReactNode } from 'react';
 import { useStrings } from '../../../i18n/strings';
 import { Badge } from '../../../ui/badge';
 import { Button } from '../../../ui/button';
@@ -10,38 +9,26 @@ import { HeaderButtons } from '../../inbox/header-buttons';
 import { OnAirBadges } from '../on-air-badges';
 import { liveStrings } from '../strings';
 import { EncoderCard } from './encoder-card';
-import type { Pin } from './pin';
-import { PinsCard } from './pins-card';
 import { StreamControls } from './stream-controls';
+import { StreamPins } from './stream-pins';
 import { goLiveStrings } from './strings';
 import { TitleField, useTitleForm } from './title-field';
+import { useUpdateStream } from './use-update-stream';
 
 interface OpenStreamProps {
   session: OwnLiveSession;
   encoder: Encoder;
-  refresh: () => Promise<unknown>;
 }
 
 /** A stream that is scheduled or on air. */
-export function OpenStream({ session, encoder, refresh }: OpenStreamProps): ReactNode {
+export function OpenStream({ session, encoder }: OpenStreamProps): ReactNode {
   const t = useStrings(goLiveStrings);
-  const { ended } = useStrings(liveStrings);
+  const { pinnedProducts } = useStrings(liveStrings);
   const sessionId = session.id;
   const form = useTitleForm(session.title);
-  const [savingPins, setSavingPins] = useState<Pin[]>();
-  const update = useAction('updateLiveSession', {
-    subject: sessionId,
-    refusals: { ended },
-    onDone: () => refresh(),
-  });
+  const update = useUpdateStream(sessionId);
   const saveTitle = form.handleSubmit(({ title }) => update.run({ sessionId, title }));
   const { isDirty } = form.formState;
-
-  async function savePins(pins: Pin[]): Promise<void> {
-    setSavingPins(pins);
-    await update.run({ sessionId, pinnedProductIds: pins.map((pin) => pin.id) });
-    setSavingPins((latest) => (latest === pins ? undefined : latest));
-  }
 
   return (
     <Screen
@@ -61,7 +48,9 @@ export function OpenStream({ session, encoder, refresh }: OpenStreamProps): Reac
         )}
       </Card>
       <EncoderCard encoder={encoder} />
-      <PinsCard pins={savingPins ?? session.pinnedProducts} onChange={savePins} />
+      <Card title={pinnedProducts}>
+        <StreamPins session={session} />
+      </Card>
     </Screen>
   );
 }

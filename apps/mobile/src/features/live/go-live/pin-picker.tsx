@@ -15,6 +15,7 @@ import { Sheet } from '../../../ui/sheet';
 import { dimmed, space } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { useDebounced } from '../../../ui/use-debounced';
+import { listingStrings } from '../../listing/strings';
 import { type Pin, PinSummary } from './pin';
 import { goLiveStrings } from './strings';
 
@@ -26,6 +27,7 @@ interface PinPickerProps {
 
 export function PinPicker({ pins, onPick, onClose }: PinPickerProps): ReactNode {
   const t = useStrings(goLiveStrings);
+  const listing = useStrings(listingStrings);
   const [picked, setPicked] = useState(pins);
   const [search, setSearch] = useState('');
   const list = usePagedList('listMerchantProducts', {
@@ -67,7 +69,7 @@ export function PinPicker({ pins, onPick, onClose }: PinPickerProps): ReactNode 
     >
       <View style={styles.search}>
         <SearchField
-          label={t.searchProducts}
+          label={listing.search}
           value={search}
           maxLength={MAX_TITLE_LENGTH}
           onChangeText={setSearch}
@@ -75,7 +77,7 @@ export function PinPicker({ pins, onPick, onClose }: PinPickerProps): ReactNode 
       </View>
       <PagedList
         list={list}
-        empty={<EmptyState icon={Shirt} title={t.noProducts} />}
+        empty={<EmptyState icon={Shirt} title={t.noProducts} hint={t.noProductsHint} />}
         keyExtractor={(product) => product.id}
         renderItem={({ item }) => renderChoice(toPin(item))}
       />

@@ -6,41 +6,34 @@ import { useStrings } from '../../../i18n/strings';
 import { useNavigation } from '../../../navigation/use-navigation';
 import { Button } from '../../../ui/button';
 import { Row } from '../../../ui/layout';
-import { useConfirm } from '../../../ui/overlays';
 import { liveStrings } from '../strings';
 import { goLiveStrings } from './strings';
+import { useEndStream } from './use-end-stream';
 
 export function StreamControls({ session }: { session: OwnLiveSession }): ReactNode {
   const t = useStrings(goLiveStrings);
   const { ended } = useStrings(liveStrings);
   const { navigate } = useNavigation();
-  const confirm = useConfirm();
   const online = useOnline();
-  const start = useAction('startLiveSession', { refusals: { ended } });
-  const end = useAction('endLiveSession', {});
   const stream = { sessionId: session.id };
   const isOnAir = session.state === 'live';
-
-  async function askToEnd(): Promise<void> {
-    if (await confirm(isOnAir ? t.endQuestion : t.discardQuestion)) await end.run(stream);
-  }
+  const openRoom = (): void => navigate('LiveRoom', stream);
+  const start = useAction('startLiveSession', {
+    refusals: { ended },
+    // Until there is video, she still needs the key on this screen.
+    onDone: () => session.encoder?.state === 'streaming' && openRoom(),
+  });
+  const end = useEndStream(session.id, isOnAir ? t.endQuestion : t.discardQuestion);
 
   return (
     <Row>
-      <Button
-        grow
-        variant="soft"
-        label={isOnAir ? t.end : t.discard}
-        busy={end.busy}
-        disabled={!online}
-        onPress={askToEnd}
-      />
+      <Button grow variant="soft" label={isOnAir ? t.end : t.discard} disabled={!online} {...end} />
       <Button
         grow
         label={isOnAir ? t.openRoom : t.start}
         busy={start.busy}
         disabled={!online}
-        onPress={() => (isOnAir ? navigate('LiveRoom', stream) : start.run(stream))}
+        onPress={() => (isOnAir ? openRoom() : start.run(stream))}
       />
     </Row>
   );

@@ -26,7 +26,7 @@ export const goLiveStrings = defineStrings({
     endedBy: {
       host: 'Your last stream has ended',
       silence: 'Your last stream ended after two minutes without video',
-      operator: 'The operator ended your last stream',
+      operator: 'The platform ended your last stream',
     },
     shopSuspended: 'Your shop is suspended, so it cannot go live',
 
@@ -35,8 +35,8 @@ export const goLiveStrings = defineStrings({
     showFirst: (title: string) => `Show first: ${title}`,
     unpin: (title: string) => `Unpin ${title}`,
     unpinned: 'Unpinned',
-    searchProducts: 'Title or item code',
     noProducts: 'No published products found',
+    noProductsHint: 'Only products on sale can be pinned. Publish them in Products.',
     done: (count: number, max: number) => `Done (${count} of ${max})`,
 
     encoder: 'Encoder',
@@ -47,8 +47,7 @@ export const goLiveStrings = defineStrings({
     },
     server: 'Server',
     streamKey: 'Stream key',
-    copy: 'Copy',
-    copied: 'Copied',
+    copyBoth: 'Copy both for your computer',
     encoderHint:
       'In OBS, open Settings › Stream › Custom and paste both. Use H.264, AAC and a keyframe interval of 1 s. Keep the key secret.',
     longKeyframes: (interval: number, delay: number) =>
@@ -92,16 +91,15 @@ export const goLiveStrings = defineStrings({
     showFirst: (title) => `置顶：${title}`,
     unpin: (title) => `移除${title}`,
     unpinned: '已移除',
-    searchProducts: '标题或货号',
     noProducts: '没有找到在售商品',
+    noProductsHint: '只能添加出售中的商品，请先到“商品”页上架。',
     done: (count, max) => `完成（${count}/${max}）`,
 
     encoder: '推流',
     encoderStates: { absent: '未连接', connected: '已连接，暂无画面', streaming: '已收到画面' },
     server: '服务器',
     streamKey: '推流码',
-    copy: '复制',
-    copied: '已复制',
+    copyBoth: '一起复制，发到电脑',
     encoderHint:
       '在 OBS 中打开“设置 › 直播 › 自定义”，粘贴以上两项。请用 H.264 和 AAC，关键帧间隔设为 1 秒。推流码请勿外泄。',
     longKeyframes: (interval, delay) =>

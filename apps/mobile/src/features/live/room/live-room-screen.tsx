@@ -3,7 +3,7 @@ import type { LiveRoom } from '@huoyuan/contract/endpoints/live';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { observer } from 'mobx-react-lite';
 import { type ReactNode, useEffect, useState } from 'react';
-import { Loaded } from '../../../data/loaded';
+import { PendingScreen } from '../../../data/pending-screen';
 import { useOnline } from '../../../data/use-online';
 import { useResource } from '../../../data/use-resource';
 import { useUserScope } from '../../../data/user-scope';
@@ -16,17 +16,19 @@ import { Screen } from '../../../ui/screen';
 import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
 import { NeedsConnection } from '../needs-connection';
+import type { LiveRoutes } from '../routes';
 import { liveStrings } from '../strings';
 import { ChatFeed } from './chat-feed';
 import { Composer } from './composer';
+import { EndButton, HostPins } from './host-controls';
 import { MessageSheet } from './message-sheet';
 import { MoreSheet } from './more-sheet';
-import { PinnedProduct } from './pinned-product';
+import { PinnedProduct, PinnedProducts } from './pinned-product';
 import { RoomStore } from './room-store';
 import { Stage } from './stage';
 import { roomStrings } from './strings';
 
-export function LiveRoomScreen({ sessionId }: { sessionId: string }): ReactNode {
+export function LiveRoomScreen({ sessionId }: LiveRoutes['LiveRoom']): ReactNode {
   const t = useStrings(liveStrings);
   const scope = useUserScope();
   const online = useOnline();
@@ -36,11 +38,7 @@ export function LiveRoomScreen({ sessionId }: { sessionId: string }): ReactNode 
 
   if (!online) return <NeedsConnection />;
   if (about.data) return <Room room={room} about={about.data} />;
-  return (
-    <Screen title={t.live}>
-      <Loaded resource={about}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <PendingScreen title={t.live} resource={about} />;
 }
 
 const Room = observer(function Room({ room, about }: { room: RoomStore; about: LiveRoom }) {
@@ -52,6 +50,8 @@ const Room = observer(function Room({ room, about }: { room: RoomStore; about: L
   const closeSheet = (): void => setSheet(undefined);
   const { sessionId, details } = room;
   const products = details?.pinnedProducts ?? [];
+  const isHost = userId === about.hostId;
+  const isHosting = isHost && !room.hasEnded;
 
   function openProduct(productId: string): void {
     closeSheet();
@@ -62,7 +62,12 @@ const Room = observer(function Room({ room, about }: { room: RoomStore; about: L
     <Screen
       scroll={false}
       header={<Heading shopName={about.shopName} title={details?.title} />}
-      action={<IconButton icon={Ellipsis} label={t.more} onPress={() => setSheet('more')} />}
+      action={
+        <>
+          {isHosting && <EndButton sessionId={sessionId} />}
+          <IconButton icon={Ellipsis} label={t.more} onPress={() => setSheet('more')} />
+        </>
+      }
       footer={<Composer room={room} onShowProducts={() => setSheet('products')} />}
     >
       {room.connection === 'lost' && !room.hasEnded && <Banner flush message={t.reconnecting} />}
@@ -76,18 +81,17 @@ const Room = observer(function Room({ room, about }: { room: RoomStore; about: L
       </Stage>
 
       <Sheet title={pinnedProducts} visible={sheet === 'products'} onClose={closeSheet}>
-        {products.length === 0 && <Text color="muted">{t.nothingPinned}</Text>}
-        {products.map((product) => (
-          <PinnedProduct key={product.id} product={product} onOpen={openProduct} />
-        ))}
+        {isHosting ? <HostPins /> : <PinnedProducts products={products} onOpen={openProduct} />}
       </Sheet>
-      {sheet === 'more' && <MoreSheet sessionId={sessionId} about={about} onClose={closeSheet} />}
+      {sheet === 'more' && (
+        <MoreSheet sessionId={sessionId} about={about} canReport={!isHost} onClose={closeSheet} />
+      )}
       {typeof sheet === 'object' && (
         <MessageSheet
           sessionId={sessionId}
           message={sheet}
           isAuthorMuted={details?.mutedIds.includes(sheet.authorId) ?? false}
-          canMute={userId === about.hostId}
+          canMute={isHost}
           onClose={closeSheet}
         />
       )}

@@ -14,10 +14,11 @@ import { roomStrings } from './strings';
 interface MoreSheetProps {
   sessionId: string;
   about: LiveRoom;
+  canReport: boolean;
   onClose: () => void;
 }
 
-export function MoreSheet({ sessionId, about, onClose }: MoreSheetProps): ReactNode {
+export function MoreSheet({ sessionId, about, canReport, onClose }: MoreSheetProps): ReactNode {
   const t = useStrings(roomStrings);
   const [reporting, setReporting] = useState(false);
 
@@ -27,8 +28,12 @@ export function MoreSheet({ sessionId, about, onClose }: MoreSheetProps): ReactN
         <ReportReasons subject={{ sessionId }} onReported={onClose} />
       ) : (
         <>
-          <ListRow icon={Flag} title={t.reportStream} onPress={() => setReporting(true)} />
-          <Divider />
+          {canReport && (
+            <>
+              <ListRow icon={Flag} title={t.reportStream} onPress={() => setReporting(true)} />
+              <Divider />
+            </>
+          )}
           <BlockedPeople people={about.blocked} />
         </>
       )}

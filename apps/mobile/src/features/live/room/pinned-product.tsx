@@ -3,6 +3,7 @@ import { margin, percentMarkup } from '@huoyuan/domain/markup';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { usePorts } from '../../../data/ports';
+import { commonStrings } from '../../../i18n/common-strings';
 import { useStrings } from '../../../i18n/strings';
 import { Badge } from '../../../ui/badge';
 import { Icon } from '../../../ui/icon';
@@ -19,9 +20,20 @@ interface PinnedProductProps {
   onOpen: (productId: string) => void;
 }
 
+export function PinnedProducts({
+  products,
+  onOpen,
+}: { products: ProductCard[] } & Pick<PinnedProductProps, 'onOpen'>): ReactNode {
+  const t = useStrings(roomStrings);
+  if (products.length === 0) return <Text color="muted">{t.nothingPinned}</Text>;
+  return products.map((product) => (
+    <PinnedProduct key={product.id} product={product} onOpen={onOpen} />
+  ));
+}
+
 /** Product is a reseller's screen, so for the host this only shows. */
 export function PinnedProduct({ product, onOpen }: PinnedProductProps): ReactNode {
-  const t = useStrings(roomStrings);
+  const common = useStrings(commonStrings);
   const { backend } = usePorts();
   const { role, defaultMarkupBp } = useAccount();
   const isReseller = role === 'reseller';
@@ -34,7 +46,7 @@ export function PinnedProduct({ product, onOpen }: PinnedProductProps): ReactNod
           <Text numberOfLines={1}>{product.title}</Text>
           <Row wrap>
             <Price amount={product.price} from={product.pricesDiffer} />
-            {product.soldOut && <Badge label={t.soldOut} />}
+            {product.soldOut && <Badge label={common.soldOut} />}
             {!product.soldOut && isReseller && (
               <Earn amount={margin(product.price, percentMarkup(defaultMarkupBp))} />
             )}

@@ -30,19 +30,19 @@ export const Stage = observer(function Stage({ room, about, children }: StagePro
   const { ports, userId } = useUserScope();
   const focused = useIsFocused();
   const { status } = room;
-  // Her own voice would come back through her microphone.
   const isHost = userId === about.hostId;
 
   return (
     <View style={styles.stage}>
       {status?.hasVideo && focused && (
+        // The host's own voice would come back through her microphone.
         <LiveVideo uri={ports.backend.url(about.playbackUrl)} muted={isHost} />
       )}
       {status?.hasEnded === false && <OnAirBadges counts={status} tone="dark" />}
       <View style={styles.middle}>
         {status?.hasEnded && <Notice icon={VideoOff} text={t.ended} />}
         {status?.hasEnded === false && !status.hasVideo && (
-          <Notice icon={Coffee} text={t.noVideo} />
+          <Notice icon={Coffee} text={isHost ? t.noOwnVideo : t.noVideo} />
         )}
       </View>
       {children}

@@ -4,6 +4,7 @@ export const roomStrings = defineStrings({
   en: {
     reconnecting: 'Reconnecting…',
     noVideo: 'The host will be right back',
+    noOwnVideo: 'No video. Check your encoder.',
     chat: 'Chat',
     message: 'Message',
     saySomething: 'Say something',
@@ -21,7 +22,6 @@ export const roomStrings = defineStrings({
       muted: 'Not sent: the host has muted you',
       rateLimited: 'Not sent: too many messages. Wait a few seconds.',
     },
-    soldOut: 'Sold out',
     nothingPinned: 'The host has pinned nothing yet',
     more: 'More',
     mute: 'Mute',
@@ -49,6 +49,7 @@ export const roomStrings = defineStrings({
   zh: {
     reconnecting: '正在重新连接…',
     noVideo: '主播马上回来',
+    noOwnVideo: '没有画面，请检查推流软件',
     chat: '聊天',
     message: '消息',
     saySomething: '说点什么',
@@ -66,7 +67,6 @@ export const roomStrings = defineStrings({
       muted: '未发送：你已被主播禁言',
       rateLimited: '未发送：发言太快，请稍等几秒',
     },
-    soldOut: '已售罄',
     nothingPinned: '主播还没有上架商品',
     more: '更多',
     mute: '禁言',

@@ -5,7 +5,8 @@ export const returnDetailStrings = defineStrings({
     title: 'Return request',
     noStock: 'The exchange was out of stock, so this became a refund.',
     rejectedFor: (reason: string) => `Reason for rejection: ${reason}`,
-    disputedFor: (reason: string) => `The shop asked the platform to judge the parcel: ${reason}`,
+    disputedFor: (reason: string) =>
+      `The parcel is disputed, and the platform will decide: ${reason}`,
     reason: (reason: string) => `Reason: ${reason}`,
     photo: (place: number) => `Photo ${place}`,
     returnAddress: 'Send the goods to',

@@ -4,24 +4,21 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useStrings } from '../../../i18n/strings';
 import { Button } from '../../../ui/button';
-import { Card } from '../../../ui/card';
 import { IconButton } from '../../../ui/icon-button';
-import { Row } from '../../../ui/layout';
+import { Column, Row } from '../../../ui/layout';
 import { useToast } from '../../../ui/overlays';
 import { Text } from '../../../ui/text';
-import { liveStrings } from '../strings';
 import { type Pin, PinSummary } from './pin';
 import { PinPicker } from './pin-picker';
 import { goLiveStrings } from './strings';
 
-interface PinsCardProps {
+interface PinListProps {
   pins: Pin[];
   onChange: (pins: Pin[]) => unknown;
 }
 
-export function PinsCard({ pins, onChange }: PinsCardProps): ReactNode {
+export function PinList({ pins, onChange }: PinListProps): ReactNode {
   const t = useStrings(goLiveStrings);
-  const { pinnedProducts } = useStrings(liveStrings);
   const toast = useToast();
   const [picking, setPicking] = useState(false);
   const without = (pin: Pin): Pin[] => pins.filter((other) => other !== pin);
@@ -32,7 +29,7 @@ export function PinsCard({ pins, onChange }: PinsCardProps): ReactNode {
   }
 
   return (
-    <Card title={pinnedProducts}>
+    <Column>
       <Text variant="caption" color="muted">
         {t.pinHint}
       </Text>
@@ -57,6 +54,6 @@ export function PinsCard({ pins, onChange }: PinsCardProps): ReactNode {
       ))}
       <Button variant="neutral" icon={Plus} label={t.pin} onPress={() => setPicking(true)} />
       {picking && <PinPicker pins={pins} onPick={onChange} onClose={() => setPicking(false)} />}
-    </Card>
+    </Column>
   );
 }
