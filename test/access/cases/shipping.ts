@@ -27,6 +27,11 @@ export const cases: AccessCases = {
   exportOrders: batch,
   printLabels: batch,
   addTracking: withOrder(shipment),
+  listUncollectedOrders: withoutIds({}),
+  addTrackingEvents: withOrder(async (orderId, merchant) => {
+    await ship(merchant, orderId);
+    return { orderIds: [orderId], kind: 'collected' };
+  }),
   async shipOrders(world) {
     const { merchant, orderId, returnId } = await exchangeAt(world, 'received');
     const shipments = [shipment(orderId), { ...shipment(orderId), returnId }];

@@ -1,12 +1,10 @@
 import type { TrackingEventInput } from '@huoyuan/contract/tracking';
 import { merchantMay } from '@huoyuan/domain/shipping-stages';
 import type { Handler, RefusalOf } from '../kernel/handler';
-import { isRefusal, refuse } from '../kernel/refusal';
-import { deliverOrders } from '../order-state/fulfil-orders';
+import { refuse } from '../kernel/refusal';
 import { lockOrders } from '../order-state/lock-orders';
-import { announceChange } from '../order-state/order-effects';
+import { trackOrders } from './add-tracking-events';
 import { giveNumber, type MerchantWork } from './give-numbers';
-import { recordTrackingEvent } from './tracking-events';
 
 async function addEvent(
   work: MerchantWork,
@@ -17,12 +15,7 @@ async function addEvent(
   if (!order) return refuse('notFound');
   if (!merchantMay('track', order)) return refuse('orderMoved', { state: order.state });
 
-  const event = await recordTrackingEvent(work, { orderId, parcelId: orderId }, input);
-  if (isRefusal(event)) return event;
-
-  if (event.kind === 'delivered') await deliverOrders(work, [order], 'merchant');
-  announceChange(work, [order]);
-  return null;
+  return trackOrders(work, [order], input);
 }
 
 export const addTracking: Handler<'addTracking'> = async (

@@ -1,6 +1,7 @@
 import type { Feature } from '../kernel/feature';
 import { acceptOrders } from './accept-orders';
 import { addTracking } from './add-tracking';
+import { addTrackingEvents } from './add-tracking-events';
 import { cancelMerchantOrder } from './cancel-merchant-order';
 import { correctTracking } from './correct-tracking';
 import { autoDeliverOrders, flagLateOrders } from './deadline-jobs';
@@ -8,6 +9,7 @@ import { getMerchantOrder } from './get-merchant-order';
 import { getPickList } from './get-pick-list';
 import { getShippingSummary } from './get-shipping-summary';
 import { listMerchantOrders, searchMerchantOrders } from './list-merchant-orders';
+import { listUncollectedOrders } from './list-uncollected-orders';
 import { previewShipments } from './preview-shipments';
 import { exportOrders, printLabels } from './print-orders';
 import { shipOrders } from './ship-orders';
@@ -22,6 +24,8 @@ export const shipping = {
     acceptOrders,
     cancelMerchantOrder,
     addTracking,
+    addTrackingEvents,
+    listUncollectedOrders,
     correctTracking,
     exportOrders,
     printLabels,

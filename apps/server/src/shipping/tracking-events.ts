@@ -2,12 +2,13 @@ import type { TrackingEventInput } from '@huoyuan/contract/tracking';
 import { after, MINUTE } from '@huoyuan/domain/time';
 import { inferTrackingKind } from '@huoyuan/domain/tracking';
 import type { Db } from '../database/database';
-import { newId } from '../database/rows';
+import { insertRows, newId } from '../database/rows';
 import { type Refusal, refuse } from '../kernel/refusal';
 import type { Work } from '../kernel/work';
 import type { ShippingTables } from './tables';
 
 type EventRow = ShippingTables['trackingEvents'];
+type Parcel = Pick<EventRow, 'orderId' | 'parcelId'>;
 type TrackingEvent = Pick<EventRow, 'kind' | 'time' | 'location' | 'text'>;
 
 /** A carrier's clock may run a little ahead of ours. */
@@ -16,10 +17,10 @@ const CLOCK_SKEW = 10 * MINUTE;
 /** Several times what a parcel across the country gathers. */
 const MAX_EVENTS_SHOWN = 100;
 
-/** Lock the parcel's order first. What a delivery sets off is the caller's to do. */
+/** Lock the parcels' orders first. What a delivery sets off is the caller's to do. */
 export async function recordTrackingEvent(
   { db, now }: Work,
-  parcel: Pick<EventRow, 'orderId' | 'parcelId'>,
+  parcels: Parcel | Parcel[],
   { kind, time, location, text }: TrackingEventInput,
 ): Promise<TrackingEvent | Refusal<'eventInFuture', undefined>> {
   const event = {
@@ -31,10 +32,8 @@ export async function recordTrackingEvent(
   // It would stay the latest event, and hide every real one from the customer.
   if (event.time > after(now, CLOCK_SKEW)) return refuse('eventInFuture');
 
-  await db
-    .insertInto('trackingEvents')
-    .values({ id: newId(), ...parcel, ...event })
-    .execute();
+  const rows = [parcels].flat().map((parcel) => ({ id: newId(), ...parcel, ...event }));
+  await insertRows(db, 'trackingEvents', rows);
   return event;
 }
 

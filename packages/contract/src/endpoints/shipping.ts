@@ -33,11 +33,10 @@ export const SEARCHED_ORDERS = 10_000;
 
 const batchTransport = { maxBodyBytes: 1024 * 1024, timeoutMs: 120_000 };
 
+const orderIds = z.array(id).min(1).max(MAX_BATCH_ORDERS);
+
 const batch = z.object({
-  orderIds: z
-    .array(id)
-    .min(1)
-    .max(MAX_BATCH_ORDERS)
+  orderIds: orderIds
     .optional()
     .describe(`Left out, it means the ${MAX_BATCH_ORDERS} unshipped orders that are due first`),
 });
@@ -174,6 +173,20 @@ export const shippingEndpoints = {
       ),
     output: nothing,
     refusals: { notFound, orderMoved, sharedNumber, eventInFuture },
+  }),
+  addTrackingEvents: command({
+    summary: 'Adds one tracking event to each of the orders that is on its way',
+    access: 'merchant',
+    input: trackingEventInput.required({ kind: true }).extend({ orderIds }),
+    output: z.object({ added: z.int() }),
+    refusals: { notFound, eventInFuture },
+    ...batchTransport,
+  }),
+  listUncollectedOrders: query({
+    summary: `Gives up to ${MAX_BATCH_ORDERS} orders shipped in the last 24 hours that have no tracking event`,
+    access: 'merchant',
+    input: nothing,
+    output: z.object({ orderIds: z.array(id) }),
   }),
   correctTracking: command({
     summary: "Replaces a shipped order's carrier and number, until delivery",
