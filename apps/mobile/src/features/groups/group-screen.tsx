@@ -68,9 +68,12 @@ function OpenFooter({ group }: { group: Group }): ReactNode {
 
   if (myPlace?.isPaid) {
     return (
-      <Row>
-        <InviteButton group={group} isMain />
-      </Row>
+      <>
+        {actions.invite !== 'allowed' && <Banner message={t.refusals[actions.invite]} />}
+        <Row>
+          <InviteButton group={group} isMain />
+        </Row>
+      </>
     );
   }
   if (myPlace) {

@@ -12,6 +12,7 @@ import { groupStrings } from './strings';
 export function InviteButton({ group, isMain }: { group: Group; isMain: boolean }): ReactNode {
   const t = useStrings(groupStrings);
   const [isOpen, setOpen] = useState(false);
+  const isAllowed = group.actions.invite === 'allowed';
   const price = formatYuan(group.groupPrice);
   const invitation = t.invitation(group.title, price, group.inviteUrl);
 
@@ -21,11 +22,12 @@ export function InviteButton({ group, isMain }: { group: Group; isMain: boolean 
         grow
         variant={isMain ? 'primary' : 'soft'}
         label={t.invite}
+        disabled={!isAllowed}
         onPress={() => setOpen(true)}
       />
       <Sheet
         title={t.invite}
-        visible={isOpen}
+        visible={isOpen && isAllowed}
         onClose={() => setOpen(false)}
         footer={<TextButtons text={invitation} />}
       >
