@@ -35,7 +35,6 @@ test('acceptance 10: the third member makes a group of three succeed, and its or
   await expectAccessible(page);
   await shot(page, 'join-en');
   await tap(page, 'Confirm · ¥49');
-  await tap(page, 'Pay ¥49');
   await tap(page, 'Done');
 
   await expect(page.getByText('Group succeeded')).toBeVisible();
@@ -75,7 +74,6 @@ test('she starts a group from the mall, invites friends, and is refunded when it
     await shot(page, 'unpaid-zh');
     await tap(page, '去付款');
   });
-  await tap(page, /¥49/);
   await tap(page, '完成');
 
   await tap(page, '邀请好友');

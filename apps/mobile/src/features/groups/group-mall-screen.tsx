@@ -10,6 +10,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { TopTabs } from '../../ui/top-tabs';
 import { Touchable } from '../../ui/touchable';
+import { checkoutStrings } from '../checkout/strings';
 import { GroupCard } from './group-card';
 import { GroupGoods } from './group-goods';
 import { groupStrings } from './strings';
@@ -55,12 +56,13 @@ function Offers(): ReactNode {
 function Groups({ scope, onEmpty }: { scope: 'open' | 'mine'; onEmpty: () => void }): ReactNode {
   const t = useStrings(groupStrings);
   const { navigate } = useNavigation();
+  const { payNow } = useStrings(checkoutStrings);
   const seeOffers = { label: t.seeOffers, onPress: onEmpty };
 
   function nextStep({ state, myPlace }: Group): string | undefined {
     if (state !== 'open') return undefined;
     if (!myPlace) return t.join;
-    return myPlace.isPaid ? t.invite : t.payNow;
+    return myPlace.isPaid ? t.invite : payNow;
   }
 
   return (

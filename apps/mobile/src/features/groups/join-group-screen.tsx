@@ -12,7 +12,8 @@ export function JoinGroupScreen({ groupId, addressId }: GroupsRoutes['JoinGroup'
   const t = useStrings(groupStrings);
   const { replace } = useNavigation();
   const group = useResource('getGroup', { groupId }, { refreshOn: ['groupChanged'] }).data;
-  const payFor = ({ checkoutId }: { checkoutId: string }): void => replace('Pay', { checkoutId });
+  const payFor = ({ checkoutId }: { checkoutId: string }): void =>
+    replace('Pay', { checkoutId, atOnce: true });
 
   const place = group?.myPlace;
   if (place && !place.isPaid) {

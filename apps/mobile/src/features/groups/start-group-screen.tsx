@@ -30,7 +30,7 @@ export function StartGroupScreen({ productId }: GroupsRoutes['StartGroup']): Rea
   /** Leaves the group under Pay, so that she comes back to Invite. */
   function payFor({ groupId, checkoutId }: Output<'startGroupBuy'>): void {
     replace('Group', { groupId });
-    navigate('Pay', { checkoutId });
+    navigate('Pay', { checkoutId, atOnce: true });
   }
 
   const held = unpaid.data?.items.find((group) => group.productId === productId);

@@ -29,7 +29,6 @@ export const groupStrings = defineStrings({
     viewRefund: 'View refund',
     unpaid: (recipient: string) =>
       `You hold a place for ${recipient}. It counts once you have paid.`,
-    payNow: 'Pay now',
     invite: 'Invite',
     inviteWarning: (price: string) =>
       `Whoever opens this link sees the group price, ${price}. They see no supplier and no member.`,
@@ -81,7 +80,6 @@ export const groupStrings = defineStrings({
     viewOrder: '查看订单',
     viewRefund: '查看退款',
     unpaid: (recipient) => `已为收件人${recipient}占位，付款后才算参团成功。`,
-    payNow: '去付款',
     invite: '邀请好友',
     inviteWarning: (price) => `打开链接的人会看到拼团价 ${price}，看不到店铺和团员。`,
     invitation: (title, price, url) => `${title}，拼团只要 ${price}，快来一起拼：${url}`,

@@ -4,6 +4,7 @@ import { useStrings } from '../../i18n/strings';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
+import { checkoutStrings } from '../checkout/strings';
 import { GroupCard } from './group-card';
 import { groupStrings } from './strings';
 
@@ -24,10 +25,11 @@ export function UnpaidPlace({ title, group, onPay }: UnpaidPlaceProps): ReactNod
 
 export function UnpaidFooter({ group, onPay }: Omit<UnpaidPlaceProps, 'title'>): ReactNode {
   const t = useStrings(groupStrings);
+  const { payNow } = useStrings(checkoutStrings);
   return (
     <>
       <Banner message={t.unpaid(group.myPlace?.recipientName ?? '')} />
-      <Button label={t.payNow} onPress={onPay} />
+      <Button label={payNow} onPress={onPay} />
     </>
   );
 }
