@@ -20,6 +20,7 @@ import { reportsStrings } from '../../apps/mobile/src/features/reports/strings';
 import { returnsStrings } from '../../apps/mobile/src/features/returns/strings';
 import { selectionStrings } from '../../apps/mobile/src/features/selection/strings';
 import { bulkStrings } from '../../apps/mobile/src/features/shipping/bulk/strings';
+import { eventStrings } from '../../apps/mobile/src/features/shipping/events/strings';
 import { merchantOrderStrings } from '../../apps/mobile/src/features/shipping/order/strings';
 import { shippingStrings } from '../../apps/mobile/src/features/shipping/strings';
 import { storefrontStrings } from '../../apps/mobile/src/features/storefront/strings';
@@ -37,6 +38,7 @@ const STRINGS = {
   checkout: checkoutStrings,
   common: commonStrings,
   editor: editorStrings,
+  events: eventStrings,
   forwarding: forwardingStrings,
   goLive: goLiveStrings,
   groups: groupStrings,

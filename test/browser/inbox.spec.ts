@@ -1,3 +1,4 @@
+import { HOUR } from '@huoyuan/domain/time';
 import { expect } from '@playwright/test';
 import { shopWithOrders } from '../actors/shipping';
 import { test } from './support/fixtures';
@@ -12,6 +13,12 @@ test("a merchant's bell counts live, and each notice opens its orders", async ({
 
   await tap(page, '消息, 2');
   await tap(page, /未读, 新订单, 顾客1 · 法式碎花连衣裙 等 3 单/);
+  await expect(page.getByText('共 2 单')).toBeVisible();
+
+  world.clock.advance(49 * HOUR);
+  await world.runJobs('flagLateOrders');
+  await tap(page, '消息, 2');
+  await tap(page, /未读, 超时未发货, .* 等 2 单/);
   await tap(page, /顾客3/);
   await expect(page.getByText(/^顾客3 139/)).toBeVisible();
   await tap(page, '返回');

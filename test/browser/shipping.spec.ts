@@ -122,6 +122,11 @@ test('shipping 500 orders takes at most 10 taps', async ({ world, open }) => {
 
   await expect(page.getByText('Nothing to ship')).toBeVisible();
   expect(await page.evaluate(() => window.taps)).toBe(8);
+
+  await openTab(page, 'Shipped');
+  await tap(page, 'Mark 500 as collected');
+  await tap(page, 'Mark as collected');
+  await expect(page.getByText('Event added to 500 orders')).toBeVisible();
 });
 
 test('a pasted import names its bad rows and ships the rest', async ({ world, open }) => {

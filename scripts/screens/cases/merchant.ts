@@ -11,7 +11,7 @@ const shipped = from(
 const shippedOrder = from(shipped, row(NAMED.shipped));
 const bulkShip = from(
   orders,
-  button((t) => t.shipping.bulkShip),
+  button((t) => t.bulk.title),
 );
 
 const products = from(
@@ -77,7 +77,7 @@ export const merchantCases = {
   'MerchantOrder.shipped': shippedOrder,
   'MerchantOrder.event': from(
     shippedOrder,
-    button((t) => t.merchantOrder.addEvent),
+    button((t) => t.events.addEvent),
   ),
   PickList: from(
     orders,

@@ -4,6 +4,7 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 import { useCartCount } from '../features/cart/use-cart-count';
 import { useOpenReturns } from '../features/returns/inbox/use-open-returns';
+import { useShippingSummary } from '../features/shipping/use-shipping-summary';
 import { useStrings } from '../i18n/strings';
 import { Arrival } from '../navigation/arrival';
 import { Layer } from '../navigation/layer';
@@ -30,6 +31,7 @@ export const Main = observer(function Main({ role, links }: MainProps): ReactNod
   const { toAnswer, toSend } = useOpenReturns();
   const badges: Partial<Record<keyof typeof tabIcons, number>> = {
     Cart: useCartCount(),
+    MerchantOrders: useShippingSummary().toShip,
     ReturnsInbox: toAnswer + toSend,
   };
   const { tabs, activeTab, stack } = navigator;

@@ -23,10 +23,12 @@ export function InboxScreen(): ReactNode {
   const markRead = useAction('markNoticeRead', { changes: ['listNotices', 'countUnreadNotices'] });
   const newest = list.items?.[0];
 
-  function open({ id: noticeId, isRead, count, subject, first }: Notice): void {
+  function open({ id: noticeId, kind, isRead, count, subject, first }: Notice): void {
     if (!isRead) void markRead.run({ noticeId });
-    if (count > 1) navigate('Notice', { noticeId });
-    else openSubject(subject, first.id);
+    if (count === 1) openSubject(subject, first.id);
+    // New orders are worked on together, with the tools of their list.
+    else if (kind === 'order_new') navigate('MerchantOrders', { stage: 'toShip' });
+    else navigate('Notice', { noticeId });
   }
 
   return (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatDateTime } from '../../i18n/format';
 import { useLanguage } from '../../i18n/language';
 import { useStrings } from '../../i18n/strings';
+import { Badge } from '../../ui/badge';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
@@ -44,9 +45,12 @@ export function NoticeCard({ notice, onPress }: { notice: Notice; onPress: Press
                 {time}
               </Text>
             </Row>
-            <Text variant="caption" color="muted">
-              {about}
-            </Text>
+            <Row>
+              <Text grow variant="caption" color="muted" numberOfLines={2}>
+                {first.label}
+              </Text>
+              {count > 1 && <Badge small label={`+${count - 1}`} />}
+            </Row>
           </Column>
         </Row>
       </Card>

@@ -26,7 +26,11 @@ export function NoticeScreen({ noticeId }: InboxRoutes['Notice']): ReactNode {
         keyExtractor={({ id }) => id}
         renderItem={({ item: { id, label } }) => (
           <Card rows>
-            <ListRow title={label} onPress={() => notice && openSubject(notice.subject, id)} />
+            <ListRow
+              title={label}
+              titleLines={2}
+              onPress={() => notice && openSubject(notice.subject, id)}
+            />
           </Card>
         )}
       />

@@ -103,11 +103,13 @@ function ProductRow({
           <Picture uri={backend.url(product.image)} size={44} />
           <Column grow gap="none">
             <Text numberOfLines={1}>{product.title}</Text>
-            <Text variant="caption" color="muted">
-              {t.sold(product.units)}
-            </Text>
+            <Row wrap justify="space-between" gap="xs">
+              <Text variant="caption" color="muted">
+                {t.sold(product.units)}
+              </Text>
+              <Price size="small" color="green" amount={product.margin} />
+            </Row>
           </Column>
-          <Price size="small" color="green" amount={product.margin} />
         </Row>
       </Touchable>
       <ProgressBar label={product.title} value={share} color="green" />

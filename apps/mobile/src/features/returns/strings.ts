@@ -68,12 +68,23 @@ export const returnsStrings = defineStrings({
     nothingToSend: 'There is no exchange to send.',
     onlyFirst: (count: number) => `The file holds the ${count} exchanges due first.`,
     stages: { toAnswer: 'New', toReceive: 'Awaited', toSend: 'To send', closed: 'Closed' },
-    noneHere: 'No returns here',
-    noneHereHints: {
-      toAnswer: 'New requests wait here. Unanswered, they are approved after 72 hours.',
-      toReceive: 'Approved requests wait here until the goods are back.',
-      toSend: 'An exchange moves here when you have received the goods.',
-      closed: 'Refunded, exchanged and rejected requests show here.',
+    empty: {
+      toAnswer: {
+        title: 'No new requests',
+        hint: 'New requests wait here. Unanswered, they are approved after 72 hours.',
+      },
+      toReceive: {
+        title: 'No parcels to wait for',
+        hint: 'Approved requests wait here until the goods are back.',
+      },
+      toSend: {
+        title: 'No exchanges to send',
+        hint: 'An exchange moves here when you have received the goods.',
+      },
+      closed: {
+        title: 'No closed requests',
+        hint: 'Refunded, exchanged and rejected requests show here.',
+      },
     },
   },
   zh: {
@@ -139,12 +150,14 @@ export const returnsStrings = defineStrings({
     nothingToSend: '没有待发出的换货。',
     onlyFirst: (count) => `文件仅包含最早到期的 ${count} 个换货。`,
     stages: { toAnswer: '待处理', toReceive: '待收货', toSend: '待换货', closed: '已完结' },
-    noneHere: '暂无售后',
-    noneHereHints: {
-      toAnswer: '新的申请会显示在这里，72 小时未处理将自动同意。',
-      toReceive: '已同意的申请在这里等待商品寄回。',
-      toSend: '收到退回的商品后，换货会显示在这里。',
-      closed: '已退款、已换货和已拒绝的申请会显示在这里。',
+    empty: {
+      toAnswer: {
+        title: '没有待处理的申请',
+        hint: '新的申请会显示在这里，72 小时未处理将自动同意。',
+      },
+      toReceive: { title: '没有待收的退货', hint: '已同意的申请在这里等待商品寄回。' },
+      toSend: { title: '没有待发的换货', hint: '收到退回的商品后，换货会显示在这里。' },
+      closed: { title: '还没有完结的售后', hint: '已退款、已换货和已拒绝的申请会显示在这里。' },
     },
   },
 });

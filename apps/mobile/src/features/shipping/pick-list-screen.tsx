@@ -1,10 +1,9 @@
 import type { Output } from '@huoyuan/contract/calls';
-import { sumBy } from '@huoyuan/domain/collections';
-import { FlashList } from '@shopify/flash-list';
+import { groupBy, type NonEmpty, sumBy } from '@huoyuan/domain/collections';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Copy from 'lucide-react-native/icons/copy';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Fragment, type ReactNode } from 'react';
+import { CardList, headerOfCards } from '../../data/card-list';
 import { Loaded } from '../../data/loaded';
 import { useResource } from '../../data/use-resource';
 import { commonStrings } from '../../i18n/common-strings';
@@ -12,6 +11,7 @@ import { useStrings } from '../../i18n/strings';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
+import { Column, Divider, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
@@ -21,9 +21,10 @@ import type { ShippingRoutes } from './routes';
 import { shippingStrings } from './strings';
 
 type PickList = Output<'getPickList'>;
-type Entry = PickList['items'][number] | PickList['notes'][number];
+type Item = PickList['items'][number];
+type Note = PickList['notes'][number];
 
-function entryAsText(entry: Entry): string {
+function lineOf(entry: Item | Note): string {
   const words =
     'note' in entry
       ? [entry.number, entry.recipientName, entry.note]
@@ -36,12 +37,13 @@ export function PickListScreen({ orderIds }: ShippingRoutes['PickList']): ReactN
   const copy = usePlainCopy();
   const pickList = useResource('getPickList', { orderIds });
   const { items = [], notes = [], orderCount = 0 } = pickList.data ?? {};
-  const entries = [...items, ...notes];
+  const products = groupBy(items, ({ itemCode, title, image }) => [itemCode, title, image].join());
   const summary = t.pickSummary(
     sumBy(items, ({ qty }) => qty),
     orderCount,
   );
-  const copyList = (): Promise<void> => copy([summary, ...entries.map(entryAsText)].join('\n'));
+  const copyList = (): Promise<void> =>
+    copy([summary, ...items.map(lineOf), ...notes.map(lineOf)].join('\n'));
 
   return (
     <Screen
@@ -54,12 +56,19 @@ export function PickListScreen({ orderIds }: ShippingRoutes['PickList']): ReactN
           orderCount === 0 ? (
             <EmptyState icon={ClipboardList} {...t.empty.toShip} />
           ) : (
-            <FlashList
-              data={entries}
-              keyExtractor={(entry) => ('note' in entry ? entry.orderId : entry.skuId)}
-              contentContainerStyle={styles.list}
-              ListHeaderComponent={<Text bold>{summary}</Text>}
-              renderItem={({ item }) => <EntryCard entry={item} />}
+            <CardList
+              data={[...products.values(), ...notes]}
+              keyExtractor={(entry) => ('note' in entry ? entry.orderId : entry[0].skuId)}
+              ListHeaderComponentStyle={headerOfCards}
+              ListHeaderComponent={
+                <Row wrap justify="space-between">
+                  <Text bold>{summary}</Text>
+                  {notes.length > 0 && <Text color="amber">{t.noteCount(notes.length)}</Text>}
+                </Row>
+              }
+              renderItem={({ item }) =>
+                'note' in item ? <NoteCard {...item} /> : <ProductCard variants={item} />
+              }
             />
           )
         }
@@ -68,27 +77,36 @@ export function PickListScreen({ orderIds }: ShippingRoutes['PickList']): ReactN
   );
 }
 
-function EntryCard({ entry }: { entry: Entry }): ReactNode {
+function ProductCard({ variants }: { variants: NonEmpty<Item> }): ReactNode {
   const common = useStrings(commonStrings);
   return (
-    <Card style={styles.entry}>
-      {'note' in entry ? (
-        <>
-          <Text color="amber">{common.note(entry.note)}</Text>
-          <Text variant="caption" color="muted">
-            {entry.recipientName} · {entry.number}
-          </Text>
-        </>
-      ) : (
-        <GoodsRow goods={entry}>
-          <Text variant="title">× {entry.qty}</Text>
-        </GoodsRow>
-      )}
+    <Card>
+      <GoodsRow goods={{ ...variants[0], variant: '' }}>
+        {variants.length > 1 && <Text color="muted">× {sumBy(variants, ({ qty }) => qty)}</Text>}
+      </GoodsRow>
+      {variants.map(({ skuId, variant, qty }) => (
+        <Fragment key={skuId}>
+          <Divider />
+          <Row>
+            <Text grow>{variant || common.onlyVariant}</Text>
+            <Text variant="heading">× {qty}</Text>
+          </Row>
+        </Fragment>
+      ))}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  list: { padding: space.md },
-  entry: { marginTop: space.sm, gap: space.xs },
-});
+function NoteCard({ note, recipientName, number }: Note): ReactNode {
+  const common = useStrings(commonStrings);
+  return (
+    <Card>
+      <Column gap="xs">
+        <Text color="amber">{common.note(note)}</Text>
+        <Text variant="caption" color="muted">
+          {recipientName} · {number}
+        </Text>
+      </Column>
+    </Card>
+  );
+}

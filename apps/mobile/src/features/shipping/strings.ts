@@ -24,6 +24,10 @@ export const shippingStrings = defineStrings({
         hint: 'Orders cancelled after payment appear here.',
       },
     },
+    newShop: {
+      title: 'List your first product',
+      hint: 'Resellers see it at once, and their orders arrive here.',
+    },
     states: { ...stateNames.en, paid: 'New' },
     orderCount: (count: number) => plural(count, 'order'),
     lateCount: (count: number) => `${count} late`,
@@ -50,7 +54,6 @@ export const shippingStrings = defineStrings({
     sharedNumber: 'This number is on a parcel for another recipient',
     orderMoved: (state: string) => `This order has changed. It is now: ${state}.`,
     nothingToShip: 'There are no orders to ship',
-    bulkShip: 'Bulk ship',
     export: 'Export',
     labels: 'Labels',
     onlyFirst: (count: number) =>
@@ -58,6 +61,7 @@ export const shippingStrings = defineStrings({
     pickList: 'Pick list',
     pickSummary: (units: number, orders: number) =>
       `${plural(units, 'unit')} for ${plural(orders, 'order')}`,
+    noteCount: (count: number) => `${plural(count, 'note')} below`,
     copyList: 'Copy list',
   },
   zh: {
@@ -68,6 +72,7 @@ export const shippingStrings = defineStrings({
       delivered: { title: '还没有已签收的订单', hint: '包裹签收或发货满 10 天后会移到这里。' },
       cancelled: { title: '没有已取消的订单', hint: '付款后取消的订单会出现在这里。' },
     },
+    newShop: { title: '先发布第一件商品', hint: '分销商立即就能看到，订单会出现在这里。' },
     states: { ...stateNames.zh, paid: '待接单' },
     orderCount: (count) => `共 ${count} 单`,
     lateCount: (count) => `${count} 单超时`,
@@ -93,12 +98,12 @@ export const shippingStrings = defineStrings({
     sharedNumber: '该单号已用于另一位收件人的包裹',
     orderMoved: (state) => `订单状态已变为“${state}”`,
     nothingToShip: '没有可发货的订单',
-    bulkShip: '批量发货',
     export: '导出',
     labels: '面单',
     onlyFirst: (count) => `文件包含最先到期的 ${count} 单，发货后可继续处理其余订单。`,
     pickList: '拣货单',
     pickSummary: (units, orders) => `${orders} 单，共 ${units} 件`,
+    noteCount: (count) => `末尾有 ${count} 条备注`,
     copyList: '复制清单',
   },
 });

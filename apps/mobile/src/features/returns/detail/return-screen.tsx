@@ -11,8 +11,8 @@ import { Card } from '../../../ui/card';
 import { Screen } from '../../../ui/screen';
 import { logisticsStrings } from '../../logistics/strings';
 import { CopyableAddress } from '../../orders/parts/copyable-address';
-import { merchantOrderStrings } from '../../shipping/order/strings';
-import { TrackingEventSheet } from '../../shipping/order/tracking-event-sheet';
+import { eventStrings } from '../../shipping/events/strings';
+import { TrackingEventSheet } from '../../shipping/events/tracking-event-sheet';
 import type { ReturnsRoutes } from '../routes';
 import { PrintButtons } from '../steps/print-buttons';
 import { nextSteps, StepButtons } from '../steps/step-buttons';
@@ -66,7 +66,7 @@ function ShareButton(parcel: { orderId: string; parcelId: string }): ReactNode {
 
 function TrackButton({ returnId }: { returnId: string }): ReactNode {
   const { deliverMessage } = useStrings(returnDetailStrings);
-  const { addEvent } = useStrings(merchantOrderStrings);
+  const { addEvent } = useStrings(eventStrings);
   const [open, setOpen] = useState(false);
   const close = (): void => setOpen(false);
   const add = useAction('addExchangeTracking', {

@@ -4,14 +4,13 @@ import { type ReactNode, useState } from 'react';
 import { PagedList } from '../../../data/paged-list';
 import { usePagedList } from '../../../data/use-paged-list';
 import { useStrings } from '../../../i18n/strings';
-import { useNavigation } from '../../../navigation/use-navigation';
-import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
+import { Row } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen';
 import { TopTabs } from '../../../ui/top-tabs';
 import { HeaderButtons } from '../../inbox/header-buttons';
-import { shippingStrings } from '../../shipping/strings';
-import { PrintButtons } from '../steps/print-buttons';
+import { BulkShipButton } from '../../shipping/bulk/bulk-ship-button';
+import { PrintAllTools } from '../steps/print-buttons';
 import { returnsStrings } from '../strings';
 import { ReturnCard } from './return-card';
 import { useOpenReturns } from './use-open-returns';
@@ -25,7 +24,15 @@ export function ReturnsInboxScreen(): ReactNode {
       scroll={false}
       title={t.title}
       action={<HeaderButtons />}
-      footer={stage === 'toSend' && counts.toSend > 0 && <BatchButtons />}
+      footer={
+        stage === 'toSend' &&
+        counts.toSend > 0 && (
+          <Row>
+            <PrintAllTools />
+            <BulkShipButton />
+          </Row>
+        )
+      }
     >
       <TopTabs
         tabs={RETURN_STAGES.map((key) => ({ key, label: t.stages[key], badge: counts[key] }))}
@@ -34,17 +41,6 @@ export function ReturnsInboxScreen(): ReactNode {
         renderTab={(key) => <StageReturns stage={key} shown={key === stage} />}
       />
     </Screen>
-  );
-}
-
-function BatchButtons(): ReactNode {
-  const { bulkShip } = useStrings(shippingStrings);
-  const { navigate } = useNavigation();
-  return (
-    <>
-      <PrintButtons />
-      <Button label={bulkShip} onPress={() => navigate('BulkShip')} />
-    </>
   );
 }
 
@@ -58,7 +54,7 @@ function StageReturns({ stage, shown }: { stage: ReturnStage; shown: boolean }):
   return (
     <PagedList
       list={list}
-      empty={<EmptyState icon={Undo2} title={t.noneHere} hint={t.noneHereHints[stage]} />}
+      empty={<EmptyState icon={Undo2} {...t.empty[stage]} />}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ReturnCard request={item} />}
     />

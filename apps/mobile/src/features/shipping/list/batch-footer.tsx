@@ -4,16 +4,17 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Picks } from '../../../data/use-picks';
 import { useStrings } from '../../../i18n/strings';
 import { useNavigation } from '../../../navigation/use-navigation';
 import { Button } from '../../../ui/button';
-import { type Glyph, Icon } from '../../../ui/icon';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
-import { colors, dimmed, space, TOUCH } from '../../../ui/theme';
-import { type Press, Touchable } from '../../../ui/touchable';
+import { space } from '../../../ui/theme';
+import { BatchTool } from '../batch-tool';
+import { BulkShipButton } from '../bulk/bulk-ship-button';
+import { TrackOrdersButton } from '../events/track-orders-button';
 import { shippingStrings } from '../strings';
 import { useAcceptOrders, usePrintout } from '../use-order-actions';
 
@@ -26,7 +27,6 @@ interface BatchFooterProps {
 export function BatchFooter({ picks, toShip }: BatchFooterProps): ReactNode {
   const t = useStrings(shippingStrings);
   const { navigate } = useNavigation();
-  const accept = useAcceptOrders();
   const sheet = usePrintout('exportOrders');
   const labels = usePrintout('printLabels');
 
@@ -47,71 +47,58 @@ export function BatchFooter({ picks, toShip }: BatchFooterProps): ReactNode {
         </Row>
       )}
       <Row>
-        <Tool
-          icon={ClipboardList}
-          label={t.pickList}
-          idle={idle || allShipped}
-          onPress={() => navigate('PickList', batch)}
-        />
-        <Tool
+        {!allShipped && (
+          <BatchTool
+            icon={ClipboardList}
+            label={t.pickList}
+            idle={idle}
+            onPress={() => navigate('PickList', batch)}
+          />
+        )}
+        <BatchTool
           icon={FileDown}
           label={t.export}
           idle={idle}
           busy={sheet.busy}
           onPress={() => sheet.run(batch)}
         />
-        <Tool
+        <BatchTool
           icon={Printer}
           label={t.labels}
           idle={idle}
           busy={labels.busy}
           onPress={() => labels.run(batch)}
         />
-        {orders.some(({ actions }) => actions.accept === 'allowed') ? (
-          <Button
-            grow
-            label={t.accept}
-            accessibilityLabel={t.acceptSelected}
-            busy={accept.busy}
-            onPress={() => accept.run(batch)}
-          />
-        ) : (
-          <Button grow label={t.bulkShip} onPress={() => navigate('BulkShip')} />
-        )}
+        <MainButton picks={picks} />
       </Row>
     </>
   );
 }
 
-interface ToolProps {
-  icon: Glyph;
-  label: string;
-  idle: boolean;
-  busy?: boolean;
-  onPress: Press;
-}
+/** The next step for the selected orders, or else Bulk ship. */
+function MainButton({ picks }: Pick<BatchFooterProps, 'picks'>): ReactNode {
+  const t = useStrings(shippingStrings);
+  const accept = useAcceptOrders();
+  const orders = picks.items;
+  const orderIds = idsOf(orders);
 
-function Tool({ icon, label, idle, busy = false, onPress }: ToolProps): ReactNode {
-  return (
-    <Touchable
-      aria-busy={busy}
-      disabled={idle || busy}
-      onPress={onPress}
-      style={[styles.tool, idle && dimmed]}
-    >
-      {busy ? <ActivityIndicator aria-hidden color={colors.text} /> : <Icon icon={icon} />}
-      <Text variant="micro">{label}</Text>
-    </Touchable>
-  );
+  if (orders.some(({ actions }) => actions.accept === 'allowed')) {
+    return (
+      <Button
+        grow
+        label={t.accept}
+        accessibilityLabel={t.acceptSelected}
+        busy={accept.busy}
+        onPress={() => accept.run({ orderIds })}
+      />
+    );
+  }
+  if (orders.some(({ actions }) => actions.track === 'allowed')) {
+    return <TrackOrdersButton orderIds={orderIds} onAdded={picks.close} />;
+  }
+  return <BulkShipButton />;
 }
 
 const styles = StyleSheet.create({
   picks: { marginVertical: -space.sm, paddingLeft: space.xs },
-  tool: {
-    minWidth: TOUCH,
-    minHeight: TOUCH,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-  },
 });

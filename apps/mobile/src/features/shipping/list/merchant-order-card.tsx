@@ -64,7 +64,7 @@ export function MerchantOrderCard({
           </GoodsRow>
         ))}
         {order.note !== '' && (
-          <Text variant="caption" color="amber">
+          <Text variant="caption" color="amber" numberOfLines={3}>
             {common.note(order.note)}
           </Text>
         )}

@@ -6,11 +6,9 @@ import { PagedList } from '../../../data/paged-list';
 import type { AnyProblem } from '../../../data/problem-text';
 import { type Paged, usePagedList } from '../../../data/use-paged-list';
 import type { Picks } from '../../../data/use-picks';
-import { useStrings } from '../../../i18n/strings';
 import { EmptyState } from '../../../ui/empty-state';
 import { NoOrdersFound } from '../../orders/parts/order-search';
 import { ShipSheet } from '../ship-sheet';
-import { shippingStrings } from '../strings';
 import { MerchantOrderCard } from './merchant-order-card';
 
 interface ListProps {
@@ -20,16 +18,18 @@ interface ListProps {
   header?: ReactElement | null;
 }
 
-export function StageOrders({ stage, ...props }: ListProps & { stage: ShippingStage }): ReactNode {
-  const t = useStrings(shippingStrings);
+interface StageOrdersProps extends ListProps {
+  stage: ShippingStage;
+  empty: { title: string; hint: string };
+}
+
+export function StageOrders({ stage, empty, ...props }: StageOrdersProps): ReactNode {
   const list = usePagedList(
     'listMerchantOrders',
     { stage },
     { enabled: props.shown, refreshOn: ['ordersChanged'] },
   );
-  return (
-    <OrderList {...props} list={list} empty={<EmptyState icon={Package} {...t.empty[stage]} />} />
-  );
+  return <OrderList {...props} list={list} empty={<EmptyState icon={Package} {...empty} />} />;
 }
 
 export function FoundOrders({ keyword, ...props }: ListProps & { keyword: string }): ReactNode {

@@ -4,12 +4,14 @@ import { Loaded } from '../../../data/loaded';
 import { useResource } from '../../../data/use-resource';
 import { useStrings } from '../../../i18n/strings';
 import { Button } from '../../../ui/button';
+import { Row } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen';
 import { sharedOrderStrings } from '../../orders/parts/strings';
 import { OrderReturns } from '../../returns/order-returns';
+import { TrackOrdersButton } from '../events/track-orders-button';
 import type { ShippingRoutes } from '../routes';
 import { usePrintout } from '../use-order-actions';
-import { CancelButton, ShipButtons, TrackButton } from './order-buttons';
+import { CancelButton, ShipButtons } from './order-buttons';
 import { GoodsCard, ProgressCard, RecipientCard, StatusCard } from './order-cards';
 import { merchantOrderStrings } from './strings';
 
@@ -38,7 +40,11 @@ export function MerchantOrderScreen({ orderId }: ShippingRoutes['MerchantOrder']
         data?.actions.ship === 'allowed' ? (
           <ShipButtons order={data} />
         ) : (
-          data?.actions.track === 'allowed' && <TrackButton order={data} />
+          data?.actions.track === 'allowed' && (
+            <Row>
+              <TrackOrdersButton orderIds={[orderId]} />
+            </Row>
+          )
         )
       }
     >

@@ -13,7 +13,6 @@ import { ShipSheet } from '../ship-sheet';
 import { shippingStrings } from '../strings';
 import { useAcceptOrders, useOrderMoved } from '../use-order-actions';
 import { merchantOrderStrings } from './strings';
-import { TrackingEventSheet } from './tracking-event-sheet';
 
 interface OrderProps {
   order: MerchantOrder;
@@ -52,31 +51,6 @@ export function CorrectButton({ order }: OrderProps): ReactNode {
         onPress={() => setOpen(true)}
       />
       {open && <ShipSheet order={order} onClose={() => setOpen(false)} />}
-    </>
-  );
-}
-
-export function TrackButton({ order }: OrderProps): ReactNode {
-  const t = useStrings(merchantOrderStrings);
-  const toast = useToast();
-  const [open, setOpen] = useState(false);
-  const add = useAction('addTracking', {
-    refusals: { orderMoved: useOrderMoved(), sharedNumber: null, eventInFuture: null },
-    onDone() {
-      setOpen(false);
-      toast(t.eventAdded);
-    },
-  });
-  return (
-    <>
-      <Button label={t.addEvent} onPress={() => setOpen(true)} />
-      {open && (
-        <TrackingEventSheet
-          busy={add.busy}
-          onAdd={(event) => add.run({ orderId: order.id, ...event })}
-          onClose={() => setOpen(false)}
-        />
-      )}
     </>
   );
 }

@@ -17,15 +17,6 @@ export const merchantOrderStrings = defineStrings({
     cancelMessage: (amount: string) =>
       `The buyer gets ${amount} back, and these units do not return to your stock. Cancelling lowers your shop's rating.`,
     cancelled: 'Cancelled. The refund is on its way.',
-    addEvent: 'Add tracking event',
-    location: 'Place (optional)',
-    eventText: "Carrier's text (optional)",
-    eventHint: 'Customers see only the step, the time and the city.',
-    tapKind: 'Tap what happened',
-    addAs: (phrase: string) => `Add as “${phrase}”`,
-    eventAdded: 'Event added',
-    deliverTitle: 'Has the parcel been delivered?',
-    markDelivered: 'Mark as delivered',
   },
   zh: {
     paid: '已付款',
@@ -43,14 +34,5 @@ export const merchantOrderStrings = defineStrings({
     cancelMessage: (amount) =>
       `将退给买家 ${amount}，这些商品不会退回库存。取消订单会降低店铺评分。`,
     cancelled: '订单已取消，正在退款',
-    addEvent: '添加物流动态',
-    location: '地点（选填）',
-    eventText: '物流原文（选填）',
-    eventHint: '顾客只会看到环节、时间和城市。',
-    tapKind: '点选物流环节',
-    addAs: (phrase) => `添加为“${phrase}”`,
-    eventAdded: '已添加物流动态',
-    deliverTitle: '包裹已签收？',
-    markDelivered: '确认签收',
   },
 });

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type TrackingEventInput, trackingEventInput } from '@huoyuan/contract/tracking';
+import { trackingEventInput, type TrackingEventInput } from '@huoyuan/contract/tracking';
 import {
   inferTrackingKind,
   TRACKING_KINDS,
@@ -18,13 +18,13 @@ import { useConfirm } from '../../../ui/overlays';
 import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
 import { sharedOrderStrings } from '../../orders/parts/strings';
-import { merchantOrderStrings } from './strings';
+import { eventStrings } from './strings';
 
 interface TrackingEventSheetProps {
   busy: boolean;
   /** What delivery sets off, where that is not an order's return window. */
   deliverMessage?: string;
-  onAdd: (event: TrackingEventInput) => Promise<unknown>;
+  onAdd: (event: TrackingEventInput & { kind: TrackingKind }) => Promise<unknown>;
   onClose: () => void;
 }
 
@@ -35,7 +35,7 @@ export function TrackingEventSheet({
   onAdd,
   onClose,
 }: TrackingEventSheetProps): ReactNode {
-  const t = useStrings(merchantOrderStrings);
+  const t = useStrings(eventStrings);
   const shared = useStrings(sharedOrderStrings);
   const language = useLanguage();
   const confirm = useConfirm();
