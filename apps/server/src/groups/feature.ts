@@ -1,11 +1,12 @@
 import { servePage } from '../http/serve-page';
 import type { Feature } from '../kernel/feature';
 import { expireGroups } from './expire-groups';
+import { getGroup } from './get-group';
 import { invitePage } from './invite-page';
 import { joinGroupBuy, startGroupBuy } from './join-group-buy';
 import { listGroupOffers } from './list-group-offers';
+import { listGroups } from './list-groups';
 import { quoteGroupPlace } from './quote-place';
-import { getGroup, listGroups } from './read-groups';
 
 export const groups = {
   handlers: { listGroupOffers, listGroups, getGroup, quoteGroupPlace, startGroupBuy, joinGroupBuy },

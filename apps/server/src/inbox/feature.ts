@@ -1,7 +1,9 @@
 import type { Feature } from '../kernel/feature';
-import { listNotices, listNoticeSubjects } from './list-notices';
+import { countUnreadNotices } from './count-unread-notices';
+import { listNoticeSubjects } from './list-notice-subjects';
+import { listNotices } from './list-notices';
+import { markNoticeRead } from './mark-notice-read';
 import { pruneNotices } from './prune-notices';
-import { countUnreadNotices, markNoticeRead } from './unread-notices';
 
 export const inbox = {
   handlers: { listNotices, listNoticeSubjects, countUnreadNotices, markNoticeRead },

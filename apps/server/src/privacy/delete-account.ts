@@ -1,6 +1,5 @@
 import { after, MINUTE } from '@huoyuan/domain/time';
 import type { Handler } from '../kernel/handler';
-import { EVERY_HOUR, forEachDue, type Job } from '../kernel/jobs';
 import { refuse } from '../kernel/refusal';
 import { sessionsEnded } from '../kernel/topics';
 import { transact } from '../kernel/work';
@@ -29,26 +28,3 @@ export const deleteAccount: Handler<'deleteAccount'> = (context) =>
     work.publish(sessionsEnded(caller.userId), null);
     return {};
   });
-
-/** A request that was admitted just before a deletion can still write just after it. */
-export const eraseAgain: Job = {
-  schedule: EVERY_HOUR,
-  async run(services) {
-    const due = await services.db
-      .selectFrom('users')
-      .leftJoin('merchants', 'merchants.userId', 'users.id')
-      .select(['users.id as userId', 'merchants.id as merchantId'])
-      .where('eraseAgainAt', '<=', services.clock.now())
-      .execute();
-    await forEachDue(services, 'eraseAgain', due, (owner) =>
-      transact(services, async (work) => {
-        await work.db
-          .updateTable('users')
-          .set({ eraseAgainAt: null })
-          .where('id', '=', owner.userId)
-          .execute();
-        await eraseUser(work, owner);
-      }),
-    );
-  },
-};

@@ -1,5 +1,6 @@
 import type { Feature } from '../kernel/feature';
-import { deleteAccount, eraseAgain } from './delete-account';
+import { deleteAccount } from './delete-account';
+import { eraseAgain } from './erase-again';
 import { exportAccount } from './export-account';
 import { getOpenBusiness } from './open-business';
 

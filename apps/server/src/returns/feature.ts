@@ -1,11 +1,15 @@
 import type { Feature } from '../kernel/feature';
+import { addExchangeTracking } from './add-exchange-tracking';
+import { countOpenReturns } from './count-open-returns';
 import { autoApproveReturns, autoReceiveReturns, lapseReturns } from './deadline-jobs';
 import { disputeReturn } from './dispute-return';
-import { getOrderReturns, getReturn } from './get-returns';
-import { countOpenReturns, listReturns } from './list-returns';
+import { getOrderReturns } from './get-order-returns';
+import { getReturn } from './get-return';
+import { listReturns } from './list-returns';
 import { exportExchanges, printExchangeLabels } from './print-exchanges';
-import { requestReturn, requestReturnUpload } from './request-return';
-import { addExchangeTracking, sendExchange, sendReturn } from './send-parcels';
+import { requestReturn } from './request-return';
+import { requestReturnUpload } from './request-return-upload';
+import { sendExchange, sendReturn } from './send-parcels';
 import {
   approveReturn,
   receiveReturn,

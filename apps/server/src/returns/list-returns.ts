@@ -1,10 +1,4 @@
-import { sumBy } from '@huoyuan/domain/collections';
-import {
-  isOpen,
-  RETURN_STAGE_STATES,
-  RETURN_STATES,
-  type ReturnStage,
-} from '@huoyuan/domain/returns';
+import { RETURN_STAGE_STATES } from '@huoyuan/domain/returns';
 import { mergePages, PAGE_LIMIT, toPage } from '../database/paging';
 import { literals } from '../database/rows';
 import type { Handler } from '../kernel/handler';
@@ -30,17 +24,4 @@ export const listReturns: Handler<'listReturns'> = async (context, { stage, curs
       );
   const page = toPage(rows, (last) => last.id);
   return { ...page, items: await presentReturns(context, page.items) };
-};
-
-export const countOpenReturns: Handler<'countOpenReturns'> = async ({ db, caller }) => {
-  const counts = await db
-    .selectFrom('returnRequests')
-    .select((row) => ['state', row.fn.countAll<number>().as('count')])
-    .where('merchantId', '=', caller.merchantId)
-    .where('state', 'in', literals(RETURN_STATES.filter(isOpen)))
-    .groupBy('state')
-    .execute();
-  const at = (stage: ReturnStage): number =>
-    sumBy(counts, ({ state, count }) => (RETURN_STAGE_STATES[stage].includes(state) ? count : 0));
-  return { toAnswer: at('toAnswer'), toReceive: at('toReceive'), toSend: at('toSend') };
 };

@@ -2,28 +2,15 @@ import { idsOf, unique } from '@huoyuan/domain/collections';
 import { newId } from '../database/rows';
 import type { Handler } from '../kernel/handler';
 import { refuse } from '../kernel/refusal';
-import { grantUpload } from '../media/grant-upload';
 import { keepUploads } from '../media/keep-uploads';
 import { lockOrders } from '../order-state/lock-orders';
-import { findPartyOrder, returnsOfOrder } from './party-returns';
+import { returnsOfOrder } from './party-returns';
+import { photoFolder } from './request-return-upload';
 import { entering, recordSteps, tellOthers } from './return-effects';
 import { loadReturnableLines } from './returnable-lines';
 
 /** Withdrawing frees the units, so without a limit one line could flood a shop's inbox. */
 const MAX_REQUESTS_PER_LINE = 20;
-
-function photoFolder(orderId: string): string {
-  return `returns/${orderId}`;
-}
-
-export const requestReturnUpload: Handler<'requestReturnUpload'> = async (
-  context,
-  { orderId, file },
-) => {
-  if (!(await findPartyOrder(context, orderId))) return refuse('notFound');
-  const upload = { userId: context.caller.userId, folder: photoFolder(orderId), file };
-  return grantUpload({ ...context, now: context.clock.now() }, upload);
-};
 
 export const requestReturn: Handler<'requestReturn'> = async (work, input) => {
   const { db, now, caller } = work;

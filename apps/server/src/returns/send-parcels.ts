@@ -1,10 +1,7 @@
 import { lockUser } from '../accounts/lock-user';
-import { updateRows } from '../database/rows';
 import type { Handler } from '../kernel/handler';
 import { isRefusal, refuse } from '../kernel/refusal';
-import { announceChange } from '../order-state/order-effects';
 import { giveNumbers } from '../shipping/give-numbers';
-import { recordTrackingEvent } from '../shipping/tracking-events';
 import { numberParcel } from './number-parcel';
 import { lockPartyReturn } from './party-returns';
 
@@ -27,22 +24,4 @@ export const sendExchange: Handler<'sendExchange'> = async (
   const number = { orderId: locked.order.id, returnId, trackingNo, carrier };
   const [given] = (await giveNumbers(work, [number], { replacing: true })) ?? [];
   return given?.outcome === 'sharedNumber' ? refuse('sharedNumber') : {};
-};
-
-export const addExchangeTracking: Handler<'addExchangeTracking'> = async (
-  work,
-  { returnId, ...input },
-) => {
-  const locked = await lockPartyReturn(work, returnId, 'trackExchange');
-  if (isRefusal(locked)) return locked;
-  const { order } = locked;
-
-  const event = await recordTrackingEvent(work, { orderId: order.id, parcelId: returnId }, input);
-  if (isRefusal(event)) return event;
-
-  if (event.kind === 'delivered') {
-    await updateRows(work.db, 'returnRequests', [{ id: returnId, exchangeDeliveredAt: work.now }]);
-  }
-  announceChange(work, [order]);
-  return {};
 };

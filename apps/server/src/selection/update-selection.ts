@@ -20,16 +20,3 @@ export const updateSelection: Handler<'updateSelection'> = async (
   if (numUpdatedRows < unique(productIds).length) return refuse('notFound');
   return { items: await loadItems(work, caller.userId, productIds) };
 };
-
-export const removeFromSelection: Handler<'removeFromSelection'> = async (
-  { db, caller },
-  { productIds },
-) => {
-  await lockUser(db, caller.userId);
-  await db
-    .deleteFrom('selectionItems')
-    .where('userId', '=', caller.userId)
-    .where('productId', '=', anyOf(productIds))
-    .execute();
-  return {};
-};

@@ -1,18 +1,6 @@
-import { MAX_UNREAD_COUNTED } from '@huoyuan/contract/endpoints/inbox';
 import type { Handler } from '../kernel/handler';
 import { refuse } from '../kernel/refusal';
 import { phonesOf } from '../kernel/topics';
-
-export const countUnreadNotices: Handler<'countUnreadNotices'> = async ({ db, caller }) => {
-  const unread = await db
-    .selectFrom('notices')
-    .select('id')
-    .where('userId', '=', caller.userId)
-    .where('readAt', 'is', null)
-    .limit(MAX_UNREAD_COUNTED)
-    .execute();
-  return { unread: unread.length };
-};
 
 /** "All" ends at a notice that she has seen, so that one which arrives meanwhile stays unread. */
 export const markNoticeRead: Handler<'markNoticeRead'> = async (
