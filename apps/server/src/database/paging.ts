@@ -1,5 +1,5 @@
 import { PAGE_SIZE } from '@huoyuan/contract/fields';
-import { type Expression, sql } from 'kysely';
+import { type Expression, type SelectQueryBuilder, sql, type StringReference } from 'kysely';
 import type { Db } from './database';
 
 /** One row more than a page tells whether another page follows. */
@@ -8,6 +8,16 @@ export const PAGE_LIMIT = PAGE_SIZE + 1;
 export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
+}
+
+/** The next rows after a cursor, newest first by a column of ids. Give them to `toPage`. */
+export function newestFirst<Schema, From extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, From, Row>,
+  idColumn: StringReference<Schema, From>,
+  cursor: string | undefined,
+): SelectQueryBuilder<Schema, From, Row> {
+  const id = sql.ref<string>(idColumn);
+  return (cursor ? query.where(id, '<', cursor) : query).orderBy(id, 'desc').limit(PAGE_LIMIT);
 }
 
 /** Makes a page of rows that were fetched with `PAGE_LIMIT`. */

@@ -1,5 +1,5 @@
 import { selectCards, toCard } from '../catalogue/product-cards';
-import { PAGE_LIMIT, toPage } from '../database/paging';
+import { newestFirst, toPage } from '../database/paging';
 import type { Handler } from '../kernel/handler';
 
 export const listForwards: Handler<'listForwards'> = async ({ db, now, caller }, { cursor }) => {
@@ -7,10 +7,8 @@ export const listForwards: Handler<'listForwards'> = async ({ db, now, caller },
     .innerJoin('forwardRecords as record', 'record.productId', 'products.id')
     .select(['record.id as recordId', 'record.createdAt'])
     .select(['mode', 'caption', 'resalePrice', 'status'])
-    .where('record.userId', '=', caller.userId)
-    .orderBy('record.id', 'desc')
-    .limit(PAGE_LIMIT);
-  const rows = await (cursor ? history.where('record.id', '<', cursor) : history).execute();
+    .where('record.userId', '=', caller.userId);
+  const rows = await newestFirst(history, 'record.id', cursor).execute();
 
   const records = rows.map((row) => ({
     ...row,

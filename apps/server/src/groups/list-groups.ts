@@ -1,6 +1,6 @@
 import { idsOf } from '@huoyuan/domain/collections';
 import { type RawBuilder, sql } from 'kysely';
-import { PAGE_LIMIT, toPage } from '../database/paging';
+import { newestFirst, toPage } from '../database/paging';
 import type { Handler } from '../kernel/handler';
 import { skuIsOnSale } from '../listing/sale-columns';
 import { presentGroups } from './present-groups';
@@ -31,8 +31,7 @@ export const listGroups: Handler<'listGroups'> = async (reading, { scope, cursor
     .where('state', '=', sql.lit('open'))
     .where(isShown(now));
 
-  let listed = db.selectFrom({ open, mine, unpaid }[scope].as('listed')).select('id');
-  if (cursor) listed = listed.where('id', '<', cursor);
-  const ids = idsOf(await listed.orderBy('id', 'desc').limit(PAGE_LIMIT).execute());
+  const listed = db.selectFrom({ open, mine, unpaid }[scope].as('listed')).select('id');
+  const ids = idsOf(await newestFirst(listed, 'id', cursor).execute());
   return toPage(await presentGroups(reading, caller.userId, ids), (last) => last.id);
 };

@@ -1,17 +1,16 @@
 import { NOTICES } from '@huoyuan/domain/notices';
 import { sql } from 'kysely';
-import { PAGE_LIMIT, toPage } from '../database/paging';
+import { newestFirst, toPage } from '../database/paging';
 import type { Handler } from '../kernel/handler';
 import { labelSubjects } from './label-subjects';
 
 export const listNotices: Handler<'listNotices'> = async ({ db, caller }, { cursor }) => {
-  const inbox = db.selectFrom('notices').where('userId', '=', caller.userId);
-  const rows = await (cursor ? inbox.where('id', '<', cursor) : inbox)
+  const inbox = db
+    .selectFrom('notices')
     .select(['id', 'kind', 'count', 'createdAt as time', 'readAt'])
     .select(sql<string>`subject_ids[1]`.as('firstId'))
-    .orderBy('id', 'desc')
-    .limit(PAGE_LIMIT)
-    .execute();
+    .where('userId', '=', caller.userId);
+  const rows = await newestFirst(inbox, 'id', cursor).execute();
   const { items, nextCursor } = toPage(rows, (last) => last.id);
 
   const labelled = await labelSubjects(

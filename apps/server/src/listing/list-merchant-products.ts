@@ -1,6 +1,6 @@
 import { comingDealDays } from '@huoyuan/domain/sections';
 import { sql } from 'kysely';
-import { PAGE_LIMIT, toPage } from '../database/paging';
+import { newestFirst, toPage } from '../database/paging';
 import type { Handler } from '../kernel/handler';
 import { thumbnailPath } from '../media/media-paths';
 
@@ -13,18 +13,15 @@ export const listMerchantProducts: Handler<'listMerchantProducts'> = async (
     .select(['id', 'title', 'itemCode', 'imageKeys', 'status'])
     .select(['takenDownAt', 'isBrand', 'dealDays'])
     .where('merchantId', '=', caller.merchantId)
-    .where('title', '!=', '')
-    .orderBy('id', 'desc')
-    .limit(PAGE_LIMIT);
+    .where('title', '!=', '');
   if (status) products = products.where('status', '=', status);
-  if (cursor) products = products.where('id', '<', cursor);
   for (const word of search?.normalize('NFKC').match(/\S+/g) ?? []) {
     const searched = sql`lower(normalize(title || ' ' || item_code, nfkc))`;
     products = products.where(sql`strpos(${searched}, lower(${word}))`, '>', 0);
   }
 
   const rows = await db
-    .selectFrom(products.as('page'))
+    .selectFrom(newestFirst(products, 'id', cursor).as('page'))
     .crossJoinLateral((page) =>
       page
         .selectFrom('skus')

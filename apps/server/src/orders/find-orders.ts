@@ -1,22 +1,13 @@
 import { SEARCHED_ORDERS } from '@huoyuan/contract/endpoints/shipping';
 import { tidyNumber } from '@huoyuan/domain/carriers';
-import { type RawBuilder, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
-import { PAGE_LIMIT } from '../database/paging';
-import type { Tables } from '../database/tables';
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
+import { newestFirst } from '../database/paging';
 import type { OrderQuery, OrderRow } from '../order-state/order-rows';
 
 // Paging and search, for a buyer's orders and a shop's alike. Give the rows to `toPage`.
 
-export function newestPage(
-  orders: OrderQuery,
-  cursor: string | undefined,
-): SelectQueryBuilder<Tables, 'orders', OrderRow> {
-  const rest = cursor ? orders.where('id', '<', cursor) : orders;
-  return rest.selectAll().orderBy('id', 'desc').limit(PAGE_LIMIT);
-}
-
 export function newestOrders(orders: OrderQuery, cursor: string | undefined): Promise<OrderRow[]> {
-  return newestPage(orders, cursor).execute();
+  return newestFirst(orders.selectAll(), 'id', cursor).execute();
 }
 
 interface Search {

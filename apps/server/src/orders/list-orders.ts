@@ -1,9 +1,9 @@
 import { BUYER_STAGE_STATES } from '@huoyuan/domain/buyer-orders';
-import { mergePages, toPage } from '../database/paging';
+import { mergePages, newestFirst, toPage } from '../database/paging';
 import { literals } from '../database/rows';
 import type { Handler, Reading, Reply } from '../kernel/handler';
 import type { OrderRow } from '../order-state/order-rows';
-import { findOrders, newestOrders, newestPage } from './find-orders';
+import { findOrders, newestOrders } from './find-orders';
 import { ownOrders } from './own-orders';
 import { presentOwnOrders } from './present-orders';
 
@@ -17,7 +17,7 @@ export const listOrders: Handler<'listOrders'> = async (context, { stage, cursor
   if (!stage) return presentPage(context, await newestOrders(all, cursor));
 
   const pages = literals(BUYER_STAGE_STATES[stage]).map((state) =>
-    newestPage(all.where('state', '=', state), cursor),
+    newestFirst(all.selectAll().where('state', '=', state), 'id', cursor),
   );
   return presentPage(context, await mergePages(context.db, pages, 'desc'));
 };
