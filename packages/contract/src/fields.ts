@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@huoyuan/domain/language';
 import { normaliseLogin } from '@huoyuan/domain/login';
 import { MAX_PRICE } from '@huoyuan/domain/money';
 import { z } from 'zod';
@@ -54,7 +55,7 @@ export function pageOf<Item extends z.ZodType>(
 }
 
 /** The language in which the server writes a message or a file. */
-export const language = z.enum(['zh', 'en']);
+export const language = z.enum(LANGUAGES);
 
 /** Whether the caller may take an action now: "allowed", or the reason why not. */
 export function allowedUnless<const Reason extends string>(

@@ -1,4 +1,5 @@
 import { isLate, type OrderState, TO_SHIP_STATES } from './order-states';
+import type { Verdicts } from './verdicts';
 
 /** An order's states as its buyer groups them. */
 export const BUYER_STAGES = [
@@ -30,9 +31,7 @@ export const BUYER_OBSTACLES = {
   share: ['notShipped', 'cancelled'],
 } as const;
 
-type BuyerActions = {
-  [Action in keyof typeof BUYER_OBSTACLES]: 'allowed' | (typeof BUYER_OBSTACLES)[Action][number];
-};
+type BuyerActions = Verdicts<typeof BUYER_OBSTACLES>;
 
 const WHEN_PAID: BuyerActions = {
   pay: 'paid',

@@ -1,3 +1,5 @@
+import type { Phrase } from './language';
+
 /** Kuaidi100's codes. The list is closed because a carrier's name is shown to customers. */
 export const CARRIERS = [
   'zhongtong',
@@ -14,7 +16,7 @@ export const CARRIERS = [
 ] as const;
 export type Carrier = (typeof CARRIERS)[number];
 
-export const CARRIER_NAMES: Record<Carrier, { en: string; zh: string }> = {
+export const CARRIER_NAMES: Record<Carrier, Phrase> = {
   zhongtong: { en: 'ZTO', zh: '中通快递' },
   yuantong: { en: 'YTO', zh: '圆通速递' },
   shentong: { en: 'STO', zh: '申通快递' },

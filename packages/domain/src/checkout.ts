@@ -1,5 +1,6 @@
 import type { Cents } from './money';
 import { after, DAY, MINUTE } from './time';
+import type { Verdicts } from './verdicts';
 
 export const MAX_ORDERS_PER_CHECKOUT = 50;
 export const MAX_UNPAID_CHECKOUTS = 5;
@@ -70,10 +71,7 @@ export const CHECKOUT_OBSTACLES = {
   putBack: ['notCancelled', 'alreadyPutBack', 'groupPlace'],
 } as const;
 
-type CheckoutActions = {
-  [Action in keyof typeof CHECKOUT_OBSTACLES]:
-    'allowed' | (typeof CHECKOUT_OBSTACLES)[Action][number];
-};
+type CheckoutActions = Verdicts<typeof CHECKOUT_OBSTACLES>;
 
 const actionsByStage: Record<CheckoutStage, CheckoutActions> = {
   payable: { pay: 'allowed', cancel: 'allowed', putBack: 'notCancelled' },

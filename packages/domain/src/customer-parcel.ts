@@ -1,18 +1,17 @@
 import { type Carrier, CARRIER_NAMES } from './carriers';
 import type { NonEmpty } from './collections';
+import type { Language, Phrase } from './language';
 import { formatBeijing } from './time';
 import { TRACKING_KINDS, TRACKING_PHRASES } from './tracking';
 
 // A parcel as the reseller's customer sees it. The text, the image and the page all word it here.
-
-type Language = 'en' | 'zh';
 
 export const STEP_KINDS = ['shipped', ...TRACKING_KINDS] as const;
 
 export interface ParcelStep {
   kind: (typeof STEP_KINDS)[number];
   time: Date | string;
-  city: Record<Language, string> | null;
+  city: Phrase | null;
 }
 
 interface Addressed {

@@ -1,3 +1,5 @@
+import type { Verdicts } from './verdicts';
+
 export const GROUP_STATES = ['open', 'succeeded', 'failed'] as const;
 export type GroupState = (typeof GROUP_STATES)[number];
 
@@ -20,9 +22,7 @@ export const GROUP_OBSTACLES = {
   invite: ['groupClosed', 'notOnSale', 'soldOut'],
 } as const;
 
-type GroupActions = {
-  [Action in keyof typeof GROUP_OBSTACLES]: 'allowed' | (typeof GROUP_OBSTACLES)[Action][number];
-};
+type GroupActions = Verdicts<typeof GROUP_OBSTACLES>;
 
 interface Vacancy {
   state: GroupState;

@@ -1,3 +1,5 @@
+import type { Phrase } from './language';
+
 /** What a notice can be about. It decides the notice's icon, and the screen that it opens. */
 export const NOTICE_SUBJECTS = ['order', 'checkout', 'return', 'group'] as const;
 export type NoticeSubject = (typeof NOTICE_SUBJECTS)[number];
@@ -8,7 +10,7 @@ export const NOTICE_MOODS = ['task', 'good', 'bad'] as const;
 interface NoticeSpec {
   subject: NoticeSubject;
   mood: (typeof NOTICE_MOODS)[number];
-  title: { en: string; zh: string };
+  title: Phrase;
 }
 
 function notice(

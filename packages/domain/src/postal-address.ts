@@ -1,3 +1,5 @@
+import { unique } from './collections';
+
 /** Who gets a parcel, and where. */
 export interface PostalAddress {
   name: string;
@@ -17,7 +19,7 @@ type Regions = Pick<PostalAddress, 'province' | 'city' | 'district'>;
 
 /** "浙江省 杭州市 西湖区", naming a municipality once. */
 export function formatRegions({ province, city, district }: Regions): string {
-  return [...new Set([province, city, district])].filter(Boolean).join(' ');
+  return unique([province, city, district]).filter(Boolean).join(' ');
 }
 
 export function formatAddress(address: Regions & Pick<PostalAddress, 'detail'>): string {

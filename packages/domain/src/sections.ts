@@ -1,3 +1,4 @@
+import { unique } from './collections';
 import type { Cents } from './money';
 import type { PriceTerms } from './price-rules';
 import { after, beijingDay, DAY, startOfBeijingDay } from './time';
@@ -23,7 +24,9 @@ export function dealEndsAt(dealDays: readonly string[], now: Date): Date | null 
 /** Today's and later days, in order. */
 export function comingDealDays(dealDays: readonly string[], now: Date): string[] {
   const today = beijingDay(now);
-  return [...new Set(dealDays)].filter((day) => day >= today).sort();
+  return unique(dealDays)
+    .filter((day) => day >= today)
+    .sort();
 }
 
 export function sectionOf(product: Flags & { section: ListedSection }, now: Date): Section {

@@ -1,3 +1,5 @@
+import type { Phrase } from './language';
+
 /** In the order in which a parcel meets them. */
 export const TRACKING_KINDS = [
   'collected',
@@ -12,7 +14,7 @@ export const TRACKING_KINDS = [
 export type TrackingKind = (typeof TRACKING_KINDS)[number];
 
 /** All that a customer is told of an event. The merchant's own text may name the shop. */
-export const TRACKING_PHRASES: Record<TrackingKind, { en: string; zh: string }> = {
+export const TRACKING_PHRASES: Record<TrackingKind, Phrase> = {
   collected: { en: 'Collected', zh: '已揽收' },
   departed: { en: 'Departed sorting center', zh: '已离开分拨中心' },
   arrived: { en: 'Arrived at sorting center', zh: '已到达分拨中心' },

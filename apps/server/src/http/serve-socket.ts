@@ -13,9 +13,13 @@ import type { Caller } from '../kernel/handler';
 import { isRefusal } from '../kernel/refusal';
 import type { Services } from '../kernel/services';
 import { everyone, phonesOf, sessionsEnded } from '../kernel/topics';
-import { CLOSE_BAD_MESSAGE, CLOSE_SERVER_ERROR, readMessage, sendFrame } from './sockets';
-
-const HELLO_TIMEOUT_MS = 10_000;
+import {
+  CLOSE_BAD_MESSAGE,
+  CLOSE_SERVER_ERROR,
+  HELLO_TIMEOUT_MS,
+  readMessage,
+  sendFrame,
+} from './sockets';
 
 /** Serves the socket on which a signed-in phone hears what has changed. */
 export function serveSocket(

@@ -2,6 +2,7 @@ import type { WebSocket } from '@fastify/websocket';
 import type { z } from 'zod';
 
 export const MAX_MESSAGE_BYTES = 4096;
+export const HELLO_TIMEOUT_MS = 10_000;
 
 export const CLOSE_BAD_MESSAGE = 1008;
 export const CLOSE_SERVER_ERROR = 1011;

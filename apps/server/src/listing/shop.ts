@@ -8,7 +8,7 @@ function toShop(merchant: Selectable<AccountsTables['merchants']>): Shop {
   return { ...merchant, isSuspended: merchant.suspendedAt !== null };
 }
 
-/** Taken before a product's lock, so that nothing goes on sale while its shop is being suspended. */
+/** Taken before a product's lock, so that nothing goes on sale or on air during a suspension. */
 export async function holdShop(db: Tx, merchantId: string): Promise<Shop> {
   const held = db.selectFrom('merchants').selectAll().where('id', '=', merchantId).forShare();
   return toShop(await held.executeTakeFirstOrThrow());

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { newId } from '../database/rows';
 import type { Handler } from '../kernel/handler';
 import { refuse } from '../kernel/refusal';
+import { holdShop } from '../listing/shop';
 import { ownProductIds } from './own-product-ids';
 
 const STREAM_KEY_BYTES = 16;
@@ -9,13 +10,8 @@ const STREAM_KEY_BYTES = 16;
 export const createLiveSession: Handler<'createLiveSession'> = async ({ db, caller }, input) => {
   const { merchantId } = caller;
   // The lock makes a suspension wait, so that it finds this stream and ends it.
-  const shop = await db
-    .selectFrom('merchants')
-    .select('suspendedAt')
-    .where('id', '=', merchantId)
-    .forShare()
-    .executeTakeFirstOrThrow();
-  if (shop.suspendedAt) return refuse('shopSuspended');
+  const shop = await holdShop(db, merchantId);
+  if (shop.isSuspended) return refuse('shopSuspended');
 
   const pinnedProductIds = await ownProductIds(db, merchantId, input.pinnedProductIds);
   if (!pinnedProductIds) return refuse('notFound');

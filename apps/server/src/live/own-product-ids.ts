@@ -1,3 +1,4 @@
+import { unique } from '@huoyuan/domain/collections';
 import type { Db } from '../database/database';
 import { anyOf } from '../database/rows';
 
@@ -7,7 +8,7 @@ export async function ownProductIds(
   merchantId: string,
   productIds: string[],
 ): Promise<string[] | null> {
-  const distinct = [...new Set(productIds)];
+  const distinct = unique(productIds);
   const own = await db
     .selectFrom('products')
     .select('id')

@@ -1,3 +1,4 @@
+import { unique } from '@huoyuan/domain/collections';
 import type { z } from 'zod';
 
 export type Environment = Record<string, string | undefined>;
@@ -15,7 +16,7 @@ export function readEnvironment<Output>(schema: z.ZodType<Output>, env: Environm
     const name = String(path[0]);
     return `${name} ${name in given ? message : 'is not set'}`;
   });
-  throw new StartError([...new Set(faults)].join('\n'));
+  throw new StartError(unique(faults).join('\n'));
 }
 
 /** For a `catch`: says which setting to look at when a step of the start fails. */

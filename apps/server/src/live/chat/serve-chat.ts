@@ -8,15 +8,19 @@ import {
 import { CLOSE_SIGNED_OUT } from '@huoyuan/contract/socket';
 import { SECOND } from '@huoyuan/domain/time';
 import type { FastifyInstance } from 'fastify';
-import { CLOSE_BAD_MESSAGE, CLOSE_SERVER_ERROR, readMessage, sendFrame } from '../../http/sockets';
+import {
+  CLOSE_BAD_MESSAGE,
+  CLOSE_SERVER_ERROR,
+  HELLO_TIMEOUT_MS,
+  readMessage,
+  sendFrame,
+} from '../../http/sockets';
 import type { Services } from '../../kernel/services';
 import { sessionsEnded } from '../../kernel/topics';
 import { createAllowance } from '../allowance';
 import { chatToken, type Participant } from './chat-token';
 import { postMessage } from './post-message';
 import { Room } from './room';
-
-const HELLO_TIMEOUT_MS = 10 * SECOND;
 
 /** Far more than two thumbs can tap. A socket that sends more is closed. */
 const MAX_REQUESTS_PER_SECOND = 50;
