@@ -73,7 +73,7 @@ export const CHECKOUT_OBSTACLES = {
 
 type CheckoutActions = Verdicts<typeof CHECKOUT_OBSTACLES>;
 
-const actionsByStage: Record<CheckoutStage, CheckoutActions> = {
+const ACTIONS_BY_STAGE: Record<CheckoutStage, CheckoutActions> = {
   payable: { pay: 'allowed', cancel: 'allowed', putBack: 'notCancelled' },
   expiring: { pay: 'expiring', cancel: 'allowed', putBack: 'notCancelled' },
   paid: { pay: 'paid', cancel: 'paid', putBack: 'notCancelled' },
@@ -85,7 +85,7 @@ export function checkoutActions(
   checkout: CheckoutTimes & { putBackAt: Date | null; groupId: string | null },
   now: Date,
 ): CheckoutActions {
-  const actions = actionsByStage[checkoutStage(checkout, now)];
+  const actions = ACTIONS_BY_STAGE[checkoutStage(checkout, now)];
   if (checkout.groupId) return { ...actions, putBack: 'groupPlace' };
   return checkout.putBackAt ? { ...actions, putBack: 'alreadyPutBack' } : actions;
 }

@@ -12,7 +12,7 @@ export const ORDER_STATES = [
 ] as const;
 export type OrderState = (typeof ORDER_STATES)[number];
 
-const legalMoves: Record<OrderState, readonly OrderState[]> = {
+const LEGAL_MOVES: Record<OrderState, readonly OrderState[]> = {
   pending_payment: ['paid', 'cancelled'],
   paid: ['accepted', 'cancelled'],
   accepted: ['shipped', 'cancelled'],
@@ -24,7 +24,7 @@ const legalMoves: Record<OrderState, readonly OrderState[]> = {
 };
 
 export function canMove(from: OrderState, to: OrderState): boolean {
-  return legalMoves[from].includes(to);
+  return LEGAL_MOVES[from].includes(to);
 }
 
 export const TO_SHIP_STATES: readonly OrderState[] = ['paid', 'accepted'];

@@ -22,7 +22,7 @@ export type ReturnState = (typeof RETURN_STATES)[number];
 /** Any state but the first. */
 export type ReturnMove = Exclude<ReturnState, 'requested'>;
 
-const legalMoves: Record<ReturnState, readonly ReturnMove[]> = {
+const LEGAL_MOVES: Record<ReturnState, readonly ReturnMove[]> = {
   requested: ['approved', 'rejected', 'withdrawn'],
   // Customers often send goods back without telling anybody the number.
   approved: ['returning', 'received', 'withdrawn', 'lapsed'],
@@ -37,11 +37,11 @@ const legalMoves: Record<ReturnState, readonly ReturnMove[]> = {
 };
 
 export function canMoveReturn(from: ReturnState, to: ReturnMove): boolean {
-  return legalMoves[from].includes(to);
+  return LEGAL_MOVES[from].includes(to);
 }
 
 export function isOpen(state: ReturnState): boolean {
-  return legalMoves[state].length > 0;
+  return LEGAL_MOVES[state].length > 0;
 }
 
 /** How long a request may rest in a state, and where it then goes by itself. */

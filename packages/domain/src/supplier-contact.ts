@@ -45,7 +45,7 @@ const LINKS = [
   '[a-z\\d]\\.[a-z]{2,}/[a-z\\d]',
 ];
 
-const patterns: [ContactKind, RegExp][] = [
+const PATTERNS: [ContactKind, RegExp][] = [
   ['phone', new RegExp(`(?<!\\d)(?:(?:00)?86)?(?:${PHONES.join('|')})(?!\\d)`)],
   ['wechat', new RegExp(WECHAT_IDS.join('|'), 'u')],
   ['link', new RegExp(LINKS.join('|'))],
@@ -96,7 +96,7 @@ export function supplierContactIn(text: string, shopName: string): ContactKind |
   const plainText = plain(text);
   if (holdsName(plainText, shopName)) return 'shopName';
   const readings = [plainText, inDigits(plainText)];
-  const found = patterns.find(([, pattern]) => readings.some((reading) => pattern.test(reading)));
+  const found = PATTERNS.find(([, pattern]) => readings.some((reading) => pattern.test(reading)));
   return found?.[0] ?? null;
 }
 

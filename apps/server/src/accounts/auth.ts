@@ -10,12 +10,12 @@ import { checkCredential } from './credentials';
 import { loadAccount } from './get-account';
 import { startSession } from './sessions';
 
-const signInsPerIp: RateLimit = { name: 'signInsPerIp', max: 300, windowMs: HOUR };
+const SIGN_INS_PER_IP: RateLimit = { name: 'signInsPerIp', max: 300, windowMs: HOUR };
 
 export const auth: Handler<'auth'> = async (context, input) => {
   const { db, clock, ip } = context;
   const refusal =
-    (await spendAllowance({ db, now: clock.now() }, signInsPerIp, ip)) ??
+    (await spendAllowance({ db, now: clock.now() }, SIGN_INS_PER_IP, ip)) ??
     (await checkCredential(context, input.login, input));
   return refusal ?? transact(context, (work) => signIn(work, input.login));
 };

@@ -6,7 +6,7 @@ import { transact } from '../kernel/work';
 import { passwordMatches } from './passwords';
 import { spendCode } from './sign-in-codes';
 
-const passwordTries: RateLimit = { name: 'passwordTries', max: 10, windowMs: 15 * MINUTE };
+const PASSWORD_TRIES: RateLimit = { name: 'passwordTries', max: 10, windowMs: 15 * MINUTE };
 
 /** Commits by itself, so that a wrong try counts although the call is refused. */
 export async function checkCredential(
@@ -20,7 +20,7 @@ export async function checkCredential(
   }
 
   const { db, clock } = services;
-  const limited = await spendAllowance({ db, now: clock.now() }, passwordTries, login);
+  const limited = await spendAllowance({ db, now: clock.now() }, PASSWORD_TRIES, login);
   if (limited) return limited;
 
   const user = await db

@@ -7,12 +7,12 @@ import { isRefusal, refuse } from '../kernel/refusal';
 import { transact } from '../kernel/work';
 import { CODE_LIFETIME_MINUTES, issueCode } from './sign-in-codes';
 
-const resendPause: RateLimit = { name: 'resend', max: 1, windowMs: RESEND_CODE_SECONDS * SECOND };
-const codesPerLogin: RateLimit = { name: 'codesPerLogin', max: 10, windowMs: DAY };
+const RESEND_PAUSE: RateLimit = { name: 'resend', max: 1, windowMs: RESEND_CODE_SECONDS * SECOND };
+const CODES_PER_LOGIN: RateLimit = { name: 'codesPerLogin', max: 10, windowMs: DAY };
 /** A whole wholesale market can sit behind one address. */
-const codesPerIp: RateLimit = { name: 'codesPerIp', max: 100, windowMs: HOUR };
+const CODES_PER_IP: RateLimit = { name: 'codesPerIp', max: 100, windowMs: HOUR };
 
-const letters = {
+const LETTERS = {
   zh: (code: string) => ({
     subject: `货源登录验证码 ${code}`,
     text: `您的货源登录验证码是 ${code}，${CODE_LIFETIME_MINUTES} 分钟内有效。如非本人操作，请忽略。`,
@@ -31,15 +31,15 @@ export const requestCode: Handler<'requestCode'> = async (context, { login, lang
   const code = await transact(
     context,
     async (work) =>
-      (await spendAllowance(work, resendPause, login)) ??
-      (await spendAllowance(work, codesPerLogin, login)) ??
-      (await spendAllowance(work, codesPerIp, context.ip)) ??
+      (await spendAllowance(work, RESEND_PAUSE, login)) ??
+      (await spendAllowance(work, CODES_PER_LOGIN, login)) ??
+      (await spendAllowance(work, CODES_PER_IP, context.ip)) ??
       issueCode(work, login),
   );
   if (isRefusal(code)) return code;
 
   try {
-    if (isEmail(login)) await mail?.send({ to: login, ...letters[language](code) });
+    if (isEmail(login)) await mail?.send({ to: login, ...LETTERS[language](code) });
     else await sms?.sendCode(login, code);
     return {};
   } catch (error) {

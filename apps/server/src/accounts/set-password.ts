@@ -8,13 +8,13 @@ import { loadAccount } from './get-account';
 import { hashPassword, passwordMatches } from './passwords';
 import { endSessions } from './sessions';
 
-const passwordChanges: RateLimit = { name: 'passwordChanges', max: 10, windowMs: HOUR };
+const PASSWORD_CHANGES: RateLimit = { name: 'passwordChanges', max: 10, windowMs: HOUR };
 
 /** Only a code creates an account, so every login that gets a password has been verified. */
 export const setPassword: Handler<'setPassword'> = async (context, { password, proof }) => {
   const { db, clock } = context;
   const { userId, sessionId } = context.caller;
-  const limited = await spendAllowance({ db, now: clock.now() }, passwordChanges, userId);
+  const limited = await spendAllowance({ db, now: clock.now() }, PASSWORD_CHANGES, userId);
   if (limited) return limited;
 
   const user = await db

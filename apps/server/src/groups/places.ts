@@ -46,7 +46,7 @@ export function releaseUnits(work: Work, { skuId }: GroupRow, places: PlaceRow[]
   return settleStock(work, 'release', units);
 }
 
-export function announceChange(work: Work, places: PlaceRow[]): void {
+export function announcePlaces(work: Work, places: PlaceRow[]): void {
   for (const { userId, groupId } of places) {
     work.publish(phonesOf(userId), { type: 'groupChanged', groupId });
   }

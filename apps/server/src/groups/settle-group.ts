@@ -8,7 +8,7 @@ import type { NewOrder } from '../order-state/new-order';
 import { payOrders } from '../order-state/pay-orders';
 import { placeOrders } from '../order-state/place-orders';
 import { refundCheckouts } from '../refunds/owe-refunds';
-import { announceChange, loadPlaces, markGivenUp, releaseUnits } from './places';
+import { announcePlaces, loadPlaces, markGivenUp, releaseUnits } from './places';
 import type { GroupRow } from './tables';
 
 /**
@@ -20,7 +20,7 @@ export async function settleGroup(work: Work, group: GroupRow): Promise<void> {
   const places = await loadPlaces(db, group);
   const unpaid = places.filter((place) => place.state === 'held');
   const sales = places.flatMap((place) => (place.state === 'paid' && place.sale) || []);
-  announceChange(work, places);
+  announcePlaces(work, places);
 
   const state = places.length === 0 ? 'failed' : groupStateAt(group, sales.length, now);
   if (state === 'open') return;

@@ -1,7 +1,7 @@
 import { groupStateAt } from '@huoyuan/domain/group-buy';
 import { addNotices } from '../inbox/add-notices';
 import type { Work } from '../kernel/work';
-import { announceChange, loadPlaces, markGivenUp, releaseUnits } from './places';
+import { announcePlaces, loadPlaces, markGivenUp, releaseUnits } from './places';
 import { settleGroup } from './settle-group';
 import type { GroupRow } from './tables';
 
@@ -27,5 +27,5 @@ export async function giveUpPlace(work: Work, group: GroupRow, checkoutId: strin
   await markGivenUp(work.db, hers);
   await settleGroup(work, group);
   await releaseUnits(work, group, hers);
-  announceChange(work, hers);
+  announcePlaces(work, hers);
 }

@@ -7,7 +7,7 @@ import { type RateLimit, spendAllowance } from '../kernel/rate-limit';
 const DEFAULT_DISPATCH_HOURS = 48;
 
 /** A draft that has not been saved, and so is in no list. */
-export const blankProduct: Omit<ProductInput, 'skus'> = {
+export const BLANK_PRODUCT: Omit<ProductInput, 'skus'> = {
   title: '',
   description: '',
   itemCode: '',
@@ -23,17 +23,17 @@ export const blankProduct: Omit<ProductInput, 'skus'> = {
   forwardAllowed: true,
 };
 
-const newProducts: RateLimit = { name: 'newProducts', max: 2000, windowMs: HOUR };
+const NEW_PRODUCTS: RateLimit = { name: 'newProducts', max: 2000, windowMs: HOUR };
 
 export const createProduct: Handler<'createProduct'> = async (work) => {
   const { merchantId } = work.caller;
-  const limited = await spendAllowance(work, newProducts, merchantId);
+  const limited = await spendAllowance(work, NEW_PRODUCTS, merchantId);
   if (limited) return limited;
 
   const productId = newId();
   await work.db
     .insertInto('products')
-    .values({ ...blankProduct, id: productId, merchantId, status: 'draft' })
+    .values({ ...BLANK_PRODUCT, id: productId, merchantId, status: 'draft' })
     .execute();
   return { productId };
 };

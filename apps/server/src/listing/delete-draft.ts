@@ -1,7 +1,7 @@
 import type { Handler } from '../kernel/handler';
 import { refuse } from '../kernel/refusal';
 import { releaseUploads } from '../media/keep-uploads';
-import { blankProduct } from './create-product';
+import { BLANK_PRODUCT } from './create-product';
 import { saveSkus } from './save-skus';
 import { loadSkus, lockProduct, mediaOf, toMerchantProduct } from './stored-product';
 
@@ -14,7 +14,7 @@ export const deleteDraft: Handler<'deleteDraft'> = async (work, { productId }) =
   if (product.status !== 'draft') return refuse('notADraft');
 
   await saveSkus(work, productId, []);
-  await db.updateTable('products').set(blankProduct).where('id', '=', productId).execute();
+  await db.updateTable('products').set(BLANK_PRODUCT).where('id', '=', productId).execute();
   await releaseUploads(work, mediaOf(product));
   return toMerchantProduct(product, skus, now);
 };

@@ -11,7 +11,7 @@ import { lockOwnSession } from './sessions';
 import { sessionChanged } from './topics';
 
 /** Every process hears of it: one drops the encoder, and each tells its viewers. */
-async function endSessions(
+async function endStreams(
   { db, now, publish }: Work,
   endedBy: OwnLiveSession['endedBy'],
   which: ExpressionOrFactory<Tables, 'liveSessions', SqlBool>,
@@ -31,7 +31,7 @@ async function endSessions(
 export const endLiveSession: Handler<'endLiveSession'> = async (work, { sessionId }) => {
   const session = await lockOwnSession(work.db, work.caller.merchantId, sessionId);
   if (!session) return refuse('notFound');
-  await endSessions(work, 'host', (where) => where('id', '=', sessionId));
+  await endStreams(work, 'host', (where) => where('id', '=', sessionId));
   return {};
 };
 
@@ -40,14 +40,14 @@ export async function cutStream(
   work: Work,
   stream: { id: string } | { merchantId: string },
 ): Promise<boolean> {
-  return (await endSessions(work, 'operator', (where) => where.and(stream))) > 0;
+  return (await endStreams(work, 'operator', (where) => where.and(stream))) > 0;
 }
 
 export const endSilentStreams: Job = {
   schedule: EVERY_MINUTE,
   async run(services) {
     await transact(services, (work) =>
-      endSessions(work, 'silence', (where) =>
+      endStreams(work, 'silence', (where) =>
         where('state', '=', sql.lit('live')).and('videoDueAt', '<=', work.now),
       ),
     );

@@ -14,7 +14,7 @@ const GRANT_LIFETIME = 10 * MINUTE;
 /** Long enough for a draft to wait on a phone over a holiday. */
 export const UNUSED_LIFETIME = 7 * DAY;
 
-const kinds = {
+const KINDS = {
   image: { extension: 'jpg', limit: { name: 'imageUploads', max: 3000, windowMs: HOUR } },
   video: { extension: 'mp4', limit: { name: 'videoUploads', max: 100, windowMs: HOUR } },
 };
@@ -36,7 +36,7 @@ export async function grantUpload(
   { db, now, tokens }: Reading,
   { userId, folder, file }: { userId: string; folder: string; file: MediaFile },
 ): Promise<UploadGrant | RateLimited> {
-  const { extension, limit } = isVideo(file.type) ? kinds.video : kinds.image;
+  const { extension, limit } = isVideo(file.type) ? KINDS.video : KINDS.image;
   const limited = await spendAllowance({ db, now }, limit, userId);
   if (limited) return limited;
 

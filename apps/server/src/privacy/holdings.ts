@@ -11,7 +11,7 @@ type Holding = {
   };
 }[keyof Tables];
 
-const noAddress = {
+const NO_ADDRESS = {
   name: '',
   phone: '',
   phoneExtension: '',
@@ -23,7 +23,7 @@ const noAddress = {
   inBook: false,
 };
 
-const nobody = { displayName: '已注销', senderName: '', senderPhone: null, passwordHash: null };
+const NOBODY = { displayName: '已注销', senderName: '', senderPhone: null, passwordHash: null };
 
 /** A test compares this list with the schema, so that no new table is overlooked. */
 export const holdings: Holding[] = [
@@ -39,14 +39,14 @@ export const holdings: Holding[] = [
   { table: 'shopsToRate', column: 'merchantId', fate: 'deleted' },
   { table: 'storefronts', column: 'userId', fate: 'deleted' },
 
-  { table: 'addresses', column: 'userId', fate: noAddress },
+  { table: 'addresses', column: 'userId', fate: NO_ADDRESS },
   { table: 'liveSessions', column: 'merchantId', fate: { title: '', mutedIds: [] } },
   // The shop's name stays, as the seller on its orders and statements.
   { table: 'merchants', column: 'userId', fate: { returnAddress: null } },
   { table: 'products', column: 'merchantId', fate: { description: '', videoKey: null } },
   { table: 'requestKeys', column: 'userId', fate: { reply: null } },
   { table: 'returnRequests', column: 'merchantId', fate: { returnAddress: null } },
-  { table: 'users', column: 'id', fate: nobody },
+  { table: 'users', column: 'id', fate: NOBODY },
 
   // The law has records of transactions kept for three years.
   { table: 'checkouts', column: 'userId', fate: 'kept' },
