@@ -8,13 +8,27 @@ import type { Resource } from './use-resource';
 export interface PendingScreenProps<Value> {
   title: string;
   resource: Resource<Value, CommonProblem | (AnyProblem & { code: 'notFound' })>;
+  skeleton?: ReactNode;
+  /** In place of the usual words for `notFound`. */
+  notFound?: string;
 }
 
 /** Stands in for a screen that cannot be drawn without its data: a skeleton, or the failure. */
-export function PendingScreen<Value>({ title, resource }: PendingScreenProps<Value>): ReactNode {
+export function PendingScreen<Value>({
+  title,
+  resource,
+  skeleton,
+  notFound,
+}: PendingScreenProps<Value>): ReactNode {
   return (
     <Screen title={title}>
-      <Loaded resource={{ ...resource, data: undefined }}>{() => null}</Loaded>
+      <Loaded
+        resource={{ ...resource, data: undefined }}
+        skeleton={skeleton}
+        refusals={notFound === undefined ? undefined : { notFound }}
+      >
+        {() => null}
+      </Loaded>
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { observer } from 'mobx-react-lite';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
+import { Loaded } from '../../data/loaded';
 import { useProblemText } from '../../data/problem-text';
 import { useStore } from '../../data/store';
 import { useOnline } from '../../data/use-online';
@@ -11,7 +12,6 @@ import { useIsFocused } from '../../navigation/focus';
 import { useNavigation } from '../../navigation/use-navigation';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { ErrorState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { Skeleton } from '../../ui/skeleton';
 import { space } from '../../ui/theme';
@@ -68,13 +68,13 @@ export const CartScreen = observer(function CartScreen(): ReactNode {
           action={{ label: t.show(toFix.length), onPress: showNextToFix }}
         />
       )}
-      {isLoaded && <CartList ref={list} />}
-      {!isLoaded &&
-        (error ? (
-          <ErrorState message={error} onRetry={refresh} />
-        ) : (
-          <Skeleton style={styles.skeleton} />
-        ))}
+      <Loaded
+        resource={{ data: isLoaded || undefined, problem, refresh }}
+        refusals={{}}
+        skeleton={<Skeleton style={styles.skeleton} />}
+      >
+        {() => <CartList ref={list} />}
+      </Loaded>
     </Screen>
   );
 });

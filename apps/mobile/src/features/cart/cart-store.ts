@@ -1,8 +1,8 @@
 import type { Input, Result } from '@huoyuan/contract/calls';
 import type { Cart } from '@huoyuan/contract/endpoints/cart';
 import type { CartLine } from '@huoyuan/domain/cart';
-import { QueryObserver, type QueryObserverResult } from '@tanstack/react-query';
 import { action, computed, computedStruct, makeObservable, observableRef, runInAction } from 'mobx';
+import { ObservedQuery } from '../../data/observed-query';
 import type { AnyProblem } from '../../data/problem-text';
 import { type QueryKey, refreshQueries, valueOf } from '../../data/queries';
 import type { UserScope } from '../../data/user-scope';
@@ -23,26 +23,20 @@ interface Edit {
  * removals that are under way are laid over it, so that they show at once and vanish if they fail.
  */
 export class CartStore {
-  private loaded: QueryObserverResult<Cart>;
   private edits: readonly Edit[] = [];
   private lastChange: Promise<unknown> = Promise.resolve();
   private readonly scope: UserScope;
-  private readonly query: QueryObserver<Cart>;
+  private readonly query: ObservedQuery<Cart>;
 
   constructor(scope: UserScope) {
     this.scope = scope;
-    // As a query, it is kept for offline starts and follows every other feature's commands.
-    this.query = new QueryObserver<Cart>(scope.queries, {
+    this.query = new ObservedQuery<Cart>(scope, {
       queryKey,
       queryFn: async () => valueOf(await scope.api('getCart', {})),
-      gcTime: Infinity,
       meta: { offline: true },
     });
-    this.loaded = this.query.getCurrentResult();
-    makeObservable<this, 'loaded' | 'edits' | 'saved' | 'setLoaded' | 'setEdits'>(this, {
-      loaded: observableRef,
+    makeObservable<this, 'edits' | 'setEdits'>(this, {
       edits: observableRef,
-      saved: computed,
       lines: computed,
       count: computed,
       view: computed,
@@ -50,12 +44,9 @@ export class CartStore {
       rowsById: computed,
       isLoaded: computed,
       toFix: computedStruct,
-      problem: computed,
       isSaving: computed,
-      setLoaded: action,
       setEdits: action,
     });
-    scope.onClose(this.query.subscribe((loaded) => this.setLoaded(loaded)));
   }
 
   get lines(): CartLine[] {
@@ -89,17 +80,15 @@ export class CartStore {
     return this.view?.toFix ?? [];
   }
 
-  /** Why the latest load failed. */
   get problem(): AnyProblem | undefined {
-    return this.loaded.error?.problem;
+    return this.query.problem;
   }
 
   get isSaving(): boolean {
     return this.edits.length > 0;
   }
 
-  /** Joins a load that is already under way. */
-  refresh = (): Promise<unknown> => this.query.refetch({ cancelRefetch: false });
+  refresh = (): Promise<unknown> => this.query.refresh();
 
   add = (lines: Input<'addCartLines'>['lines']): Promise<CartResult> =>
     this.rearrange(() => this.scope.api('addCartLines', { lines }, { changes: [] }));
@@ -128,7 +117,7 @@ export class CartStore {
     );
 
   private get saved(): Cart | undefined {
-    return this.loaded.data;
+    return this.query.data;
   }
 
   private sendChange(change: Input<'changeCartLine'>): Promise<CartResult> {
@@ -151,7 +140,7 @@ export class CartStore {
         this.setEdits(this.edits.filter((other) => other !== edit));
       });
       // A load that is under way may have read the cart before this change.
-      if (!result.ok || this.loaded.isFetching) refreshQueries(queries, ['getCart']);
+      if (!result.ok || this.query.result.isFetching) refreshQueries(queries, ['getCart']);
       return result;
     });
   }
@@ -173,10 +162,6 @@ export class CartStore {
     const result = this.lastChange.then(change);
     this.lastChange = result;
     return result;
-  }
-
-  private setLoaded(loaded: QueryObserverResult<Cart>): void {
-    this.loaded = loaded;
   }
 
   private setEdits(edits: readonly Edit[]): void {

@@ -1,9 +1,10 @@
 import type { ParcelWords } from '@huoyuan/domain/customer-parcel';
 import type { SkiaKit } from '../../ports/skia';
-import { addQrCode, type CardImage, Layout, MARGIN, WIDTH } from '../sharing/card-layout';
+import { type CardImage, Layout, MARGIN, WIDTH } from '../sharing/card-layout';
 
 const BAND = 18;
 const LABEL_WIDTH = 186;
+const CODE_SIDE = 264;
 
 /** The image card, as a PNG that is as tall as its words need. */
 export function drawCard(kit: SkiaKit, words: ParcelWords, link: string): CardImage {
@@ -31,4 +32,13 @@ export function drawCard(kit: SkiaKit, words: ParcelWords, link: string): CardIm
   layout.rule();
   addQrCode(layout, link, words.scan);
   return layout.render();
+}
+
+/** The picture goes out of date, so it carries the way to the page that does not. */
+function addQrCode(layout: Layout, link: string, hint: string): void {
+  layout.code(link, MARGIN, CODE_SIDE);
+  const bottom = layout.top + CODE_SIDE;
+  layout.top += Math.round(CODE_SIDE / 2) - 28;
+  layout.write(hint, { size: 39, color: 'muted', indent: CODE_SIDE + 48 });
+  layout.top = bottom;
 }

@@ -16,7 +16,6 @@ export const ordersStrings = defineStrings({
     },
     noOrders: 'No orders yet',
     noOrdersHint: "Paste your customers' messages to order for all of them at once.",
-    pasteOrders: 'Paste orders',
     noneHere: 'No orders here',
     noneHereHints: {
       unpaid: 'An order waits here for 30 minutes to be paid.',
@@ -75,7 +74,6 @@ export const ordersStrings = defineStrings({
     },
     noOrders: '还没有订单',
     noOrdersHint: '粘贴顾客发来的消息，一次为所有人下单。',
-    pasteOrders: '粘贴下单',
     noneHere: '暂无订单',
     noneHereHints: {
       unpaid: '下单后 30 分钟内可在这里付款。',

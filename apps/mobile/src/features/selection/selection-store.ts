@@ -1,8 +1,8 @@
 import type { Input, Result } from '@huoyuan/contract/calls';
 import type { SelectionItem } from '@huoyuan/contract/endpoints/selection';
 import { MINUTE } from '@huoyuan/domain/time';
-import { QueryObserver, type QueryObserverResult } from '@tanstack/react-query';
 import { action, computed, makeObservable, observableRef } from 'mobx';
+import { ObservedQuery } from '../../data/observed-query';
 import type { AnyProblem } from '../../data/problem-text';
 import { type QueryKey, refreshQueries, valueOf } from '../../data/queries';
 import type { UserScope } from '../../data/user-scope';
@@ -18,42 +18,34 @@ interface Selection {
 
 /** Her selection. The server's answer to a change is merged in, so a long one is not fetched again. */
 export class SelectionStore {
-  private loaded: QueryObserverResult<Selection>;
   private adding: readonly ReadonlySet<string>[] = [];
   private readonly scope: UserScope;
-  private readonly query: QueryObserver<Selection>;
+  private readonly query: ObservedQuery<Selection>;
 
   constructor(scope: UserScope) {
     this.scope = scope;
-    this.query = new QueryObserver<Selection>(scope.queries, {
+    this.query = new ObservedQuery<Selection>(scope, {
       queryKey,
       queryFn: async () => valueOf(await scope.api('getSelection', {})),
-      gcTime: Infinity,
       meta: { offline: true, steady: true },
       // She comes back from WeChat after every post, and only My Selection needs it fresh then.
       refetchOnWindowFocus: false,
     });
-    this.loaded = this.query.getCurrentResult();
-    makeObservable<this, 'loaded' | 'adding' | 'byProduct' | 'setLoaded' | 'setAdding'>(this, {
-      loaded: observableRef,
+    makeObservable<this, 'adding' | 'byProduct' | 'setAdding'>(this, {
       adding: observableRef,
       items: computed,
       byProduct: computed({ keepAlive: true }),
-      problem: computed,
-      setLoaded: action,
       setAdding: action,
     });
-    scope.onClose(this.query.subscribe((loaded) => this.setLoaded(loaded)));
   }
 
   /** Latest added first. `undefined` until it has been loaded once on this phone. */
   get items(): SelectionItem[] | undefined {
-    return this.loaded.data?.items;
+    return this.query.data?.items;
   }
 
-  /** Why the latest load failed. */
   get problem(): AnyProblem | undefined {
-    return this.loaded.error?.problem;
+    return this.query.problem;
   }
 
   itemOf(productId: string): SelectionItem | undefined {
@@ -65,13 +57,12 @@ export class SelectionStore {
     return this.byProduct.has(productId) || this.adding.some((ids) => ids.has(productId));
   }
 
-  /** Joins a load that is already under way. */
-  refresh = (): Promise<unknown> => this.query.refetch({ cancelRefetch: false });
+  refresh = (): Promise<unknown> => this.query.refresh();
 
   /** Loads it again, unless it is long and was loaded lately. */
   freshen(): void {
     const minutes = Math.floor((this.items?.length ?? 0) / ITEMS_PER_FRESH_MINUTE);
-    if (this.query.getCurrentQuery().isStaleByTime(minutes * MINUTE)) void this.refresh();
+    if (this.query.isOlderThan(minutes * MINUTE)) void this.refresh();
   }
 
   noteForward(productId: string, lastForward: SelectionItem['lastForward']): void {
@@ -111,14 +102,11 @@ export class SelectionStore {
     const { queries } = this.scope;
     const { items } = this;
     // The other items' prices are as old as before.
-    const age = { updatedAt: this.loaded.dataUpdatedAt };
+    const age = { updatedAt: this.query.result.dataUpdatedAt };
     if (change && items) queries.setQueryData(queryKey, { items: change(items) }, age);
     // A load that is under way may have read the selection before this change.
-    if (!change || !items || this.loaded.isFetching) refreshQueries(queries, ['getSelection']);
-  }
-
-  private setLoaded(loaded: QueryObserverResult<Selection>): void {
-    this.loaded = loaded;
+    if (!change || !items || this.query.result.isFetching)
+      refreshQueries(queries, ['getSelection']);
   }
 
   private setAdding(adding: readonly ReadonlySet<string>[]): void {

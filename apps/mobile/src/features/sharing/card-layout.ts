@@ -7,7 +7,6 @@ import { renderImage } from './render-image';
 // In pixels, three to a point.
 export const WIDTH = 1080;
 export const MARGIN = 72;
-const SMALL_CODE = 264;
 
 export interface CardImage {
   png: Uint8Array;
@@ -96,13 +95,4 @@ export class Layout {
     });
     return { png, aspectRatio: WIDTH / height };
   }
-}
-
-/** The picture goes out of date, so it carries the way to the page that does not. */
-export function addQrCode(layout: Layout, link: string, hint: string): void {
-  layout.code(link, MARGIN, SMALL_CODE);
-  const bottom = layout.top + SMALL_CODE;
-  layout.top += Math.round(SMALL_CODE / 2) - 28;
-  layout.write(hint, { size: 39, color: 'muted', indent: SMALL_CODE + 48 });
-  layout.top = bottom;
 }

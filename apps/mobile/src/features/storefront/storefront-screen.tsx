@@ -1,6 +1,6 @@
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
-import { Loaded } from '../../data/loaded';
+import { PendingScreen } from '../../data/pending-screen';
 import { useAction } from '../../data/use-action';
 import { useResource } from '../../data/use-resource';
 import { useStrings } from '../../i18n/strings';
@@ -14,21 +14,16 @@ export function StorefrontScreen(): ReactNode {
   const t = useStrings(storefrontStrings);
   const storefront = useResource('getStorefront', {}, { offline: true });
   const open = useAction('openStorefront', { onDone: storefront.set });
-  const link = storefront.data?.link;
-  if (link) return <OpenStorefront link={link} onClosed={storefront.set} />;
+  if (!storefront.data) return <PendingScreen title={t.title} resource={storefront} />;
 
+  const { link } = storefront.data;
+  if (link) return <OpenStorefront link={link} onClosed={storefront.set} />;
   return (
     <Screen
       title={t.title}
-      footer={
-        storefront.data && (
-          <Button label={t.switchOn} busy={open.busy} onPress={() => open.run({})} />
-        )
-      }
+      footer={<Button label={t.switchOn} busy={open.busy} onPress={() => open.run({})} />}
     >
-      <Loaded resource={storefront}>
-        {() => <EmptyState icon={Store} title={t.off} hint={t.offHint} />}
-      </Loaded>
+      <EmptyState icon={Store} title={t.off} hint={t.offHint} />
     </Screen>
   );
 }

@@ -1,9 +1,8 @@
 import type { Output, Problem } from '@huoyuan/contract/calls';
 import type { ReactNode } from 'react';
-import { Loaded } from '../../../data/loaded';
+import { PendingScreen } from '../../../data/pending-screen';
 import type { Resource } from '../../../data/use-resource';
 import { useStrings } from '../../../i18n/strings';
-import { Screen } from '../../../ui/screen';
 import { Bone, Skeleton } from '../../../ui/skeleton';
 import { forwardingStrings } from '../strings';
 
@@ -20,10 +19,6 @@ export function Unloaded({ goods }: { goods: Goods }): ReactNode {
     </Skeleton>
   );
   return (
-    <Screen title={t.forward}>
-      <Loaded resource={goods} refusals={{ notFound: t.withdrawn }} skeleton={outline}>
-        {() => null}
-      </Loaded>
-    </Screen>
+    <PendingScreen title={t.forward} resource={goods} skeleton={outline} notFound={t.withdrawn} />
   );
 }

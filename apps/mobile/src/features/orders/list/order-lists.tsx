@@ -7,6 +7,7 @@ import { usePagedList } from '../../../data/use-paged-list';
 import { useStrings } from '../../../i18n/strings';
 import { useNavigation } from '../../../navigation/use-navigation';
 import { EmptyState } from '../../../ui/empty-state';
+import { cartStrings } from '../../cart/strings';
 import { NoOrdersFound } from '../parts/order-search';
 import { ordersStrings } from '../strings';
 import { CheckoutHeading } from './checkout-heading';
@@ -16,6 +17,7 @@ export type OrdersTab = 'all' | BuyerStage;
 
 export function TabOrders({ tab, shown }: { tab: OrdersTab; shown: boolean }): ReactNode {
   const t = useStrings(ordersStrings);
+  const { pasteOrders } = useStrings(cartStrings);
   const { navigate } = useNavigation();
   const stage = tab === 'all' ? undefined : tab;
   const list = usePagedList(
@@ -30,7 +32,7 @@ export function TabOrders({ tab, shown }: { tab: OrdersTab; shown: boolean }): R
       icon={Package}
       title={t.noOrders}
       hint={t.noOrdersHint}
-      action={{ label: t.pasteOrders, onPress: () => navigate('PasteOrders', {}) }}
+      action={{ label: pasteOrders, onPress: () => navigate('PasteOrders', {}) }}
     />
   );
   const orders = list.items ?? [];
