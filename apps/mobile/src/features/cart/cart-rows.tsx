@@ -90,7 +90,7 @@ function GoodsRow({ goods: { sku, wanted, fault }, isFirst, onOpen }: GoodsRowPr
           <Text numberOfLines={2}>{sku.title}</Text>
           {sku.variant !== '' && (
             <Row gap="xs">
-              <Text variant="caption" color="muted">
+              <Text variant="caption" color="muted" numberOfLines={2}>
                 {sku.variant}
               </Text>
               <Icon icon={ChevronDown} size={13} color="muted" />

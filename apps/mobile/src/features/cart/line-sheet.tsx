@@ -58,7 +58,7 @@ export function LineSheet({ line, onClose }: { line: LineEntry; onClose: () => v
 
   return (
     <EditSheet
-      title={address ? contactOf(address) : line.sku.title}
+      title={address?.name ?? line.sku.title}
       lines={[line]}
       change={change}
       onSave={skuId === undefined ? undefined : save}
@@ -67,6 +67,7 @@ export function LineSheet({ line, onClose }: { line: LineEntry; onClose: () => v
     >
       {address && (
         <Column gap="none">
+          <Text>{contactOf({ ...address, name: '' })}</Text>
           <Text variant="caption" color="muted">
             {formatAddress(address)}
           </Text>

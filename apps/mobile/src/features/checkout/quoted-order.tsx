@@ -40,8 +40,8 @@ export function QuotedOrder({ order }: { order: Order }): ReactNode {
       ))}
       <Divider />
       <Row>
-        <Text variant="caption" color="muted" grow>
-          {lines[0]?.sku.shopName} · {t.dispatch(order.dispatchHours)}
+        <Text variant="caption" color="muted" grow numberOfLines={2}>
+          {t.dispatch(order.dispatchHours)} · {lines[0]?.sku.shopName}
         </Text>
         <Price amount={order.total} size="small" />
       </Row>
@@ -53,10 +53,10 @@ function QuotedLine({ line: { sku, qty, note } }: { line: Order['lines'][number]
   const t = useStrings(checkoutStrings);
   const common = useStrings(commonStrings);
   const { backend } = usePorts();
-  const details = [sku.variant, !sku.returnsAllowed && t.noReturns, note && common.note(note)];
+  const details = [sku.variant, !sku.returnsAllowed && t.noReturns];
 
   return (
-    <Row>
+    <Row align="flex-start">
       <Picture uri={backend.url(sku.thumbnailPath)} size={44} />
       <Column gap="none" grow>
         <Row>
@@ -70,6 +70,7 @@ function QuotedLine({ line: { sku, qty, note } }: { line: Order['lines'][number]
         <Text variant="caption" color="muted">
           {details.filter(Boolean).join(' · ')}
         </Text>
+        {note !== '' && <Text variant="caption">{common.note(note)}</Text>}
       </Column>
     </Row>
   );

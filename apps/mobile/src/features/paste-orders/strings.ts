@@ -63,7 +63,8 @@ export const pasteStrings = defineStrings({
     addItem: 'Add another variant',
     removeItem: 'Remove this item',
 
-    addToCart: (count: number) => `Add ${count} to cart`,
+    addToCart: (count: number) =>
+      count > 0 ? `Add ${count} to cart` : 'Answer the questions first',
     added: (count: number) => `Added ${plural(count, 'order')} to the cart`,
     refusals: {
       quantityTooHigh: `One cart line holds at most ${MAX_QUANTITY} units. Check the quantities.`,
@@ -123,7 +124,7 @@ export const pasteStrings = defineStrings({
     addItem: '再加一个规格',
     removeItem: '删除这一项',
 
-    addToCart: (count) => `${count} 单加入购物车`,
+    addToCart: (count) => (count > 0 ? `${count} 单加入购物车` : '请先处理待确认的订单'),
     added: (count) => `已将 ${count} 单加入购物车`,
     refusals: {
       quantityTooHigh: `购物车每条最多 ${MAX_QUANTITY} 件，请检查数量。`,

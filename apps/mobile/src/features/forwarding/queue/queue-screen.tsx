@@ -15,6 +15,7 @@ import { useNavigation } from '../../../navigation/use-navigation';
 import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Chip } from '../../../ui/chip';
+import { Row } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen';
 import { Sheet } from '../../../ui/sheet';
 import { Composer } from '../composer/composer';
@@ -83,10 +84,10 @@ function Queue({ queue }: { queue: ForwardQueue }): ReactNode {
         next={items.find(({ product }) => product.id === nextId)}
         isSent={queue.entries[place]?.mark === 'sent'}
         action={
-          <>
+          <Row>
             <Button variant="text" label={t.skip} onPress={goOn} />
             <Chip menu label={t.place(place + 1, items.length)} onPress={() => setListing(true)} />
-          </>
+          </Row>
         }
       />
       <Sheet
