@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import {
   type Access,
   type Endpoint,
@@ -10,6 +11,7 @@ import { describeApi } from '@huoyuan/contract/openapi';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ZodError } from 'zod';
 import type { Authenticate } from '../accounts/authenticate';
+import { hasFile, streamReply } from '../files/file-reply';
 import type { Caller, Handlers } from '../kernel/handler';
 import { runOnce } from '../kernel/idempotency';
 import { isRefusal, type Refusal, refuse } from '../kernel/refusal';
@@ -41,6 +43,7 @@ export function serveApi(app: FastifyInstance, api: Api): void {
     const { maxBodyBytes = MAX_BODY_BYTES, refusals }: Endpoint = endpoints[name];
     app.post(`/api/${name}`, { bodyLimit: maxBodyBytes }, async (request, reply) => {
       const outcome = await answer(api, name, request);
+      if (outcome instanceof Readable) reply.type('application/json; charset=utf-8');
       return isRefusal(outcome) ? sendRefusal(reply, outcome, refusals) : outcome;
     });
   }
@@ -59,6 +62,7 @@ async function answer(api: Api, name: EndpointName, request: FastifyRequest): Pr
 
   const handle = async (context: object): Promise<unknown> => {
     const outcome = await (api.handlers[name] as AnyHandler)({ ...context, caller }, input.data);
+    if (hasFile(outcome)) return streamReply(endpoint.output, outcome);
     return isRefusal(outcome) ? outcome : endpoint.output.parse(outcome);
   };
 

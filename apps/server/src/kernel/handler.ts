@@ -2,6 +2,7 @@ import type { RefusalSpecs } from '@huoyuan/contract/calls';
 import type { EndpointName, Endpoints } from '@huoyuan/contract/endpoints';
 import type { Role } from '@huoyuan/contract/endpoints/accounts';
 import type { z } from 'zod';
+import type { WithSpooledFile } from '../files/file-reply';
 import type { Refusal } from './refusal';
 import type { Services } from './services';
 import type { Work } from './work';
@@ -47,7 +48,7 @@ type RefusalsFrom<Specs> = {
 export type RefusalOf<Name extends EndpointName> = RefusalsFrom<RefusalSpecs<Name>>;
 
 /** What an endpoint answers with. Fields that its schema does not name are stripped. */
-export type Reply<Name extends EndpointName> = z.input<Endpoints[Name]['output']>;
+export type Reply<Name extends EndpointName> = WithSpooledFile<z.input<Endpoints[Name]['output']>>;
 
 export type Handler<Name extends EndpointName> = (
   context: Context<Name>,

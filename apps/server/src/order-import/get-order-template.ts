@@ -1,3 +1,4 @@
+import { buffer } from 'node:stream/consumers';
 import type { Handler } from '../kernel/handler';
 import { writeSheet } from '../sheets/write-sheet';
 
@@ -16,9 +17,11 @@ const COLUMNS = [
 /** Empty rows that are formatted as text, so that the phones typed into them stay whole. */
 const BLANK_ROWS = 500;
 
-export const getOrderTemplate: Handler<'getOrderTemplate'> = (_, { language }) =>
-  writeSheet(
+export const getOrderTemplate: Handler<'getOrderTemplate'> = async (_, { language }) => {
+  const { content, ...file } = await writeSheet(
     NAME[language],
     COLUMNS.map((column) => ({ header: column[language], width: column.width, text: () => '' })),
     Array.from({ length: BLANK_ROWS }),
   );
+  return { ...file, base64: (await buffer(content)).toString('base64') };
+};

@@ -3,10 +3,12 @@ import { after } from '@huoyuan/domain/time';
 import type { Work } from '../kernel/work';
 import { settleStock } from '../stock/move-stock';
 import type { LockedOrder } from './lock-orders';
-import { moveOrders } from './move-orders';
+import { type MovableOrder, moveOrders } from './move-orders';
 import { tellBuyers, unitsOf } from './order-effects';
 
-export function acceptOrders<Order extends LockedOrder>(
+export type NumberedOrder = MovableOrder & Pick<LockedOrder, 'carrier' | 'trackingNo'>;
+
+export function acceptOrders<Order extends MovableOrder>(
   work: Work,
   orders: Order[],
 ): Promise<Order[]> {
@@ -14,7 +16,7 @@ export function acceptOrders<Order extends LockedOrder>(
 }
 
 /** Ships each order under the carrier and number set on it, accepting it first where need be. */
-export async function shipOrders(work: Work, orders: LockedOrder[]): Promise<void> {
+export async function shipOrders(work: Work, orders: NumberedOrder[]): Promise<void> {
   if (orders.length === 0) return;
   const unaccepted = orders.filter((order) => order.state === 'paid');
   const others = orders.filter((order) => order.state !== 'paid');
@@ -39,7 +41,7 @@ export async function shipOrders(work: Work, orders: LockedOrder[]): Promise<voi
  */
 export async function deliverOrders(
   work: Work,
-  orders: LockedOrder[],
+  orders: MovableOrder[],
   by: OrderActor,
 ): Promise<void> {
   await moveOrders(work, orders, {

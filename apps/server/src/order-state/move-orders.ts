@@ -5,6 +5,12 @@ import type { Work } from '../kernel/work';
 import { askForRating } from '../listing/rate-shops';
 import type { LockedOrder } from './lock-orders';
 
+/** As much of a locked order as a move needs, so that a batch of thousands need load no more. */
+export type MovableOrder = Pick<
+  LockedOrder,
+  'id' | 'state' | 'userId' | 'merchantId' | 'merchantUserId' | 'paidAt' | 'autoDeliverAt'
+>;
+
 type Changes = Partial<Omit<LockedOrder, 'id' | 'state' | 'merchantUserId'>>;
 
 interface Move<Order> {
@@ -18,7 +24,7 @@ interface Move<Order> {
  * The one place where an order's state changes. Callers refuse what may not happen, so an illegal
  * move here is a bug. Returns the orders as they now are.
  */
-export async function moveOrders<Order extends LockedOrder>(
+export async function moveOrders<Order extends MovableOrder>(
   work: Work,
   orders: Order[],
   { to, by, changes }: Move<Order>,

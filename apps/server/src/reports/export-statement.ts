@@ -2,6 +2,10 @@ import { MAX_STATEMENT_ROWS } from '@huoyuan/contract/endpoints/reports';
 import { resolvePeriod } from '@huoyuan/domain/periods';
 import { MINUTE } from '@huoyuan/domain/time';
 import { sql } from 'kysely';
+import type { Tx } from '../database/database';
+import { oneAtATime } from '../files/one-at-a-time';
+import { readInBatches } from '../files/read-in-batches';
+import type { SpooledFile } from '../files/spool-file';
 import type { Handler } from '../kernel/handler';
 import { type RateLimit, spendAllowance } from '../kernel/rate-limit';
 import { refuse } from '../kernel/refusal';
@@ -12,21 +16,32 @@ import { type LabelledSums, writeStatement } from './statement-sheet';
 /** A large file takes seconds of a processor. */
 const EXPORTS: RateLimit = { name: 'statementExport', max: 20, windowMs: 10 * MINUTE };
 
+/** Each holds one of the database's few connections while it is written. */
+const inTurn = oneAtATime();
+
 export const exportStatement: Handler<'exportStatement'> = async ({ db, clock, caller }, input) => {
   const now = clock.now();
   const limited = await spendAllowance({ db, now }, EXPORTS, caller.merchantId);
   if (limited) return limited;
 
   const period = resolvePeriod(input.period, now);
-  const { rows } = await sql<LabelledSums>`
-    select *, array[to_char(${inBeijing('time')}, 'YYYY-MM-DD HH24:MI'), number] as labels
-    from ${entriesOf(caller.merchantId, period, now)}
-    order by time, number limit ${MAX_STATEMENT_ROWS + 1}
-  `.execute(db);
-  if (rows.length > MAX_STATEMENT_ROWS) return refuse('statementTooLong');
+  const entries = entriesOf(caller.merchantId, period, now);
+  const surplus = await sql`select from ${entries} offset ${MAX_STATEMENT_ROWS} limit 1`.execute(
+    db,
+  );
+  if (surplus.rows.length > 0) return refuse('statementTooLong');
 
-  const { language } = input;
-  return {
-    file: await writeStatement({ period, now, language, headings: ['time', 'number'], rows }),
-  };
+  const labelled = sql<LabelledSums>`
+    select *, array[to_char(${inBeijing('time')}, 'YYYY-MM-DD HH24:MI'), number] as labels
+    from ${entries} order by time, number
+  `;
+  const write = (tx: Tx): Promise<SpooledFile> =>
+    writeStatement({
+      period,
+      now,
+      language: input.language,
+      headings: ['time', 'number'],
+      rows: readInBatches(tx, labelled),
+    });
+  return { file: await inTurn(() => db.transaction().execute(write)) };
 };

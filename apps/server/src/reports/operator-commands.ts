@@ -31,11 +31,10 @@ export const exportStatements = defineCommand({
       rows,
     });
     // Shops may have been paid by the file that is there, so none is overwritten.
-    await writeFile(path, file.base64, { encoding: 'base64', flag: 'wx' }).catch(
-      ({ message }: Error) => {
-        throw new OperatorError(`Cannot write the file (${message})`);
-      },
-    );
+    await writeFile(path, file.content, { flag: 'wx' }).catch(({ message }: Error) => {
+      file.content.destroy();
+      throw new OperatorError(`Cannot write the file (${message})`);
+    });
     return [
       `Wrote ${resolve(path)}`,
       `Shops: ${rows.length}. Due in all: ${formatYuan(totalOf(rows).due)}`,

@@ -1,6 +1,6 @@
 import type { StatementSums } from '@huoyuan/contract/endpoints/reports';
-import type { EncodedFile } from '@huoyuan/contract/fields';
 import type { Period } from '@huoyuan/domain/periods';
+import type { SpooledFile } from '../files/spool-file';
 import { type SheetColumn, writeSheet } from '../sheets/write-sheet';
 import { isClosed, totalOf } from './statement-entries';
 
@@ -37,17 +37,31 @@ export interface LabelledSums extends StatementSums {
   labels: [string, string];
 }
 
+type Rows = Iterable<LabelledSums> | AsyncIterable<LabelledSums>;
+
 interface StatementSheet {
   period: Period;
   now: Date;
   language: keyof typeof WORDS;
   /** What each row's two labels are. */
   headings: ['time', 'number'] | ['shop', 'userId'];
-  rows: LabelledSums[];
+  rows: Rows;
+}
+
+async function* withTotal(
+  rows: Rows,
+  labels: LabelledSums['labels'],
+): AsyncGenerator<LabelledSums> {
+  let total = totalOf([]);
+  for await (const row of rows) {
+    total = totalOf([total, row]);
+    yield row;
+  }
+  yield { ...total, labels };
 }
 
 /** A statement's rows, and under them their total, which says whether it is final. */
-export function writeStatement(sheet: StatementSheet): Promise<EncodedFile> {
+export function writeStatement(sheet: StatementSheet): Promise<SpooledFile> {
   const { period, now, language, headings, rows } = sheet;
   const words = WORDS[language];
   const columns: SheetColumn<LabelledSums>[] = [
@@ -60,8 +74,9 @@ export function writeStatement(sheet: StatementSheet): Promise<EncodedFile> {
     { header: words.due, width: 14, cents: ({ due }) => due },
   ];
   const total = isClosed(period, now) ? words.total : words.totalSoFar;
-  return writeSheet(`statement-${period.from}-to-${period.to}`, columns, [
-    ...rows,
-    { ...totalOf(rows), labels: [total, `${period.from} – ${period.to}`] },
-  ]);
+  return writeSheet(
+    `statement-${period.from}-to-${period.to}`,
+    columns,
+    withTotal(rows, [total, `${period.from} – ${period.to}`]),
+  );
 }

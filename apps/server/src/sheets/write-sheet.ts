@@ -1,9 +1,8 @@
-import { PassThrough, type Writable } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
+import { PassThrough } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { EncodedFile } from '@huoyuan/contract/fields';
-import { MAX_SHEET_ROWS, XLSX_MEDIA_TYPE } from '@huoyuan/contract/sheets';
+import { XLSX_MEDIA_TYPE } from '@huoyuan/contract/sheets';
 import type { Cell } from 'exceljs';
+import { type Chunks, type SpooledFile, spoolFile, writtenSoFar } from '../files/spool-file';
 
 /** A column's width is in Latin characters. Its kind is told by the function that it has. */
 export type SheetColumn<Item> = { header: string; width: number } & (
@@ -11,6 +10,8 @@ export type SheetColumn<Item> = { header: string; width: number } & (
   | { count: (item: Item) => number }
   | { cents: (item: Item) => number }
 );
+
+type Items<Item> = Item[] | AsyncIterable<Item>;
 
 /** Between turns, other requests are answered and the rows so far are compressed. */
 const ROWS_PER_TURN = 100;
@@ -35,37 +36,36 @@ function cellOf<Item>(column: SheetColumn<Item>, item: Item): Pick<Cell, 'value'
   return { value: column.cents(item) / 100, style: STYLES.cents };
 }
 
-async function streamWorkbook<Item>(
-  stream: Writable,
-  columns: SheetColumn<Item>[],
-  items: Item[],
-): Promise<void> {
+async function* writeWorkbook<Item>(columns: SheetColumn<Item>[], items: Items<Item>): Chunks {
   const { WorkbookWriter } = (await import('exceljs')).default.stream.xlsx;
-  // A table of strings is what importers expect, but it is held whole, so a long sheet goes without.
-  const useSharedStrings = items.length <= MAX_SHEET_ROWS;
+  // Carriers' importers expect a table of strings. It is held whole, so streamed rows go without.
+  const useSharedStrings = Array.isArray(items);
+  const stream = new PassThrough();
   const workbook = new WorkbookWriter({ stream, useStyles: true, useSharedStrings });
   const sheet = workbook.addWorksheet('Sheet1', { views: [{ state: 'frozen', ySplit: 1 }] });
   sheet.columns = columns.map(({ header, width }) => ({ header, width }));
   sheet.getRow(1).eachCell((cell) => (cell.style = STYLES.header));
 
-  for (const item of items) {
+  for await (const item of items) {
     const row = sheet.addRow([]);
     columns.forEach((column, index) => Object.assign(row.getCell(index + 1), cellOf(column, item)));
     // The writer drops an empty row, formats and all, unless it has a height.
     if (!row.hasValues) row.height = sheet.properties.defaultRowHeight;
     row.commit();
-    if (row.number % ROWS_PER_TURN === 0) await nextTurn();
+    if (row.number % ROWS_PER_TURN === 0) {
+      await nextTurn();
+      yield writtenSoFar(stream);
+    }
   }
-  await workbook.commit();
+  workbook.commit().catch((error: Error) => stream.destroy(error));
+  yield* stream;
 }
 
 /** An xlsx file of one sheet: a frozen header, then a row for each item. `name` has no extension. */
-export async function writeSheet<Item>(
+export function writeSheet<Item>(
   name: string,
   columns: SheetColumn<Item>[],
-  items: Item[],
-): Promise<EncodedFile> {
-  const file = new PassThrough();
-  const [bytes] = await Promise.all([buffer(file), streamWorkbook(file, columns, items)]);
-  return { name: `${name}.xlsx`, mediaType: XLSX_MEDIA_TYPE, base64: bytes.toString('base64') };
+  items: Items<Item>,
+): Promise<SpooledFile> {
+  return spoolFile(`${name}.xlsx`, XLSX_MEDIA_TYPE, writeWorkbook(columns, items));
 }

@@ -3,11 +3,11 @@ import type { Handler } from '../kernel/handler';
 import { refuse } from '../kernel/refusal';
 import type { Work } from '../kernel/work';
 import * as fulfilment from '../order-state/fulfil-orders';
-import type { LockedOrder } from '../order-state/lock-orders';
+import type { MovableOrder } from '../order-state/move-orders';
 import { dueFirst, fetchIds, lockBatch } from './batches';
 
 /** Passes over the orders that are no longer new, so that one buyer's cancel stops no batch. */
-export function acceptNew(work: Work, orders: LockedOrder[]): Promise<LockedOrder[]> {
+export function acceptNew(work: Work, orders: MovableOrder[]): Promise<MovableOrder[]> {
   return fulfilment.acceptOrders(
     work,
     orders.filter((order) => merchantMay('accept', order)),

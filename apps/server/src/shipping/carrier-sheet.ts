@@ -1,6 +1,6 @@
-import type { EncodedFile } from '@huoyuan/contract/fields';
 import { CARRIER_NAMES } from '@huoyuan/domain/carriers';
 import { formatAddress } from '@huoyuan/domain/postal-address';
+import type { SpooledFile } from '../files/spool-file';
 import { type SheetColumn, writeSheet } from '../sheets/write-sheet';
 import { unitCount, type Waybill } from './waybill';
 
@@ -35,6 +35,6 @@ const COLUMNS: SheetColumn<Waybill>[] = [
 ];
 
 /** The xlsx from which a carrier prints its waybills. Filled in, it imports as it is. */
-export function writeCarrierSheet(name: string, waybills: Waybill[]): Promise<EncodedFile> {
+export function writeCarrierSheet(name: string, waybills: Waybill[]): Promise<SpooledFile> {
   return writeSheet(name, COLUMNS, waybills);
 }

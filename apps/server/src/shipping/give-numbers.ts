@@ -6,8 +6,9 @@ import { anyOf, updateRows } from '../database/rows';
 import type { RefusalOf } from '../kernel/handler';
 import { refuse } from '../kernel/refusal';
 import type { Work } from '../kernel/work';
-import { shipOrders } from '../order-state/fulfil-orders';
-import type { LockedOrder } from '../order-state/lock-orders';
+import { type NumberedOrder, shipOrders } from '../order-state/fulfil-orders';
+import { lockOrders } from '../order-state/lock-orders';
+import type { MovableOrder } from '../order-state/move-orders';
 import { announceChange, tellBuyers, unitsOf } from '../order-state/order-effects';
 import { exchangeUnits } from '../returns/move-return';
 import { numberParcel } from '../returns/number-parcel';
@@ -25,7 +26,7 @@ interface GivenNumber {
   carrier: Carrier | undefined;
 }
 
-async function replaceNumbers(work: Work, orders: LockedOrder[]): Promise<void> {
+async function replaceNumbers(work: Work, orders: NumberedOrder[]): Promise<void> {
   await updateRows(
     work.db,
     'orders',
@@ -40,7 +41,7 @@ interface JudgedNumber extends GivenNumber {
   /** The parcel's. */
   id: string;
   /** As it was before. */
-  order: LockedOrder;
+  order: MovableOrder;
   carrier: Carrier;
   outcome: ShipmentOutcome;
 }
@@ -77,9 +78,11 @@ async function judgeNumbers(
 async function numberExchanges(
   work: Work,
   exchanges: JudgedNumber[],
-  alongWith: LockedOrder[],
+  alongWith: MovableOrder[],
 ): Promise<void> {
   if (exchanges.length === 0) return;
+  const ids = exchanges.map(({ orderId }) => orderId);
+  const orderWithId = lookUpById(await lockOrders(work.db, { ids }));
   const requests = await work.db
     .selectFrom('returnRequests')
     .selectAll()
@@ -91,11 +94,9 @@ async function numberExchanges(
   ]);
 
   const requestWithId = lookUpById(requests);
-  for (const { id, order, carrier, trackingNo } of exchanges) {
-    await numberParcel(work, { order, request: requestWithId(id) }, 'merchant', {
-      carrier,
-      trackingNo,
-    });
+  for (const { id, orderId, carrier, trackingNo } of exchanges) {
+    const locked = { order: orderWithId(orderId), request: requestWithId(id) };
+    await numberParcel(work, locked, 'merchant', { carrier, trackingNo });
   }
 }
 
@@ -113,7 +114,7 @@ export async function giveNumbers(
 
   const taken = judged.filter(({ outcome }) => takesNumber(outcome, replacing));
   const exchanges = taken.filter(({ returnId }) => returnId);
-  const ordersThat = (wanted: ShipmentOutcome): LockedOrder[] =>
+  const ordersThat = (wanted: ShipmentOutcome): NumberedOrder[] =>
     taken
       .filter(({ returnId, outcome }) => !returnId && outcome === wanted)
       .map(({ order, trackingNo, carrier }) => ({ ...order, trackingNo, carrier }));

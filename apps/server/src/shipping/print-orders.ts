@@ -1,13 +1,15 @@
-import type { EncodedFile } from '@huoyuan/contract/fields';
-import { groupBy, lookUpById, unique } from '@huoyuan/domain/collections';
+import { idsOf, lookUpById, unique } from '@huoyuan/domain/collections';
 import { merchantMay } from '@huoyuan/domain/shipping-stages';
 import { MINUTE } from '@huoyuan/domain/time';
-import type { Db } from '../database/database';
+import { sql } from 'kysely';
+import type { Tx } from '../database/database';
+import { oneAtATime } from '../files/one-at-a-time';
+import { readInBatches } from '../files/read-in-batches';
+import type { SpooledFile } from '../files/spool-file';
 import type { Handler, RefusalOf } from '../kernel/handler';
 import { type RateLimit, spendAllowance } from '../kernel/rate-limit';
 import { isRefusal, refuse } from '../kernel/refusal';
 import { transact, type Work } from '../kernel/work';
-import { loadOrderLines, type OrderRow } from '../order-state/order-rows';
 import { acceptNew } from './accept-orders';
 import { dueFirst, fetchIds, lockBatch } from './batches';
 import { writeCarrierSheet } from './carrier-sheet';
@@ -18,18 +20,23 @@ import { printoutName, type Waybill, waybillSchema } from './waybill';
 const LARGE_PRINTOUT = 100;
 const LARGE_PRINTOUTS: RateLimit = { name: 'printout', max: 30, windowMs: 10 * MINUTE };
 
-async function toWaybills(db: Db, orders: OrderRow[]): Promise<Waybill[]> {
-  const lines = groupBy(await loadOrderLines(db, orders), (line) => line.orderId);
-  return orders.map((order) =>
-    waybillSchema.parse({
-      number: order.number,
-      recipient: order.addressSnapshot,
-      sender: { name: order.senderName, phone: order.senderPhone },
-      items: lines.get(order.id),
-      carrier: order.carrier,
-      trackingNo: order.trackingNo,
-    }),
-  );
+const inTurn = oneAtATime();
+
+/** In the order of the ids. */
+async function loadWaybills(db: Tx, orderIds: string[]): Promise<Waybill[]> {
+  const rows = sql`
+    select number, carrier, tracking_no, address_snapshot as recipient,
+      json_build_object('name', sender_name, 'phone', sender_phone) as sender,
+      (
+        select json_agg(json_build_object('title', title, 'variant', variant, 'qty', qty) order by id)
+        from order_lines where order_id = orders.id
+      ) as items
+    from unnest(${orderIds}::uuid[]) with ordinality as wanted (id, place) join orders using (id)
+    order by place
+  `;
+  const waybills: Waybill[] = [];
+  for await (const row of readInBatches(db, rows)) waybills.push(waybillSchema.parse(row));
+  return waybills;
 }
 
 /** A buyer may change her address until the order is accepted, so what is printed is accepted too. */
@@ -49,12 +56,12 @@ async function takeWaybills(
   if (limited) return limited;
 
   await acceptNew(work, orders);
-  return toWaybills(work.db, orders);
+  return loadWaybills(work.db, idsOf(orders));
 }
 
 function printWith(
   kind: string,
-  write: (name: string, waybills: Waybill[]) => Promise<EncodedFile>,
+  write: (name: string, waybills: Waybill[]) => Promise<SpooledFile>,
 ): Handler<'exportOrders'> & Handler<'printLabels'> {
   return async (context, { orderIds }) => {
     const waybills = await transact(context, (work) =>
@@ -63,7 +70,9 @@ function printWith(
     if (isRefusal(waybills)) return waybills;
 
     const name = printoutName(kind, context.clock.now());
-    return { file: await write(name, waybills), orderCount: waybills.length };
+    const print = (): Promise<SpooledFile> => write(name, waybills);
+    const file = await (waybills.length < LARGE_PRINTOUT ? print() : inTurn(print));
+    return { file, orderCount: waybills.length };
   };
 }
 

@@ -8,6 +8,9 @@ const FILE = createRequire(import.meta.url).resolve(
   '@expo-google-fonts/noto-sans-sc/500Medium/NotoSansSC_500Medium.ttf',
 );
 
+/** The file has 10 MB, which a merchant who prints label by label would otherwise load each time. */
+let fontBytes: Buffer | undefined;
+
 /** What pdfkit reads of a layout. It scales the positions in place before it asks for the width. */
 class GlyphRow {
   readonly glyphs: Glyph[];
@@ -28,7 +31,8 @@ class GlyphRow {
  * kerning, and looking for them would take most of a label's time.
  */
 export async function openLabelFont(): Promise<PDFKit.Mixins.PDFFontSource> {
-  const font = create(await readFile(FILE)) as Font;
+  fontBytes ??= await readFile(FILE);
+  const font = create(fontBytes) as Font;
   const known = new Map<string, Glyph>();
 
   function glyphOf(character: string): Glyph {
