@@ -112,8 +112,17 @@ export class Connection implements DatabaseConnection {
     return Promise.all(answers);
   }
 
+  /**
+   * pg's own promise hangs on a function that V8 makes in its old generation. Through it, every row
+   * ever read would stay in memory until the next full collection.
+   */
   private submit(statement: Statement): Promise<pg.QueryResult> {
     const { sql: text, parameters } = statement;
-    return this.client.query({ name: nameOf(statement), text }, [...parameters]);
+    return new Promise((resolve, reject) => {
+      this.client.query(
+        { name: nameOf(statement), text, values: [...parameters] },
+        (error, result) => (error ? reject(error) : resolve(result)),
+      );
+    });
   }
 }
