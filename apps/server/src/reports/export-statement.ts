@@ -2,7 +2,7 @@ import { MAX_STATEMENT_ROWS } from '@huoyuan/contract/endpoints/reports';
 import { resolvePeriod } from '@huoyuan/domain/periods';
 import { MINUTE } from '@huoyuan/domain/time';
 import { sql } from 'kysely';
-import type { Tx } from '../database/database';
+import { inTransaction, type Tx } from '../database/database';
 import { oneAtATime } from '../files/one-at-a-time';
 import { readInBatches } from '../files/read-in-batches';
 import type { SpooledFile } from '../files/spool-file';
@@ -19,7 +19,8 @@ const EXPORTS: RateLimit = { name: 'statementExport', max: 20, windowMs: 10 * MI
 /** Each holds one of the database's few connections while it is written. */
 const inTurn = oneAtATime();
 
-export const exportStatement: Handler<'exportStatement'> = async ({ db, clock, caller }, input) => {
+export const exportStatement: Handler<'exportStatement'> = async (context, input) => {
+  const { db, pool, clock, caller } = context;
   const now = clock.now();
   const limited = await spendAllowance({ db, now }, EXPORTS, caller.merchantId);
   if (limited) return limited;
@@ -43,5 +44,5 @@ export const exportStatement: Handler<'exportStatement'> = async ({ db, clock, c
       headings: ['time', 'number'],
       rows: readInBatches(tx, labelled),
     });
-  return { file: await inTurn(() => db.transaction().execute(write)) };
+  return { file: await inTurn(() => inTransaction(pool, write)) };
 };
