@@ -116,5 +116,5 @@ export function AddressFields({ draft, onChange, startAt }: AddressFieldsProps):
 const styles = StyleSheet.create({
   phone: { flex: 1 },
   extension: { width: 84 },
-  detail: { minHeight: 62 },
+  detail: { minHeight: 84 },
 });

@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH + 2,
     flexDirection: 'row',
     alignItems: 'center',
+    paddingVertical: space.xs,
     paddingLeft: space.sm,
     paddingRight: space.xs,
     borderWidth: 1,

@@ -10,7 +10,7 @@ export const addressStrings = defineStrings({
     pasteLabel: 'Paste an address',
     pasteOne: 'Paste a name, phone and address, in any order',
     pasteMany: 'Paste a name, phone and address, for one person or many',
-    clipboardHint: 'Reads what you copied',
+    clipboardHint: 'Reads the clipboard',
     clear: 'Clear',
     recognise: 'Recognise',
     nothingCopied: 'Nothing is copied yet. Copy a message, or type here.',

@@ -29,6 +29,7 @@ export function OrderedGoods({ item, note, shelf, chosen, onPress }: OrderedGood
       {product && product !== chosen && (
         <Touchable onPress={onPress} style={styles.goods}>
           <GoodsRow
+            brief
             goods={{
               title: product.customTitle ?? product.title,
               variant,

@@ -41,10 +41,14 @@ export function OrderCard({ order }: { order: Order }): ReactNode {
       <Touchable style={styles.body} onPress={() => navigate('Order', { orderId })}>
         <Row gap="xs" align="flex-start">
           <Column grow gap="none">
-            <Text numberOfLines={1}>
-              <Text bold>{recipient.name}</Text>{' '}
-              <Text color="muted">{recipient.phone.slice(-4)}</Text>
-            </Text>
+            <Row gap="xs">
+              <Text bold numberOfLines={1}>
+                {recipient.name}
+              </Text>
+              <Text color="muted" style={styles.ending}>
+                {recipient.phone.slice(-4)}
+              </Text>
+            </Row>
             <Text variant="caption" color="muted" numberOfLines={1}>
               {formatRegions(recipient)}
             </Text>
@@ -55,7 +59,7 @@ export function OrderCard({ order }: { order: Order }): ReactNode {
           </Column>
         </Row>
         {lines.slice(0, LINES_SHOWN).map((line) => (
-          <GoodsRow key={line.id} goods={line}>
+          <GoodsRow key={line.id} goods={line} brief>
             <Text color="muted">× {line.qty}</Text>
           </GoodsRow>
         ))}
@@ -72,7 +76,7 @@ export function OrderCard({ order }: { order: Order }): ReactNode {
         </Row>
       </Touchable>
       {hasButtons && (
-        <Row justify="space-between" style={styles.buttons}>
+        <Row wrap justify="space-between" style={styles.buttons}>
           {total}
           {canShare ? <ShareButtons order={order} /> : <PayButton small order={order} />}
         </Row>
@@ -110,6 +114,7 @@ const ShareButtons = observer(function ShareButtons({ order }: { order: Order })
 
 const styles = StyleSheet.create({
   body: { gap: space.sm },
-  buttons: { minHeight: TOUCH, marginVertical: -space.xs },
-  share: { marginRight: -space.xs },
+  ending: { flexShrink: 0 },
+  buttons: { minHeight: TOUCH, rowGap: 0, marginVertical: -space.xs },
+  share: { marginLeft: 'auto', marginRight: -space.xs },
 });

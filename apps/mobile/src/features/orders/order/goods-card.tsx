@@ -28,10 +28,8 @@ export function GoodsCard({ order }: { order: OrderDetail }): ReactNode {
       </Row>
       {order.lines.map((line) => (
         <Touchable key={line.id} onPress={() => navigate('Product', { productId: line.productId })}>
-          <GoodsRow goods={line}>
-            <Text color="muted">
-              {formatYuan(line.unitPrice)} × {line.qty}
-            </Text>
+          <GoodsRow goods={line} price={line.unitPrice}>
+            <Text color="muted">× {line.qty}</Text>
           </GoodsRow>
         </Touchable>
       ))}
@@ -47,12 +45,12 @@ export function GoodsCard({ order }: { order: OrderDetail }): ReactNode {
           <Text>{formatYuan(order.shippingFee)}</Text>
         </Row>
       )}
-      <Row>
-        <Text grow color="muted">
-          {shared.total}
-        </Text>
-        {order.margin ? <Earn amount={order.margin} /> : null}
-        <Price amount={order.total} />
+      <Row align="baseline">
+        <Text color="muted">{shared.total}</Text>
+        <Row grow wrap justify="flex-end">
+          {order.margin ? <Earn amount={order.margin} /> : null}
+          <Price amount={order.total} />
+        </Row>
       </Row>
     </Card>
   );
