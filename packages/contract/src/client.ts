@@ -27,7 +27,8 @@ export function createClient({
   timeoutMs = 10_000,
   backoffMs = 150,
 }: ClientOptions): Call {
-  const http = axios.create({ baseURL: `${serverUrl}/api` });
+  // The API never redirects, and under Node each call pays for being ready to follow one.
+  const http = axios.create({ baseURL: `${serverUrl}/api`, maxRedirects: 0 });
   axiosRetry(http, {
     retries: RETRIES,
     // Every call may be repeated: a command carries its key, and an action resumes.
