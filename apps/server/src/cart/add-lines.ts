@@ -9,7 +9,7 @@ import { anyOf, insertRows, newId, updateRows } from '../database/rows';
 import type { Handler } from '../kernel/handler';
 import { type Refusal, refuse } from '../kernel/refusal';
 import { selectLines } from './load-cart';
-import { selectOffers } from './offers';
+import { selectListedSkus } from './offers';
 
 export const addCartLines: Handler<'addCartLines'> = async ({ db, caller }, { lines }) => {
   const user = await lockUser(db, caller.userId);
@@ -24,8 +24,11 @@ interface Named {
 
 /** What new lines name, her lines that they may fold into, and the size of her cart. */
 const findNamed = prepareLists((db, _shape: null, slot: Slot<Named>) => ({
-  offers: selectOffers(db, slot('userId'), slot('skuIds')),
-  recipients: selectAddresses(db, slot('userId')).where('id', '=', anyOf(slot('addressIds'))),
+  skus: selectListedSkus(db, slot('skuIds')).select('skus.id'),
+  recipients: selectAddresses(db, slot('userId'))
+    .clearSelect()
+    .select('id')
+    .where('id', '=', anyOf(slot('addressIds'))),
   present: selectLines(db, slot('userId')).where('skuId', '=', anyOf(slot('skuIds'))),
   cart: db
     .selectFrom('cartLines')
@@ -42,8 +45,8 @@ export async function addLines(
   const skuIds = unique(lines.map((line) => line.skuId));
   const addressIds = unique(lines.flatMap((line) => line.addressId ?? []));
   const named = { userId, skuIds, addressIds };
-  const { offers, recipients, present, cart } = await findNamed(db, null, named);
-  if (offers.length < skuIds.length || recipients.length < addressIds.length) {
+  const { skus, recipients, present, cart } = await findNamed(db, null, named);
+  if (skus.length < skuIds.length || recipients.length < addressIds.length) {
     return refuse('notFound');
   }
 

@@ -1,23 +1,34 @@
 import { type Markup, resalePrice } from '@huoyuan/domain/markup';
-import { type Expression, type RawBuilder, sql } from 'kysely';
+import { type Expression, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Db } from '../database/database';
 import { prepareList, type Slot } from '../database/prepared';
 import { anyOf } from '../database/rows';
+import type { Tables } from '../database/tables';
 import { coverImageKey, skuIsOnSale } from '../listing/sale-columns';
 import { thumbnailPath } from '../media/media-paths';
 import type { OfferedSku } from '../order-state/new-order';
 
 type OfferRow = Omit<OfferedSku, 'thumbnailPath' | 'resalePrice'> & Markup;
 
-/** SKUs with their terms and her markup. It leaves out drafts, which only their merchant knows of. */
+/** Leaves out the SKUs of drafts, which only their merchant knows of. */
+export function selectListedSkus(
+  db: Db,
+  skuIds: RawBuilder<string[]>,
+): SelectQueryBuilder<Tables, 'skus' | 'products', object> {
+  return db
+    .selectFrom('skus')
+    .innerJoin('products', 'products.id', 'skus.productId')
+    .where('skus.id', '=', anyOf(skuIds))
+    .where('products.status', '!=', 'draft');
+}
+
+/** SKUs with their terms and her markup. */
 export function selectOffers(
   db: Db,
   userId: RawBuilder<string>,
   skuIds: RawBuilder<string[]>,
 ): Expression<OfferRow> {
-  return db
-    .selectFrom('skus')
-    .innerJoin('products', 'products.id', 'skus.productId')
+  return selectListedSkus(db, skuIds)
     .innerJoin('merchants', 'merchants.id', 'products.merchantId')
     .innerJoin('users as buyer', (join) => join.on('buyer.id', '=', userId))
     .leftJoin('selectionItems as item', (join) =>
@@ -32,9 +43,7 @@ export function selectOffers(
       sql<number>`coalesce(remote_fee, 0)`.as('remoteFee'),
       sql<Markup['markupType']>`coalesce(markup_type, 'pct')`.as('markupType'),
       sql<number>`coalesce(markup_value, default_markup_bp)`.as('markupValue'),
-    ])
-    .where('skus.id', '=', anyOf(skuIds))
-    .where('products.status', '!=', 'draft');
+    ]);
 }
 
 export function toOffer(row: OfferRow): OfferedSku {

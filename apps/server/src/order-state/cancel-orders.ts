@@ -6,7 +6,7 @@ import { type LockedOrder, lockOrders } from './lock-orders';
 import { moveOrders } from './move-orders';
 import { tellBuyers, tellMerchants, unitsOf } from './order-effects';
 
-const cancellations: Record<CancelReason, { by: OrderActor; stock: 'release' | 'write_off' }> = {
+const CANCELLATIONS: Record<CancelReason, { by: OrderActor; stock: 'release' | 'write_off' }> = {
   expired: { by: 'system', stock: 'release' },
   by_buyer: { by: 'buyer', stock: 'release' },
   out_of_stock: { by: 'merchant', stock: 'write_off' },
@@ -20,7 +20,7 @@ export async function cancelOrders(
   cancelReason: CancelReason,
 ): Promise<void> {
   if (orders.length === 0) return;
-  const { by, stock } = cancellations[cancelReason];
+  const { by, stock } = CANCELLATIONS[cancelReason];
   const paid = orders.filter((order) => order.paidAt !== null);
 
   await moveOrders(work, orders, { to: 'cancelled', by, changes: () => ({ cancelReason }) });
