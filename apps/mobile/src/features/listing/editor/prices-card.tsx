@@ -47,12 +47,7 @@ export function PricesCard({ form, product, ...table }: PricesCardProps): ReactN
       </Row>
       <PriceLimits form={form} product={product} />
       <Divider />
-      <SkuColumns
-        variant={heading(t.variant)}
-        price={heading(t.price)}
-        stock={heading(t.stock)}
-        group={heading(t.group)}
-      />
+      <SkuColumns price={heading(t.price)} stock={heading(t.stock)} group={heading(t.group)} />
       {fields.length > 1 && (
         <>
           <SkuColumns

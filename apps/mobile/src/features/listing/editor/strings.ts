@@ -46,7 +46,6 @@ export const editorStrings = defineStrings({
     dealLimit: (limit: string) => `The platform made this a deal, so it may cost up to ${limit}.`,
     brandLimit: (limit: string) =>
       `The platform lists this as a brand, so it must cost at least ${limit}.`,
-    variant: 'Variant',
     everyVariant: 'Fill all',
     price: 'Price',
     stock: 'Stock',
@@ -123,7 +122,6 @@ export const editorStrings = defineStrings({
     suggestedPrice: '建议零售价',
     dealLimit: (limit) => `平台已将其设为特价，供货价不能高于 ${limit}。`,
     brandLimit: (limit) => `平台已将其设为品牌商品，供货价不能低于 ${limit}。`,
-    variant: '规格',
     everyVariant: '批量填写',
     price: '供货价',
     stock: '库存',
