@@ -4,6 +4,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{apps,bench,dev,integrations,packages,scripts,test}/**/*.test.ts'],
+    globalSetup: 'test/support/template-database.ts',
     setupFiles: ['test/support/seed-properties.ts'],
     // No test replaces a module, so the files of one worker can share what it has loaded.
     isolate: false,

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { connect } from '@huoyuan/server/database/database';
 import pg from 'pg';
 
@@ -14,6 +15,11 @@ export function siblingDatabaseUrl(name: string, databaseUrl = devDatabaseUrl): 
   return url.href;
 }
 
+/** An address at which there is no database yet. */
+export function scratchDatabaseUrl(): string {
+  return siblingDatabaseUrl(`huoyuan_scratch_${randomBytes(6).toString('hex')}`);
+}
+
 /** Creates the database unless it is there. */
 export async function ensureDatabase(databaseUrl: string): Promise<void> {
   try {
@@ -26,6 +32,11 @@ export async function ensureDatabase(databaseUrl: string): Promise<void> {
   }
 }
 
+/** Nobody may be connected to the original. */
+export function copyDatabase(originalUrl: string, copyUrl: string): Promise<void> {
+  return administer(copyUrl, (name) => `create database ${name} template ${nameOf(originalUrl)}`);
+}
+
 export function dropDatabase(databaseUrl: string): Promise<void> {
   return administer(databaseUrl, (name) => `drop database if exists ${name} with (force)`);
 }
@@ -34,11 +45,14 @@ function hasCode(error: unknown, code: string): boolean {
   return error instanceof pg.DatabaseError && error.code === code;
 }
 
+function nameOf(databaseUrl: string): string {
+  return pg.escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
+}
+
 async function administer(databaseUrl: string, statement: (name: string) => string): Promise<void> {
-  const name = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
   const client = await connect(siblingDatabaseUrl('postgres', databaseUrl));
   try {
-    await client.query(statement(pg.escapeIdentifier(name)));
+    await client.query(statement(nameOf(databaseUrl)));
   } finally {
     await client.end();
   }

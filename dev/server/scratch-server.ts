@@ -1,10 +1,9 @@
-import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Settings } from '@huoyuan/server/settings';
 import type { Actor } from './actor';
-import { dropDatabase, siblingDatabaseUrl } from './databases';
+import { copyDatabase, dropDatabase, scratchDatabaseUrl } from './databases';
 import { type DevServer, type DevServerOptions, startDevServer } from './dev-server';
 
 export interface ScratchServer extends DevServer {
@@ -12,11 +11,16 @@ export interface ScratchServer extends DevServer {
   newMerchant(shopName?: string): Promise<Actor>;
 }
 
-export type ScratchOptions = Omit<DevServerOptions, 'settings'> & { settings?: Partial<Settings> };
+export interface ScratchOptions extends Omit<DevServerOptions, 'settings'> {
+  settings?: Partial<Settings>;
+  /** A database to start from, which is quicker than migrating an empty one. */
+  templateUrl?: string;
+}
 
 /** A dev server on a new database and media folder, both of which go when it closes. */
 export async function startScratchServer(options: ScratchOptions = {}): Promise<ScratchServer> {
-  const databaseUrl = siblingDatabaseUrl(`huoyuan_scratch_${randomBytes(6).toString('hex')}`);
+  const databaseUrl = scratchDatabaseUrl();
+  if (options.templateUrl) await copyDatabase(options.templateUrl, databaseUrl);
   const mediaDir = await mkdtemp(join(tmpdir(), 'huoyuan-media-'));
   const settings = { databaseUrl, mediaDir, ...options.settings };
   const server = await startDevServer({ ...options, settings });

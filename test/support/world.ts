@@ -13,7 +13,11 @@ export interface World extends ScratchServer {
 export async function startWorld(options: ScratchOptions = {}): Promise<World> {
   const errors: unknown[] = [];
   const monitoring = { report: (error: unknown) => void errors.push(error) };
-  const server = await startScratchServer({ ...options, ports: { monitoring, ...options.ports } });
+  const server = await startScratchServer({
+    templateUrl: process.env.TEMPLATE_DATABASE_URL,
+    ...options,
+    ports: { monitoring, ...options.ports },
+  });
 
   return {
     ...server,
