@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { CountBadge, labelWithCount } from './badge';
 import { type Glyph, Icon } from './icon';
@@ -36,7 +36,6 @@ export function IconButton({
   disabled = false,
   style,
 }: IconButtonProps): ReactNode {
-  const { ink, ground, size } = variants[variant];
   return (
     <Touchable
       aria-label={labelWithCount(label, badge)}
@@ -44,13 +43,23 @@ export function IconButton({
       onPress={onPress}
       style={[styles.target, disabled && dimmed, style]}
     >
-      <View style={[styles.disc, { backgroundColor: ground }]}>
-        <Icon icon={icon} size={size} color={ink} />
-      </View>
+      <Disc icon={icon} variant={variant} />
       <CountBadge count={badge} style={styles.badge} />
     </Touchable>
   );
 }
+
+type DiscProps = Required<Pick<IconButtonProps, 'icon' | 'variant'>>;
+
+/** Apart, so that a recycled card does not draw it again. */
+const Disc = memo(function Disc({ icon, variant }: DiscProps): ReactNode {
+  const { ink, ground, size } = variants[variant];
+  return (
+    <View style={[styles.disc, { backgroundColor: ground }]}>
+      <Icon icon={icon} size={size} color={ink} />
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({
   target: { width: TOUCH, height: TOUCH, alignItems: 'center', justifyContent: 'center' },
