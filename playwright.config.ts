@@ -4,7 +4,7 @@ import { launchOptions } from './test/browser/support/chromium';
 
 export default defineConfig({
   testDir: 'test/browser',
-  globalSetup: './test/browser/support/build-host.ts',
+  globalSetup: ['./test/support/template-database.ts', './test/browser/support/build-host.ts'],
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   // One more than the cores fills the waits. Each has database pools, of PostgreSQL's 100 connections.
