@@ -1,5 +1,5 @@
+import type { Language } from '@huoyuan/domain/language';
 import { DAY, formatBeijing, HOUR, MINUTE, SECOND } from '@huoyuan/domain/time';
-import type { Language } from './language';
 
 type Moment = Date | string;
 

@@ -1,4 +1,5 @@
-import { type Language, useLanguage } from './language';
+import type { Language } from '@huoyuan/domain/language';
+import { useLanguage } from './language';
 
 export type Strings<Phrases> = Record<Language, Phrases>;
 
