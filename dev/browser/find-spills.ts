@@ -90,9 +90,10 @@ function isBroken(range: Range): boolean {
 function isRibbon(element: HTMLElement): boolean {
   const { width, height } = element.getBoundingClientRect();
   const { fontSize, lineHeight } = getComputedStyle(element);
+  // The box may clamp its text to fewer lines, or be stretched past it by a neighbour.
+  const textHeight = rangesOf(/.+/g, element)[0]?.getBoundingClientRect().height ?? 0;
   return (
-    element.firstChild instanceof Text &&
     width < RIBBON.characters * parseFloat(fontSize) &&
-    height >= RIBBON.lines * parseFloat(lineHeight)
+    Math.min(height, textHeight) >= RIBBON.lines * parseFloat(lineHeight)
   );
 }

@@ -2,6 +2,7 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { LANGUAGES } from '@huoyuan/domain/language';
 import { chromium } from '@playwright/test';
 import pMap from 'p-map';
 import buildHost from '../../test/browser/support/build-host';
@@ -35,7 +36,7 @@ function casesNamed(names: string[]): [string, Case][] {
 
 async function visitInBothLanguages(stage: Stage, visited: Case): Promise<Sight[]> {
   if (!visited.markets.includes(stage.market ? 'full' : 'empty')) return [];
-  return (await Promise.all([visit(stage, visited, 'zh'), visit(stage, visited, 'en')])).flat();
+  return (await Promise.all(LANGUAGES.map((language) => visit(stage, visited, language)))).flat();
 }
 
 /** Prints each finding once, with the states that have it. */

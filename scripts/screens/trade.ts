@@ -68,6 +68,9 @@ export async function tradeEarlier(traders: Traders): Promise<void> {
   await deliveredOrder(traders, NAMED.settled);
   const line = await coatsFor(traders, NAMED.late);
   await buy(traders.reseller, [{ ...line, skuId: skuOf(traders.goods.socks), qty: MAX_QUANTITY }]);
+  // Two orders that fall late together make a notice with several subjects.
+  const other = await coatsFor(traders, NAMED.firstOfTwo);
+  await buy(traders.reseller, [{ ...other, skuId: skuOf(traders.goods.dress), qty: 1 }]);
 }
 
 /** Makes an order and a return at each stage, and gives the id of the order that is on its way. */
@@ -86,13 +89,6 @@ export async function tradeToday(traders: Traders): Promise<string> {
     orderId: await paidOrder(traders, NAMED.cancelled),
   });
   await deliveredOrder(traders, NAMED.delivered);
-
-  // Two orders in one checkout make a notice with several subjects.
-  const pair = [await coatsFor(traders, NAMED.firstOfTwo), await coatsFor(traders, '西门吹雪')];
-  await buy(
-    reseller,
-    pair.map((line) => ({ ...line, qty: 1 })),
-  );
   await paidOrder(traders, NAMED.paid);
   await checkOut(reseller, [await coatsFor(traders, '南宫飞燕')]);
   await checkOut(reseller, [await coatsFor(traders, NAMED.unpaid)]);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { stripVTControlCharacters } from 'node:util';
+import type { Language } from '@huoyuan/domain/language';
 import type { Browser, Page } from '@playwright/test';
-import type { Language } from '../../apps/mobile/src/i18n/language';
 import type { Actor } from '../../dev/server/actor';
 import type { ScratchServer } from '../../dev/server/scratch-server';
 import { ConsoleErrors } from '../../test/browser/support/console-errors';
@@ -11,7 +11,7 @@ import { type Case, inReach, type Step } from './cases/case';
 import { examine, type Examined, SMALL } from './examine';
 import type { Market } from './fill-market';
 import { Network } from './network';
-import { type Words, wordsIn } from './words';
+import { t } from './words';
 
 export interface Stage {
   browser: Browser;
@@ -44,8 +44,7 @@ export async function visit(stage: Stage, visited: Case, language: Language): Pr
   await switchOffProfiling(page);
   const network = await Network.of(page);
 
-  const t = wordsIn(language);
-  const skeleton = page.getByRole('progressbar', { name: t.kit.loading }).first();
+  const skeleton = page.getByRole('progressbar', { name: t.kit.loading[language] }).first();
   const sights: Sight[] = [];
   const mishaps: string[] = [];
 
@@ -55,7 +54,7 @@ export async function visit(stage: Stage, visited: Case, language: Language): Pr
   }
 
   async function walk(steps: Step[]): Promise<void> {
-    for (const step of steps) await step(page, t);
+    for (const step of steps) await step(page, language);
     await network.quiet();
     // A skeleton that outlasts the replies, good or bad, fails the visit here.
     if (!network.isHolding) await skeleton.waitFor({ state: 'hidden' });
@@ -106,8 +105,8 @@ async function userFor({ server, market }: Stage, start: Case['start']): Promise
   return start === 'noRole' ? server.signIn(`${randomUUID()}@example.com`) : null;
 }
 
-async function tapRetry(page: Page, t: Words): Promise<void> {
-  const retry = await inReach(page, 'button', { name: t.common.retry, exact: true });
+async function tapRetry(page: Page, language: Language): Promise<void> {
+  const retry = await inReach(page, 'button', { name: t.common.retry[language], exact: true });
   if (await retry.isVisible()) await retry.click();
 }
 

@@ -1,3 +1,4 @@
+import type { Phrase } from '@huoyuan/domain/language';
 import { accountStrings, signInStrings } from '../../apps/mobile/src/features/account/strings';
 import { addressStrings } from '../../apps/mobile/src/features/addresses/strings';
 import { cartStrings } from '../../apps/mobile/src/features/cart/strings';
@@ -25,47 +26,61 @@ import { merchantOrderStrings } from '../../apps/mobile/src/features/shipping/or
 import { shippingStrings } from '../../apps/mobile/src/features/shipping/strings';
 import { storefrontStrings } from '../../apps/mobile/src/features/storefront/strings';
 import { commonStrings } from '../../apps/mobile/src/i18n/common-strings';
-import type { Language } from '../../apps/mobile/src/i18n/language';
+import type { Strings } from '../../apps/mobile/src/i18n/strings';
 import { shellStrings } from '../../apps/mobile/src/shell/strings';
 import { kitStrings } from '../../apps/mobile/src/ui/strings';
 
-const STRINGS = {
-  account: accountStrings,
-  address: addressStrings,
-  bulk: bulkStrings,
-  cart: cartStrings,
-  catalogue: catalogueStrings,
-  checkout: checkoutStrings,
-  common: commonStrings,
-  editor: editorStrings,
-  events: eventStrings,
-  forwarding: forwardingStrings,
-  goLive: goLiveStrings,
-  groups: groupStrings,
-  inbox: inboxStrings,
-  kit: kitStrings,
-  listing: listingStrings,
-  live: liveStrings,
-  logistics: logisticsStrings,
-  merchantOrder: merchantOrderStrings,
-  order: orderDetailStrings,
-  orders: ordersStrings,
-  paste: pasteStrings,
-  privacy: privacyStrings,
-  reports: reportsStrings,
-  returns: returnsStrings,
-  room: roomStrings,
-  selection: selectionStrings,
-  shell: shellStrings,
-  shipping: shippingStrings,
-  signIn: signInStrings,
-  storefront: storefrontStrings,
-};
+/** A feature's strings in their own shape, with both languages at each leaf. */
+type Paired<Words> = Words extends string
+  ? Phrase
+  : Words extends (...values: infer Values) => string
+    ? (...values: Values) => Phrase
+    : { [Key in keyof Words]: Paired<Words[Key]> };
+
+function paired<Words>({ en, zh }: Strings<Words>): Paired<Words> {
+  return pair(en, zh) as Paired<Words>;
+}
+
+function pair(en: unknown, zh: unknown): unknown {
+  if (typeof en === 'function' && typeof zh === 'function') {
+    return (...values: unknown[]) => pair(en.apply(null, values), zh.apply(null, values));
+  }
+  if (!(en instanceof Object && zh instanceof Object)) return { en, zh };
+  return Object.fromEntries(
+    Object.entries(en).map(([key, words]) => [key, pair(words, Reflect.get(zh, key))]),
+  );
+}
 
 /** The app's own phrases, so that a case works in both languages and survives a rewording. */
-export type Words = { [Feature in keyof typeof STRINGS]: (typeof STRINGS)[Feature][Language] };
-
-export function wordsIn(language: Language): Words {
-  const words = Object.entries(STRINGS).map(([feature, strings]) => [feature, strings[language]]);
-  return Object.fromEntries(words) as Words;
-}
+export const t = {
+  account: paired(accountStrings),
+  address: paired(addressStrings),
+  bulk: paired(bulkStrings),
+  cart: paired(cartStrings),
+  catalogue: paired(catalogueStrings),
+  checkout: paired(checkoutStrings),
+  common: paired(commonStrings),
+  editor: paired(editorStrings),
+  events: paired(eventStrings),
+  forwarding: paired(forwardingStrings),
+  goLive: paired(goLiveStrings),
+  groups: paired(groupStrings),
+  inbox: paired(inboxStrings),
+  kit: paired(kitStrings),
+  listing: paired(listingStrings),
+  live: paired(liveStrings),
+  logistics: paired(logisticsStrings),
+  merchantOrder: paired(merchantOrderStrings),
+  order: paired(orderDetailStrings),
+  orders: paired(ordersStrings),
+  paste: paired(pasteStrings),
+  privacy: paired(privacyStrings),
+  reports: paired(reportsStrings),
+  returns: paired(returnsStrings),
+  room: paired(roomStrings),
+  selection: paired(selectionStrings),
+  shell: paired(shellStrings),
+  shipping: paired(shippingStrings),
+  signIn: paired(signInStrings),
+  storefront: paired(storefrontStrings),
+};

@@ -1,11 +1,13 @@
 import type { Role } from '@huoyuan/contract/endpoints/accounts';
+import type { Language, Phrase } from '@huoyuan/domain/language';
 import type { Locator, Page } from '@playwright/test';
 import { field, openTab } from '../../../test/browser/support/steps';
 import type { Market } from '../fill-market';
-import type { Words } from '../words';
 
-export type Step = (page: Page, t: Words) => Promise<void>;
-type Phrase = string | ((t: Words) => string);
+export type Step = (page: Page, language: Language) => Promise<void>;
+
+/** Words of the app, or a name in the market. */
+type Label = string | Phrase;
 
 /** A screen, tab or sheet, and the taps that lead to it. */
 export interface Case {
@@ -35,7 +37,8 @@ export function onlyEmpty(visited: Case): Case {
   return { ...visited, markets: ['empty'] };
 }
 
-const say = (phrase: Phrase, t: Words): string => (typeof phrase === 'string' ? phrase : phrase(t));
+const say = (label: Label, language: Language): string =>
+  typeof label === 'string' ? label : label[language];
 
 type Control = 'button' | 'radio' | 'checkbox';
 
@@ -50,9 +53,9 @@ export async function inReach(
   return within.getByRole(role, named).and(page.locator(':not([inert] *)')).first();
 }
 
-function pressing(role: Control, exact: boolean): (name: Phrase) => Step {
-  return (name) => async (page, t) => {
-    const target = await inReach(page, role, { name: say(name, t), exact });
+function pressing(role: Control, exact: boolean): (name: Label) => Step {
+  return (name) => async (page, language) => {
+    const target = await inReach(page, role, { name: say(name, language), exact });
     await target.click();
   };
 }
@@ -63,10 +66,10 @@ export const row = pressing('button', false);
 export const radio = pressing('radio', false);
 export const checkbox = pressing('checkbox', false);
 
-export function tab(label: Phrase): Step {
-  return (page, t) => openTab(page, say(label, t));
+export function tab(label: Label): Step {
+  return (page, language) => openTab(page, say(label, language));
 }
 
-export function type(label: Phrase, text: string): Step {
-  return (page, t) => field(page, say(label, t)).fill(text);
+export function type(label: Label, text: string): Step {
+  return (page, language) => field(page, say(label, language)).fill(text);
 }

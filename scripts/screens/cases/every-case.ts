@@ -1,5 +1,6 @@
 import type { Routes } from '../../../apps/mobile/src/navigation/routes';
 import { NAMED } from '../longest';
+import { t } from '../words';
 import { type Case, from, onlyEmpty, radio, startAt } from './case';
 import { merchantCases } from './merchant';
 import { resellerCases } from './reseller';
@@ -14,19 +15,9 @@ export const everyCase: Record<keyof Routes, Case> & Record<string, Case> = {
   ...merchantCases,
   Consent: onlyEmpty(startAt('firstStart')),
   SignIn: onlyEmpty(signIn),
-  'SignIn.password': onlyEmpty(
-    from(
-      signIn,
-      radio((t) => t.signIn.byPassword),
-    ),
-  ),
+  'SignIn.password': onlyEmpty(from(signIn, radio(t.signIn.byPassword))),
   SignUp: onlyEmpty(signUp),
-  'SignUp.merchant': onlyEmpty(
-    from(
-      signUp,
-      radio((t) => t.account.roleHints.merchant),
-    ),
-  ),
+  'SignUp.merchant': onlyEmpty(from(signUp, radio(t.account.roleHints.merchant))),
   StorefrontPage: storefront,
   'StorefrontPage.product': from(storefront, (page) =>
     page.getByRole('link', { name: NAMED.coat }).click(),

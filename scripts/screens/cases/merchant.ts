@@ -1,175 +1,69 @@
 import { longestTrackingNo, NAMED } from '../longest';
+import { t } from '../words';
 import { alsoEmpty, button, from, onlyEmpty, radio, row, startAt, tab, type } from './case';
 
 const PASTED_NUMBERS = `270109000000001 ${longestTrackingNo()}\n270109000000002 7.5E+12`;
 
 const orders = startAt('merchant');
-const shipped = from(
-  orders,
-  tab((t) => t.shipping.stages.shipped),
-);
+const shipped = from(orders, tab(t.shipping.stages.shipped));
 const shippedOrder = from(shipped, row(NAMED.shipped));
-const bulkShip = from(
-  orders,
-  button((t) => t.bulk.title),
-);
+const bulkShip = from(orders, button(t.bulk.title));
 
-const products = from(
-  orders,
-  tab((t) => t.shell.tabs.MerchantProducts),
-);
+const products = from(orders, tab(t.shell.tabs.MerchantProducts));
 const editor = from(products, row(NAMED.coat));
 
-const returns = from(
-  orders,
-  tab((t) => t.shell.tabs.ReturnsInbox),
-);
-const closedReturns = from(
-  returns,
-  tab((t) => t.returns.stages.closed),
-);
+const returns = from(orders, tab(t.shell.tabs.ReturnsInbox));
+const closedReturns = from(returns, tab(t.returns.stages.closed));
 
-const goLive = from(
-  orders,
-  tab((t) => t.shell.tabs.GoLive),
-);
+const goLive = from(orders, tab(t.shell.tabs.GoLive));
 
-const inbox = from(
-  orders,
-  row((t) => t.inbox.inbox),
-);
-const settings = from(
-  orders,
-  button((t) => t.account.settings),
-);
-const statement = from(
-  settings,
-  button((t) => t.account.statement),
-);
+const inbox = from(orders, row(t.inbox.inbox));
+const settings = from(orders, button(t.account.settings));
+const statement = from(settings, button(t.account.statement));
 
 export const merchantCases = {
   MerchantOrders: alsoEmpty(orders),
   'MerchantOrders.shipped': alsoEmpty(shipped),
-  'MerchantOrders.delivered': alsoEmpty(
-    from(
-      orders,
-      tab((t) => t.shipping.stages.delivered),
-    ),
-  ),
-  'MerchantOrders.cancelled': alsoEmpty(
-    from(
-      orders,
-      tab((t) => t.shipping.stages.cancelled),
-    ),
-  ),
-  'MerchantOrders.search': alsoEmpty(
-    from(
-      orders,
-      type((t) => t.orders.search, NAMED.paid),
-    ),
-  ),
+  'MerchantOrders.delivered': alsoEmpty(from(orders, tab(t.shipping.stages.delivered))),
+  'MerchantOrders.cancelled': alsoEmpty(from(orders, tab(t.shipping.stages.cancelled))),
+  'MerchantOrders.search': alsoEmpty(from(orders, type(t.orders.search, NAMED.paid))),
   'MerchantOrders.ship': from(
     orders,
-    button((t) => t.shipping.ship),
-    type((t) => t.shipping.trackingNumber, longestTrackingNo()),
+    button(t.shipping.ship),
+    type(t.shipping.trackingNumber, longestTrackingNo()),
   ),
   MerchantOrder: from(orders, row(NAMED.late)),
   'MerchantOrder.shipped': shippedOrder,
-  'MerchantOrder.event': from(
-    shippedOrder,
-    button((t) => t.events.addEvent),
-  ),
-  PickList: from(
-    orders,
-    button((t) => t.shipping.pickList),
-  ),
+  'MerchantOrder.event': from(shippedOrder, button(t.events.addEvent)),
+  PickList: from(orders, button(t.shipping.pickList)),
   BulkShip: bulkShip,
-  'BulkShip.preview': from(
-    bulkShip,
-    type((t) => t.bulk.paste, PASTED_NUMBERS),
-    button((t) => t.bulk.preview),
-  ),
+  'BulkShip.preview': from(bulkShip, type(t.bulk.paste, PASTED_NUMBERS), button(t.bulk.preview)),
 
   MerchantProducts: alsoEmpty(products),
-  'MerchantProducts.on-sale': alsoEmpty(
-    from(
-      products,
-      tab((t) => t.listing.tabs.published),
-    ),
-  ),
-  'MerchantProducts.drafts': alsoEmpty(
-    from(
-      products,
-      tab((t) => t.listing.tabs.draft),
-    ),
-  ),
-  'MerchantProducts.off-sale': alsoEmpty(
-    from(
-      products,
-      tab((t) => t.listing.tabs.unpublished),
-    ),
-  ),
+  'MerchantProducts.on-sale': alsoEmpty(from(products, tab(t.listing.tabs.published))),
+  'MerchantProducts.drafts': alsoEmpty(from(products, tab(t.listing.tabs.draft))),
+  'MerchantProducts.off-sale': alsoEmpty(from(products, tab(t.listing.tabs.unpublished))),
   ProductEditor: editor,
-  'ProductEditor.new': onlyEmpty(
-    from(
-      products,
-      button((t) => t.listing.newProduct),
-    ),
-  ),
-  'ProductEditor.group': from(
-    editor,
-    row((t) => t.editor.groupBuy),
-  ),
-  'ProductEditor.regions': from(
-    editor,
-    row((t) => t.editor.excludedRegions),
-  ),
-  ShopSettings: alsoEmpty(
-    from(
-      settings,
-      button((t) => t.account.shopSettings),
-    ),
-  ),
+  'ProductEditor.new': onlyEmpty(from(products, button(t.listing.newProduct))),
+  'ProductEditor.group': from(editor, row(t.editor.groupBuy)),
+  'ProductEditor.regions': from(editor, row(t.editor.excludedRegions)),
+  ShopSettings: alsoEmpty(from(settings, button(t.account.shopSettings))),
 
   ReturnsInbox: alsoEmpty(returns),
-  'ReturnsInbox.awaited': alsoEmpty(
-    from(
-      returns,
-      tab((t) => t.returns.stages.toReceive),
-    ),
-  ),
-  'ReturnsInbox.to-send': alsoEmpty(
-    from(
-      returns,
-      tab((t) => t.returns.stages.toSend),
-    ),
-  ),
+  'ReturnsInbox.awaited': alsoEmpty(from(returns, tab(t.returns.stages.toReceive))),
+  'ReturnsInbox.to-send': alsoEmpty(from(returns, tab(t.returns.stages.toSend))),
   'ReturnsInbox.closed': alsoEmpty(closedReturns),
-  'ReturnsInbox.reject': from(
-    returns,
-    button((t) => t.returns.reject),
-  ),
+  'ReturnsInbox.reject': from(returns, button(t.returns.reject)),
   Return: from(returns, row(NAMED.coat)),
   'Return.exchanged': from(closedReturns, row(NAMED.coat)),
 
   GoLive: alsoEmpty(goLive),
-  'GoLive.pins': alsoEmpty(
-    from(
-      goLive,
-      row((t) => t.goLive.pin),
-    ),
-  ),
-  'LiveRoom.host': from(
-    goLive,
-    button((t) => t.goLive.openRoom),
-  ),
+  'GoLive.pins': alsoEmpty(from(goLive, row(t.goLive.pin))),
+  'LiveRoom.host': from(goLive, button(t.goLive.openRoom)),
 
   'Inbox.merchant': inbox,
   Notice: from(inbox, row(NAMED.firstOfTwo)),
   'Settings.merchant': settings,
   Statement: alsoEmpty(statement),
-  'Statement.dates': from(
-    statement,
-    radio((t) => t.reports.chooseDays),
-  ),
+  'Statement.dates': from(statement, radio(t.reports.chooseDays)),
 };

@@ -1,4 +1,5 @@
 import { longestAddress, NAMED } from '../longest';
+import { t } from '../words';
 import { alsoEmpty, button, checkbox, from, radio, row, startAt, tab, type } from './case';
 
 const { name, phone, province, city, district, detail } = longestAddress('迪丽热巴');
@@ -10,235 +11,89 @@ const MESSAGES = [
 ].join('\n');
 
 const home = startAt('reseller');
-const search = from(
-  home,
-  button((t) => t.catalogue.search),
-);
-const results = from(
-  search,
-  type((t) => t.catalogue.search, '新款'),
-);
+const search = from(home, button(t.catalogue.search));
+const results = from(search, type(t.catalogue.search, '新款'));
 const product = from(home, row(NAMED.coat));
-const forward = from(
-  product,
-  button((t) => t.forwarding.forward),
-);
-const addToCart = from(
-  product,
-  button((t) => t.cart.addToCart),
-);
-const paste = from(
-  product,
-  row((t) => t.catalogue.pasteOrders),
-);
-const mall = from(
-  home,
-  row((t) => t.catalogue.groupMallHint),
-);
-const openGroups = from(
-  mall,
-  tab((t) => t.groups.tabs.open),
-);
-const myGroups = from(
-  mall,
-  tab((t) => t.groups.tabs.mine),
-);
+const forward = from(product, button(t.forwarding.forward));
+const addToCart = from(product, button(t.cart.addToCart));
+const paste = from(product, row(t.catalogue.pasteOrders));
+const mall = from(home, row(t.catalogue.groupMallHint));
+const openGroups = from(mall, tab(t.groups.tabs.open));
+const myGroups = from(mall, tab(t.groups.tabs.mine));
 const group = from(openGroups, row('XXXL'));
 const myGroup = from(myGroups, row(NAMED.coat));
 const startGroup = from(mall, row(NAMED.coat));
 
-const live = from(
-  home,
-  tab((t) => t.shell.tabs.LiveList),
-);
+const live = from(home, tab(t.shell.tabs.LiveList));
 const room = from(live, row(NAMED.stream));
 
-const selection = from(
-  home,
-  tab((t) => t.shell.tabs.Selection),
-);
-const picking = from(
-  selection,
-  button((t) => t.selection.pickSeveral),
-  checkbox((t) => t.selection.selectAll),
-);
+const selection = from(home, tab(t.shell.tabs.Selection));
+const picking = from(selection, button(t.selection.pickSeveral), checkbox(t.selection.selectAll));
 
-const cart = from(
-  home,
-  tab((t) => t.shell.tabs.Cart),
-);
+const cart = from(home, tab(t.shell.tabs.Cart));
 
-const orders = from(
-  home,
-  tab((t) => t.shell.tabs.Orders),
-);
-const unpaid = from(
-  orders,
-  tab((t) => t.orders.tabs.unpaid),
-);
-const toShip = from(
-  orders,
-  tab((t) => t.orders.tabs.toShip),
-);
-const shipped = from(
-  orders,
-  tab((t) => t.orders.tabs.shipped),
-);
-const delivered = from(
-  orders,
-  tab((t) => t.orders.tabs.delivered),
-);
-const returns = from(
-  orders,
-  tab((t) => t.orders.tabs.returns),
-);
-const cancelled = from(
-  orders,
-  tab((t) => t.orders.tabs.cancelled),
-);
+const orders = from(home, tab(t.shell.tabs.Orders));
+const unpaid = from(orders, tab(t.orders.tabs.unpaid));
+const toShip = from(orders, tab(t.orders.tabs.toShip));
+const shipped = from(orders, tab(t.orders.tabs.shipped));
+const delivered = from(orders, tab(t.orders.tabs.delivered));
+const returns = from(orders, tab(t.orders.tabs.returns));
+const cancelled = from(orders, tab(t.orders.tabs.cancelled));
 const paidOrder = from(toShip, row(NAMED.paid));
 const shippedOrder = from(shipped, row(NAMED.shipped));
 const returnedOrder = from(returns, row(NAMED.approved));
-const logistics = from(
-  shippedOrder,
-  button((t) => t.logistics.shareLogistics),
-);
+const logistics = from(shippedOrder, button(t.logistics.shareLogistics));
 
-const settings = from(
-  home,
-  button((t) => t.account.settings),
-);
-const book = from(
-  settings,
-  button((t) => t.account.addressBook),
-);
-const addAddress = from(
-  book,
-  button((t) => t.address.addAddress),
-);
+const settings = from(home, button(t.account.settings));
+const book = from(settings, button(t.account.addressBook));
+const addAddress = from(book, button(t.address.addAddress));
 const editAddress = from(book, row(NAMED.inCart));
 
 export const resellerCases = {
   Home: alsoEmpty(home),
-  'Home.deals': alsoEmpty(
-    from(
-      home,
-      tab((t) => t.catalogue.sections.deal),
-    ),
-  ),
-  'Home.brands': alsoEmpty(
-    from(
-      home,
-      tab((t) => t.catalogue.sections.brand),
-    ),
-  ),
-  'Home.factory': alsoEmpty(
-    from(
-      home,
-      tab((t) => t.catalogue.sections.factory),
-    ),
-  ),
+  'Home.deals': alsoEmpty(from(home, tab(t.catalogue.sections.deal))),
+  'Home.brands': alsoEmpty(from(home, tab(t.catalogue.sections.brand))),
+  'Home.factory': alsoEmpty(from(home, tab(t.catalogue.sections.factory))),
   Search: search,
   'Search.results': alsoEmpty(results),
-  'Search.price': from(
-    results,
-    button((t) => t.catalogue.price),
-  ),
+  'Search.price': from(results, button(t.catalogue.price)),
   Product: product,
   'Product.add-to-cart': addToCart,
   Forward: forward,
-  'Forward.merged': from(
-    forward,
-    radio((t) => t.forwarding.modes.merged),
-  ),
-  ForwardQueue: from(
-    picking,
-    button((t) => t.forwarding.forwardCount(4)),
-  ),
+  'Forward.merged': from(forward, radio(t.forwarding.modes.merged)),
+  ForwardQueue: from(picking, button(t.forwarding.forwardCount(4))),
   PasteOrders: paste,
-  'PasteOrders.review': from(
-    paste,
-    type((t) => t.paste.messages, MESSAGES),
-    button((t) => t.address.recognise),
-  ),
-  'PasteOrders.product': alsoEmpty(
-    from(
-      cart,
-      button((t) => t.cart.pasteOrders),
-      row((t) => t.paste.anyProduct),
-    ),
-  ),
+  'PasteOrders.review': from(paste, type(t.paste.messages, MESSAGES), button(t.address.recognise)),
+  'PasteOrders.product': alsoEmpty(from(cart, button(t.cart.pasteOrders), row(t.paste.anyProduct))),
 
   GroupMall: alsoEmpty(mall),
   'GroupMall.open': alsoEmpty(openGroups),
   'GroupMall.mine': alsoEmpty(myGroups),
   StartGroup: startGroup,
-  'StartGroup.quote': from(
-    startGroup,
-    row((t) => t.groups.chooseRecipient),
-    row(NAMED.inCart),
-  ),
+  'StartGroup.quote': from(startGroup, row(t.groups.chooseRecipient), row(NAMED.inCart)),
   Group: group,
   'Group.mine': myGroup,
-  'Group.invite': from(
-    myGroup,
-    button((t) => t.groups.invite),
-  ),
-  JoinGroup: from(
-    group,
-    button((t) => t.groups.join),
-    row(NAMED.inCart),
-  ),
+  'Group.invite': from(myGroup, button(t.groups.invite)),
+  JoinGroup: from(group, button(t.groups.join), row(NAMED.inCart)),
 
   LiveList: alsoEmpty(live),
   LiveRoom: room,
-  'LiveRoom.products': from(
-    room,
-    row((t) => t.live.pinnedProducts),
-  ),
+  'LiveRoom.products': from(room, row(t.live.pinnedProducts)),
   'LiveRoom.message': from(room, row(NAMED.chat)),
-  'LiveRoom.more': from(
-    room,
-    button((t) => t.room.more),
-  ),
+  'LiveRoom.more': from(room, button(t.room.more)),
 
   Selection: alsoEmpty(selection),
-  'Selection.history': alsoEmpty(
-    from(
-      selection,
-      tab((t) => t.selection.history),
-    ),
-  ),
-  'Selection.terms': from(
-    selection,
-    row((t) => t.selection.editOf(NAMED.coat)),
-  ),
+  'Selection.history': alsoEmpty(from(selection, tab(t.selection.history))),
+  'Selection.terms': from(selection, row(t.selection.editOf(NAMED.coat))),
   'Selection.picking': picking,
-  'Selection.markup': from(
-    picking,
-    button((t) => t.selection.markup),
-  ),
-  Storefront: alsoEmpty(
-    from(
-      selection,
-      button((t) => t.storefront.title),
-    ),
-  ),
+  'Selection.markup': from(picking, button(t.selection.markup)),
+  Storefront: alsoEmpty(from(selection, button(t.storefront.title))),
 
   Cart: { ...alsoEmpty(cart), loadsAtStart: true },
   'Cart.line': from(cart, row(NAMED.inCart)),
-  'Cart.unpaid': from(
-    cart,
-    button((t) => t.checkout.payNow),
-  ),
-  Checkout: from(
-    cart,
-    button((t) => t.cart.checkout),
-  ),
-  Pay: from(
-    unpaid,
-    button((t) => t.orders.pay),
-  ),
+  'Cart.unpaid': from(cart, button(t.checkout.payNow)),
+  Checkout: from(cart, button(t.cart.checkout)),
+  Pay: from(unpaid, button(t.orders.pay)),
 
   Orders: alsoEmpty(orders),
   'Orders.unpaid': alsoEmpty(unpaid),
@@ -247,88 +102,34 @@ export const resellerCases = {
   'Orders.delivered': alsoEmpty(delivered),
   'Orders.returns': alsoEmpty(returns),
   'Orders.cancelled': alsoEmpty(cancelled),
-  'Orders.search': alsoEmpty(
-    from(
-      orders,
-      type((t) => t.orders.search, NAMED.late),
-    ),
-  ),
+  'Orders.search': alsoEmpty(from(orders, type(t.orders.search, NAMED.late))),
   Order: shippedOrder,
   'Order.paid': paidOrder,
-  'Order.cancel': from(
-    paidOrder,
-    row((t) => t.order.cancel),
-  ),
+  'Order.cancel': from(paidOrder, row(t.order.cancel)),
   'Order.cancelled': from(cancelled, row(NAMED.cancelled)),
   'Order.returned': returnedOrder,
-  CorrectAddress: from(
-    paidOrder,
-    row((t) => t.orders.correctAddress),
-  ),
+  CorrectAddress: from(paidOrder, row(t.orders.correctAddress)),
   ShareLogistics: logistics,
-  'ShareLogistics.image': from(
-    logistics,
-    radio((t) => t.logistics.forms.image),
-  ),
-  'ShareLogistics.link': from(
-    logistics,
-    radio((t) => t.logistics.forms.link),
-  ),
-  RequestReturn: from(
-    delivered,
-    row(NAMED.delivered),
-    button((t) => t.returns.request),
-  ),
-  'Return.reseller': from(
-    returnedOrder,
-    row((t) => t.returns.states.approved),
-  ),
-  Earnings: alsoEmpty(
-    from(
-      orders,
-      button((t) => t.reports.earnings),
-    ),
-  ),
-  Inbox: alsoEmpty(
-    from(
-      home,
-      row((t) => t.inbox.inbox),
-    ),
-  ),
+  'ShareLogistics.image': from(logistics, radio(t.logistics.forms.image)),
+  'ShareLogistics.link': from(logistics, radio(t.logistics.forms.link)),
+  RequestReturn: from(delivered, row(NAMED.delivered), button(t.returns.request)),
+  'Return.reseller': from(returnedOrder, row(t.returns.states.approved)),
+  Earnings: alsoEmpty(from(orders, button(t.reports.earnings))),
+  Inbox: alsoEmpty(from(home, row(t.inbox.inbox))),
 
   Settings: settings,
-  EditAccount: from(
-    settings,
-    row((t) => t.account.senderName),
-  ),
-  SetPassword: from(
-    settings,
-    row((t) => t.account.password),
-  ),
-  PrivacyNotice: from(
-    settings,
-    button((t) => t.privacy.notice),
-  ),
-  DeleteAccount: alsoEmpty(
-    from(
-      settings,
-      button((t) => t.privacy.deleteAccount),
-    ),
-  ),
+  EditAccount: from(settings, row(t.account.senderName)),
+  SetPassword: from(settings, row(t.account.password)),
+  PrivacyNotice: from(settings, button(t.privacy.notice)),
+  DeleteAccount: alsoEmpty(from(settings, button(t.privacy.deleteAccount))),
   AddressBook: alsoEmpty(book),
   AddAddress: addAddress,
   'AddAddress.several': from(
     addAddress,
-    type((t) => t.address.pasteLabel, MESSAGES),
-    button((t) => t.address.recognise),
+    type(t.address.pasteLabel, MESSAGES),
+    button(t.address.recognise),
   ),
   EditAddress: editAddress,
-  'EditAddress.region': from(
-    editAddress,
-    row((t) => t.address.fields.city),
-  ),
-  RecipientPicker: from(
-    addToCart,
-    row((t) => t.cart.recipients),
-  ),
+  'EditAddress.region': from(editAddress, row(t.address.fields.city)),
+  RecipientPicker: from(addToCart, row(t.cart.recipients)),
 };
