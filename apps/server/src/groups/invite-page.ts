@@ -1,11 +1,12 @@
 import { type Invitation, invitationSchema } from '@huoyuan/contract/endpoints/groups';
 import { id } from '@huoyuan/contract/fields';
 import { groupStateAt } from '@huoyuan/domain/group-buy';
+import type { Language } from '@huoyuan/domain/language';
 import { formatYuan } from '@huoyuan/domain/money';
 import { formatBeijing } from '@huoyuan/domain/time';
 import { html } from '@remix-run/html-template';
 import { z } from 'zod';
-import type { PageLanguage, PublicPage } from '../http/page-shell';
+import type { PublicPage } from '../http/page-shell';
 import type { PageRoute } from '../http/serve-page';
 import { mediaPath } from '../media/media-paths';
 import type { Settings } from '../settings';
@@ -61,7 +62,7 @@ export const invitePage: PageRoute<{ groupId: string }> = {
   },
 };
 
-function draw(invitation: Invitation, language: PageLanguage): PublicPage {
+function draw(invitation: Invitation, language: Language): PublicPage {
   const { id, title, variant, imagePath, groupPrice, state, placesLeft, expiresAt } = invitation;
   const t = WORDS[language];
   const wayIn = html`<p class="muted">${t.until(formatBeijing(expiresAt, 'MM-DD HH:mm'))}</p>

@@ -1,8 +1,7 @@
 import { createHash } from 'node:crypto';
+import type { Language } from '@huoyuan/domain/language';
 import { html, type SafeHtml } from '@remix-run/html-template';
 import type { FastifyReply } from 'fastify';
-
-export type PageLanguage = 'zh' | 'en';
 
 export interface PublicPage {
   title: string;
@@ -43,7 +42,7 @@ function headersFor(css: string): Record<string, string> {
 
 export function sendPage(
   reply: FastifyReply,
-  language: PageLanguage,
+  language: Language,
   { title, body, css = '' }: PublicPage,
 ): FastifyReply {
   const styles = BASE_CSS + css;

@@ -1,6 +1,6 @@
 import type { StorefrontVariant } from '@huoyuan/contract/endpoints/storefront';
+import type { Language } from '@huoyuan/domain/language';
 import { html, type SafeHtml } from '@remix-run/html-template';
-import type { PageLanguage } from '../http/page-shell';
 import type { PageRoute } from '../http/serve-page';
 import { imagePath, itemAddress, itemPath, storefrontPath } from './links';
 import { drawOffer, SHARED_CSS, WORDS } from './page-parts';
@@ -49,7 +49,7 @@ export const itemPage: PageRoute<{ key: string; itemId: string }> = {
 };
 
 /** Goods of one kind have a single variant without a name, and so nothing to list. */
-function drawVariants(variants: StorefrontVariant[], language: PageLanguage): SafeHtml | null {
+function drawVariants(variants: StorefrontVariant[], language: Language): SafeHtml | null {
   if (variants.every(({ variant }) => variant === '')) return null;
   return html`<section class="card">
     <h2>${WORDS[language].variants}</h2>

@@ -1,6 +1,6 @@
+import type { Language } from '@huoyuan/domain/language';
 import { type Cents, formatYuan } from '@huoyuan/domain/money';
 import { html, type SafeHtml } from '@remix-run/html-template';
-import type { PageLanguage } from '../http/page-shell';
 
 export const WORDS = {
   en: {
@@ -46,10 +46,7 @@ interface Offer {
   soldOut: boolean;
 }
 
-export function drawOffer(
-  { price, pricesDiffer, soldOut }: Offer,
-  language: PageLanguage,
-): SafeHtml {
+export function drawOffer({ price, pricesDiffer, soldOut }: Offer, language: Language): SafeHtml {
   const t = WORDS[language];
   const tag = soldOut ? html`<span class="tag">${t.soldOut}</span>` : null;
   if (price === null) return html`<p><span class="muted">${t.askPrice}</span> ${tag}</p>`;

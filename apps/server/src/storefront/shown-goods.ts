@@ -8,7 +8,7 @@ import { publicPrice } from '@huoyuan/domain/selection';
 import { sql } from 'kysely';
 import { selectCards } from '../catalogue/product-cards';
 import type { Db } from '../database/database';
-import { PAGE_LIMIT } from '../database/paging';
+import { newestFirst } from '../database/paging';
 
 interface Owner {
   id: string;
@@ -39,13 +39,10 @@ export async function loadShownItems(
     .select(['item.id as itemId', 'customTitle', 'markupType', 'markupValue'])
     .select(sql<number>`cardinality(image_keys)`.as('imageCount'))
     .where('item.userId', '=', owner.id)
-    .where(mayBeShown)
-    .orderBy('item.id', 'desc')
-    .limit(PAGE_LIMIT);
-  if (after) goods = goods.where('item.id', '<', after);
+    .where(mayBeShown);
   if (itemId) goods = goods.where('item.id', '=', itemId);
 
-  return (await goods.execute()).map((row) =>
+  return (await newestFirst(goods, 'item.id', after).execute()).map((row) =>
     storefrontItemSchema.parse({
       ...row,
       id: row.itemId,

@@ -1,8 +1,8 @@
 import type { StorefrontItem } from '@huoyuan/contract/endpoints/storefront';
 import { id } from '@huoyuan/contract/fields';
+import type { Language } from '@huoyuan/domain/language';
 import { html, type SafeHtml } from '@remix-run/html-template';
 import { toPage } from '../database/paging';
-import type { PageLanguage } from '../http/page-shell';
 import type { PageRoute } from '../http/serve-page';
 import { imagePath, itemPath, storefrontAddress, storefrontPath } from './links';
 import { drawOffer, SHARED_CSS, WORDS } from './page-parts';
@@ -40,7 +40,7 @@ export const storefrontPage: PageRoute<{ key: string; after?: string }> = {
   },
 };
 
-function drawTile(key: string, item: StorefrontItem, language: PageLanguage): SafeHtml {
+function drawTile(key: string, item: StorefrontItem, language: Language): SafeHtml {
   return html`<li>
     <a href="${itemPath(key, item.id)}">
       <img src="${imagePath(key, item.id, 'cover')}" alt="" loading="lazy" />
