@@ -4,7 +4,7 @@ import type { Handler } from '../kernel/handler';
 import { isRefusal, type Refusal, refuse } from '../kernel/refusal';
 import type { Work } from '../kernel/work';
 import { deliverOrders } from '../order-state/fulfil-orders';
-import type { LockedOrder } from '../order-state/lock-orders';
+import type { MovableOrder } from '../order-state/move-orders';
 import { announceChange } from '../order-state/order-effects';
 import { lockBatch } from './batches';
 import { recordTrackingEvent } from './tracking-events';
@@ -12,7 +12,7 @@ import { recordTrackingEvent } from './tracking-events';
 /** Adds an event to orders that are on their way, and delivers them if it says so. */
 export async function trackOrders(
   work: Work,
-  orders: LockedOrder[],
+  orders: MovableOrder[],
   input: TrackingEventInput,
 ): Promise<Refusal<'eventInFuture', undefined> | null> {
   const parcels = orders.map(({ id }) => ({ orderId: id, parcelId: id }));
