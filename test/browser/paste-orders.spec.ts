@@ -115,16 +115,17 @@ test('she settles the doubtful orders of a chat, and the unfinished one stays', 
   await test.step('a product that she does not have is found once, for all who name it', async () => {
     await tap(page, 'Paste orders');
     await field(page, 'Customers’ messages').fill(
-      '周婷 13600006053 上海浦东新区张杨路500号 茶壶 2个\n邓琳 13600028339 太原小店区长风街113号 茶壶',
+      '周婷 13600006053 上海浦东新区张杨路500号 茶壶 2个\n邓琳 13600028339 太原小店区长风街113号 茶壶 生日礼物别放价格单',
     );
     await tap(page, 'Recognise');
     await tap(card(page, '周婷'), 'Other…');
     await field(page, 'Search all goods').fill('茶壶');
     await tap(page.getByRole('dialog'), /景德镇陶瓷茶壶/);
+    await tap(page, 'Add to note: 生日礼物别放价格单');
     await tap(page, 'Add 2 to cart');
     await expect
       .poll(async () => (await cartInWords(reseller)).slice(-2))
-      .toEqual(['周婷 景德镇陶瓷茶壶 ×2', '邓琳 景德镇陶瓷茶壶 ×1']);
+      .toEqual(['周婷 景德镇陶瓷茶壶 ×2', '邓琳 景德镇陶瓷茶壶 ×1 生日礼物别放价格单']);
   });
 });
 

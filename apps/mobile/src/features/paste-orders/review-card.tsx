@@ -1,5 +1,7 @@
+import type { DraftFields } from '@huoyuan/contract/address-draft';
 import type { Orderable } from '@huoyuan/contract/order-draft';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { commonStrings } from '../../i18n/common-strings';
 import { formatDateTime } from '../../i18n/format';
@@ -39,7 +41,12 @@ export function ReviewCard({
   const { row, itemDoubts, isNoteTooLong, repeat } = review;
   const { items, note, recipient, sheet } = row;
   const above = recipient.fields.phone ? undefined : sheet?.above;
+  // Words that went nowhere are often a wish, such as "no price tag".
+  const wish =
+    itemDoubts.some(Boolean) || note.includes(recipient.leftover) ? '' : recipient.leftover;
   const openGoods = (): void => onOpen('goods');
+  const setFields = (fields: DraftFields): void =>
+    corrections.put([{ ...row, recipient: withFields(recipient, fields) }]);
 
   function describe(earlier: Repeat): string {
     if (earlier === 'list') return t.repeatInList;
@@ -86,12 +93,12 @@ export function ReviewCard({
 
   return (
     <DraftCard
-      draft={recipient}
+      draft={{ ...recipient, leftover: '' }}
       doubtful={!review.order}
       // She can answer a question about the goods only from the customer's own words.
       showsSource={itemDoubts.some(Boolean)}
       questions={questions}
-      onChange={(next) => corrections.put([{ ...row, recipient: next }])}
+      onChange={({ fields }) => setFields(fields)}
       onOpen={() => onOpen('recipient')}
     >
       {above && (
@@ -99,7 +106,7 @@ export function ReviewCard({
           <Chip
             icon={ArrowUp}
             label={t.sameAsAbove(contactOf(above))}
-            onPress={() => corrections.put([{ ...row, recipient: withFields(recipient, above) }])}
+            onPress={() => setFields(above)}
           />
         </Chips>
       )}
@@ -111,6 +118,15 @@ export function ReviewCard({
           onPress={openGoods}
         />
       ))}
+      {wish !== '' && (
+        <Chips>
+          <Chip
+            icon={Plus}
+            label={t.addToNote(wish)}
+            onPress={() => corrections.put([{ ...row, note: `${note} ${wish}`.trim() }])}
+          />
+        </Chips>
+      )}
     </DraftCard>
   );
 }

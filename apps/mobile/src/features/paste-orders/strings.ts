@@ -40,6 +40,7 @@ export const pasteStrings = defineStrings({
     clearList: 'Clear list',
     removed: (count: number) => `Removed ${plural(count, 'order')}`,
     sameAsAbove: (name: string) => `Same as above: ${name}`,
+    addToNote: (words: string) => `Add to note: ${words}`,
     alike: (count: number) => `${plural(count, 'more row')} with the same words`,
     applyToAll: 'Apply to all',
 
@@ -101,6 +102,7 @@ export const pasteStrings = defineStrings({
     clearList: '清空列表',
     removed: (count) => `已删除 ${count} 单`,
     sameAsAbove: (name) => `同上：${name}`,
+    addToNote: (words) => `加为备注：${words}`,
     alike: (count) => `还有 ${count} 行写法相同`,
     applyToAll: '全部套用',
 
