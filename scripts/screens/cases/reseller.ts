@@ -17,6 +17,7 @@ const product = from(home, row(NAMED.coat));
 const forward = from(product, button(t.forwarding.forward));
 const addToCart = from(product, button(t.cart.addToCart));
 const paste = from(product, row(t.catalogue.pasteOrders));
+const review = from(paste, type(t.paste.messages, MESSAGES), button(t.address.recognise));
 const mall = from(home, row(t.catalogue.groupMallHint));
 const openGroups = from(mall, tab(t.groups.tabs.open));
 const myGroups = from(mall, tab(t.groups.tabs.mine));
@@ -29,6 +30,7 @@ const room = from(live, row(NAMED.stream));
 
 const selection = from(home, tab(t.shell.tabs.Selection));
 const picking = from(selection, button(t.selection.pickSeveral), checkbox(t.selection.selectAll));
+const queue = from(picking, button(t.forwarding.forwardCount(4)));
 
 const cart = from(home, tab(t.shell.tabs.Cart));
 
@@ -61,9 +63,12 @@ export const resellerCases = {
   'Product.add-to-cart': addToCart,
   Forward: forward,
   'Forward.merged': from(forward, radio(t.forwarding.modes.merged)),
-  ForwardQueue: from(picking, button(t.forwarding.forwardCount(4))),
+  ForwardQueue: queue,
+  'ForwardQueue.list': from(queue, button(t.forwarding.place(1, 4))),
   PasteOrders: paste,
-  'PasteOrders.review': from(paste, type(t.paste.messages, MESSAGES), button(t.address.recognise)),
+  'PasteOrders.review': review,
+  'PasteOrders.recipient': from(review, row(name)),
+  'PasteOrders.goods': from(review, row('× 9999')),
   'PasteOrders.product': alsoEmpty(from(cart, button(t.cart.pasteOrders), row(t.paste.anyProduct))),
 
   GroupMall: alsoEmpty(mall),
