@@ -9,7 +9,7 @@ const UNKNOWN_DATABASE = '3D000';
 export const devDatabaseUrl = process.env.DATABASE_URL ?? 'postgres://localhost/huoyuan_dev';
 
 /** The address of another database on the same server. */
-export function siblingDatabaseUrl(name: string, databaseUrl = devDatabaseUrl): string {
+function siblingDatabaseUrl(name: string, databaseUrl = devDatabaseUrl): string {
   const url = new URL(databaseUrl);
   url.pathname = name;
   return url.href;

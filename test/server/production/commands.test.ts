@@ -1,10 +1,9 @@
-import { randomBytes } from 'node:crypto';
 import { tmpdir } from 'node:os';
 import { audit } from '@huoyuan/server/audit/audit';
 import { connect } from '@huoyuan/server/database/database';
 import { runCommand } from '@huoyuan/server/production/run-command';
 import { expect, onTestFinished, test } from 'vitest';
-import { dropDatabase, ensureDatabase, siblingDatabaseUrl } from '../../../dev/server/databases';
+import { dropDatabase, ensureDatabase, scratchDatabaseUrl } from '../../../dev/server/databases';
 import { loopbackSettings } from '../../support/server-process';
 import { worldForFile } from '../../support/world-for-file';
 
@@ -18,7 +17,7 @@ test("a command needs the server's settings", async () => {
 });
 
 test('the empty database that a failed restore leaves is refused, and stays empty', async () => {
-  const databaseUrl = siblingDatabaseUrl(`huoyuan_scratch_${randomBytes(6).toString('hex')}`);
+  const databaseUrl = scratchDatabaseUrl();
   await ensureDatabase(databaseUrl);
   onTestFinished(() => dropDatabase(databaseUrl));
 

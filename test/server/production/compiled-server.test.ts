@@ -9,7 +9,7 @@ import { promisify } from 'node:util';
 import { connect } from '@huoyuan/server/database/database';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createActor, createVisitor } from '../../../dev/server/actor';
-import { dropDatabase, ensureDatabase, siblingDatabaseUrl } from '../../../dev/server/databases';
+import { dropDatabase, ensureDatabase, scratchDatabaseUrl } from '../../../dev/server/databases';
 import { unpaidOrder } from '../../actors/checkout';
 import { startAlipayGateway } from '../../integrations/alipay-gateway';
 import { startAliyunService } from '../../integrations/aliyun-service';
@@ -23,7 +23,7 @@ import { relayDatabase } from './database-relay';
 
 const PATIENT = { timeout: 30_000 };
 
-const databaseUrl = siblingDatabaseUrl(`huoyuan_scratch_${randomBytes(6).toString('hex')}`);
+const databaseUrl = scratchDatabaseUrl();
 const required = loopbackSettings(databaseUrl, await mkdtemp(join(tmpdir(), 'huoyuan-media-')));
 const alipay = await startAlipayGateway();
 const aliyun = await startAliyunService();
