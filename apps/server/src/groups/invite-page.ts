@@ -34,9 +34,11 @@ const WORDS = {
 };
 
 const CSS = `
-img { width: 100%; aspect-ratio: 1; object-fit: cover; border-radius: 12px }
+main { display: flex; flex-direction: column }
+img { width: 100%; max-height: 50vh; aspect-ratio: 1; object-fit: cover; border-radius: 12px }
 h1 { font-size: 18px }
 .price { color: var(--red); font-size: 28px }
+.button { position: sticky; bottom: 12px }
 .hint { text-align: center }
 `;
 
@@ -65,17 +67,19 @@ export const invitePage: PageRoute<{ groupId: string }> = {
 function draw(invitation: Invitation, language: Language): PublicPage {
   const { id, title, variant, imagePath, groupPrice, state, placesLeft, expiresAt } = invitation;
   const t = WORDS[language];
-  const wayIn = html`<p class="muted">${t.until(formatBeijing(expiresAt, 'MM-DD HH:mm'))}</p>
-    <a class="button" href="huoyuan://group/${id}">${t.join}</a>
+  const isOpen = state === 'open';
+  const deadline = html`<p class="muted">${t.until(formatBeijing(expiresAt, 'MM-DD HH:mm'))}</p>`;
+  const wayIn = html`<a class="button" href="huoyuan://group/${id}">${t.join}</a>
     <p class="muted hint">${t.hint}</p>`;
 
   const body = html`<img src="${imagePath}" alt="" />
     <section class="card">
+      <p>${t.groupPrice} <strong class="price">${formatYuan(groupPrice)}</strong></p>
       <h1>${title}</h1>
       <p class="muted">${variant}</p>
-      <p>${t.groupPrice} <strong class="price">${formatYuan(groupPrice)}</strong></p>
-      <h2>${state === 'open' ? t.open(placesLeft) : t[state]}</h2>
-      ${state === 'open' ? wayIn : null}
-    </section>`;
+      <h2>${isOpen ? t.open(placesLeft) : t[state]}</h2>
+      ${isOpen ? deadline : null}
+    </section>
+    ${isOpen ? wayIn : null}`;
   return { title, body, css: CSS };
 }
