@@ -43,7 +43,8 @@ function paired<Words>({ en, zh }: Strings<Words>): Paired<Words> {
 
 function pair(en: unknown, zh: unknown): unknown {
   if (typeof en === 'function' && typeof zh === 'function') {
-    return (...values: unknown[]) => pair(en.apply(null, values), zh.apply(null, values));
+    return (...values: unknown[]) =>
+      pair(Reflect.apply(en, null, values), Reflect.apply(zh, null, values));
   }
   if (!(en instanceof Object && zh instanceof Object)) return { en, zh };
   return Object.fromEntries(
