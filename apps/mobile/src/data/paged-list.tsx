@@ -1,3 +1,4 @@
+import type { ViewToken } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { commonStrings } from '../i18n/common-strings';
@@ -7,17 +8,24 @@ import { ErrorState } from '../ui/empty-state';
 import { Skeleton } from '../ui/skeleton';
 import { colors, space } from '../ui/theme';
 import { CardList, type CardListProps } from './card-list';
+import type { Span } from './pager';
 import { type AnyProblem, useProblemText } from './problem-text';
 import { dataStrings } from './strings';
 import { useOnline } from './use-online';
 import type { Paged } from './use-paged-list';
 import { usePull } from './use-pull';
 
+/** The next page is asked for this far from the end, which is about a second of brisk scrolling. */
+const SCREENS_AHEAD = 2;
+const AT_FIRST_SIGHT = { minimumViewTime: 0 };
+
 interface PagedListProps<Item> extends Omit<CardListProps<Item>, 'data'> {
   list: Paged<Item, AnyProblem>;
   /** An EmptyState that says what to do next. */
   empty: ReactElement;
   skeleton?: ReactElement;
+  /** Runs when other rows come into sight. */
+  onSight?: (rows: Span) => void;
 }
 
 /** A list of cards with its skeleton, empty and error states, pull to refresh and paging. */
@@ -25,6 +33,7 @@ export function PagedList<Item>({
   list,
   empty,
   skeleton = <Skeleton />,
+  onSight,
   ...flashList
 }: PagedListProps<Item>): ReactNode {
   const t = useStrings(dataStrings);
@@ -33,6 +42,14 @@ export function PagedList<Item>({
   const textOf = useProblemText();
   const pull = usePull(list.refresh);
   const error = list.problem && textOf(list.problem);
+
+  function tellSight({ viewableItems }: { viewableItems: ViewToken<Item>[] }): void {
+    const places = viewableItems.map(({ index }) => index ?? 0);
+    if (places.length === 0) return;
+    const rows = { first: Math.min(...places), last: Math.max(...places) };
+    list.see(rows);
+    onSight?.(rows);
+  }
 
   function placeholder(): ReactElement {
     if (list.items) return empty;
@@ -49,7 +66,9 @@ export function PagedList<Item>({
         data={list.items}
         {...pull}
         onEndReached={list.loadMore}
-        onEndReachedThreshold={1}
+        onEndReachedThreshold={SCREENS_AHEAD}
+        viewabilityConfig={AT_FIRST_SIGHT}
+        onViewableItemsChanged={tellSight}
         ListEmptyComponent={placeholder()}
         ListFooterComponent={
           list.hasMore && !error ? (

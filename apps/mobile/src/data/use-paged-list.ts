@@ -1,34 +1,21 @@
 import type { Input, Output, Problem } from '@huoyuan/contract/calls';
 import type { EndpointName } from '@huoyuan/contract/endpoints';
-import { MINUTE } from '@huoyuan/domain/time';
-import {
-  CancelledError,
-  infiniteQueryOptions,
-  noop,
-  useInfiniteQuery,
-} from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { infiniteQueryOptions, noop, useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { joinPages, type Page, Pager, type Row, type Span } from './pager';
 import { valueOf } from './queries';
 import { type LoadOptions, useQueryOptions } from './use-query-options';
 import { useUserScope } from './user-scope';
 
-/**
- * A refresh fetches every loaded page in turn. Merely coming back to a list therefore waits this
- * long for each page past the first. A command or a push event still outdates it at once.
- */
-const FRESH_PER_PAGE = MINUTE;
-
-interface Page<Item = unknown> {
-  items: Item[];
-  nextCursor: string | null;
-}
-
 type PagedName = { [Name in EndpointName]: Output<Name> extends Page ? Name : never }[EndpointName];
-type ItemOf<Name extends PagedName> = Output<Name> extends Page<infer Item> ? Item : never;
+type ItemOf<Name extends PagedName> =
+  Output<Name> extends Page<infer Item extends Row> ? Item : never;
 
 export interface Paged<Item, Failure, First = unknown> {
   /** Of every page so far. `undefined` until the first has come. */
   items: Item[] | undefined;
+  /** How many of them there are before the pages below her that have yet to catch up. */
+  reach: number;
   /** For what a reply holds besides its items, such as a total. */
   firstPage: First | undefined;
   /** Why the latest fetch failed. */
@@ -36,6 +23,8 @@ export interface Paged<Item, Failure, First = unknown> {
   fetching: boolean;
   hasMore: boolean;
   loadMore: () => void;
+  /** Says which rows are in sight. A refresh fetches only the pages near them. */
+  see: (rows: Span) => void;
   /** Repeats the fetch that failed. */
   retry: () => Promise<unknown>;
   /** Starts again from the first page. */
@@ -54,23 +43,20 @@ export function usePagedList<Name extends PagedName>(
   options: LoadOptions = {},
 ): Paged<ItemOf<Name>, Problem<Name>, Output<Name>> & Holdable {
   const { api, queries } = useUserScope();
-  const shared = useQueryOptions(options);
+  const [pager] = useState(() => new Pager());
   const pages = infiniteQueryOptions({
-    ...shared,
+    ...useQueryOptions(options),
     queryKey: [name, 'list', input],
-    queryFn: async ({ pageParam, signal }) => {
-      // Unless its signal is read, a cancelled refresh goes on through all its pages.
-      if (signal.aborted) throw new CancelledError();
-      const reply = await api(name, { ...input, cursor: pageParam ?? undefined } as Input<Name>);
+    ...pager.paging(async (cursor) => {
+      const reply = await api(name, { ...input, cursor } as Input<Name>);
       return valueOf(reply) as Page<ItemOf<Name>>;
-    },
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    staleTime: ({ state }) =>
-      shared.staleTime + ((state.data?.pages.length ?? 1) - 1) * FRESH_PER_PAGE,
+    }),
   });
   const query = useInfiniteQuery(pages);
   const { data, fetchNextPage } = query;
+
+  // Where rows have gone, pages that were far off come near without any scrolling.
+  useEffect(() => void pager.catchUp(query));
 
   // The wish for a page is remembered, because it must wait for any refresh that comes between.
   const [wantedCursor, setWantedCursor] = useState<string | null>();
@@ -81,13 +67,19 @@ export function usePagedList<Name extends PagedName>(
     if (isDue) void fetchNextPage();
   }, [isDue, wantedCursor, query.dataUpdatedAt, fetchNextPage]);
 
+  const joined = data && joinPages(data.pages);
   return {
-    items: useMemo(() => data?.pages.flatMap((page) => page.items), [data]),
+    items: joined?.rows,
+    reach: joined?.reach ?? 0,
     firstPage: data?.pages[0] as Output<Name> | undefined,
     problem: query.error?.problem as Problem<Name> | undefined,
     fetching: query.isFetching,
     hasMore: query.hasNextPage,
     loadMore: () => setWantedCursor(nextCursor),
+    see(rows) {
+      pager.see(rows);
+      void pager.catchUp(query);
+    },
     retry: () => (query.isFetchNextPageError ? fetchNextPage() : query.refetch()),
     hold() {
       if (!data) return;
