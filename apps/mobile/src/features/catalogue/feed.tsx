@@ -4,6 +4,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useOnline } from '../../data/use-online';
 import { usePagedList } from '../../data/use-paged-list';
 import { useStrings } from '../../i18n/strings';
@@ -17,6 +18,11 @@ import { DealClock } from './deal-clock';
 import { NewArrivalsPill } from './new-arrivals-pill';
 import { ProductGrid } from './product-grid';
 import { catalogueStrings } from './strings';
+
+/** The narrowest screen on which Group Buy's hint fits beside its name. */
+const ONE_LINE_WIDTH = 360;
+/** Made once, so that it is not drawn again for each page that loads below it. */
+const GROUP_MALL_ENTRY = <GroupMallEntry />;
 
 /** One tab of Home. While she is looking at it, it changes only when she asks. */
 export function Feed({ section }: { section: Section }): ReactNode {
@@ -52,7 +58,7 @@ export function Feed({ section }: { section: Section }): ReactNode {
 
   const { firstPage, items } = list;
   const headers: Partial<Record<Section, ReactNode>> = {
-    new: <GroupMallEntry />,
+    new: GROUP_MALL_ENTRY,
     deal: firstPage && firstPage.items.length > 0 && (
       <DealClock endsAt={firstPage.dayEndsAt} now={firstPage.now} onEnd={showNewest} />
     ),
@@ -83,15 +89,20 @@ export function Feed({ section }: { section: Section }): ReactNode {
 function GroupMallEntry(): ReactNode {
   const t = useStrings(catalogueStrings);
   const { navigate } = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const roomy = width >= ONE_LINE_WIDTH * fontScale;
   return (
     <Card rows>
       <ListRow
         icon={Users}
         title={t.groupMall}
+        subtitle={roomy ? undefined : t.groupMallHint}
         value={
-          <Text variant="caption" color="muted">
-            {t.groupMallHint}
-          </Text>
+          roomy && (
+            <Text variant="caption" color="muted">
+              {t.groupMallHint}
+            </Text>
+          )
         }
         onPress={() => navigate('GroupMall')}
       />

@@ -23,16 +23,18 @@ export function Variants({ skus }: Pick<Product, 'skus'>): ReactNode {
     <Card title={t.variants}>
       <Column role="list">
         {shown.map(({ id, variant, stock, price }) => (
-          <Row key={id} role="listitem">
-            <Text grow color={stock > 0 ? 'text' : 'muted'}>
+          <Row key={id} role="listitem" wrap justify="flex-end" style={styles.variant}>
+            <Text color={stock > 0 ? 'text' : 'muted'} style={styles.name}>
               {variant || common.onlyVariant}
             </Text>
-            <Text variant="caption" color="muted">
-              {stock > 0 ? t.inStock(stock) : common.soldOut}
-            </Text>
-            <View style={styles.price}>
-              <Price amount={price} size="small" color={stock > 0 ? 'red' : 'muted'} />
-            </View>
+            <Row>
+              <Text variant="caption" color="muted">
+                {stock > 0 ? t.inStock(stock) : common.soldOut}
+              </Text>
+              <View style={styles.price}>
+                <Price amount={price} size="small" color={stock > 0 ? 'red' : 'muted'} />
+              </View>
+            </Row>
           </Row>
         ))}
       </Column>
@@ -49,6 +51,9 @@ export function Variants({ skus }: Pick<Product, 'skus'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  variant: { rowGap: 0 },
+  // A long name takes the whole line, and sends its stock and price to the next.
+  name: { flexGrow: 1 },
   price: { minWidth: 60, alignItems: 'flex-end' },
   more: { marginVertical: -space.sm },
 });
