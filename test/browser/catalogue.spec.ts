@@ -1,9 +1,12 @@
 import { readFile } from 'node:fs/promises';
+import { idsOf } from '@huoyuan/domain/collections';
+import { indexProducts } from '@huoyuan/server/catalogue/index-products';
 import { operate } from '@huoyuan/server/operator/operate';
 import { expect, type Page } from '@playwright/test';
 import { uploadToProduct } from '../../dev/demo/media';
 import { newSale } from '../actors/checkout';
 import { editProduct, listProduct } from '../actors/listing';
+import { copyProduct } from '../actors/selection';
 import { test } from './support/fixtures';
 import { expectAccessible, shot } from './support/inspect';
 import { field, openTab, setAirplaneMode, tap } from './support/steps';
@@ -98,7 +101,7 @@ test('she searches, filters, and finds the search again', async ({ world, open }
   const merchant = await world.newMerchant();
   await listProduct(merchant, { title: '碎花连衣裙', price: 5900 });
   await listProduct(merchant, { title: '半身裙', price: 2990, returnsAllowed: false });
-  await listProduct(merchant, { title: '陶瓷茶壶', category: 'home' });
+  const teapot = await listProduct(merchant, { title: '陶瓷茶壶', category: 'home' });
   const page = await open(await world.newReseller());
 
   await tap(page, 'Search goods');
@@ -127,6 +130,42 @@ test('she searches, filters, and finds the search again', async ({ world, open }
   await shot(page, 'search-recent');
   await tap(page, '裙');
   await expect(card(page, '')).toHaveCount(2);
+
+  await tap(page, 'Select several');
+  await page.getByRole('checkbox', { name: 'First 2' }).click();
+  await expect(page.getByText('2 selected')).toBeVisible();
+  await tap(page, 'Cancel');
+
+  await test.step('far down a long list, a command refreshes only what is near', async () => {
+    const { db } = world.services;
+    await indexProducts(db, idsOf(await copyProduct(world, teapot.id, 78)));
+    await listProduct(merchant, { title: '开头茶壶' });
+    await db
+      .updateTable('products')
+      .set({ title: '末尾茶壶' })
+      .where('id', '=', teapot.id)
+      .execute();
+    await field(page, 'Search goods').fill('茶壶');
+    await card(page, '开头茶壶').hover();
+    const last = card(page, '末尾茶壶');
+    await expect(async () => {
+      await page.mouse.wheel(0, 20_000);
+      await expect(last).toBeInViewport({ ratio: 1, timeout: 100 });
+    }).toPass({ intervals: [0] });
+    await last.click({ trial: true });
+    const place = await last.boundingBox();
+
+    let searches = 0;
+    page.on('request', (request) => (searches += Number(request.url().endsWith('searchProducts'))));
+    await db.updateTable('skus').set({ price: 6100 }).execute();
+    await tap(page, 'Add 末尾茶壶');
+    await expect(last).toContainText('¥61');
+    expect(await last.boundingBox()).toEqual(place);
+    expect(searches).toBe(1);
+
+    await page.mouse.wheel(0, -20_000);
+    await expect(card(page, '开头茶壶')).toContainText('¥61');
+  });
 });
 
 test('acceptance 11: offline, Home shows the cached feed under a banner, and Checkout is disabled', async ({

@@ -32,7 +32,7 @@ export function Picture({
     : { 'aria-hidden': true };
 
   return (
-    <View {...meaning} style={[styles.frame, shape, { borderRadius: radius }, style]}>
+    <View {...meaning} style={[styles.frame, shape, radius > 0 && { borderRadius: radius }, style]}>
       {uri && uri !== failedUri ? (
         <Image
           source={{ uri }}

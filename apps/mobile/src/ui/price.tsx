@@ -1,8 +1,8 @@
 import { type Cents, formatAmount, formatYuan } from '@huoyuan/domain/money';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { type StyleProp, StyleSheet, type TextStyle } from 'react-native';
 import { useStrings } from '../i18n/strings';
-import { Badge } from './badge';
+import { Tag } from './badge';
 import { kitStrings } from './strings';
 import { Text } from './text';
 import type { Color } from './theme';
@@ -12,6 +12,9 @@ const sizes = {
   medium: { figure: 'title', sign: 'caption' },
   large: { figure: 'display', sign: 'heading' },
 } as const;
+
+/** It stays as it is when a list reuses a row for another amount. */
+const Sign = memo(Text);
 
 interface PriceProps {
   amount: Cents;
@@ -35,9 +38,9 @@ export function Price({ amount, size = 'medium', from, color = 'red' }: PricePro
   return (
     <Text variant={figure} color={color} style={styles.price}>
       {note(priceFrom.before)}
-      <Text variant={sign} color={color} bold>
+      <Sign variant={sign} color={color} bold>
         {amount < 0 ? '-¥' : '¥'}
-      </Text>
+      </Sign>
       {formatAmount(Math.abs(amount))}
       {note(priceFrom.after)}
     </Text>
@@ -53,9 +56,15 @@ export function OriginalPrice({ amount }: { amount: Cents }): ReactNode {
 }
 
 /** What the reseller earns. */
-export function Earn({ amount }: { amount: Cents }): ReactNode {
+export function Earn({
+  amount,
+  style,
+}: {
+  amount: Cents;
+  style?: StyleProp<TextStyle>;
+}): ReactNode {
   const t = useStrings(kitStrings);
-  return <Badge tone="green" label={t.earn(formatYuan(amount))} />;
+  return <Tag tone="green" label={t.earn(formatYuan(amount))} style={style} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,13 +1,13 @@
 import type { ProductCard } from '@huoyuan/contract/endpoints/catalogue';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { usePicks } from '../../data/use-picks';
 import { useStrings } from '../../i18n/strings';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { PickedProductsBar } from '../selection/picked-bars';
 import { selectionStrings } from '../selection/strings';
-import { PicksContext } from './picks-context';
+import { PicksContext, SetListedContext } from './picks-context';
 
 interface BrowsingScreenProps {
   header: ReactNode;
@@ -19,6 +19,7 @@ interface BrowsingScreenProps {
 export function BrowsingScreen({ header, action, children }: BrowsingScreenProps): ReactNode {
   const t = useStrings(selectionStrings);
   const picks = usePicks<ProductCard>();
+  const [listed, setListed] = useState<ProductCard[]>();
   return (
     <Screen
       scroll={false}
@@ -34,9 +35,11 @@ export function BrowsingScreen({ header, action, children }: BrowsingScreenProps
           {action}
         </>
       }
-      footer={picks.isOpen && <PickedProductsBar picks={picks} />}
+      footer={picks.isOpen && <PickedProductsBar picks={picks} listed={listed} />}
     >
-      <PicksContext value={picks}>{children}</PicksContext>
+      <PicksContext value={picks}>
+        <SetListedContext value={setListed}>{children}</SetListedContext>
+      </PicksContext>
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import type { ProductCard } from '@huoyuan/contract/endpoints/catalogue';
 import { margin } from '@huoyuan/domain/markup';
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePorts } from '../../data/ports';
 import { useProvided } from '../../data/use-provided';
@@ -9,9 +9,8 @@ import { commonStrings } from '../../i18n/common-strings';
 import { useLanguage } from '../../i18n/language';
 import { useStrings } from '../../i18n/strings';
 import { useNavigation } from '../../navigation/use-navigation';
-import { Badge } from '../../ui/badge';
+import { Tag } from '../../ui/badge';
 import { CheckMark } from '../../ui/checkbox';
-import { Column, Row } from '../../ui/layout';
 import { Picture } from '../../ui/picture';
 import { Earn, OriginalPrice, Price } from '../../ui/price';
 import { Text } from '../../ui/text';
@@ -27,22 +26,59 @@ import { catalogueStrings } from './strings';
 /** The narrowest screen on which the buttons fit beside what she earns. */
 const ROOMY_WIDTH = { en: 385, zh: 360 };
 
-/** A product in a feed. Its buttons lie over it, since one control may not hold another. */
-export function ProductTile({ product }: { product: ProductCard }): ReactNode {
+/** Half the gap between two tiles. */
+export const TILE_MARGIN = 5;
+
+/**
+ * A product in a feed. Its buttons lie over it, since one control may not hold another. A row of
+ * tiles is drawn between two frames of scrolling, so margins space it, and no view is only a wrapper.
+ */
+export const ProductTile = observer(function ProductTile({
+  product,
+}: {
+  product: ProductCard;
+}): ReactNode {
+  const t = useStrings(catalogueStrings);
+  const common = useStrings(commonStrings);
+  const { backend } = usePorts();
+  const markup = useMarkup(product.id);
   const { navigate } = useNavigation();
   const picks = useProvided(PicksContext);
   const { width, fontScale } = useWindowDimensions();
   const roomy = width >= ROOMY_WIDTH[useLanguage()] * fontScale;
 
   return (
-    <View style={styles.tile}>
+    <>
       <Pickable
         product={product}
         picks={picks}
         onPress={() => navigate('Product', { productId: product.id })}
-        style={styles.fill}
+        style={styles.tile}
       >
-        <TileFace product={product} roomy={roomy} />
+        <Picture uri={backend.url(product.thumbnailPath)} radius={0} style={styles.picture} />
+        <Text numberOfLines={1} style={styles.title}>
+          {product.title}
+        </Text>
+        <Terms
+          shipping={t.freeShipping(product.freeShipping, roomy)}
+          returns={product.returnsAllowed ? t.sevenDay : undefined}
+          dispatch={t.hours(product.dispatchHours)}
+        />
+        <View style={styles.prices}>
+          <Price amount={product.price} from={product.pricesDiffer} />
+          {product.originalPrice > product.price && (
+            <OriginalPrice amount={product.originalPrice} />
+          )}
+        </View>
+        <Earn
+          amount={margin(product.price, markup)}
+          style={[styles.earn, roomy && styles.clearOfButtons]}
+        />
+        {product.soldOut ? (
+          <Tag tone="dark" label={common.soldOut} style={styles.corner} />
+        ) : (
+          <DiscountBadge product={product} style={styles.corner} />
+        )}
         {picks.isOpen && (
           <View style={styles.tick}>
             <CheckMark checked={picks.has(product)} />
@@ -55,69 +91,60 @@ export function ProductTile({ product }: { product: ProductCard }): ReactNode {
           <ForwardButton product={product} />
         </View>
       )}
-    </View>
+    </>
   );
+});
+
+interface TermsProps {
+  shipping: string;
+  returns: string | undefined;
+  dispatch: string;
 }
 
-const TileFace = observer(function TileFace({
-  product,
-  roomy,
-}: {
-  product: ProductCard;
-  roomy: boolean;
-}): ReactNode {
-  const t = useStrings(catalogueStrings);
-  const common = useStrings(commonStrings);
-  const { backend } = usePorts();
-  const markup = useMarkup(product.id);
+/** Most products have the same terms, so a reused tile seldom draws them again. */
+const Terms = memo(function Terms({ shipping, returns, dispatch }: TermsProps): ReactNode {
   return (
-    <>
-      <Picture uri={backend.url(product.thumbnailPath)} radius={0} />
-      <Column gap="xs" style={styles.words}>
-        <Text numberOfLines={1} style={styles.title}>
-          {product.title}
-        </Text>
-        <Row wrap style={styles.terms}>
-          <Badge small label={t.freeShipping(product.freeShipping, roomy)} />
-          {product.returnsAllowed && <Badge small label={t.sevenDay} />}
-          <Badge small label={t.hours(product.dispatchHours)} />
-        </Row>
-        <Row wrap align="baseline" style={styles.prices}>
-          <Price amount={product.price} from={product.pricesDiffer} />
-          {product.originalPrice > product.price && (
-            <OriginalPrice amount={product.originalPrice} />
-          )}
-        </Row>
-        <Earn amount={margin(product.price, markup)} />
-      </Column>
-      <View style={styles.corner}>
-        {product.soldOut ? (
-          <Badge tone="dark" label={common.soldOut} />
-        ) : (
-          <DiscountBadge product={product} />
-        )}
-      </View>
-    </>
+    <View style={styles.terms}>
+      <Tag small label={shipping} />
+      {returns !== undefined && <Tag small label={returns} />}
+      <Tag small label={dispatch} />
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    overflow: 'hidden',
+    margin: TILE_MARGIN,
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },
-  fill: { flexGrow: 1 },
+  picture: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   corner: { position: 'absolute', top: space.sm, left: space.sm },
   tick: { position: 'absolute', top: space.sm, right: space.sm },
-  words: { flexGrow: 1, padding: space.sm, paddingBottom: 13 },
-  title: { fontSize: 14 },
-  terms: { gap: 3, marginRight: -6 },
-  prices: { marginTop: 'auto', marginBottom: space.xs, rowGap: 0, columnGap: 6 },
+  title: { margin: space.sm, marginBottom: space.xs, fontSize: 14 },
+  terms: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 3,
+    marginLeft: space.sm,
+    marginRight: 2,
+    marginBottom: space.xs,
+  },
+  prices: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 6,
+    margin: space.sm,
+    marginTop: 'auto',
+  },
+  earn: { alignSelf: 'flex-start', marginHorizontal: space.sm, marginBottom: 13 },
+  clearOfButtons: { marginRight: 72 },
   buttons: {
     position: 'absolute',
-    width: '100%',
+    left: TILE_MARGIN,
+    right: TILE_MARGIN,
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
@@ -125,6 +152,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   add: { alignItems: 'flex-end' },
-  besideEarn: { bottom: 0 },
-  onPicture: { top: 0, aspectRatio: 1 },
+  besideEarn: { bottom: TILE_MARGIN },
+  onPicture: { top: TILE_MARGIN, aspectRatio: 1 },
 });
