@@ -15,10 +15,11 @@ interface FeedArgs {
 /** Written out, because a plan can use the partial indexes only if it knows the value. */
 const onSale = sql<boolean>`status = 'published'`;
 
-/** Each has a partial index. A product can be in several sections. */
+/** Each has an index. A product can be in several sections. */
 const belongsTo: Record<Section, (slot: Slot<FeedArgs>) => RawBuilder<boolean>> = {
   new: () => sql`true`,
-  deal: (slot) => sql`deal_days <> '{}' and deal_days @> array[${slot('today')}]`,
+  // `offset 0` has today's deals found first and then sorted, so that past deals cost nothing.
+  deal: (slot) => sql`deal_days @> array[${slot('today')}] offset 0`,
   brand: () => sql`is_brand`,
   factory: () => sql`section = 'factory'`,
 };
@@ -36,8 +37,8 @@ const selectPage = prepareList<{ section: Section; isFirst: boolean }, FeedArgs,
     // The page takes the table's name, so that SKUs are summed up for its products alone.
     return sql`(
       with products as (
-        select * from products
-        where ${onSale} and ${belongsTo[section](slot)}
+        select * from (select * from products where ${belongsTo[section](slot)}) as in_section
+        where ${onSale}
           and ${isFirst ? sql`true` : sql`${place} < ${placeOf(slot('cursor'))}`}
         ${newestFirst} limit ${sql.lit(PAGE_LIMIT)}
       )
