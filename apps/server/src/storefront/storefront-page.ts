@@ -15,6 +15,7 @@ li a { display: flex; flex-direction: column; height: 100%; overflow: hidden; bo
 li img { aspect-ratio: 1; object-fit: cover }
 li h2 { margin: 8px 10px 2px; font-size: 14px; font-weight: 400; overflow: hidden;
   display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2 }
+li .price { font-size: min(18px, 4.6vw) }
 li p { margin-top: auto; padding: 0 10px 10px }
 `;
 
