@@ -11,7 +11,6 @@ export interface LockedOrder extends OrderRow {
 /** An order must match all that is given. */
 interface OrderFilter {
   ids?: string[];
-  numbers?: string[];
   checkoutId?: string;
   states?: readonly OrderState[];
   buyerId?: string;
@@ -30,7 +29,6 @@ const selectOrders = prepareShapes((db, given: Criterion[], slot: Slot<Required<
     .where((row) => {
       const conditions = {
         ids: row('orders.id', '=', anyOf(slot('ids'))),
-        numbers: row('number', '=', anyOf(slot('numbers'))),
         checkoutId: row('checkoutId', '=', slot('checkoutId')),
         states: row('state', '=', anyOf(slot('states'))),
         buyerId: row('orders.userId', '=', slot('buyerId')),
