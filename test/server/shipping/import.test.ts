@@ -77,7 +77,7 @@ test('in a GBK file, good rows ship and each bad one is named with its cause', a
   ];
   // 订单号,物流公司,物流单号
   const header = Buffer.from('b6a9b5a5bac52cceefc1f7b9abcbbe2cceefc1f7b5a5bac5', 'hex');
-  const body = Buffer.from(expected.map(([row]) => `\r\n${row}`).join(''));
+  const body = Buffer.from(expected.map(([row]) => `\r\n${row}`).join('') + '\r\nTotal: 12,,');
   const source = { base64: Buffer.concat([header, body]).toString('base64') };
 
   expect(await importTracking(merchant, { source })).toMatchObject(expected.map(([, row]) => row));

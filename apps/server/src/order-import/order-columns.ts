@@ -36,4 +36,8 @@ const headers = {
 
 export type OrderCells = Record<keyof typeof headers, string>;
 
-export const orderLayout: SheetLayout<keyof OrderCells> = { headers, required: ['address'] };
+export const orderLayout: SheetLayout<keyof OrderCells> = {
+  headers,
+  required: ['address'],
+  keepsErrors: ['quantity'],
+};

@@ -6,10 +6,9 @@ import { recogniseCells } from '@huoyuan/address/recognise-cells';
 import { type DraftFields, recognisedDraft } from '@huoyuan/contract/address-draft';
 import { itemDraft, type ItemDraft, type OrderDraft } from '@huoyuan/contract/order-draft';
 import { unique } from '@huoyuan/domain/collections';
+import { isTotal } from '../sheets/cells';
 import type { SheetRow } from '../sheets/read-sheet';
 import type { OrderCells } from './order-columns';
-
-const TOTAL = /^(合计|总计|小计|共计|汇总|(grand |sub)?total|sum)(?!\p{L})/iu;
 
 const WORD = /[\p{L}\p{N}]/u;
 
@@ -28,8 +27,8 @@ export function namesNobody({ name, phone, address, detail }: OrderCells): boole
 /** False for a total under the table, a rule of dashes, and a remark that stands alone. */
 export function isOrder(cells: OrderCells): boolean {
   const filled = Object.values({ ...cells, note: '' }).filter((cell) => WORD.test(cell));
-  if (filled.includes(cells.address)) return !TOTAL.test(cells.address);
-  return filled.length > 0 && !filled.some((cell) => TOTAL.test(cell));
+  if (filled.includes(cells.address)) return !isTotal(cells.address);
+  return filled.length > 0 && !filled.some(isTotal);
 }
 
 function readRecipient(cells: OrderCells): Recipient {

@@ -18,6 +18,20 @@ const KEPT_AS_TEXT = /^="(.*)"$|^['`]([\w-]+)$/;
 /** A phone or tracking number under a number format: 13800001234.00, or 13,800,001,234. */
 const FORMATTED_NUMBER = /^(\d{10,}|\d{1,3}(?:,\d{3}){3,})(?:\.0+)?$/;
 
+/** What a formula shows when it fails, as a look-up does in the rows past its data. */
+export function isFormulaError(cell: string): boolean {
+  return /^#(N\/A|DIV\/0!|NAME\?|[A-Z]+!)$/.test(cell);
+}
+
+export function hasValue(cell = ''): boolean {
+  return cell !== '' && !isFormulaError(cell);
+}
+
+/** The word that opens a row of sums under a table. */
+export function isTotal(cell: string): boolean {
+  return /^(合计|总计|小计|共计|汇总|(grand |sub)?total|sum)(?!\p{L})/iu.test(cell);
+}
+
 function cleanCell(cell: string): string {
   return cell
     .replace(INVISIBLE, '')
@@ -32,7 +46,7 @@ export function toGrid(name: string, rows: string[][]): Grid {
     name,
     rows: rows
       .map((cells, index) => ({ line: index + 1, cells: cells.map(cleanCell) }))
-      .filter(({ cells }) => cells.some(Boolean)),
+      .filter(({ cells }) => cells.some(hasValue)),
   };
 }
 

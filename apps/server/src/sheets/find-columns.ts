@@ -1,11 +1,13 @@
 import { refuse } from '../kernel/refusal';
-import type { Grid, GridRow } from './cells';
+import { type Grid, type GridRow, hasValue } from './cells';
 import { SheetError } from './sheet-error';
 
 export interface SheetLayout<Column extends string> {
   /** Each column's headers. Where a sheet has two of them, the earlier one in this list is read. */
   headers: Record<Column, readonly string[]>;
   required: readonly NoInfer<Column>[];
+  /** Where an empty cell means something. Elsewhere, a formula's error reads as an empty cell. */
+  keepsErrors?: readonly NoInfer<Column>[];
   /** Tells a column by the look of a cell, for rows that come without their header. */
   recognise?: (cell: string) => NoInfer<Column> | undefined;
 }
@@ -93,10 +95,11 @@ export function choosePlace<Column extends string>(
   { header, places, body }: Table<Column>,
   column: Column,
 ): number | undefined {
-  const [chosen, ...others] = (places.get(column) ?? []).filter((place) =>
-    body.some(({ cells }) => cells[place]),
+  const candidates = places.get(column) ?? [];
+  const [chosen, ...others] = candidates.filter((place) =>
+    body.some(({ cells }) => hasValue(cells[place])),
   );
-  if (chosen === undefined) return undefined;
+  if (chosen === undefined) return candidates[0];
 
   const title = header[chosen] ?? '';
   const hasRival = others.some(

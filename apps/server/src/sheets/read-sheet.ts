@@ -1,6 +1,6 @@
 import { MAX_SHEET_BYTES, MAX_SHEET_ROWS, type SheetSource } from '@huoyuan/contract/sheets';
 import { refuse } from '../kernel/refusal';
-import type { Grid } from './cells';
+import { type Grid, isFormulaError } from './cells';
 import {
   choosePlace,
   columnsOf,
@@ -88,10 +88,15 @@ function readRows<Column extends string>(
   const places = columnsOf(layout).map(
     (column) => [column, choosePlace({ ...table, body }, column)] as const,
   );
+  const read = (column: Column, cell = ''): string =>
+    isFormulaError(cell) && !layout.keepsErrors?.includes(column) ? '' : cell;
   return body.map(({ line, cells }) => ({
     line,
     cells: Object.fromEntries(
-      places.map(([column, place]) => [column, place === undefined ? '' : (cells[place] ?? '')]),
+      places.map(([column, place]) => [
+        column,
+        place === undefined ? '' : read(column, cells[place]),
+      ]),
     ) as Record<Column, string>,
   }));
 }

@@ -1,5 +1,5 @@
 import { createRequire } from 'node:module';
-import { unzipSync, type Unzipped, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, type Unzipped, zipSync } from 'fflate';
 import { Piscina } from 'piscina';
 import type { Sheet } from 'read-excel-file/universal';
 import { refuse } from '../kernel/refusal';
@@ -45,15 +45,34 @@ function columnNumber(letters: string): number {
   return [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0);
 }
 
-function rectangleSize(part: Uint8Array): number {
+function rectangleSize(xml: string): number {
   let [rows, columns] = [0, 1];
-  for (const [, letters = '', digits, isEmpty] of new TextDecoder()
-    .decode(part)
-    .matchAll(ADDRESS)) {
+  for (const [, letters = '', digits, isEmpty] of xml.matchAll(ADDRESS)) {
     rows = Math.max(rows, Number(digits));
     if (!isEmpty) columns = Math.max(columns, columnNumber(letters));
   }
   return rows * columns;
+}
+
+const ERROR_CELL = /(<(?:\w+:)?c\s[^<>]{0,300}?\bt=["'])e(?=["'])/g;
+
+/** The reader gives a failed formula as an empty cell, so each is made its text, as in a CSV file. */
+function withErrorsAsText(xml: string): string {
+  return xml.replace(ERROR_CELL, '$1str');
+}
+
+/** Measures the workbook and packs it again without compression, so the reader sees only that. */
+function repack(bytes: Uint8Array): Uint8Array {
+  const parts = inflateXmlParts(bytes);
+  let cells = 0;
+  for (const [name, part] of Object.entries(parts)) {
+    const xml = strFromU8(part);
+    cells += rectangleSize(xml);
+    if (cells > MAX_CELLS) throw new SheetError(refuse('sheetTooLarge'));
+    const readable = withErrorsAsText(xml);
+    if (readable !== xml) parts[name] = strToU8(readable);
+  }
+  return zipSync(parts, { level: 0 });
 }
 
 /** A number too long to be intact stays in exponent form, where it is seen to be destroyed. */
@@ -72,12 +91,7 @@ function cellAsText(cell: unknown): string {
 /** Every sheet of an xlsx file. */
 export async function readWorkbook(bytes: Uint8Array): Promise<Grid[]> {
   try {
-    const parts = inflateXmlParts(bytes);
-    const cells = Object.values(parts).reduce((sum, part) => sum + rectangleSize(part), 0);
-    if (cells > MAX_CELLS) throw new SheetError(refuse('sheetTooLarge'));
-
-    // Packed again without compression, so the reader sees only what was measured.
-    const sheets = await reader.run(zipSync(parts, { level: 0 }));
+    const sheets = await reader.run(repack(bytes));
     return sheets.map(({ sheet, data }) =>
       toGrid(
         sheet,

@@ -105,6 +105,17 @@ describe('workbooks', () => {
     expect(rows.map(({ tracking }) => isDestroyedNumber(tracking))).toEqual([false, true]);
   });
 
+  test("keeps a formula's error where asked, and drops a row that has nothing else", async () => {
+    const failed = (address) => `<c r="${address}" t="e"><f>1/0</f><v>#DIV/0!</v></c>`;
+    const source = await workbookWithXml(
+      `<row r="2"><c r="A2"><v>1</v></c>${failed('B2')}</row><row r="3">${failed('B3')}</row>`,
+    );
+    expect(await read(source)).toEqual([{ order: '1', tracking: '' }]);
+    expect(await readSheet(source, { ...layout, keepsErrors: ['tracking'] })).toEqual([
+      { line: 2, cells: { order: '1', tracking: '#DIV/0!' } },
+    ]);
+  });
+
   const columns = [
     { header: '订单号', width: 20, text: ({ order }) => order },
     { header: '快递单号', width: 20, text: ({ tracking }) => tracking },

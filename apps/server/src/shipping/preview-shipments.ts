@@ -2,7 +2,7 @@ import { carrierNamed, carrierOf, MAX_TRACKING_LENGTH, tidyNumber } from '@huoyu
 import { judgeShipments } from '@huoyuan/domain/shipments';
 import type { Handler } from '../kernel/handler';
 import { isRefusal } from '../kernel/refusal';
-import { isDestroyedNumber } from '../sheets/cells';
+import { isDestroyedNumber, isTotal } from '../sheets/cells';
 import { readSheet } from '../sheets/read-sheet';
 import { findParcels, loadHolders } from './parcels';
 import { trackingSheet } from './tracking-sheet';
@@ -27,7 +27,9 @@ export const previewShipments: Handler<'previewShipments'> = async (
   const byNumber = new Map(parcels.map((parcel) => [parcel.number, parcel]));
 
   // An order of several products may take further rows, under merged and so empty cells.
-  const filled = sheet.filter(({ cells }) => cells.order || cells.tracking);
+  const filled = sheet.filter(
+    ({ cells }) => cells.tracking || (cells.order && !isTotal(cells.order)),
+  );
   const rows = filled.map(({ line, cells }) => {
     const parcel = byNumber.get(numberIn(cells.order));
     return {
