@@ -1,6 +1,5 @@
+import type { Language } from '@huoyuan/domain/language';
 import { createContext, use } from 'react';
-
-export type Language = 'en' | 'zh';
 
 export const LanguageContext = createContext<Language>('en');
 

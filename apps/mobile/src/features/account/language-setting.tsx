@@ -1,8 +1,9 @@
 import { language as languageSchema } from '@huoyuan/contract/fields';
+import type { Language } from '@huoyuan/domain/language';
 import { createContext, type ReactNode, useEffect, useState } from 'react';
 import { usePorts } from '../../data/ports';
 import { useProvided } from '../../data/use-provided';
-import { type Language, LanguageContext, useLanguage } from '../../i18n/language';
+import { LanguageContext, useLanguage } from '../../i18n/language';
 import { Button } from '../../ui/button';
 import { LANGUAGE_KEY } from './storage-keys';
 

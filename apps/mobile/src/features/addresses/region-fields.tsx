@@ -18,14 +18,14 @@ interface RegionFieldsProps {
   onChange: (names: RegionNames) => void;
 }
 
-/** Province, city and district side by side. Each opens the region picker at its level. */
+/** Province, city and district side by side where they fit. Each opens the region picker at its level. */
 export function RegionFields({ value, highlighted, onChange }: RegionFieldsProps): ReactNode {
   const t = useStrings(addressStrings);
   const [open, setOpen] = useState<RegionLevel>();
   return (
-    <Row align="stretch">
+    <Row wrap>
       {REGION_LEVELS.map((level) => (
-        <Column key={level} gap="xs" grow>
+        <Column key={level} gap="xs" style={styles.field}>
           <Text aria-hidden variant="caption" color="muted">
             {t.fields[level]}
           </Text>
@@ -34,9 +34,7 @@ export function RegionFields({ value, highlighted, onChange }: RegionFieldsProps
             onPress={() => setOpen(level)}
             style={[styles.box, highlighted.includes(level) && styles.highlighted]}
           >
-            <Text color={value[level] ? 'text' : 'muted'} grow>
-              {value[level] || t.choose}
-            </Text>
+            <Text color={value[level] ? 'text' : 'muted'}>{value[level] || t.choose}</Text>
             <Icon icon={ChevronDown} size={14} color="muted" />
           </Touchable>
         </Column>
@@ -54,12 +52,12 @@ export function RegionFields({ value, highlighted, onChange }: RegionFieldsProps
 }
 
 const styles = StyleSheet.create({
+  field: { flexGrow: 1, maxWidth: '100%' },
   box: {
-    flexGrow: 1,
     minHeight: TOUCH + 2,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: space.xs,
+    justifyContent: 'space-between',
     paddingLeft: space.sm,
     paddingRight: space.xs,
     borderWidth: 1,

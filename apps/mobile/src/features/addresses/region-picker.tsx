@@ -50,6 +50,10 @@ export function RegionPicker({ value, startAt, onPick, onClose }: RegionPickerPr
     return language === 'zh' ? name : `${region.romanised} ${name}`;
   }
 
+  function tabOf(step: RegionLevel): string {
+    return choices[step].find(({ name }) => name === names[step])?.shortName ?? t.fields[step];
+  }
+
   function finish(district: string): void {
     onPick({ province: names.province, city: names.city, district });
     onClose();
@@ -71,7 +75,7 @@ export function RegionPicker({ value, startAt, onPick, onClose }: RegionPickerPr
       <View style={styles.levels}>
         <Segmented
           label={t.chooseRegion}
-          options={reachable.map((step) => ({ value: step, label: names[step] || t.fields[step] }))}
+          options={reachable.map((step) => ({ value: step, label: tabOf(step) }))}
           value={level}
           onChange={setWanted}
         />

@@ -1,5 +1,5 @@
 import { type Carrier, CARRIER_NAMES } from '@huoyuan/domain/carriers';
-import type { Language } from '../../i18n/language';
+import type { Language } from '@huoyuan/domain/language';
 
 /** A parcel's number after its carrier's name. It is empty until the parcel is shipped. */
 export function formatTracking(
