@@ -3,6 +3,7 @@ import { writeFileSync } from 'node:fs';
 import { Converter } from 'opencc-js/t2cn';
 import type { RegionRow } from '@huoyuan/address/data/region-table';
 import { type Branch, buildTree } from './build-tree';
+import { everydayCharacters, wordsLikeNames } from './everyday';
 
 function write(file: string, credit: string, constants: Record<string, string>): void {
   const lines = [
@@ -61,4 +62,8 @@ write(
   'Character pairs: opencc-js (MIT), from the dictionaries of OpenCC (Apache-2.0).',
   traditionalPairs(rows.join('')),
 );
+write('everyday.generated.ts', 'Counted in the modern dictionary of @pinyin-pro/data (ISC).', {
+  EVERYDAY_CHARACTERS: everydayCharacters(),
+  WORDS_LIKE_NAMES: wordsLikeNames(),
+});
 console.log(`Wrote ${rows.length} regions.`);

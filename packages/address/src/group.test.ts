@@ -58,3 +58,13 @@ test("a title and other people's talk stand apart", () => {
     unread: '发货名单\n小美：我也要两件',
   });
 });
+
+test.each([
+  `糖糖 10:01\n张三 13700000000 ${A}\n豆豆 10:02\n李四 ${Q} ${B}\n糖糖 10:05\n电话改成${P}`,
+  `张三 13700000000 ${A}\n李四 ${Q} ${B}\n张三的电话改成${P}`,
+])('a late correction goes to the person whom it is about in %j', (paste) => {
+  expect(read(paste)).toEqual([
+    ['张三', P, A],
+    ['李四', Q, B],
+  ]);
+});

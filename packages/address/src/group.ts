@@ -16,6 +16,7 @@ const CLASH = { phone: 1.4, wholeAddress: 4, sameRegion: 1.4, place: 1, nameLabe
 
 const CUT_AT_ENTRY = 3;
 const CUT_AT_MESSAGE = 1;
+const CUT_AT_LEADING_GOODS = 0.35;
 const CUT_INSIDE_FIELD = -5;
 const CUT_AT_GAP = [-1.5, -1.2, -1, -0.4, 0, 1.5];
 
@@ -83,9 +84,18 @@ function isOneField(before: Token, token: Token): boolean {
   return before.kind === 'word' && before.asDetail === 2 && token.gap < GAPS.stop;
 }
 
+/** A paste that opens with goods and does not end in them puts each person's goods first. */
+function leadsWithGoods(tokens: readonly Token[]): boolean {
+  const parts = tokens.filter(
+    ({ kind }) => kind === 'goods' || kind === 'phone' || kind === 'place',
+  );
+  return parts[0]?.kind === 'goods' && parts.at(-1)?.kind !== 'goods';
+}
+
 /** For each token, what is gained by starting a group there. */
 function cutScores(tokens: readonly Token[], text: string): number[] {
   let speaking = '';
+  const goodsLead = leadsWithGoods(tokens);
   return tokens.map((token, index) => {
     const before = tokens[index - 1];
     const followsOpening = before?.kind === 'bullet' || before?.kind === 'speaker';
@@ -95,7 +105,9 @@ function cutScores(tokens: readonly Token[], text: string): number[] {
       if (!followsOpening) return speaking === previous ? CUT_AT_MESSAGE : CUT_AT_ENTRY;
     }
     if (followsOpening || (before && isOneField(before, token))) return CUT_INSIDE_FIELD;
-    return token.kind === 'bullet' ? CUT_AT_ENTRY : (CUT_AT_GAP[token.gap] ?? 0);
+    if (token.kind === 'bullet') return CUT_AT_ENTRY;
+    const opensEntry = goodsLead && token.kind === 'goods' && before?.kind !== 'goods';
+    return (CUT_AT_GAP[token.gap] ?? 0) + (opensEntry ? CUT_AT_LEADING_GOODS : 0);
   });
 }
 

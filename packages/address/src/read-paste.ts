@@ -1,9 +1,9 @@
-import { joinCorrections } from './fields/corrections';
 import { DITTO } from './fields/detail';
 import { type Person, readPerson } from './fields/read-person';
 import type { ProductIndex } from './goods/product-index';
 import { groupByPerson } from './group';
 import { normalise, type Spellings } from './text/normalise';
+import { joinThreads } from './threads';
 import { tokenise } from './tokens/tokenise';
 
 /** In characters: about 4,000 recipients. */
@@ -44,22 +44,25 @@ export function readPaste(paste: string, products: ProductIndex | null): ReadPas
   const tooLong = paste.length > MAX_PASTE_LENGTH;
   const text = normalise(tooLong ? '' : paste);
   const tokens = tokenise(text.folded, products);
-  const groups = joinCorrections(groupByPerson(tokens, text.folded), text.folded);
+  const groups = groupByPerson(tokens, text.folded);
   // A bracket that opens a group's first token goes with that group.
   const starts = groups.map(([first], index) => {
     const start = first && index > 0 ? first.start : 0;
     return /[[(#"]/.test(text.plain.charAt(start - 1)) ? start - 1 : start;
   });
+  const passages = groups.map((group, index) => ({
+    tokens: group,
+    source: text.source.slice(starts[index], starts[index + 1]).trim(),
+  }));
 
   const people: Person[] = [];
   const unread: string[] = [];
   let title = '';
-  groups.forEach((group, index) => {
-    const source = text.source.slice(starts[index], starts[index + 1]).trim();
-    const person = readPerson(group, text, source);
+  for (const thread of joinThreads(passages, text.folded)) {
+    const person = readPerson(thread.tokens, text, thread.source);
     if (person) people.push(withDitto(person, people.at(-1)));
-    else unread.push(source);
-    if (people.length === 0) title += `${source}\n`;
-  });
+    else unread.push(thread.source);
+    if (people.length === 0) title += `${thread.source}\n`;
+  }
   return { text, people, title, unread: unread.join('\n'), tooLong };
 }

@@ -1,7 +1,7 @@
 import type { Recipient } from './recipient';
 import { recognise } from './recognise';
 import { normalise } from './text/normalise';
-import { NAME_LENGTH } from './words/likeness';
+import { NAME_LENGTH } from './words/name-likeness';
 
 /** A spreadsheet row. It may give the whole `address`, its parts, or both. */
 interface RecipientCells {

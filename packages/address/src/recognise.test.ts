@@ -161,8 +161,8 @@ describe('names', () => {
     });
   });
 
-  test('offers two equally likely names', () => {
-    expect(only(`张三 ${PHONE} 李四 ${ADDRESS}`)).toMatchObject({
+  test.each([`张三 ${PHONE} 李四`, `李四 张三 ${PHONE}`])('offers both names of %s', (start) => {
+    expect(only(`${start} ${ADDRESS}`)).toMatchObject({
       missing: ['name'],
       candidates: { name: ['张三', '李四'] },
     });
@@ -175,10 +175,35 @@ describe('corrections', () => {
   test.each([
     `张三 ${PHONE} ${ADDRESS}\n\n电话写错了 是159 0000 2211`,
     `张三 旧号${PHONE}不用了 新号${OTHER} ${ADDRESS}`,
-  ])('asks which phone %j means', (paste) => {
-    expect(only(paste)).toMatchObject({
+    `我的电话${PHONE} 收件人张三 ${OTHER} ${ADDRESS}`,
+    `张三 ${ADDRESS} 备用${PHONE} 常用${OTHER}`,
+    `下单人 李四 ${PHONE}\n收货人 张三 ${OTHER}\n${ADDRESS}`,
+    `张三 ${OTHER}/${PHONE} ${ADDRESS}`,
+  ])('takes the phone that %j prefers, and shows the other', (paste) => {
+    const recipient = only(paste);
+    expect(recipient).toMatchObject({ ...ZHANG, phone: OTHER });
+    expect(recipient.ignored.join()).toContain(PHONE);
+  });
+
+  test('asks which of two phones is meant when nothing says so', () => {
+    expect(only(`张三 ${PHONE} ${ADDRESS} 留我老公的电话吧 ${OTHER}`)).toMatchObject({
       missing: ['phone'],
       candidates: { phone: [OTHER, PHONE] },
+    });
+  });
+
+  test.each([
+    ['尾号是5566 刚才打错了', ['phone']],
+    ['名字打错了 是张珊', ['name']],
+    ['不好意思 是502', ['detail']],
+  ])('after %s, asks for %j', (correction, missing) => {
+    expect(only(`张三 ${PHONE} ${ADDRESS}\n${correction}`).missing).toEqual(missing);
+  });
+
+  test('offers both of two addresses for one person', () => {
+    expect(only(`张三 ${PHONE} 工作日寄 ${ADDRESS} 周末寄 杭州市滨江区江南大道5号`)).toMatchObject({
+      detail: '',
+      candidates: { region: [{ district: '西湖区' }, { district: '滨江区' }] },
     });
   });
 

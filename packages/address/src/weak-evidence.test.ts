@@ -10,12 +10,14 @@ function only(paste) {
   return recipients[0];
 }
 
-describe('an estate named like a region', () => {
+describe('an estate or a shop named like a region', () => {
   test.each([
     ['西安市', '长安国际中心B座', '长安区'],
     ['杭州市', '西湖文化广场9号', '西湖区'],
     ['石家庄市', '新华联大厦6楼', '新华区'],
     ['北京市', '朝阳门南大街2号', '朝阳区'],
+    ['无锡市', '宜兴紫砂专卖店', '宜兴市'],
+    ['重庆市', '万州烤鱼 八一路2号', '万州区'],
     ['天津市', '和平里4号楼', '和平区'],
   ])('in %s, %s stays whole and only offers %s', (city, detail, district) => {
     const recipient = only(`张三 ${PHONE} ${city}${detail}`);
@@ -52,12 +54,15 @@ describe('an estate named like a region', () => {
 });
 
 describe('a word beside the phone', () => {
-  test.each(['老地方', '娘家', '儿子', '闺女的', '之前的'])('%s is only offered', (word) => {
-    expect(only(`${word} ${PHONE} ${ADDRESS}`)).toMatchObject({
-      missing: ['name'],
-      candidates: { name: [word] },
-    });
-  });
+  test.each(['老地方', '娘家', '儿子', '闺女的', '之前的', '常温', '黄桃罐头', '回头客'])(
+    '%s is only offered',
+    (word) => {
+      expect(only(`${word} ${PHONE} ${ADDRESS}`)).toMatchObject({
+        missing: ['name'],
+        candidates: { name: [word] },
+      });
+    },
+  );
 
   test('a label makes a name of it', () => {
     expect(only(`收件人：老公 ${PHONE} ${ADDRESS}`).name).toBe('老公');
@@ -75,6 +80,8 @@ describe('a word beside the phone', () => {
   test.each([
     ['那文华', '那文华'],
     ['才让', '才让'],
+    ['任重', '任重'],
+    ['小辣椒', '小辣椒'],
     ['王（女士）', '王女士'],
   ])('%s is the name %s', (written, name) => {
     expect(only(`${ADDRESS} ${written} ${PHONE}`)).toMatchObject({ name, detail: '珠江路8号' });
@@ -126,5 +133,19 @@ test('reads regions with a space between all their characters', () => {
     district: '玄武区',
     detail: '珠江路8号',
     missing: [],
+  });
+});
+
+test.each([
+  [' 就要昨天发的那个', '', '就要昨天发的那个'],
+  ['羊毛围巾', '', '羊毛围巾'],
+  [' 空气炸锅 1台', '', '空气炸锅 1台'],
+  ['3栋501 洗衣凝珠', '3栋501', '洗衣凝珠'],
+  [' 保利天悦', ' 保利天悦', ''],
+  ['3栋501 东户', '3栋501 东户', ''],
+])('of %j after the house, %j is address and %j is left over', (ending, kept, leftover) => {
+  expect(only(`张三 ${PHONE} ${ADDRESS}${ending}`)).toMatchObject({
+    detail: `珠江路8号${kept}`,
+    leftover,
   });
 });

@@ -1,69 +1,104 @@
-// Customers take back what they have written: 电话写错了 是159…, 不要寄这里了 改寄宁波市….
+// Customers take back what they have written: 门牌写错了 是302, 不要寄这里了 改寄宁波市….
+import { WHOLE_ADDRESS } from '../places/find-places';
 import { anyOf } from '../text/patterns';
-import { isPhoneLike, ofKind, type Token } from '../tokens/token';
+import { GAPS, ofKind, type Token, wordsOf } from '../tokens/token';
+import { isPersonalName } from '../words/personal-names';
 
-const CORRECTION = new RegExp(
-  anyOf(
-    '[写发打填说弄搞给]错 错了 不对 更正 应该是 [改换](?:[成为到寄发送了个]|一下|地址|电话|号) 搬(?:家了|到) 不是.{1,8}?是',
-  ),
+export const CORRECTION = new RegExp(
+  anyOf(`
+    [写发打填说弄搞给记][错反] 错了 不对 [更纠]正 应该是 [少多漏][写打] [改换](?:[成为到寄发送了个]|一下|地址|电话|号)
+    搬(?:家了|到) 不是.{1,12}?是 是.{1,12}?不是 (?:不好意思|抱歉).{0,6}?是 (?<!\\S)[哦噢啊](?!对)
+    新的?地址 现在[在住] 以.{1,4}为准 门牌号?是 是(?:\\d{3,4}(?![\\d元块斤码])|\\d{1,3}(?:[栋幢楼]|单元|号楼)) 尾号 真名`),
 );
-const DEAD_NUMBER = /[旧老新原]的?(?:号|电话|手机)|不用了|停[机用]|作废|别打|不要打/;
-const HOUSE_NUMBER = /(?<!\d)\d{3,4}(?![\d码件元斤块])|\d(?:[号栋幢室楼]|单元)/;
+const HOUSE_NUMBER =
+  /(?<!\d|尾号.?)\d{3,4}(?![\d码件元斤块])|[\da-z一二三四五六七八九十](?:[号栋幢室楼座期]|单元)|[路街]$|小区/;
+const OF_NAME = /名字|真名|姓|收[件货]人/;
+const OF_PHONE = /电话|手机|号码|尾号|[一二两三四\d]位/;
+/** What leads up to the right name: 是席涓, 改成王芳. */
+const BEFORE_NAME = /^.*(?:[是叫写]|[改换][成为])/;
 
-const textOf = (tokens: readonly Token[], text: string): string =>
-  text.slice(tokens[0]?.start, tokens.at(-1)?.end ?? 0);
-
-const speakerOf = (tokens: readonly Token[], text: string): string | undefined =>
-  ofKind(tokens, 'speaker').map(({ speaker }) => text.slice(speaker.start, speaker.end))[0];
-
-/** Whether a group is no person of its own, but corrects one field of the person before it. */
-function amends(before: readonly Token[], group: readonly Token[], text: string): boolean {
-  if (!CORRECTION.test(textOf([...before.slice(-2), ...group], text))) return false;
-  const speaker = speakerOf(group, text);
-  if (group[0]?.kind === 'bullet' || (speaker && speaker !== speakerOf(before, text))) return false;
-  if (ofKind(group, 'word').some(({ asName }) => asName >= 2.5)) return false;
-  return !(group.some(isPhoneLike) && group.some(({ kind }) => kind === 'place'));
+/** A message on both sides of its correction. */
+interface Halves {
+  earlier: readonly Token[];
+  later: readonly Token[];
 }
 
-/** Joins each correction to the person it is about. Only one joins, so that groups stay small. */
-export function joinCorrections(groups: readonly Token[][], text: string): Token[][] {
-  const joined: Token[][] = [];
-  groups.forEach((group, index) => {
-    const before = groups[index - 1];
-    if (before && before === joined.at(-1) && amends(before, group, text)) {
-      joined[joined.length - 1] = [...before, ...group];
-    } else joined.push(group);
-  });
-  return joined;
+const has = (tokens: readonly Token[], kind: Token['kind']): boolean =>
+  tokens.some((token) => token.kind === kind);
+const isOfAddress = (token: Token): boolean =>
+  token.kind === 'place' || (token.kind === 'word' && token.asDetail > 0 && token.asName < 3);
+const nameIn = ({ start, end }: Token, text: string): string =>
+  text.slice(start, end).replace(BEFORE_NAME, '');
+
+/** Only what follows a field can correct it: 地址改一下 may as well open the message. */
+function splitAtCorrection(group: readonly Token[], text: string): Halves | null {
+  const first = group.findIndex(({ kind }) => kind === 'phone' || kind === 'place');
+  const offset = wordsOf(group.slice(first), text).search(CORRECTION);
+  if (first < 0 || offset < 0) return null;
+  let at = group.findIndex(
+    (_, index) => wordsOf(group.slice(first, index + 1), text).length > offset,
+  );
+  // What comes just before may say what it is about: 名字|打错了, 是建设东路 少打了个字.
+  let lineStart = at;
+  while (group[lineStart]?.kind === 'word' && (group[lineStart]?.gap ?? 0) < GAPS.line) lineStart--;
+  const opening = group[lineStart];
+  if (opening?.kind === 'word' && text.startsWith('是', opening.start)) at = lineStart;
+  else if (group[at - 1]?.kind === 'label') at--;
+  return { earlier: group.slice(0, at), later: group.slice(at) };
 }
 
 /** A whole new address replaces the old one. A new house number alone leaves the detail open. */
-function withdrawnAddress(group: readonly Token[], correction: number, text: string): Token[] {
-  const isDetail = (token: Token): boolean => token.kind === 'word' && token.asDetail > 0;
-  const earlier = group.filter(({ start }) => start < correction);
-  const place = earlier.find(({ kind }) => kind === 'place');
+function withdrawnAddress({ earlier, later }: Halves, text: string): Token[] {
+  const [place] = ofKind(earlier, 'place');
   if (!place) return [];
-
-  const later = group.filter(({ end }) => end > correction);
-  if (later.some(({ kind }) => kind === 'place')) {
-    return earlier.filter((token) => token.kind === 'place' || isDetail(token));
-  }
-  const hasNewNumber = ofKind(later, 'word').some(({ start, end }) =>
-    HOUSE_NUMBER.test(text.slice(Math.max(start, correction), end)),
+  if (has(later, 'place')) return earlier.filter(isOfAddress);
+  if (!ofKind(later, 'word').some((word) => HOUSE_NUMBER.test(wordsOf([word], text)))) return [];
+  return ofKind([...earlier, ...later], 'word').filter(
+    ({ start, asName }) => start >= place.end && asName < 1.9,
   );
-  if (!hasNewNumber) return [];
-  return ofKind(group, 'word').filter(({ start, asName }) => start >= place.end && asName < 1.9);
+}
+
+/** A whole new number is weighed against the old one later. A few new digits leave it open. */
+function withdrawnPhones({ earlier, later }: Halves, text: string): Token[] {
+  const isPartial =
+    OF_PHONE.test(wordsOf(later, text)) && !has(later, 'phone') && !has(later, 'place');
+  return isPartial ? ofKind(earlier, 'phone') : [];
+}
+
+function withdrawnNames({ earlier, later }: Halves, text: string): Token[] {
+  const names = ofKind(earlier, 'word').filter(({ asName }) => asName >= 1.5);
+  const talk = ofKind(later, 'word').filter(({ asDetail }) => asDetail === 0);
+  const isNewName = (word: Token): boolean =>
+    isPersonalName(nameIn(word, text)) && !wordsOf(names, text).includes(nameIn(word, text));
+  const isAboutName = OF_NAME.test(wordsOf(later, text)) || talk.some(isNewName);
+  return names.length > 0 && isAboutName ? [...names, ...talk] : [];
+}
+
+/** Of two whole addresses for one person, such as office and home, nothing says which is meant. */
+function rivalAddresses(tokens: readonly Token[], text: string): Token[] {
+  const streets = ofKind(tokens, 'place').flatMap((place) => {
+    const next = tokens[tokens.indexOf(place) + 1];
+    const isStreet = next?.kind === 'word' && next.asDetail === 2 && next.hasDigit;
+    return isStreet && place.chain.weight >= WHOLE_ADDRESS ? wordsOf([next], text) : [];
+  });
+  return new Set(streets).size > 1 ? tokens.filter(isOfAddress) : [];
 }
 
 /** The tokens that may fill no field, since the message itself casts doubt on them. */
 export function findWithdrawn(group: readonly Token[], text: string): Token[] {
-  const words = textOf(group, text);
-  const correction = words.search(CORRECTION);
-  const phones = ofKind(group, 'phone');
-  const arePhonesInDoubt =
-    phones.some(({ phone }) => phone !== phones[0]?.phone) &&
-    (correction >= 0 || DEAD_NUMBER.test(words));
-  const address =
-    correction < 0 ? [] : withdrawnAddress(group, (group[0]?.start ?? 0) + correction, text);
-  return [...(arePhonesInDoubt ? phones : []), ...address];
+  const halves = splitAtCorrection(group, text);
+  const corrected = halves
+    ? [withdrawnAddress, withdrawnPhones, withdrawnNames].flatMap((withdrawn) =>
+        withdrawn(halves, text),
+      )
+    : [];
+  const kept = group.filter((token) => !corrected.includes(token));
+  return [...new Set([...corrected, ...rivalAddresses(kept, text)])];
 }
+
+/** The names that withdrawn words hold, the latest first. */
+export const namesAmong = (withdrawn: readonly Token[], text: string): string[] =>
+  ofKind(withdrawn, 'word')
+    .map((word) => nameIn(word, text))
+    .filter(isPersonalName)
+    .reverse();

@@ -1,6 +1,8 @@
+import { COUNT, UNIT } from '../goods/vocabulary';
 import type { Spellings } from '../text/normalise';
-import { GAPS, isLabel, type Token, type TokenOf } from '../tokens/token';
-import { isChatter, isMerchandise, readsAsTalk, surnameLength } from '../words/likeness';
+import { GAPS, isLabel, type Token, type TokenOf, wordsOf } from '../tokens/token';
+import { surnameLength } from '../words/personal-names';
+import { isChatter, isMerchandise, isSentence } from '../words/talk';
 
 /** Written in place of an address that is the same as the one before. */
 export const DITTO = '同上';
@@ -21,32 +23,59 @@ export function isInsideAddress(index: number, tokens: readonly Token[]): boolea
   );
 }
 
-/** Whether a word carries on the address that the token before it is part of. */
-function carriesOn(word: TokenOf<'word'>, text: string, opensDetail: boolean): boolean {
-  if (word.gap === GAPS.none) return true;
-  if (word.asDetail < 2 && isChatter(text)) return false;
-  if (opensDetail) return true;
-  if (word.gap >= GAPS.stop) return word.asDetail > 0;
-  const isStray =
-    text.length === 1 && (readsAsTalk(text) || (word.gap > GAPS.space && surnameLength(text) > 0));
-  return word.asName < 3 && !isMerchandise(text) && !isStray;
+/** An address that has come down to a room is finished, but for a landmark. */
+const ROOM = /(?:室|(?:[栋幢座楼-]|单元) ?\d{1,4})$/;
+
+/** Whether a word carries on an address, of whose detail `soFar` is written. */
+function carriesOn(word: TokenOf<'word'>, text: string, soFar: string): boolean {
+  if (text === DITTO) return false;
+  const isOther = word.asDetail === 0 && (isMerchandise(text) || isSentence(text));
+  if (word.gap === GAPS.none) return soFar === '' || !isOther;
+  if ((word.asDetail < 2 && isChatter(text)) || isSentence(text)) return false;
+  if (soFar === '') return true;
+  // Once the house has its number, a small one in a column or on a line of its own counts goods.
+  if (word.gap >= GAPS.stop)
+    return word.asDetail > 0 && !(/\d/.test(soFar) && /^\d\d?$/.test(text));
+  if (word.asDetail === 0 && ROOM.test(soFar)) return false;
+  const isSurname = text.length === 1 && word.gap > GAPS.space && surnameLength(text) > 0;
+  return word.asName < 3 && !isOther && !isSurname;
+}
+
+const OPENS_WITH_COUNT = new RegExp(`^(?:[各x×*] ?\\d|各?${COUNT}(?:${UNIT}|斤))`);
+
+/** Whether the words from here on are what a count is of: 小雏菊 1.8米 一套. */
+function leadsUpToCount(index: number, tokens: readonly Token[], folded: string): boolean {
+  for (const token of tokens.slice(index + 1)) {
+    if (token.gap > GAPS.space || isDetail(token)) return false;
+    if (OPENS_WITH_COUNT.test(wordsOf([token], folded))) return true;
+    if (token.kind !== 'word' || token.asName === 3) return false;
+  }
+  return false;
 }
 
 /** Whether a word only leads up to the address (地址改一下 杭州市…) or to goods (上次买的红色M). */
-function leadsElsewhere(index: number, tokens: readonly Token[], hasNumber: boolean): boolean {
+function leadsElsewhere(
+  index: number,
+  tokens: readonly Token[],
+  folded: string,
+  hasNumber: boolean,
+): boolean {
   const [word, next] = tokens.slice(index, index + 2);
-  if (word?.gap !== GAPS.none) return hasNumber && next?.kind === 'goods' && next.gap === GAPS.none;
+  if (word?.gap !== GAPS.none) {
+    const touchesGoods = next?.kind === 'goods' && next.gap === GAPS.none;
+    return hasNumber && (touchesGoods || leadsUpToCount(index, tokens, folded));
+  }
   const firstPlace = tokens.findIndex(({ kind }) => kind === 'place');
-  return isLabel(tokens[index - 1], 'address') && firstPlace > index;
+  return isLabel(tokens[index - 1], 'address') && (hasNumber || firstPlace > index);
 }
 
-/** English starts with the smallest part, so numbers before the street are the home's: "#1201, 8B, 3 Hai Road". */
+/** A shop can stand before its street, and in English so do the home's numbers: "#1201, 8B, 3 Hai Road". */
 function leadsIntoStreet(word: TokenOf<'word'>, tokens: readonly Token[], folded: string): boolean {
-  if (!word.hasDigit) return false;
   const street = tokens
     .slice(tokens.indexOf(word) + 1)
     .find((token) => token.kind !== 'word' || token.gap >= GAPS.stop || isDetail(token));
-  return isDetail(street) && /^[ -~]+$/.test(folded.slice(word.start, street?.end));
+  if (!isDetail(street)) return false;
+  return word.hasDigit ? /^[ -~]+$/.test(folded.slice(word.start, street?.end)) : word.asDetail > 0;
 }
 
 /** The tokens of the detail: what follows the region, and whatever else can only be an address. */
@@ -65,16 +94,14 @@ export function chooseDetail(
     }
     if (token.kind === 'word' && !name.includes(token)) {
       const text = folded.slice(token.start, token.end);
-      const opensDetail = detail.length === 0 || isLabel(tokens[index - 1], 'address');
-      // Once the house has its number, a small one in a column or on a line of its own counts goods.
-      const hasNumber = detail.some((part) => part.kind === 'word' && part.hasDigit);
-      const isCount = hasNumber && token.gap >= GAPS.stop && /^\d\d?$/.test(text);
+      const written = wordsOf(detail, folded);
+      const soFar = isLabel(tokens[index - 1], 'address') ? '' : written;
       const isPartOfOther = token.gap === GAPS.none && tokens[index - 1]?.kind === 'place';
       const isTalk =
-        (token.asDetail === 0 || text.endsWith('的')) && leadsElsewhere(index, tokens, hasNumber);
+        (token.asDetail === 0 || text.endsWith('的')) &&
+        leadsElsewhere(index, tokens, folded, /\d/.test(written));
       isInAddress = isInAddress
-        ? (carriesOn(token, text, opensDetail) && !isCount && !isTalk && text !== DITTO) ||
-          isInsideAddress(index, tokens)
+        ? (carriesOn(token, text, soFar) && !isTalk) || isInsideAddress(index, tokens)
         : (token.asDetail === 2 || leadsIntoStreet(token, tokens, folded)) &&
           !isPartOfOther &&
           !isChatter(text);

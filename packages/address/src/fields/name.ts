@@ -1,12 +1,16 @@
 import type { Span, Spellings } from '../text/normalise';
 import { GAPS, isLabel, isPhoneLike, type Token, type TokenOf } from '../tokens/token';
 import { RECEIVES } from '../words/attached-names';
-import { isChatter, NAME_LENGTH, nameLikeness, readsAsTalk } from '../words/likeness';
+import { NAME_LENGTH, nameLikeness } from '../words/name-likeness';
+import { isShapedLikeName } from '../words/personal-names';
+import { isChatter, readsAsTalk } from '../words/talk';
 import { isDetail, isInsideAddress } from './detail';
 
 interface ChosenName {
   name: string;
   tokens: Token[];
+  /** Words that may be the name, and so are no part of the address. */
+  doubted: Token[];
   candidates: string[];
 }
 
@@ -29,8 +33,8 @@ const closeUp = (name: string): string =>
   name.replace(/(?<=[\u3400-\u9fff]) +|\((先生|女士)\)$/g, '$1');
 
 /** A shop or a firm is the recipient when the phone alone parts it from a complete address. */
-function standsInForName(word: Token, tokens: readonly Token[], text: string): boolean {
-  if (/\d/.test(text) || isChatter(text) || readsAsTalk(text)) return false;
+function standsInForName(word: TokenOf<'word'>, tokens: readonly Token[], text: string): boolean {
+  if (word.asDetail === 0 || word.hasDigit || isChatter(text)) return false;
   const [first, phone, place, detail] = tokens.filter(
     ({ kind }) => kind !== 'label' && kind !== 'bullet',
   );
@@ -81,29 +85,69 @@ function nameInHalves(tokens: readonly Token[], plain: string): ChosenName | nul
   );
   if (halves.length !== 2) return null;
   const words = halves.map(({ start, end }) => plain.slice(start, end));
-  return { name: closeUp(words.join(' ')), tokens: halves, candidates: [] };
+  return { name: closeUp(words.join(' ')), tokens: halves, doubted: [], candidates: [] };
 }
 
-export function chooseName(tokens: readonly Token[], { plain, folded }: Spellings): ChosenName {
-  const inHalves = nameInHalves(tokens, plain);
+interface Option {
+  token: Token;
+  name: string;
+  score: number;
+  /** A label or 收 says that this is the recipient. */
+  isMarked: boolean;
+  /** Its own spelling says that it is someone. */
+  isPlausible: boolean;
+}
+
+function optionOf(token: Token, tokens: readonly Token[], { plain, folded }: Spellings): Option[] {
+  if (token.kind !== 'word' && token.kind !== 'speaker') return [];
+  const { start, end }: Span = token.kind === 'word' ? token : token.speaker;
+  const text = folded.slice(start, end);
+  const score = token.kind === 'word' ? scoreWord(token, tokens, text) : scoreSpeaker(token, text);
+  const name = closeUp(plain.slice(start, end).replace(RECEIVES, ''));
+  if (score <= 0 || name.length < NAME_LENGTH.min || name.length > NAME_LENGTH.max) return [];
+
+  const label = tokens[tokens.indexOf(token) - 1];
+  const isFirm = token.kind === 'word' && token.asDetail > 0;
+  const isPlausible = isFirm || isShapedLikeName(closeUp(text.replace(RECEIVES, '')));
+  const isPointedAt = isLabel(label, 'name') || isLabel(label, 'addressee') || RECEIVES.test(text);
+  // Without a colon, a label may only be a word in a sentence: 名字随便写.
+  const isSentence =
+    !isPlausible &&
+    (readsAsTalk(text) || isChatter(text)) &&
+    token.gap === GAPS.none &&
+    folded[start - 1] !== ':';
+  return [{ token, name, score, isMarked: isPointedAt && !isSentence, isPlausible }];
+}
+
+/** Standing nearer the phone does not settle which of two full names is the recipient's. */
+function rivals(other: Option, best: Option, tokens: readonly Token[]): boolean {
+  if (other.name === best.name || other.score < 2) return false;
+  if (best.score - other.score < CLEAR_LEAD) return other.isPlausible;
+  // A 接龙 opens each entry with its writer, and 张姐 is how the reseller is greeted.
+  const isWriter = tokens[tokens.indexOf(other.token) - 1]?.kind === 'bullet';
+  return (
+    !best.isMarked && !isWriter && nameLikeness(other.name) === 3 && !/[姐哥总]$/.test(other.name)
+  );
+}
+
+export function chooseName(tokens: readonly Token[], text: Spellings): ChosenName {
+  const inHalves = nameInHalves(tokens, text.plain);
   if (inHalves) return inHalves;
 
-  const options: { token: Token; name: string; score: number }[] = [];
-  for (const token of tokens) {
-    if (token.kind !== 'word' && token.kind !== 'speaker') continue;
-    const { start, end }: Span = token.kind === 'word' ? token : token.speaker;
-    const text = folded.slice(start, end);
-    const score =
-      token.kind === 'word' ? scoreWord(token, tokens, text) : scoreSpeaker(token, text);
-    const name = closeUp(plain.slice(start, end).replace(RECEIVES, ''));
-    const fits = name.length >= NAME_LENGTH.min && name.length <= NAME_LENGTH.max;
-    if (score > 0 && fits) options.push({ token, name, score });
+  const options = tokens
+    .flatMap((token) => optionOf(token, tokens, text))
+    .sort((a, b) => b.score - a.score);
+  const best = options.find(({ isMarked, isPlausible }) => isMarked || isPlausible);
+  if (best && best.score >= ENOUGH && !options.some((other) => rivals(other, best, tokens))) {
+    return { name: best.name, tokens: [best.token], doubted: [], candidates: [] };
   }
-
-  const [best] = options.sort((a, b) => b.score - a.score);
-  const rival = options.find(({ name, score }) => name !== best?.name && score >= 2);
-  if (best && best.score >= ENOUGH && best.score - (rival?.score ?? 0) >= CLEAR_LEAD) {
-    return { name: best.name, tokens: [best.token], candidates: [] };
-  }
-  return { name: '', tokens: [], candidates: [...new Set(options.map(({ name }) => name))] };
+  const doubted = options
+    .filter(({ name, score }) => score >= ENOUGH && nameLikeness(name) >= 2)
+    .map(({ token }) => token);
+  return {
+    name: '',
+    tokens: [],
+    doubted,
+    candidates: [...new Set(options.map(({ name }) => name))],
+  };
 }

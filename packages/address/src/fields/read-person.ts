@@ -1,10 +1,11 @@
 import type { Recipient, RecipientField } from '../recipient';
 import type { Spellings } from '../text/normalise';
 import { isLabel, isPhoneLike, ofKind, type Token } from '../tokens/token';
-import { isChatter } from '../words/likeness';
-import { findWithdrawn } from './corrections';
+import { isChatter } from '../words/talk';
+import { findWithdrawn, namesAmong } from './corrections';
 import { chooseDetail, isDetail, joinTokens } from './detail';
 import { chooseName } from './name';
+import { choosePhone } from './phone';
 import { choosePlace } from './place';
 import { readRegion } from './region';
 
@@ -51,38 +52,45 @@ export function readPerson(
   const named = chooseName(tokens, text);
   if (!isAboutSomeone(written, named.name !== '', text.folded)) return null;
 
-  const detailTokens = chooseDetail(tokens, places, named.tokens, text.folded);
+  const detailTokens = chooseDetail(
+    tokens,
+    places,
+    [...named.tokens, ...named.doubted],
+    text.folded,
+  );
   const detail = joinTokens(detailTokens, text);
-  const region = readRegion(readings, hints, detail);
+  const region = readRegion(
+    readings,
+    [...hints, ...ofKind(withdrawn, 'place').flatMap(({ chain }) => chain.readings)],
+    detail,
+  );
 
-  // Whoever gives two numbers gives the main one first.
-  const phones = ofKind(tokens, 'phone');
-  const phone = phones[0]?.phone ?? '';
-  const dialled = [
-    ...phones.filter((each) => each.phone === phone),
-    ...ofKind(tokens, 'extension'),
-  ];
-  const extension = dialled.find((each) => each.extension)?.extension ?? '';
+  const dialled = choosePhone(tokens, withdrawn, text.folded);
 
   // A name with several readings (Taizhou) fills no level, and so is left over.
   const isPlaced = Object.values(region.names).some(Boolean);
-  const used = new Set([...(isPlaced ? places : []), ...detailTokens, ...named.tokens]);
-  for (const token of dialled)
-    if (!token.extension || token.extension === extension) used.add(token);
+  const used = new Set([
+    ...(isPlaced ? places : []),
+    ...detailTokens,
+    ...named.tokens,
+    ...dialled.tokens,
+  ]);
   const unused = written.filter(
     (token) => !used.has(token) && token.kind !== 'label' && token.kind !== 'bullet',
   );
   const leftover = unused.filter(({ kind }) => TEXT_KINDS.includes(kind));
-  const fields = { name: named.name, phone, ...region.names, detail };
+  const fields = { name: named.name, phone: dialled.phone, ...region.names, detail };
   const recipient: Recipient = {
     ...fields,
-    extension,
+    extension: dialled.extension,
     missing: FIELDS.filter(
       (field) => !fields[field] && (field !== 'district' || region.needsDistrict),
     ),
     candidates: {
-      name: named.candidates,
-      phone: phone ? [] : phoneCandidates(unused, text.folded),
+      name: named.name
+        ? []
+        : [...new Set([...namesAmong(withdrawn, text.plain), ...named.candidates])],
+      phone: dialled.candidates,
       region: region.candidates,
     },
     source,
@@ -92,15 +100,4 @@ export function readPerson(
       .map(({ start, end }) => text.plain.slice(start, end).trim()),
   };
   return { recipient, leftover };
-}
-
-/** Mobile numbers that are in doubt, or were given as something else, such as a WeChat id. */
-function phoneCandidates(tokens: readonly Token[], folded: string): string[] {
-  const phones = tokens.flatMap((token) =>
-    token.kind === 'phone'
-      ? token.phone
-      : (folded.slice(token.start, token.end).match(/(?<!\d)1[3-9]\d{9}(?!\d)/g) ?? []),
-  );
-  // A correction comes after what it corrects.
-  return [...new Set(phones.reverse())];
 }

@@ -1,60 +1,136 @@
 // Words that were not understood, yet say that an order is not what its terms add up to.
+import type { Recipient } from '../recipient';
 import { anyOf } from '../text/patterns';
+import { detailLikeness } from '../words/detail-likeness';
+import { isShapedLikeName } from '../words/personal-names';
+import { isChatter, isMerchandise, isSentence } from '../words/talk';
+import { besideTerms, mentionedTerms, type ReadToken } from './clauses';
 import type { IndexedProduct } from './product-index';
-import { GOODS_NOUN, GOODS_WORD, UNIT } from './vocabulary';
+import { GOODS_NOUN, GOODS_WORD, NUMERALS, UNIT } from './vocabulary';
 
 /** 2-3件, 两三件, 1.5箱, 几件, 一打, one more for a friend, or no order any more. */
-export const UNSURE_COUNT = new RegExp(
+const UNSURE_COUNT = new RegExp(
   anyOf(`
     (?<![\\da-z])\\d[-~到至或.]\\d\\d?${UNIT} [一二两三四五六七八][两二三四五六七八九]${UNIT} [几半](?:斤|${UNIT})
-    [半一两\\d]打(?!电) 也[要来带买拿] 不要了 取消 退掉`),
+    [半一两\\d][打手](?![电机]) 也[要来带买拿] [双两]份 [翻加]倍 不[要买]了 取消 退[掉了款] 先别发 先不[发要买] 考虑 分别 分开?[寄发] 分.个地址`),
 );
 
-const NUMERAL = '[\\d一二两俩三仨四五六七八九十百壹贰叁肆伍]';
+const NUMERAL = `[${NUMERALS}]`;
 /** Prices, dates, times and body measurements. */
 const NOT_A_COUNT = new RegExp(
   anyOf(`
-    (?:[¥第周]|星期|礼拜|身高|体重|[胸腰臀]围|米).?[\\d.]{0,6}${NUMERAL}
-    [\\d.:]{0,6}${NUMERAL}{1,5}个?(?:[元块号日月天点岁年米分]|小时|星期|cm) \\d\\d?:\\d\\d
+    (?:[¥第周]|转账?|付款?|红包|星期|礼拜|身高|体重|[胸腰臀]围|米).?[\\d.]{0,6}${NUMERAL}
+    [\\d.:]{0,6}${NUMERAL}{1,5}个?(?:[元块号日月天点岁年米分]|小时|星期|地址|cm) \\d\\d?:\\d\\d
     (?:[4-9]\\d|\\d{3})(?:公?斤|kg) \\d{3}/\\d\\d (?<!${NUMERAL})[一1](?!${NUMERAL})`),
   'g',
 );
 const SOME_NUMERAL = new RegExp(NUMERAL);
 
-/** Where no count was read, any number that is not plainly something else may be it: 3斤, 买二送一. */
-export const mayHoldCount = (words: string): boolean =>
-  SOME_NUMERAL.test(words.replace(NOT_A_COUNT, ''));
-
 /** A count that cannot be told from the address's last number: 3栋2012件, "100号 2". */
-export const COUNT_IN_DETAIL = /\d件$|[号室],? \d$/;
+const COUNT_IN_DETAIL = /\d件$|[号室],? \d$/;
+const CONTENTS = new RegExp(`(?<=[2-9]|\\d\\d)${UNIT}(?!套)`, 'g');
+/** Gives the count by pointing at another order, or at a price. */
+const AS_ELSEWHERE = /(?<!地址.?)同上|一样|同样|照旧|老样子|老规矩|剩[下余]|其[余他]|[元块]钱?的/;
+const UNDECIDED = /或|还是|[改换][成为]|上次|上回|之前|原来|错了|不对|算了|哪个|就|不$/;
+/** Changes a size or a colour without naming the new one. */
+const SHIFTED = /[大小]一?个?[码号]|[大小]一点|换个?颜?色/;
 
-export const UNDECIDED = /或|还是|[改换][成为]|上次|上回|之前|原来|错了|不对|算了|不$/;
+const isName = ({ token }: ReadToken): boolean => token.kind === 'word' && token.asName >= 2;
+const isUnread = ({ token, isSpent }: ReadToken): boolean => !isSpent && token.kind !== 'remark';
 
-/** A remark that names a variant without ordering it: 没有红色就发蓝色. */
-export const CONDITIONAL = /如果|要是|没有|没货|不要|不是|别|就/;
+/** Whether the counts that were read may not be the ones meant. */
+export const doubtsCounts = (read: readonly ReadToken[], said: string): boolean =>
+  UNSURE_COUNT.test(said) ||
+  read.some(({ hasLooseCount }) => hasLooseCount) ||
+  mentionedTerms(read).some(({ kind }) => kind === 'quantity');
+
+/** Of 抽纸 整箱24包, an order for 48包 is hardly for 48 boxes. */
+export function countsContents(
+  read: readonly ReadToken[],
+  products: readonly IndexedProduct[],
+): boolean {
+  const units = read.flatMap(({ words, terms }) =>
+    terms.flatMap((term) => (term.kind === 'quantity' ? words.charAt(term.end - 1) : [])),
+  );
+  const [product, other] = products;
+  return !other && (product?.title.match(CONTENTS) ?? []).some((unit) => units.includes(unit));
+}
+
+/** Where no count was read, any number that is not plainly something else may be it: 3斤, 买二送一. */
+export function mayHideCount(read: readonly ReadToken[], detail: string): boolean {
+  const holdsCount = ({ words }: ReadToken): boolean =>
+    SOME_NUMERAL.test(words.replace(NOT_A_COUNT, '')) || AS_ELSEWHERE.test(words);
+  return (
+    COUNT_IN_DETAIL.test(detail) ||
+    read.some((each) => !each.isSpent && !isName(each) && holdsCount(each))
+  );
+}
+
+/** Whether several items are alternatives or corrections. Without counts, any talk can make them so. */
+export const wavers = (read: readonly ReadToken[], isEachCounted: boolean): boolean =>
+  read.some(
+    (each, at) =>
+      (each.token.kind !== 'remark' && UNDECIDED.test(each.words)) ||
+      (!isEachCounted &&
+        isUnread(each) &&
+        !isName(each) &&
+        each.terms.length === 0 &&
+        Boolean(read[at - 1]?.terms.length)),
+  );
+
+/** Whether a variant that was read may not be the one meant. */
+export const doubtsVariant = (read: readonly ReadToken[]): boolean =>
+  mentionedTerms(read).some(({ kind }) => kind === 'choice') ||
+  read.some((each) => !each.isSpent && SHIFTED.test(besideTerms(each)));
 
 /** A kind of goods with the character that narrows it: 仔裤 of 牛仔裤, but only 裙 of 那条裙子. */
 const KIND = new RegExp(
   `${GOODS_WORD}|${GOODS_NOUN}(?=子)|(?:(?!${UNIT})[^ -~的款那这要买色码])?${GOODS_NOUN}(?![子长])`,
   'g',
 );
+/** 再来点草莓, 只要被套. */
+const ASKS_FOR_MORE = /(?:[再还只]|另外|顺便)[要来买加带][^\s]{2}/;
 const ITEM_CODE = /(?<![a-z\d])(?!x\d)[a-z]{1,2}-?\d{2,5}(?![a-z\d])/;
-const ITEM_CODE_AFTER_ROOM = /(?:\d{3}|室) [a-z]{1,2}\d{2,5}$/i;
+const ITEM_CODE_AFTER_HOUSE = /(?:\d{3}|[室号]) [a-z]{1,2}\d{2,5}$/i;
 
-/**
- * Whether the words that were not understood name goods that are none of these products.
- * @param detail The address's detail, which an unknown item code will have joined.
- */
+/** A word that is no talk, name or place is most likely a thing: 护手霜, 黄桃罐头. */
+const isThing = (word: string): boolean =>
+  !isChatter(word) && !isSentence(word) && detailLikeness(word) === 0 && !isShapedLikeName(word);
+
+/** The words that stand where the goods would. After the goods, such a word is only a note: 加绒. */
+function thingsIn(read: readonly ReadToken[], { detail, candidates }: Recipient): string[] {
+  const lastGoods = read.map(({ terms }) => terms.length > 0).lastIndexOf(true);
+  const words = read
+    .filter(
+      (each, at) =>
+        isUnread(each) &&
+        each.terms.length === 0 &&
+        (lastGoods < 0 || at < lastGoods || isMerchandise(each.words)),
+    )
+    .map((each) => each.words)
+    .filter((word) => !/\d/.test(word) && !candidates.name.includes(word));
+  // With nothing else to say what is ordered, so may the word that the address ends in.
+  const isDescribed = read.some(({ terms }) =>
+    terms.some(({ kind }) => kind === 'choice' || kind === 'product'),
+  );
+  const ending = isDescribed ? [] : (detail.match(/(?<=\d.? )\S+$/) ?? []);
+  return [...words, ...ending].filter(isThing);
+}
+
+/** Whether the words that were not understood name goods that are none of these products. */
 export function namesOtherGoods(
-  words: string,
-  detail: string,
+  read: readonly ReadToken[],
+  recipient: Recipient,
   products: readonly IndexedProduct[],
 ): boolean {
+  const words = read.filter(isUnread).map(besideTerms).join(' ');
   const isKnown = (kind: string): boolean =>
     products.some(({ title }) => [...kind].every((character) => title.includes(character)));
   return (
     ITEM_CODE.test(words) ||
-    ITEM_CODE_AFTER_ROOM.test(detail) ||
-    !(words.match(KIND) ?? []).every(isKnown)
+    ASKS_FOR_MORE.test(words) ||
+    ITEM_CODE_AFTER_HOUSE.test(recipient.detail) ||
+    mentionedTerms(read).some(({ kind }) => kind === 'product') ||
+    ![...(words.match(KIND) ?? []), ...thingsIn(read, recipient)].every(isKnown)
   );
 }

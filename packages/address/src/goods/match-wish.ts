@@ -1,4 +1,5 @@
 import type { Choice, IndexedProduct } from './product-index';
+import { standsFor } from './spellings';
 import type { Wish } from './wishes';
 
 /** One line of an order. What is unclear is null, with the ids of what it could be. */
@@ -22,8 +23,9 @@ function skusWith({ skus }: IndexedProduct, { dimension, stem }: Choice): Sku[] 
   const exact = having((choice) => choice.stem === stem);
   if (exact.length > 0) return exact;
   if (having((choice) => choice.dimension === dimension).length === 0) return null;
-  // 蓝 stands for any shade of blue, but L never for XL.
-  return dimension === 'colour' ? having((choice) => choice.stem.endsWith(stem)) : [];
+  return having(
+    (choice) => choice.dimension === dimension && standsFor(stem, choice.stem, dimension),
+  );
 }
 
 /** The SKUs that fit the choices that can be met, and whether all of them can. */

@@ -2,15 +2,15 @@
 // 白色小楼 and 东四十条 are not.
 import type { Span } from '../text/normalise';
 import { isBreak, matchAt } from '../text/patterns';
-import { isPersonalName } from '../words/likeness';
+import { isPersonalName } from '../words/personal-names';
 import { REMARK_OPENING } from '../words/remarks';
 import type { ProductIndex } from './product-index';
 import { findTerms, type Term } from './terms';
 
 /** What may stand between the terms of one phrase. */
-export const JOINER =
-  /^(?:[ \t,、/+()[\]:;*-]|[的款装码号色要和加再来还有买拍发]|或者?|还是|[改换][成为]?){0,5}$/;
-const ASKING = /(?:我?[想还再]?[要来买拍订]|发)$/;
+const JOINER =
+  /^(?:[ \t,、/+()[\]:;*-]|[的款装码号色要和加再来还有买拍发]|都是?|或者?|还是|[改换][成为]?){0,5}$/;
+const ASKING = /(?:我?[想还再都]?[要来买拍订]|都是|发)$/;
 const ADDRESS_END =
   /(?:\d|[\d一二三四五六七八九十][号室楼栋幢层座组房]|单元|驿站|公司|小区|超市|门口)$/;
 const AWAITS_NUMBER = /(?:[路街巷弄道栋幢座楼层元厦区苑园]|block|tower|building|unit|zone|room) ?$/;

@@ -1,5 +1,6 @@
 import { addTo } from '../text/multimap';
 import { normalise } from '../text/normalise';
+import { otherSpellings } from './spellings';
 import { dimensionOf, stemOf } from './vocabulary';
 
 interface GoodsProduct {
@@ -33,6 +34,10 @@ export interface ProductIndex {
 
 const fold = (text: string): string => normalise(text).folded.trim();
 
+/** People call any 连衣裙 a 裙子. */
+const withPlainNames = (title: string): string =>
+  title + [...new Set(title.match(/[裙裤鞋靴袜帽杯毯被]/g))].map((noun) => ` ${noun}子`).join('');
+
 /** Prepares the products that a paste or a file may mean. Build it once for all of its rows. */
 export function indexProducts(products: readonly GoodsProduct[]): ProductIndex {
   const index: ProductIndex = {
@@ -53,7 +58,7 @@ export function indexProducts(products: readonly GoodsProduct[]): ProductIndex {
   for (const { id, title, itemCode, skus } of products) {
     const product = {
       id,
-      title: fold(title),
+      title: withPlainNames(fold(title)),
       skus: skus.map((sku) => ({ id: sku.id, choices: Object.entries(sku.attrs).map(choiceOf) })),
     };
     index.products.push(product);
@@ -64,6 +69,11 @@ export function indexProducts(products: readonly GoodsProduct[]): ProductIndex {
     }
   }
 
+  for (const { dimension, stem } of [...index.choices.values()]) {
+    for (const spelling of otherSpellings(stem)) {
+      if (!index.choices.has(spelling)) index.choices.set(spelling, { dimension, stem: spelling });
+    }
+  }
   for (const word of [...index.choices.keys(), ...index.itemCodes.keys()]) {
     const first = word.charAt(0);
     index.longest.set(first, Math.max(word.length, index.longest.get(first) ?? 0));

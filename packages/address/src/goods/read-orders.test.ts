@@ -61,6 +61,13 @@ describe('for a chosen product', () => {
     [' 红色 M 2件 L 1件', '红色M×2 红色L×1', ''],
     [' 2件红色M 1件蓝色L', '红色M×2 雾霾蓝L×1', ''],
     [' 红色 蓝色 M 各两件', '红色M×2 雾霾蓝M×2', ''],
+    [' 红色中码两条', '红色M×2', ''],
+    [' 要两件 红M 蓝M', '红色M×1 雾霾蓝M×1', ''],
+    [' 红色和蓝色各一件 都要M', '红色M×1 雾霾蓝M×1', ''],
+    ['\n红色：M 2件\n蓝色：L 1件', '红色M×2 雾霾蓝L×1', ''],
+    ['\n1.红色M 2件\n2.蓝色L 3件', '红色M×2 雾霾蓝L×3', ''],
+    [' 红色M\n[语音] 5"', '红色M×1', ''],
+    ['\n「小鱼：蓝色L还有吗」\n- - - - - - -\n我要红色M', '红色M×1', ''],
     [' 红M*2 蓝L*3 共5件', '红色M×2 雾霾蓝L×3', ''],
   ])('reads %j', (goods, items, note) => {
     const order = only(`张三 ${REST}${goods}`);
@@ -100,9 +107,12 @@ describe('for a chosen product', () => {
     [' 红色M 两件都要M', '红色M×2 红色M×?'],
     [' 红色M 2-3件', '红色M×?'],
     [' 红色M 两三件', '红色M×?'],
+    [' 红色M 2件\n算了先拿一件吧', '红色M×?'],
+    [' 红色M 我和我妹一人一件', '红色M×?'],
+    [' 红色M 1件\n+1', '红色M×?'],
     [' 红色M 买二送一', '红色M×?'],
     [' 红色M 帮我朋友也带一件', '红色M×?'],
-    [' 红色M 1件 衣架4个', '红色M×1 ?×?'],
+    [' 红色M 1件 衣架4个', '红色M×? ?×?'],
   ])('asks how many %j is', (goods, items) => {
     expect(summary(only(`张三 ${REST}${goods}`).items)).toBe(items);
   });
@@ -121,6 +131,9 @@ describe('for a chosen product', () => {
     ['红色M的牛仔裤一条', true],
     ['红色M 还有跑步鞋一双', true],
     ['B205 红色M', true],
+    ['护手霜', true],
+    ['长袖连衣裙 红色M', true],
+    ['红色M 再来点草莓', true],
     ['货号C331 红色M', true],
     ['A102 红色M', false],
     ['那条裙子 红色M', false],
@@ -176,6 +189,41 @@ describe('for a chosen product', () => {
       items: [{ skuId: 'cup', quantity: 2 }],
       note: '红色 两个',
     });
+  });
+});
+
+test.each([
+  [['5斤装', '10斤装'], '十斤', '10斤装'],
+  [['350ml', '500ml'], '500毫升', '500ml'],
+  [['1.5米', '1.8米'], '一米八', '1.8米'],
+  [['40-41', '42-43'], '42/43', '42-43'],
+  [['01豆沙', '02番茄'], '豆沙色', '01豆沙'],
+  [['原味', '香辣味'], '香辣', '香辣味'],
+  [['薄绒', '厚绒'], '厚的', '厚绒'],
+  [['厚棉', '厚绒'], '厚的', null],
+])('of %j, %s is %s', (values, written, value) => {
+  const index = indexProducts([product('p', '礼盒', null, { 颜色: ['黑色'], 规格: values })]);
+  expect(only(`张三 ${REST} 黑色 ${written}`, index).items).toMatchObject([
+    { skuId: value && `黑色${value}` },
+  ]);
+});
+
+describe('for a product without variants', () => {
+  const tissues = indexProducts([
+    { id: 'p', title: '抽纸 整箱24包', skus: [{ id: '抽纸', attrs: {} }] },
+  ]);
+  const [A, B] = [`张三 ${REST}`, '李四 13900005678 南京市玄武区珠江路8号'];
+
+  test.each([
+    [`${A} 2箱\n${B}`, [2, 1]],
+    [`${A} 48包`, [null]],
+    [`${A} 2箱\n${B} 跟她一样`, [2, null]],
+    [`${A}\n${B}\n各3箱`, [null, 3]],
+    [`${A} 2箱\n${B} 3箱\n张三的不要了`, [null, 3]],
+    [`${A} 2箱\n${B} 3箱\n第一个不要了`, [null, null]],
+    [`糖糖：我要2箱\n豆豆：我要3箱\n糖糖：${A}\n豆豆：${B}`, [2, 3]],
+  ])('the counts of %j are %j', (paste, counts) => {
+    expect(readOrders(paste, tissues).orders.map(({ items }) => items[0].quantity)).toEqual(counts);
   });
 });
 

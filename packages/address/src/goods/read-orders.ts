@@ -4,19 +4,20 @@ import { readPaste } from '../read-paste';
 import type { Recipient } from '../recipient';
 import { normalise, type Spellings } from '../text/normalise';
 import { GAPS, type Token } from '../tokens/token';
-import { isChatter } from '../words/likeness';
+import { isChatter } from '../words/talk';
+import { namesProduct, readToken, type ReadToken } from './clauses';
 import {
-  CONDITIONAL,
-  COUNT_IN_DETAIL,
-  mayHoldCount,
+  countsContents,
+  doubtsCounts,
+  doubtsVariant,
+  mayHideCount,
   namesOtherGoods,
-  UNDECIDED,
-  UNSURE_COUNT,
+  wavers,
 } from './doubts';
 import { type GoodsItem, matchWish, offers } from './match-wish';
-import { isTelling, JOINER } from './phrases';
 import type { IndexedProduct, ProductIndex } from './product-index';
-import { findTerms, type Term } from './terms';
+import { findCrossTalk, type CrossTalk } from './cross-talk';
+import { findTerms } from './terms';
 import { sortIntoWishes } from './wishes';
 
 interface PastedOrder {
@@ -37,45 +38,8 @@ interface PastedOrders {
   tooLong: boolean;
 }
 
-interface ReadToken {
-  token: Token;
-  words: string;
-  terms: Term[];
-  /** Whether the terms say all that the token does. */
-  isSpent: boolean;
-}
-
 /** Above this, digits alone are as likely a price or a body weight as a count. */
 const MOST_BARE_COUNT = 10;
-const COUNT_LABEL = /(?:数量|件数|qty|quantity)[\]: ]{0,3}$/;
-
-const namesProduct = (term: Term): boolean => term.kind === 'product' && term.end - term.start > 2;
-
-const isName = (token: Token): boolean => token.kind === 'word' && token.asName >= 2;
-
-function coverAll(terms: readonly Term[], words: string): boolean {
-  const gaps = terms.map((term, at) => words.slice(terms[at - 1]?.end ?? 0, term.start));
-  gaps.push(words.slice(terms.at(-1)?.end));
-  return terms.length > 0 && gaps.every((gap) => JOINER.test(gap.replace(/^我想?/, '')));
-}
-
-/** A stray word counts when it is all terms (蓝, 38, 2), or names a product or a variant outright. */
-function readToken(token: Token, folded: string, index: ProductIndex): ReadToken {
-  const words = folded.slice(token.start, token.end);
-  const isCount = COUNT_LABEL.test(folded.slice(Math.max(0, token.start - 12), token.start));
-  const found = token.kind === 'place' ? [] : findTerms(words, index);
-  const terms = found.map((term): Term =>
-    isCount && term.kind === 'number' ? { ...term, kind: 'quantity', scope: 'item' } : term,
-  );
-  if (token.kind !== 'remark' && coverAll(terms, words))
-    return { token, words, terms, isSpent: true };
-  const counts = (term: Term): boolean => {
-    if (token.kind === 'goods') return term.kind !== 'number';
-    if (term.kind !== 'choice') return token.kind === 'word' && namesProduct(term);
-    return isTelling(term, words) && !CONDITIONAL.test(words);
-  };
-  return { token, words, terms: terms.filter(counts), isSpent: false };
-}
 
 /** Remarks are the note, and so is whatever follows the goods on their line. */
 function noteTokens(read: readonly ReadToken[]): Token[] {
@@ -88,10 +52,6 @@ function noteTokens(read: readonly ReadToken[]): Token[] {
     return isNote && !isSpent ? [token] : [];
   });
 }
-
-/** Inside a sentence (算了要蓝色吧, 用黑色袋子装), a variant may be ordered or only mentioned. */
-const mentionsVariant = ({ token, terms, isSpent }: ReadToken): boolean =>
-  token.kind !== 'goods' && !isSpent && terms.some(({ kind }) => kind === 'choice');
 
 /** "M或者L" and "红色改成蓝色" are one item, and the reseller picks which. */
 function asOneQuestion(items: readonly GoodsItem[]): GoodsItem {
@@ -108,36 +68,49 @@ function asOneQuestion(items: readonly GoodsItem[]): GoodsItem {
   };
 }
 
+/** What holds for every order of a paste. */
+interface Context {
+  text: Spellings;
+  index: ProductIndex;
+  /** The products that are meant where none is named. */
+  unnamed: readonly IndexedProduct[];
+  crossTalk: CrossTalk;
+}
+
 function readOrder(
   { recipient, leftover }: Person,
-  text: Spellings,
-  index: ProductIndex,
-  unnamed: readonly IndexedProduct[],
+  position: number,
+  { text, index, unnamed, crossTalk }: Context,
 ): PastedOrder {
   const read = leftover.map((token) => readToken(token, text.folded, index));
   const terms = read.flatMap((each) => each.terms);
   const isCounted = terms.some(({ kind }) => kind === 'quantity');
-  const oddNumbers = new Set(
-    terms.filter((term) => term.kind === 'number' && (isCounted || term.count > MOST_BARE_COUNT)),
-  );
-  const wishes = sortIntoWishes(terms.filter((term) => !oddNumbers.has(term)));
-  const unread = read
-    .filter(({ token, isSpent }) => !isSpent && token.kind !== 'remark')
-    .map(({ words }) => words)
-    .join(' ');
-  const said = joinTokens(leftover, text).toLowerCase();
+  const numbers = terms.filter((term) => term.kind === 'number');
+  const oddNumbers = numbers.filter(({ count }) => isCounted || count > MOST_BARE_COUNT);
+  const wishes = sortIntoWishes(terms.filter((term) => !oddNumbers.some((odd) => odd === term)));
+  const products = [...new Set(wishes.flatMap((wish) => wish.products ?? unnamed))];
+
+  const isEachCounted = wishes.every(({ quantity }) => quantity !== undefined);
   const mayBeCounted =
-    oddNumbers.size > 0 ||
-    COUNT_IN_DETAIL.test(recipient.detail) ||
-    read.some(({ token, words, isSpent }) => !isSpent && !isName(token) && mayHoldCount(words));
+    crossTalk.sharesCount ||
+    (crossTalk.hasHeading && terms.length === 0) ||
+    oddNumbers.length > 0 ||
+    mayHideCount(read, recipient.detail);
+  const isCountInDoubt =
+    crossTalk.changed.includes(position) ||
+    oddNumbers.some(({ count }) => count <= MOST_BARE_COUNT) ||
+    countsContents(read, products) ||
+    doubtsCounts(read, joinTokens(leftover, text).toLowerCase());
   for (const wish of wishes) {
     if (mayBeCounted) wish.quantity ??= null;
-    if (UNSURE_COUNT.test(said)) wish.quantity = null;
+    if (isCountInDoubt) wish.quantity = null;
   }
 
   // A colour asked of a product that has none is for the merchant to read.
-  const unoffered = wishes.flatMap(({ products, choices }) =>
-    choices.filter((choice) => !(products ?? unnamed).some((product) => offers(product, choice))),
+  const unoffered = wishes.flatMap((wish) =>
+    wish.choices.filter(
+      (choice) => !(wish.products ?? unnamed).some((product) => offers(product, choice)),
+    ),
   );
   const unused = new Set<object>([...oddNumbers, ...unoffered]);
   for (const each of read) each.isSpent &&= !each.terms.some((term) => unused.has(term));
@@ -145,9 +118,9 @@ function readOrder(
   const rest = read.filter(({ token, isSpent }) => !isSpent && !note.includes(token));
 
   const items = wishes.map((wish) => matchWish(wish, unnamed));
-  const wavers = read.some(({ token, words }) => token.kind !== 'remark' && UNDECIDED.test(words));
   const isUndecided =
-    (wavers && items.length > 1) || (unoffered.length === 0 && read.some(mentionsVariant));
+    (items.length > 1 && wavers(read, isEachCounted)) ||
+    (unoffered.length === 0 && doubtsVariant(read));
   return {
     recipient: {
       ...recipient,
@@ -158,11 +131,7 @@ function readOrder(
     },
     items: isUndecided ? [asOneQuestion(items)] : items,
     note: joinTokens(note, text),
-    namesOtherGoods: namesOtherGoods(
-      unread,
-      recipient.detail,
-      wishes.flatMap(({ products }) => products ?? unnamed),
-    ),
+    namesOtherGoods: namesOtherGoods(read, recipient, products),
   };
 }
 
@@ -176,8 +145,10 @@ function productsOfTitle(title: string, index: ProductIndex): IndexedProduct[] {
 export function readOrders(paste: string, index: ProductIndex): PastedOrders {
   const { text, people, title, unread, tooLong } = readPaste(paste, index);
   const unnamed = productsOfTitle(title, index);
+  const crossTalk = findCrossTalk(people.length > 1 ? text.folded : `${unread}\n`);
+  const context = { text, index, unnamed, crossTalk };
   return {
-    orders: people.map((person) => readOrder(person, text, index, unnamed)),
+    orders: people.map((person, position) => readOrder(person, position, context)),
     unread,
     tooLong,
   };

@@ -1,9 +1,10 @@
 import type { Span } from '../text/normalise';
+import { matchAt } from '../text/patterns';
 import type { Choice, IndexedProduct, ProductIndex } from './product-index';
 import { COLOUR, COUNT, parseCount, SIZE, stemOf, UNIT } from './vocabulary';
 
 type Sense =
-  | ({ kind: 'choice' } & Choice)
+  | ({ kind: 'choice'; isForAll?: boolean } & Choice)
   | { kind: 'quantity'; count: number; scope: 'item' | 'each' | 'total' }
   /** Digits alone, which count goods only where nothing else can be meant. */
   | { kind: 'number'; count: number }
@@ -14,10 +15,11 @@ export type Term = Span & Sense;
 
 const COMMON_TERM = new RegExp(
   `(${COLOUR})|(${SIZE})|` +
-    `(各|一共|总共|共计?|合计)?(?:(?:[x×*]|乘以?) ?(\\d{1,4})${UNIT}?(?!\\d)|(?<!\\d)(${COUNT}) ?${UNIT}(?!套)|(?<![我你他她咱们])([俩仨]))|` +
-    '(各)?(?<!\\d)(\\d{1,3})(?!\\d)',
+    `(各|一共|总共|共计?|合计)?(?:(?:[x×*]|乘以?) ?(\\d{1,4})${UNIT}?(?!\\d)|(?<!\\d)(${COUNT}) ?${UNIT}(?!套|地址|快递|包裹|人|月|小时|星期)|(?<![我你他她咱们])([俩仨]))|` +
+    '(各)?(?<!\\d)(\\d{1,3})(?![\\d元块])',
   'g',
 );
+const FOR_ALL = /(?<=都[要是拿]?)/y;
 const LONGEST_TITLE = 120;
 
 function commonTerm(match: RegExpExecArray): Term {
@@ -96,6 +98,7 @@ export function findTerms(text: string, index: ProductIndex | null): Term[] {
       const titled = titleTerm(text, position, index);
       if (titled && titled.end > (term?.end ?? 0)) term = titled;
     }
+    if (term?.kind === 'choice') term.isForAll = matchAt(FOR_ALL, text, position) !== undefined;
     if (term) terms.push(term);
     position = term?.end ?? position + 1;
   }

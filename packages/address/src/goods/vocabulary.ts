@@ -15,10 +15,12 @@ export const COLOUR = anyOf(`
   (?<![a-z])${anyOf([...ENGLISH_COLOURS.keys()].join(' '))}(?![a-z])`);
 
 export const SIZE = anyOf(`
-  (?<![a-z'])(?:[2-7]x[sl]|x{0,5}[sl]|m)(?:[码号]|(?![a-wyz]|x(?!\\s?\\d))) 均码 \\d{2,3}(?:\\.5)?码 (?<!\\d)[34]\\d\\.5(?![\\d元]) (?:加大|[大中小])[码号]`);
+  (?<![a-z'])(?:[2-7]x[sl]|x{0,5}[sl]|m)(?:[码号]|(?![a-wyz]|x(?!\\s?\\d))) 均码 [二三四]十?[一二三四五六七八九十]码 \\d{2,3}(?:\\.5)?码 (?<!\\d)[34]\\d\\.5(?![\\d元]) (?:加大|[大中小])[码号]`);
 
+/** For use inside a character class. */
+export const NUMERALS = '\\d一二两俩三仨四五六七八九十百千壹贰叁肆伍陆柒捌玖拾';
 export const COUNT =
-  '(?:\\d{1,4}|[一二两三四五六七八九]?十[一二三四五六七八九]?|[一二两俩三四五六七八九])';
+  '(?<![百千零])(?:\\d{1,4}|[一二两三五]百|[一二两三四五六七八九]?十[一二三四五六七八九]?|[一二两俩三四五六七八九])';
 export const UNIT = '(?:[件个套双条箱盒包瓶袋份只台罐支把顶张对副本提]|(?:pcs?|pieces?)(?![a-z]))';
 
 /** The characters that end the names of common goods, and the names that end otherwise. */
@@ -33,6 +35,7 @@ export function parseCount(count: string): number {
     character
       ? '一二三四五六七八九'.indexOf(character.replace(/[两俩]/, '二').replace('仨', '三')) + 1
       : 0;
+  if (count.endsWith('百')) return 100 * digit(count.charAt(0));
   const [tens, ones] = count.split('十');
   return ones === undefined ? digit(tens) : 10 * (digit(tens) || 1) + digit(ones);
 }
@@ -40,6 +43,7 @@ export function parseCount(count: string): number {
 /** One spelling for a folded variant value: 红色, 红 and red agree, as do XXL码 and 2XL. */
 export function stemOf(value: string): string {
   const bare = value.replace(/(?<=.) ?[([].*$/, '').replace(/(?<=.)[色码号]$|(?<=\d.+)装$/, '');
+  if (/^[二三四].{1,2}码$/.test(value)) return String(parseCount(bare.replace(/^(.)十?/, '$1十')));
   return ENGLISH_COLOURS.get(bare) ?? bare.replace(/^x{2,}(?=[sl]$)/, (xs) => `${xs.length}x`);
 }
 

@@ -59,17 +59,30 @@ function isUnclear(wishes: readonly Wish[], total: number | undefined): boolean 
   return isOnlyLastCounted && counted?.quantity !== 1 && !counted?.products;
 }
 
+/** Whether the count that opens "两件 红M 黑M" or "3件 两件白 一件黑" is for all that follows. */
+function opensWithTotal([first, ...rest]: readonly Term[]): boolean {
+  if (first?.kind !== 'quantity') return false;
+  const counts = rest.filter(({ kind }) => kind === 'quantity');
+  return counts.length === 0 || (counts.length > 1 && rest[0] === counts[0]);
+}
+
 export function sortIntoWishes(terms: readonly Term[]): Wish[] {
   let wish: Wish = { products: null, choices: [] };
   const wishes = [wish];
   let total: number | undefined;
   for (const term of terms) {
-    if (term.kind === 'quantity' && term.scope === 'total') {
+    if (
+      term.kind === 'quantity' &&
+      (term.scope === 'total' || (term === terms[0] && opensWithTotal(terms)))
+    ) {
       total = term.count;
       continue;
     }
     const taker = take(wish, term);
     if (taker !== wish) wishes.push((wish = taker));
+    if (term.kind === 'choice' && term.isForAll) {
+      for (const each of wishes) if (!hasDimension(each, term)) each.choices.push(term);
+    }
     if (term.kind === 'quantity' && term.scope === 'each') shareBackwards(wishes, wish);
   }
 

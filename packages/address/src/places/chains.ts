@@ -61,10 +61,13 @@ interface Attempt {
   isWhole: boolean;
 }
 
+const namesRegion = ({ leadsInto }: Mention, levelsBefore: number): boolean =>
+  leadsInto === 'unknown' ? levelsBefore > 1 : leadsInto !== 'namesake';
+
 function begin(mention: Mention): Attempt {
   const weights = [0, 0, 0];
   weights[mention.region.level] = WEIGHTS[mention.form];
-  const isWhole = mention.leadsInto !== 'namesake' && !needsItsCity(mention.region);
+  const isWhole = namesRegion(mention, 0) && !needsItsCity(mention.region);
   return { innermost: mention.region, weights, last: mention, isWhole };
 }
 
@@ -95,7 +98,7 @@ function extend(attempt: Attempt, mention: Mention, text: string): Attempt | nul
   weights[region.level] = Math.max(weights[region.level] ?? 0, WEIGHTS[mention.form]);
   // A repeat that stops short belongs to the detail: 鼓楼区南京市第一医院.
   const closesRepeat = isBreak(text[mention.end]) || (region === innermost && hasRank(mention));
-  const isWhole = mention.leadsInto !== 'namesake' && (goesInward || closesRepeat);
+  const isWhole = namesRegion(mention, count(attempt)) && (goesInward || closesRepeat);
   return { innermost: goesInward ? region : innermost, weights, last: mention, isWhole };
 }
 

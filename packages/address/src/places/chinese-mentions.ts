@@ -1,8 +1,8 @@
-import { allRegions, isTown, type RegionNode } from '../data/region-table';
+import { allRegions, DISTRICT, isTown, type RegionNode } from '../data/region-table';
 import { addTo } from '../text/multimap';
 import { once } from '../text/once';
 import { anyOf, HAN, matchAt } from '../text/patterns';
-import { REST_OF_ESTATE } from '../words/estates';
+import { REST_OF_ESTATE, REST_OF_SHOP, UNKNOWN_WORD } from '../words/estates';
 import type { Mention } from './mention';
 
 /** Regions by the first two characters of each of their names. */
@@ -47,10 +47,13 @@ const LANDMARK = new RegExp(
   'y',
 );
 
-function whatFollows(text: string, end: number): Mention['leadsInto'] {
+function whatFollows(region: RegionNode, text: string, end: number): Mention['leadsInto'] {
   if (matchAt(TOWN, text, end)) return null;
   if (matchAt(NAMESAKE, text, end)) return 'namesake';
-  return matchAt(LANDMARK, text, end) ? 'landmark' : null;
+  if (matchAt(LANDMARK, text, end)) return 'landmark';
+  if (region.level < DISTRICT) return null;
+  if (matchAt(REST_OF_SHOP, text, end)) return 'namesake';
+  return matchAt(UNKNOWN_WORD, text, end) ? 'unknown' : null;
 }
 
 function mentionsOf(region: RegionNode, text: string, start: number): Mention[] {
@@ -58,7 +61,9 @@ function mentionsOf(region: RegionNode, text: string, start: number): Mention[] 
   const add = (name: string, form: Mention['form']): void => {
     const end = start + name.length;
     if (!text.startsWith(name, start) || found.some((mention) => mention.end === end)) return;
-    const leadsInto = form === 'short' ? whatFollows(text, end) : null;
+    // 沙县 has no shorter name for its snack bars to take.
+    const isBare = form === 'short' || text.startsWith('小吃', end);
+    const leadsInto = isBare ? whatFollows(region, text, end) : null;
     found.push({ start, end, region, form, leadsInto });
   };
   const addShort = (name: string): void => {

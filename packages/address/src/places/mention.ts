@@ -21,9 +21,10 @@ export interface Mention extends Span {
   form: keyof typeof WEIGHTS;
   /**
    * What the name runs on into. A `namesake` (南京路) can be anywhere; a `landmark` (萧山机场)
-   * lies in the region, but needs the name to stay in the detail.
+   * lies in the region, but needs the name to stay in the detail. Before an `unknown` word, the name
+   * counts only where the province and the city are both spelt out.
    */
-  leadsInto: 'namesake' | 'landmark' | null;
+  leadsInto: 'namesake' | 'landmark' | 'unknown' | null;
 }
 
 export const hasRank = ({ form }: Mention): boolean => WEIGHTS[form] >= WEIGHTS.reranked;

@@ -21,3 +21,5 @@ const BREAK = new RegExp(`[${BREAKS}、/()[\\].]`);
 /** Whether no word runs through this character. Both ends of the text count as breaks. */
 export const isBreak = (character: string | undefined): boolean =>
   character === undefined || BREAK.test(character);
+
+export const hasChinese = (word: string): boolean => /[^ -~]/.test(word);

@@ -50,7 +50,7 @@ const LABELS: readonly [LabelField, RegExp][] = [
   [
     'sender',
     label(
-      `(?:[寄发]件|发货)(?:[人方](?:姓名|地址|${PHONE}|信息)?|${PHONE}) [寄发]件地址 退货地址`,
+      `(?:[寄发]件|发货)(?:[人方](?:姓名|地址|${PHONE}|信息)?|${PHONE}) [寄发]件地址 退货地址 (?:紧急|备用|第二)联系人`,
       'sender',
     ),
   ],
@@ -64,7 +64,7 @@ const LABELS: readonly [LabelField, RegExp][] = [
   [
     'address',
     label(
-      `(?:${RECEIVING}|详细|具体|邮寄|快递|送货|配送|家庭|发货|收获|我家?的?|新的?(?<![${HAN}].))?(?:详细)?地址 所在地区? 省市区县?(?=[ :])`,
+      `(?:${RECEIVING}|详细|具体|邮寄|快递|送货|配送|家庭|发货|收获|我家?的?|新的?(?<![${HAN}].))?(?:详细)?(?<![两三四五每\\d]个)地址 所在地区? 省市区县?(?=[ :])`,
       '[地住]\\s{0,4}址 add(?=:) (?:shipping\\s|delivery\\s)?address addr',
     ),
   ],
@@ -116,12 +116,16 @@ const HALF_NAME = new RegExp(
   'g',
 );
 
+const BUYER = /(?:下单|订[货购]|购买|付款)人:?/g;
+
 export function claimLabels(scanner: Scanner): void {
   // Without a colon, the patterns that end in one need not even be compiled.
   const hasColon = scanner.rest.includes(':');
   if (hasColon) scanner.claim(OTHER_FACT, { kind: 'aside' });
   scanner.claim(LABELS_IN_A_ROW, { kind: 'label', field: 'addressee' });
   if (hasColon) scanner.claim(HALF_NAME, { kind: 'label', field: 'halfName' });
+  // Whoever ordered is the recipient, unless another is named.
+  if (/收[货件]人/.test(scanner.rest)) scanner.claim(BUYER, { kind: 'label', field: 'sender' });
   for (const [field, pattern] of LABELS) scanner.add(findLabels(scanner.rest, field, pattern));
   if (hasColon) scanner.claim(PART_LABEL, { kind: 'label', field: 'address' });
 }

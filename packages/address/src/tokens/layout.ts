@@ -1,5 +1,7 @@
 // What chats, lists and tables put around the addresses.
+import { COUNT, UNIT } from '../goods/vocabulary';
 import { anyOf, CLAIMED, HAN } from '../text/patterns';
+import { nameLikeness } from '../words/name-likeness';
 import { COMMON_SURNAMES } from '../words/name-characters';
 import type { Scanner } from './scanner';
 import type { Meaning } from './token';
@@ -13,16 +15,22 @@ const NICKNAME = '(?![^\\n:]{0,24}1[3-9]\\d{9})[^\\n:]{1,24}?';
 const HEADERS = [
   new RegExp(`^${STAMP} {1,3}(${NICKNAME})(?::|$)`, 'gm'),
   new RegExp(`(?<=^|\\n\\n)(${NICKNAME})\\n${STAMP} {0,3}(?=\\n)`, 'g'),
+  new RegExp(`^([^\\s\\d:]{1,12})\\n(?=20\\d\\d)${STAMP} {0,3}$`, 'gm'),
   new RegExp(`^ {0,9}()${STAMP} {0,3}$`, 'gm'),
   new RegExp(`^(${NICKNAME})(?:[ \\t]{1,4}|(?=[[(]))${STAMP}(?::|(?=\\s|$))`, 'gm'),
+  // Traders put their number in their nickname.
+  new RegExp(`^([^\\s:]{1,12}1[3-9]\\d{9}) {1,4}${STAMP}$`, 'gm'),
 ];
 const RULE =
   /^ {0,9}(?:[-=_*~]{3,80}[ \d/.年月日]{0,24}(?:-[\d ]{1,4}){0,2}[-=_*~]{0,80}|20\d\d[-/.年]\d\d?[-/.月]\d\d?日?) {0,9}$/gm;
-/** A picture, an emoticon by its name, or an @ for someone's attention. */
+/** A picture, a voice message with its length, an emoticon by its name, or an @ for someone's attention. */
 const ATTACHMENT = new RegExp(
-  `\\[${anyOf('图片 语音 视频 表情 动画表情 文件 链接 红包 转账 位置 玫瑰 微笑 呲牙 愉快 抱拳 握手 爱心 捂脸 强 ok photo image .{1,3}[笑哭] 害羞 可爱 亲亲 拥抱 合十 胜利 庆祝 加油 调皮 得意 旺柴 耶')}\\]|(?<!\\S)@[^\\s\\d,。]{1,16}(?!\\S)`,
+  `\\[语音\\] ?\\d\\d?(?:["″秒s]|'')|\\[${anyOf('图片 语音 视频 表情 动画表情 文件 链接 (?:微信)?(?:红包|转账) 位置 玫瑰 微笑 呲牙 愉快 抱拳 握手 爱心 捂脸 强 ok photo image .{1,3}[笑哭] 害羞 可爱 亲亲 拥抱 合十 胜利 庆祝 加油 调皮 得意 旺柴 耶')}\\]|(?<!\\S)@[^\\s\\d,。]{1,16}(?!\\S)`,
   'g',
 );
+/** WeChat's own notices, and the message that a reply quotes unless it holds a phone. */
+const NOT_THE_WRITERS =
+  /^(?!.*\d{11})(?:\[.{1,24}:.{1,200}\]\n[- ]{5,60}|引用.{1,24}:.{1,200}|.{1,24}(?:撤回了一条消息|拍了拍|加入了群聊).{0,24})$/gm;
 /** WeChat opens a 接龙 with a sample entry. */
 const SAMPLE_ENTRY = /^(?:例如?|示例|格式)[ :].{0,200}$/gm;
 const COLUMN =
@@ -48,6 +56,12 @@ const BULLET = new RegExp(
   'gm',
 );
 const SPEAKER = new RegExp(`^([^\\n:,。${CLAIMED}]{1,16}):`, 'gm');
+/** An address, a count or a variant before a colon is a heading. */
+const NO_SPEAKER = new RegExp(`..[省市区县路街]|\\d[号栋室]|(?:${COUNT}${UNIT}|[色码])的?:`);
+const REFERENCE = new RegExp(
+  `(?<=\\n)(?:刚才|那个|把|给)?([${HAN}]{2,3}?)(?: ?的|(?= ?(?:[那这改换再要]|先?不要|地址|电话)))(?=.{0,12}(?:[改换错再加退]|不要|取消))`,
+  'g',
+);
 
 function speakerIn(match: RegExpExecArray, isTimed: boolean): Meaning {
   const nickname = (match[1] ?? '').trim();
@@ -62,21 +76,31 @@ function isTableHeader(line: string): boolean {
 }
 
 export function claimHeaders(scanner: Scanner): void {
+  const hasLines = scanner.rest.includes('\n');
+  if (hasLines) scanner.claim(NOT_THE_WRITERS, { kind: 'aside' });
   if (/[[@]/.test(scanner.rest)) scanner.claim(ATTACHMENT, { kind: 'aside' });
   if (/\d:\d\d/.test(scanner.rest)) {
     for (const header of HEADERS) scanner.claim(header, (match) => speakerIn(match, true));
   }
-  if (!scanner.rest.includes('\n')) return;
+  if (!hasLines) return;
   scanner.claim(RULE, { kind: 'bullet' });
   scanner.claim(SAMPLE_ENTRY, { kind: 'aside' });
   scanner.claim(LINE_WITHOUT_DIGITS, ([line]) => (isTableHeader(line) ? { kind: 'aside' } : null));
+}
+
+/** A line that comes back to someone named above (张三的改成L码) is as good as their own message. */
+export function claimReferences(scanner: Scanner): void {
+  if (!scanner.rest.includes('\n')) return;
+  scanner.claim(REFERENCE, (match) => {
+    const name = match[1] ?? '';
+    const isKnown = nameLikeness(name) >= 2 && match.input.lastIndexOf(name, match.index - 1) >= 0;
+    return isKnown ? speakerIn(match, true) : null;
+  });
 }
 
 /** Runs after the labels are claimed, so that whatever else ends in a colon is someone speaking. */
 export function claimLineOpenings(scanner: Scanner): void {
   scanner.claim(BULLET, { kind: 'bullet' });
   if (!scanner.rest.includes(':')) return;
-  scanner.claim(SPEAKER, (match) =>
-    /..[省市区县路街]|\d[号栋室]/.test(match[0]) ? null : speakerIn(match, false),
-  );
+  scanner.claim(SPEAKER, (match) => (NO_SPEAKER.test(match[0]) ? null : speakerIn(match, false)));
 }

@@ -1,10 +1,10 @@
 import { anyOf, BREAKS, HAN } from '../text/patterns';
-import { nameLikeness } from '../words/likeness';
+import { nameLikeness } from '../words/name-likeness';
 import type { Scanner } from './scanner';
 import type { Meaning } from './token';
 
 const NUMBER_LABEL = anyOf(`
-  身份证件?号?码? 证件号码? (?:订单|快递单?|物流单?|运单|交易|流水)编?号 单号 (?:银行)?卡号 账号 qq号? 微信号 order\\s(?:no\\.?|id|number)`);
+  身份证件?号?码? 证件号码? (?:订单|快递单?|物流单?|运单|交易|流水)编?号 单号 (?:银行)?卡号 账号 支付宝 qq号? 微信号 order\\s(?:no\\.?|id|number)`);
 const LABELLED_NUMBER = new RegExp(
   `${NUMBER_LABEL}[\\]是为]?[ :]{0,4}[a-z\\d][a-z\\d_-]{4,39}|` +
     `${anyOf('邮政编码 邮编 zip(?:\\s?code)? post(?:al)?\\s?code')}[\\]是为]?[ :]{0,4}\\d{6}(?!\\d)`,

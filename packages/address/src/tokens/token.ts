@@ -53,3 +53,12 @@ export const isLabel = (token: Token | undefined, field: LabelField): boolean =>
 
 export const isPhoneLike = (token: Token | undefined): boolean =>
   token?.kind === 'phone' || token?.kind === 'unusablePhone';
+
+/** The tokens' own text, with a space wherever they do not touch. */
+export const wordsOf = (tokens: readonly Span[], text: string): string =>
+  tokens
+    .map(
+      ({ start, end }, at) =>
+        (start > (tokens[at - 1]?.end ?? start) ? ' ' : '') + text.slice(start, end),
+    )
+    .join('');

@@ -5,7 +5,7 @@ import { findPlaces } from '../places/find-places';
 import { REMARK } from '../words/remarks';
 import { applyLabelScopes } from './label-scopes';
 import { claimLabels } from './labels';
-import { claimHeaders, claimLineOpenings } from './layout';
+import { claimHeaders, claimLineOpenings, claimReferences } from './layout';
 import { claimNumbers } from './numbers';
 import { Scanner } from './scanner';
 import { GAPS, isLabel, type Token, tokenAt } from './token';
@@ -47,6 +47,7 @@ function arrange(tokens: Token[], text: string): Token[] {
 export function tokenise(text: string, products: ProductIndex | null): Token[] {
   const scanner = new Scanner(text);
   claimHeaders(scanner);
+  claimReferences(scanner);
   claimNumbers(scanner);
   claimLabels(scanner);
   claimLineOpenings(scanner);

@@ -2,7 +2,10 @@ import type { Chain } from '../places/chains';
 import type { Span } from '../text/normalise';
 import { BREAKS, HAN } from '../text/patterns';
 import { RECEIVES, splitOffName } from '../words/attached-names';
-import { detailLikeness, isPersonalName, nameLikeness } from '../words/likeness';
+import { detailLikeness } from '../words/detail-likeness';
+import { nameLikeness } from '../words/name-likeness';
+import { isPersonalName } from '../words/personal-names';
+import { isMerchandise, isSentence } from '../words/talk';
 import { COMMON_SURNAMES } from '../words/name-characters';
 import type { Scanner } from './scanner';
 import { isPhoneLike, ofKind, type Token, tokenAt } from './token';
@@ -25,6 +28,11 @@ const STRAY = new RegExp(
   'g',
 );
 const LEAD_IN = /(?:帮我|麻烦|请)?(?:(?:邮?寄|发货?|送|邮)[到往至去]|[寄发]|家?住在?|的)$/;
+/** What runs on from the last number of an address. */
+const AFTER_ADDRESS = new RegExp(
+  `(?<=(?:\\d[号室楼]|[栋幢座楼元-]\\d{3,4}(?![号室]))\\(?)[${HAN}]{2,20}(?![^${BREAKS})])`,
+  'g',
+);
 const MARK = /[ -/:-@[-`{-~·、《》〈〉]/;
 
 /** Without the marks at its ends, but for a bracket that closes, the # of 4# and the * of 王*. */
@@ -59,6 +67,13 @@ function wordAt(text: string, span: Span, asName?: number): Token[] {
 /** Claims all that is left as words. `openings` are the bare region names among them. */
 export function claimWords(scanner: Scanner, openings: readonly Chain[]): void {
   scanner.claim(STRAY, { kind: 'aside' });
+  scanner.add(
+    [...scanner.rest.matchAll(AFTER_ADDRESS)]
+      .filter(([tail]) => !isPersonalName(tail) && (isMerchandise(tail) || isSentence(tail)))
+      .flatMap(({ 0: tail, index }) =>
+        wordAt(scanner.rest, { start: index, end: index + tail.length }),
+      ),
+  );
   const { rest, tokens } = scanner;
   const phoneStarts = new Set(tokens.filter(isPhoneLike).map(({ start }) => start));
   const places = ofKind(tokens, 'place');

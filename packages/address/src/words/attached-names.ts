@@ -1,12 +1,8 @@
 // Names written with nothing between them and the address: 文三路100号张三, "1 Example Road Li Ming".
 import { HAN } from '../text/patterns';
-import {
-  ENGLISH_PLACE_NOUN,
-  isGivenName,
-  isPersonalName,
-  nameLikeness,
-  surnameLength,
-} from './likeness';
+import { ENGLISH_PLACE_NOUN } from './detail-likeness';
+import { nameLikeness } from './name-likeness';
+import { isGivenName, isPersonalName, surnameLength } from './personal-names';
 import { COMMON_SURNAMES } from './name-characters';
 
 interface Split {

@@ -10,3 +10,16 @@ export const REST_OF_ESTATE = `[${HAN}]?${ESTATE}|${PURPOSE}{1,2}(?:${ESTATE}|�
 
 /** May be a whole name or the rest of one: 慈溪|阳光小区, but 东方|明珠小区. */
 export const SHORT_ESTATE = new RegExp(`[${HAN}]{2}${HOUSING}`, 'y');
+
+const SHOP_KIND = anyOf('[店馆铺](?![镇乡村街路]) 小吃 餐厅 专卖 批发 商行 特产 烧烤 火锅 商会');
+
+/** What the names of streets, towns and buildings hold, one at least. */
+const OF_ADDRESS = '路街道巷弄镇乡村区县市园苑厦场城号栋幢楼湾府寓院校学心站厂司局所桥口部';
+
+const OTHER_WORD = `(?:(?![${OF_ADDRESS}])[${HAN}])`;
+
+/** A shop is named after where its wares come from, and can be anywhere: 浏阳|蒸菜馆. */
+export const REST_OF_SHOP = new RegExp(`${OTHER_WORD}{0,3}(?:4s)?${SHOP_KIND}`, 'y');
+
+/** May be a shop's wares (万州|烤鱼) or a town without its rank (宝安|福永). */
+export const UNKNOWN_WORD = new RegExp(`${OTHER_WORD}{2,7}(?![${HAN}\\da-z])`, 'y');

@@ -12,7 +12,8 @@ export const REMARK_OPENING = anyOf(`
 /** A remark stands by itself or follows the address's last number, and runs to the end of its word. */
 export const REMARK = new RegExp(
   `(?<![^${BREAKS}])\\d\\d?:\\d\\d(?:[-~到至]\\d\\d?:\\d\\d)?(?!\\d)[^${BREAKS}]{0,60}|` +
-    `(?<![^${BREAKS}])\\d\\d?[号日](?:[之以]?[前后再][送发到][^${BREAKS}]{0,60}|[送发到]货?(?![^${BREAKS}]))|` +
+    `(?<![^${BREAKS}])(?:\\d\\d?月)?\\d\\d?[号日](?:[之以]?[前后再][送发到][^${BREAKS}]{0,60}|[送发到]货?(?![^${BREAKS}]))|` +
+    `(?<=\\()[^${BREAKS}()]{2,4}代收(?=\\))|` +
     `(?<=[(\\[])${REMARK_OPENING}[^\\n)\\]\\ufffc]{0,60}|(?<![^${BREAKS}\\d号室楼)])${REMARK_OPENING}[^${BREAKS}]{0,200}`,
   'g',
 );
