@@ -157,6 +157,7 @@ test.each([
   '地址:',
   '1号 ',
   '10:58 ',
+  '张三:改成2件\n',
 ])('a long run of %j does not hang', (piece) => {
   const paste = piece.repeat(4_000 / piece.length);
   const { recipients, unread } = recognise(paste);

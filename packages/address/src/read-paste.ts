@@ -21,7 +21,7 @@ interface ReadPaste {
 /** 地址同上 means the address of the person before. */
 function withDitto(person: Person, before: Person | undefined): Person {
   const { recipient } = person;
-  if (!before || recipient.province || recipient.detail || !recipient.leftover.includes(DITTO))
+  if (!before || recipient.province || recipient.detail || !DITTO.test(recipient.source))
     return person;
   const { province, city, district, detail, missing, candidates } = before.recipient;
   const isOwn = (field: string): boolean => field === 'name' || field === 'phone';

@@ -5,7 +5,7 @@ import { surnameLength } from '../words/personal-names';
 import { isChatter, isMerchandise, isSentence } from '../words/talk';
 
 /** Written in place of an address that is the same as the one before. */
-export const DITTO = '同上';
+export const DITTO = /同上|同一个?地址|地址(?:一样|相同)/;
 
 export const isDetail = (token: Token | undefined): boolean =>
   token?.kind === 'word' && token.asDetail === 2;
@@ -25,10 +25,11 @@ export function isInsideAddress(index: number, tokens: readonly Token[]): boolea
 
 /** An address that has come down to a room is finished, but for a landmark. */
 const ROOM = /(?:室|(?:[栋幢座楼-]|单元) ?\d{1,4})$/;
+const WHICH_DOOR = /^[a-z]$|[左右]|[东西南北里][边侧面头]|菜鸟/;
 
 /** Whether a word carries on an address, of whose detail `soFar` is written. */
 function carriesOn(word: TokenOf<'word'>, text: string, soFar: string): boolean {
-  if (text === DITTO) return false;
+  if (text === '同上') return false;
   const isOther = word.asDetail === 0 && (isMerchandise(text) || isSentence(text));
   if (word.gap === GAPS.none) return soFar === '' || !isOther;
   if ((word.asDetail < 2 && isChatter(text)) || isSentence(text)) return false;
@@ -36,7 +37,7 @@ function carriesOn(word: TokenOf<'word'>, text: string, soFar: string): boolean 
   // Once the house has its number, a small one in a column or on a line of its own counts goods.
   if (word.gap >= GAPS.stop)
     return word.asDetail > 0 && !(/\d/.test(soFar) && /^\d\d?$/.test(text));
-  if (word.asDetail === 0 && ROOM.test(soFar)) return false;
+  if (word.asDetail === 0 && ROOM.test(soFar) && !WHICH_DOOR.test(text)) return false;
   const isSurname = text.length === 1 && word.gap > GAPS.space && surnameLength(text) > 0;
   return word.asName < 3 && !isOther && !isSurname;
 }
@@ -78,6 +79,33 @@ function leadsIntoStreet(word: TokenOf<'word'>, tokens: readonly Token[], folded
   return word.hasDigit ? /^[ -~]+$/.test(folded.slice(word.start, street?.end)) : word.asDetail > 0;
 }
 
+/** Whether a word after part of an address belongs to it too. `written` is the detail so far. */
+function continuesAddress(
+  word: TokenOf<'word'>,
+  tokens: readonly Token[],
+  written: string,
+  folded: string,
+): boolean {
+  const index = tokens.indexOf(word);
+  if (isInsideAddress(index, tokens)) return true;
+  const text = folded.slice(word.start, word.end);
+  // On a new line or after the room, the A102 of "A102 红色M" is an item code.
+  const isCode = /^[a-z]{1,3}\d+$/.test(text) && (word.gap >= GAPS.line || ROOM.test(written));
+  const next = tokens[index + 1];
+  if (isCode && next?.kind === 'goods' && next.gap < GAPS.line) return false;
+  const mayBeTalk = word.asDetail === 0 || text.endsWith('的');
+  if (mayBeTalk && leadsElsewhere(index, tokens, folded, /\d/.test(written))) return false;
+  return carriesOn(word, text, isLabel(tokens[index - 1], 'address') ? '' : written);
+}
+
+/** Whether a word that follows no part of an address is one by itself. */
+function opensAddress(word: TokenOf<'word'>, tokens: readonly Token[], folded: string): boolean {
+  const isPartOfOther =
+    word.gap === GAPS.none && tokens[tokens.indexOf(word) - 1]?.kind === 'place';
+  if (isPartOfOther || isChatter(folded.slice(word.start, word.end))) return false;
+  return word.asDetail === 2 || leadsIntoStreet(word, tokens, folded);
+}
+
 /** The tokens of the detail: what follows the region, and whatever else can only be an address. */
 export function chooseDetail(
   tokens: readonly Token[],
@@ -87,27 +115,18 @@ export function chooseDetail(
 ): Token[] {
   const detail: Token[] = [];
   let isInAddress = false;
-  tokens.forEach((token, index) => {
+  for (const token of tokens) {
     if (places.includes(token) || isLabel(token, 'address')) {
       isInAddress = true;
-      return;
+      continue;
     }
-    if (token.kind === 'word' && !name.includes(token)) {
-      const text = folded.slice(token.start, token.end);
-      const written = wordsOf(detail, folded);
-      const soFar = isLabel(tokens[index - 1], 'address') ? '' : written;
-      const isPartOfOther = token.gap === GAPS.none && tokens[index - 1]?.kind === 'place';
-      const isTalk =
-        (token.asDetail === 0 || text.endsWith('的')) &&
-        leadsElsewhere(index, tokens, folded, /\d/.test(written));
-      isInAddress = isInAddress
-        ? (carriesOn(token, text, soFar) && !isTalk) || isInsideAddress(index, tokens)
-        : (token.asDetail === 2 || leadsIntoStreet(token, tokens, folded)) &&
-          !isPartOfOther &&
-          !isChatter(text);
-    } else isInAddress &&= token.kind === 'place' && token.gap < GAPS.line;
+    if (token.kind !== 'word' || name.includes(token)) {
+      isInAddress &&= token.kind === 'place' && token.gap < GAPS.line;
+    } else if (isInAddress) {
+      isInAddress = continuesAddress(token, tokens, wordsOf(detail, folded), folded);
+    } else isInAddress = opensAddress(token, tokens, folded);
     if (isInAddress) detail.push(token);
-  });
+  }
   return detail;
 }
 

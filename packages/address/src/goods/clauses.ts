@@ -27,7 +27,7 @@ const ORDERING = new RegExp(
 );
 
 /** A remark that names a variant without ordering it: 没有红色就发蓝色. */
-const CONDITIONAL = /如果|要是|没有|没货|不要|不是|别|就/;
+const CONDITIONAL = /如果|要是|没有|没货|不要|不是|别|的话/;
 
 export const namesProduct = (term: Term): boolean => term.kind === 'product' && term.isTelling;
 

@@ -12,7 +12,7 @@ import { GOODS_NOUN, GOODS_WORD, NUMERALS, UNIT } from './vocabulary';
 const UNSURE_COUNT = new RegExp(
   anyOf(`
     (?<![\\da-z])\\d[-~到至或.]\\d\\d?${UNIT} [一二两三四五六七八][两二三四五六七八九]${UNIT} [几半](?:斤|${UNIT})
-    [半一两\\d][打手](?![电机]) 也[要来带买拿] [双两]份 [翻加]倍 不[要买]了 取消 退[掉了款] 先别发 先不[发要买] 考虑 分别 分开?[寄发] 分.个地址`),
+    [半一两\\d][打手](?![电机]) 也[要来带买拿] [双两]份 [翻加]倍 不[要买]了 取消 退[掉了款] 先别发 先不[发要买] 考虑 待定 再说 等等 问[问下] 分别 分开?[寄发] 分.个地址`),
 );
 
 const NUMERAL = `[${NUMERALS}]`;
@@ -32,8 +32,8 @@ const CONTENTS = new RegExp(`(?<=[2-9]|\\d\\d)${UNIT}(?!套)`, 'g');
 /** Gives the count by pointing at another order, or at a price. */
 const AS_ELSEWHERE = /(?<!地址.?)同上|一样|同样|照旧|老样子|老规矩|剩[下余]|其[余他]|[元块]钱?的/;
 const UNDECIDED = /或|还是|[改换][成为]|上次|上回|之前|原来|错了|不对|算了|哪个|就|不$/;
-/** Changes a size or a colour without naming the new one. */
-const SHIFTED = /[大小]一?个?[码号]|[大小]一点|换个?颜?色/;
+/** Changes or queries a size or a colour without naming another. */
+const SHIFTED = /[大小]一?个?[码号]|[大小]一点|(?:换|啥|什么|哪)个?(?:颜?色|尺?码)/;
 
 const isName = ({ token }: ReadToken): boolean => token.kind === 'word' && token.asName >= 2;
 const isUnread = ({ token, isSpent }: ReadToken): boolean => !isSpent && token.kind !== 'remark';
@@ -66,17 +66,17 @@ export function mayHideCount(read: readonly ReadToken[], detail: string): boolea
   );
 }
 
-/** Whether several items are alternatives or corrections. Without counts, any talk can make them so. */
-export const wavers = (read: readonly ReadToken[], isEachCounted: boolean): boolean =>
-  read.some(
-    (each, at) =>
-      (each.token.kind !== 'remark' && UNDECIDED.test(each.words)) ||
-      (!isEachCounted &&
-        isUnread(each) &&
-        !isName(each) &&
-        each.terms.length === 0 &&
-        Boolean(read[at - 1]?.terms.length)),
-  );
+/** Whether several items are alternatives or corrections. Without counts, any talk after one can make them so. */
+export function wavers(read: readonly ReadToken[], isEachCounted: boolean): boolean {
+  if (read.some(({ token, words }) => token.kind !== 'remark' && UNDECIDED.test(words)))
+    return true;
+  const comments = (each: ReadToken, at: number): boolean =>
+    isUnread(each) &&
+    !isName(each) &&
+    !isMerchandise(each.words) &&
+    Boolean(read[at - 1]?.terms.length);
+  return !isEachCounted && read.some(comments);
+}
 
 /** Whether a variant that was read may not be the one meant. */
 export const doubtsVariant = (read: readonly ReadToken[]): boolean =>
@@ -107,7 +107,7 @@ function thingsIn(read: readonly ReadToken[], { detail, candidates }: Recipient)
         each.terms.length === 0 &&
         (lastGoods < 0 || at < lastGoods || isMerchandise(each.words)),
     )
-    .map((each) => each.words)
+    .map((each) => each.words.replace(/^[这那][个款种]/, ''))
     .filter((word) => !/\d/.test(word) && !candidates.name.includes(word));
   // With nothing else to say what is ordered, so may the word that the address ends in.
   const isDescribed = read.some(({ terms }) =>

@@ -145,8 +145,7 @@ function productsOfTitle(title: string, index: ProductIndex): IndexedProduct[] {
 export function readOrders(paste: string, index: ProductIndex): PastedOrders {
   const { text, people, title, unread, tooLong } = readPaste(paste, index);
   const unnamed = productsOfTitle(title, index);
-  const crossTalk = findCrossTalk(people.length > 1 ? text.folded : `${unread}\n`);
-  const context = { text, index, unnamed, crossTalk };
+  const context = { text, index, unnamed, crossTalk: findCrossTalk(text.folded, title) };
   return {
     orders: people.map((person, position) => readOrder(person, position, context)),
     unread,

@@ -16,7 +16,7 @@ export type Term = Span & Sense;
 const COMMON_TERM = new RegExp(
   `(${COLOUR})|(${SIZE})|` +
     `(各|一共|总共|共计?|合计)?(?:(?:[x×*]|乘以?) ?(\\d{1,4})${UNIT}?(?!\\d)|(?<!\\d)(${COUNT}) ?${UNIT}(?!套|地址|快递|包裹|人|月|小时|星期)|(?<![我你他她咱们])([俩仨]))|` +
-    '(各)?(?<!\\d)(\\d{1,3})(?![\\d元块])',
+    '(各)?(?<!\\d\\.?)(\\d{1,3})(?![\\d元块]|\\.\\d)',
   'g',
 );
 const FOR_ALL = /(?<=都[要是拿]?)/y;
@@ -40,10 +40,11 @@ function commonTerm(match: RegExpExecArray): Term {
   return { start, end, kind: 'quantity', count, scope: scopeWord ? 'total' : 'item' };
 }
 
-/** Whether a position is inside a number or an English word. The x of "Mx2" starts a new one. */
-function splitsWord(text: string, position: number): boolean {
-  return position > 0 && /^(?:\d\d|[a-z](?!x\d)[a-z])/.test(text.slice(position - 1, position + 2));
-}
+/** Inside a number (1.2, 十五) or an English word. The x of "Mx2" starts a new one. */
+const INSIDE_WORD =
+  /(?<=\d\.?)(?=\d)|(?<=\d)(?=\.\d)|(?<=[a-z])(?!x\d)(?=[a-z])|(?<=[十百点])(?=[一二三四五六七八九])|(?<=[二三四五六七八九])(?=十)/y;
+const splitsWord = (text: string, position: number): boolean =>
+  matchAt(INSIDE_WORD, text, position) !== undefined;
 
 function listedTerm(text: string, start: number, index: ProductIndex): Term | null {
   const longest = Math.min(start + (index.longest.get(text.charAt(start)) ?? 0), text.length);

@@ -8,7 +8,7 @@ export const CLAIMED = '\ufffc';
 export const BREAKS = `\\s,;。!?|:"${CLAIMED}`;
 
 /** A pattern for any of these space-separated alternatives. */
-export const anyOf = (words: string): string => `(?:${words.trim().split(/\s+/).join('|')})`;
+export const anyOf = (words: string): string => `(?:${words.trim().replace(/\s+/g, '|')})`;
 
 /** The text that a sticky pattern matches at a position. */
 export function matchAt(pattern: RegExp, text: string, position: number): string | undefined {
