@@ -39,7 +39,7 @@ function withDitto(person: Person, before: Person | undefined): Person {
   };
 }
 
-/** The stages in order: normalise, cut into tokens, group them by person, and fill the fields. */
+/** The stages in order: normalise, cut into tokens, group them by person, join threads, and fill the fields. */
 export function readPaste(paste: string, products: ProductIndex | null): ReadPaste {
   const tooLong = paste.length > MAX_PASTE_LENGTH;
   const text = normalise(tooLong ? '' : paste);

@@ -31,6 +31,10 @@ const CONDITIONAL = /如果|要是|没有|没货|不要|不是|别|的话/;
 
 export const namesProduct = (term: Term): boolean => term.kind === 'product' && term.isTelling;
 
+/** Neither understood nor a remark for the merchant. */
+export const isUnread = ({ token, isSpent }: ReadToken): boolean =>
+  !isSpent && token.kind !== 'remark';
+
 /** The words without their terms. */
 export function besideTerms({ words, terms }: Pick<ReadToken, 'words' | 'terms'>): string {
   const gaps = terms.map((term, at) => words.slice(terms[at - 1]?.end ?? 0, term.start));

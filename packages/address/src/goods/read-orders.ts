@@ -6,15 +6,9 @@ import { normalise, type Spellings } from '../text/normalise';
 import { GAPS, type Token } from '../tokens/token';
 import { isChatter } from '../words/talk';
 import { namesProduct, readToken, type ReadToken } from './clauses';
-import {
-  countsContents,
-  doubtsCounts,
-  doubtsVariant,
-  mayHideCount,
-  namesOtherGoods,
-  wavers,
-} from './doubts';
+import { countsContents, doubtsCounts, doubtsVariant, mayHideCount, wavers } from './doubts';
 import { type GoodsItem, matchWish, offers } from './match-wish';
+import { namesOtherGoods } from './other-goods';
 import type { IndexedProduct, ProductIndex } from './product-index';
 import { findCrossTalk, type CrossTalk } from './cross-talk';
 import { findTerms } from './terms';
