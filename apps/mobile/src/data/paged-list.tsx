@@ -1,17 +1,15 @@
 import type { ViewToken } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { commonStrings } from '../i18n/common-strings';
 import { useStrings } from '../i18n/strings';
-import { Banner } from '../ui/banner';
 import { ErrorState } from '../ui/empty-state';
 import { Skeleton } from '../ui/skeleton';
 import { colors, space } from '../ui/theme';
 import { CardList, type CardListProps } from './card-list';
 import type { Span } from './pager';
 import { type AnyProblem, useProblemText } from './problem-text';
+import { StaleBanner } from './stale-banner';
 import { dataStrings } from './strings';
-import { useOnline } from './use-online';
 import type { Paged } from './use-paged-list';
 import { usePull } from './use-pull';
 
@@ -37,8 +35,6 @@ export function PagedList<Item>({
   ...flashList
 }: PagedListProps<Item>): ReactNode {
   const t = useStrings(dataStrings);
-  const common = useStrings(commonStrings);
-  const online = useOnline();
   const textOf = useProblemText();
   const pull = usePull(list.refresh);
   const error = list.problem && textOf(list.problem);
@@ -58,10 +54,7 @@ export function PagedList<Item>({
 
   return (
     <View style={styles.fill}>
-      {/* Offline, the screen's own banner already says why the list may be behind. */}
-      {error && list.items && online ? (
-        <Banner flush message={error} action={{ label: common.retry, onPress: list.retry }} />
-      ) : null}
+      {list.items && <StaleBanner problem={list.problem} onRetry={list.retry} />}
       <CardList
         data={list.items}
         {...pull}

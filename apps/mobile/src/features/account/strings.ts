@@ -5,7 +5,7 @@ export const signInStrings = defineStrings({
     name: 'Huoyuan',
     motto: 'Find goods, forward them, and let the supplier ship.',
     method: 'How to sign in',
-    byCode: 'One-time code',
+    byCode: 'Code',
     byPassword: 'Password',
     login: 'Phone or e-mail',
     loginInvalid: 'Enter an 11-digit mobile number or an e-mail address',

@@ -3,10 +3,8 @@ import { observer } from 'mobx-react-lite';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { Loaded } from '../../data/loaded';
-import { useProblemText } from '../../data/problem-text';
+import { StaleBanner } from '../../data/stale-banner';
 import { useStore } from '../../data/store';
-import { useOnline } from '../../data/use-online';
-import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { useIsFocused } from '../../navigation/focus';
 import { useNavigation } from '../../navigation/use-navigation';
@@ -23,15 +21,11 @@ import { cartStrings } from './strings';
 
 export const CartScreen = observer(function CartScreen(): ReactNode {
   const t = useStrings(cartStrings);
-  const common = useStrings(commonStrings);
   const { navigate } = useNavigation();
   const { isLoaded, count, toFix, problem, refresh } = useStore(CartStore);
   const focused = useIsFocused();
-  const online = useOnline();
-  const textOf = useProblemText();
   const list = useRef<CartListRef>(null);
   const lastShown = useRef(-1);
-  const error = problem && textOf(problem);
 
   // Prices and stock move while she is elsewhere.
   useEffect(() => {
@@ -58,9 +52,7 @@ export const CartScreen = observer(function CartScreen(): ReactNode {
       footer={count > 0 && <CartFooter />}
     >
       <UnpaidBanner />
-      {isLoaded && error && online ? (
-        <Banner flush message={error} action={{ label: common.retry, onPress: refresh }} />
-      ) : null}
+      {isLoaded && <StaleBanner problem={problem} onRetry={refresh} />}
       {toFix.length > 0 && (
         <Banner
           flush

@@ -2,16 +2,15 @@ import type { Quote } from '@huoyuan/contract/endpoints/checkout';
 import { formatYuan } from '@huoyuan/domain/money';
 import { formatAddress } from '@huoyuan/domain/postal-address';
 import type { ReactNode } from 'react';
-import { usePorts } from '../../data/ports';
 import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { Card } from '../../ui/card';
 import { Column, Divider, Row } from '../../ui/layout';
-import { Picture } from '../../ui/picture';
 import { Price } from '../../ui/price';
 import { Text } from '../../ui/text';
 import { contactOf } from '../addresses/contact-of';
 import { cartStrings } from '../cart/strings';
+import { GoodsRow } from '../orders/parts/goods-row';
 import { checkoutStrings } from './strings';
 
 type Order = Quote['orders'][number];
@@ -52,26 +51,14 @@ export function QuotedOrder({ order }: { order: Order }): ReactNode {
 function QuotedLine({ line: { sku, qty, note } }: { line: Order['lines'][number] }): ReactNode {
   const t = useStrings(checkoutStrings);
   const common = useStrings(commonStrings);
-  const { backend } = usePorts();
-  const details = [sku.variant, !sku.returnsAllowed && t.noReturns];
+  const variant = [sku.variant, !sku.returnsAllowed && t.noReturns].filter(Boolean).join(' · ');
 
   return (
-    <Row align="flex-start">
-      <Picture uri={backend.url(sku.thumbnailPath)} size={44} />
-      <Column gap="none" grow>
-        <Row>
-          <Text numberOfLines={1} grow>
-            {sku.title}
-          </Text>
-          <Text variant="caption">
-            {formatYuan(sku.price)} × {qty}
-          </Text>
-        </Row>
-        <Text variant="caption" color="muted">
-          {details.filter(Boolean).join(' · ')}
-        </Text>
-        {note !== '' && <Text variant="caption">{common.note(note)}</Text>}
-      </Column>
-    </Row>
+    <>
+      <GoodsRow goods={{ title: sku.title, variant, image: sku.thumbnailPath }} price={sku.price}>
+        <Text color="muted">× {qty}</Text>
+      </GoodsRow>
+      {note !== '' && <Text variant="caption">{common.note(note)}</Text>}
+    </>
   );
 }

@@ -4,6 +4,7 @@ import { observer } from 'mobx-react-lite';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { Loaded } from '../../data/loaded';
 import { usePorts } from '../../data/ports';
+import { StaleBanner } from '../../data/stale-banner';
 import { useStore } from '../../data/store';
 import { usePicks } from '../../data/use-picks';
 import { useStrings } from '../../i18n/strings';
@@ -60,6 +61,7 @@ export const SelectionScreen = observer(function SelectionScreen(): ReactNode {
       footer={tab === 'products' && Boolean(items?.length) && footer}
     >
       <ResumeBanner />
+      {items && tab === 'products' && <StaleBanner problem={problem} onRetry={refresh} />}
       <TopTabs
         tabs={TABS.map((key) => ({ key, label: t[key] }))}
         value={tab}

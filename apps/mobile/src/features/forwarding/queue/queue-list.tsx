@@ -1,5 +1,5 @@
 import type { ForwardItem } from '@huoyuan/contract/endpoints/forwarding';
-import type { ForwardQueue, QueueMark } from '@huoyuan/domain/forward-queue';
+import type { ForwardQueue } from '@huoyuan/domain/forward-queue';
 import type { ReactNode } from 'react';
 import { CardList } from '../../../data/card-list';
 import { usePorts } from '../../../data/ports';
@@ -10,10 +10,9 @@ import { Badge } from '../../../ui/badge';
 import { Card } from '../../../ui/card';
 import { ListRow } from '../../../ui/list-row';
 import { Picture } from '../../../ui/picture';
-import type { Tone } from '../../../ui/theme';
 import { forwardingStrings } from '../strings';
 
-const TONES: Record<QueueMark, Tone> = { waiting: 'neutral', sent: 'green', skipped: 'amber' };
+const TONES = { sent: 'green', skipped: 'amber' } as const;
 
 interface QueueListProps {
   queue: ForwardQueue;
@@ -42,7 +41,7 @@ export function QueueList({ queue, items, onPick }: QueueListProps): ReactNode {
               title={customTitle ?? product.title}
               titleLines={2}
               subtitle={earlier ? t.sentAt(formatDateTime(earlier.time, language)) : undefined}
-              value={<Badge tone={TONES[mark]} label={t.marks[mark]} />}
+              value={mark !== 'waiting' && <Badge tone={TONES[mark]} label={t.marks[mark]} />}
               onPress={() => onPick(product.id)}
             />
           </Card>

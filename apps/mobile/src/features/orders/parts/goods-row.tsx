@@ -6,7 +6,7 @@ import { Picture } from '../../../ui/picture';
 import { Text } from '../../../ui/text';
 
 interface GoodsRowProps {
-  goods: { title: string; variant: string; itemCode: string; image: string };
+  goods: { title: string; variant: string; itemCode?: string; image: string };
   /** Has a line of its own, since a large one would squeeze the words. */
   price?: Cents;
   /** Cuts a long variant short, on a card that opens to the whole. */
