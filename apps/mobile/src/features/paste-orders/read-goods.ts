@@ -60,14 +60,22 @@ export function lacksProduct(item: ItemDraft): boolean {
   return !item.productId;
 }
 
+/** A reader with one product takes it for granted. Beside this one, a message has to name it. */
+const ANYTHING_ELSE: Orderable = {
+  id: '00000000-0000-4000-8000-000000000000',
+  title: '',
+  customTitle: null,
+  itemCode: '',
+  thumbnailPath: '',
+  skus: [],
+};
+
 /**
  * The pasted rows that name a product which was not `known` when they were read. Its name may have
  * gone into the address or the note, so those are read again too, unless she has corrected them.
  */
 export function rowsNaming(product: Orderable, rows: OrderRow[], known: Orderable[]): OrderRow[] {
-  // A reader with one product takes it for granted, whatever a message names.
-  if (known.length === 0) return [];
-  const readers = [orderReader(known), orderReader([product, ...known])];
+  const readers = [orderReader(known), orderReader([product, ...known, ANYTHING_ELSE])];
 
   return rows
     .filter(({ items }) => items.some(lacksProduct))
@@ -92,10 +100,19 @@ export function itemOf({ id, skus }: Orderable, qty: number | null): ItemDraft {
   return { productId: id, skuId: only && !other ? only.id : null, qty, candidates: [] };
 }
 
-function readAgain({ sheet, recipient }: OrderRow, index: ProductIndex): ItemDraft[] {
-  if (!sheet) return itemsIn(recipient.source, index);
-  const { goods, variant, quantity } = sheet.cells;
-  return readGoodsCells({ variant: variant || goods, quantity }, index).map(itemDraft);
+function readAgain(
+  { sheet, recipient, note }: OrderRow,
+  index: ProductIndex,
+): Pick<OrderRow, 'items' | 'note'> {
+  if (sheet) {
+    const { goods, variant, quantity } = sheet.cells;
+    const items = readGoodsCells({ variant: variant || goods, quantity }, index);
+    return { items: items.map(itemDraft), note };
+  }
+  const [again] = readOrders(recipient.source, index).orders;
+  // With no product to match them, the words of a variant were taken for a note.
+  const wasRead = note !== '' && recipient.source.includes(note);
+  return { items: again?.items.map(itemDraft) ?? [], note: again && wasRead ? again.note : note };
 }
 
 /** Makes some items of the rows this product's, and reads from their words which variant is meant. */
@@ -107,10 +124,10 @@ export function withProduct(
   const index = indexOrderables([product]);
   return rows.map((row) => {
     const again = readAgain(row, index);
-    if (row.items.every(isMeant) && again.length >= row.items.length) {
-      return { ...row, items: again };
+    if (row.items.every(isMeant) && again.items.length >= row.items.length) {
+      return { ...row, ...again };
     }
-    const aligned = again.length === row.items.length ? again : [];
+    const aligned = again.items.length === row.items.length ? again.items : [];
     const items = row.items.map((item, position) =>
       isMeant(item, position) ? (aligned[position] ?? itemOf(product, item.qty)) : item,
     );
