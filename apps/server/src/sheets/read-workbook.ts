@@ -1,5 +1,5 @@
 import { createRequire } from 'node:module';
-import { strFromU8, strToU8, unzipSync, type Unzipped, zipSync } from 'fflate';
+import { unzipSync, type Unzipped, zipSync } from 'fflate';
 import { Piscina } from 'piscina';
 import type { Sheet } from 'read-excel-file/universal';
 import { refuse } from '../kernel/refusal';
@@ -62,15 +62,16 @@ function withErrorsAsText(xml: string): string {
 }
 
 /** Measures the workbook and packs it again without compression, so the reader sees only that. */
-function repack(bytes: Uint8Array): Uint8Array {
+function repack(bytes: Uint8Array): Uint8Array<ArrayBuffer> {
   const parts = inflateXmlParts(bytes);
   let cells = 0;
   for (const [name, part] of Object.entries(parts)) {
-    const xml = strFromU8(part);
+    // The patterns are ASCII, so a character for each byte will do, at half the size.
+    const xml = Buffer.from(part.buffer, part.byteOffset, part.length).toString('latin1');
     cells += rectangleSize(xml);
     if (cells > MAX_CELLS) throw new SheetError(refuse('sheetTooLarge'));
     const readable = withErrorsAsText(xml);
-    if (readable !== xml) parts[name] = strToU8(readable);
+    if (readable !== xml) parts[name] = Buffer.from(readable, 'latin1');
   }
   return zipSync(parts, { level: 0 });
 }
@@ -91,7 +92,8 @@ function cellAsText(cell: unknown): string {
 /** Every sheet of an xlsx file. */
 export async function readWorkbook(bytes: Uint8Array): Promise<Grid[]> {
   try {
-    const sheets = await reader.run(repack(bytes));
+    const packed = repack(bytes);
+    const sheets = await reader.run(packed, { transferList: [packed.buffer] });
     return sheets.map(({ sheet, data }) =>
       toGrid(
         sheet,

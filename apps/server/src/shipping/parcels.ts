@@ -1,8 +1,8 @@
 import { unique } from '@huoyuan/domain/collections';
-import { formatAddress, type PostalAddress } from '@huoyuan/domain/postal-address';
 import type { Parcel } from '@huoyuan/domain/shipments';
 import { exchangeStage, stageOf } from '@huoyuan/domain/shipping-stages';
 import { after, DAY } from '@huoyuan/domain/time';
+import { sql } from 'kysely';
 import type { Db } from '../database/database';
 import { anyOf } from '../database/rows';
 import type { Reading } from '../kernel/handler';
@@ -14,7 +14,7 @@ interface ShopParcel extends Parcel {
   returnId?: string;
   /** The order's or the request's, as the export has it. */
   number: string;
-  addressSnapshot: PostalAddress;
+  recipientName: string;
   shippedAt: Date | null;
 }
 
@@ -28,9 +28,11 @@ const EXCHANGE_COLUMNS = {
 /** Carriers issue a number again in the end, so an old parcel does not hold on to it. */
 const NUMBER_HELD = 90 * DAY;
 
-function recipientKeyOf(address: PostalAddress): string {
-  return [address.name, address.phone, address.phoneExtension, formatAddress(address)].join('\n');
-}
+/** Equal `jsonb` values have equal text, so the thousands of addresses in an import stay unparsed. */
+const recipient = [
+  sql<string>`address_snapshot::text`.as('recipientKey'),
+  sql<string>`address_snapshot ->> 'name'`.as('recipientName'),
+] as const;
 
 export async function findParcels(
   db: Db,
@@ -40,16 +42,17 @@ export async function findParcels(
 ): Promise<ShopParcel[]> {
   const wanted = anyOf(unique(values));
   const orders = await ordersOf(db, merchantId)
-    .select(['id', 'id as orderId', 'number', 'state', 'addressSnapshot'])
-    .select(['carrier', 'trackingNo', 'shippedAt'])
+    .select(['id', 'id as orderId', 'number', 'state', 'carrier', 'trackingNo', 'shippedAt'])
+    .select(recipient)
     .where(by, '=', wanted)
     .execute();
   const exchanges = await db
     .selectFrom('returnRequests as request')
     .innerJoin('orders', 'orders.id', 'request.orderId')
     .select(['request.id', 'request.id as returnId', 'orderId', 'request.number', 'request.state'])
-    .select(['addressSnapshot', 'exchangeCarrier as carrier', 'exchangeTrackingNo as trackingNo'])
+    .select(['exchangeCarrier as carrier', 'exchangeTrackingNo as trackingNo'])
     .select(['closedAt as shippedAt', 'exchangeDeliveredAt'])
+    .select(recipient)
     .where('request.merchantId', '=', merchantId)
     .where(EXCHANGE_COLUMNS[by], '=', wanted)
     .execute();
@@ -57,7 +60,7 @@ export async function findParcels(
   return [
     ...orders.map((order) => ({ ...order, stage: stageOf(order.state) })),
     ...exchanges.map((request) => ({ ...request, stage: exchangeStage(request) })),
-  ].map((parcel) => ({ ...parcel, recipientKey: recipientKeyOf(parcel.addressSnapshot) }));
+  ];
 }
 
 /** The shop's parcels that already bear any of these numbers. */

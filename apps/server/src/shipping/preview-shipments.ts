@@ -37,7 +37,7 @@ export const previewShipments: Handler<'previewShipments'> = async (
       orderId: parcel?.orderId ?? null,
       returnId: parcel?.returnId,
       orderNumber: parcel?.number ?? cells.order.slice(0, MAX_CELL_SHOWN),
-      recipientName: parcel?.addressSnapshot.name ?? '',
+      recipientName: parcel?.recipientName ?? '',
       parcel,
       // A carrier that we do not know is "other": the number's shape would name a wrong one.
       carrier: /\p{L}/u.test(cells.carrier) ? (carrierNamed(cells.carrier) ?? 'other') : undefined,
