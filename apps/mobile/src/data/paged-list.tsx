@@ -16,6 +16,8 @@ import { usePull } from './use-pull';
 /** The next page is asked for this far from the end, which is about a second of brisk scrolling. */
 const SCREENS_AHEAD = 2;
 const AT_FIRST_SIGHT = { minimumViewTime: 0 };
+/** FlashList looks up the rows that have left sight, also while a new search has none yet. */
+const NO_ITEMS: never[] = [];
 
 interface PagedListProps<Item> extends Omit<CardListProps<Item>, 'data'> {
   list: Paged<Item, AnyProblem>;
@@ -56,7 +58,7 @@ export function PagedList<Item>({
     <View style={styles.fill}>
       {list.items && <StaleBanner problem={list.problem} onRetry={list.retry} />}
       <CardList
-        data={list.items}
+        data={list.items ?? NO_ITEMS}
         {...pull}
         onEndReached={list.loadMore}
         onEndReachedThreshold={SCREENS_AHEAD}
