@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { launchOptions } from './test/browser/support/chromium';
+import { rackLaunchOptions } from './test/browser/support/phone-rack';
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -13,9 +13,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    launchOptions: launchOptions(),
-    // Otherwise every tap waits for a screen to slide in.
-    contextOptions: { reducedMotion: 'reduce' },
+    launchOptions: rackLaunchOptions(),
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },

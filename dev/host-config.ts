@@ -20,7 +20,9 @@ export function hostConfig(): InlineConfig {
   };
 }
 
+export const SERVER_PATHS = '^/(api|socket|media|live|hooks|p|dev)([/?]|$)';
+
 /** Passes the server's paths on to it, so that the page and the server share one address. */
 export function proxyTo(serverUrl: string): Record<string, ProxyOptions> {
-  return { '^/(api|socket|media|live|hooks|p|dev)([/?]|$)': { target: serverUrl, ws: true } };
+  return { [SERVER_PATHS]: { target: serverUrl, ws: true } };
 }

@@ -6,8 +6,7 @@ import { LANGUAGES } from '@huoyuan/domain/language';
 import { chromium } from '@playwright/test';
 import pMap from 'p-map';
 import buildHost from '../../test/browser/support/build-host';
-import { launchOptions } from '../../test/browser/support/chromium';
-import { serveHost } from '../../test/browser/support/serve-host';
+import { rackLaunchOptions, startPhoneRack } from '../../test/browser/support/phone-rack';
 import { startWorld } from '../../test/support/world';
 import type { Case } from './cases/case';
 import { everyCase } from './cases/every-case';
@@ -57,12 +56,13 @@ await mkdir(FOLDER, { recursive: true });
 const [server, removeBuild, browser] = await Promise.all([
   startWorld(),
   buildHost(),
-  chromium.launch(launchOptions()),
+  chromium.launch(rackLaunchOptions()),
 ]);
-const host = await serveHost(server.url);
+const rack = await startPhoneRack(browser);
+rack.connectTo(server.url);
 
 try {
-  const stage = { browser, server, appUrl: host.url };
+  const stage = { rack, server };
   const whileEmpty = await pMap(
     cases,
     ([, it]) => visitInBothLanguages(stage, it),
@@ -81,6 +81,7 @@ try {
   );
   console.log(`The sheets are in ${FOLDER}`);
 } finally {
-  await Promise.all([browser.close(), host.close(), removeBuild()]);
+  await rack.close();
+  await Promise.all([browser.close(), removeBuild()]);
   await server.close();
 }

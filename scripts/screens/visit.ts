@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { stripVTControlCharacters } from 'node:util';
 import type { Language } from '@huoyuan/domain/language';
-import type { Browser, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import type { Actor } from '../../dev/server/actor';
 import type { ScratchServer } from '../../dev/server/scratch-server';
 import { ConsoleErrors } from '../../test/browser/support/console-errors';
-import { preparePhone, switchOffProfiling } from '../../test/browser/support/prepare-phone';
+import type { PhoneRack } from '../../test/browser/support/phone-rack';
+import { preparePhone } from '../../test/browser/support/prepare-phone';
 import { setAirplaneMode } from '../../test/browser/support/steps';
 import { type Case, inReach, type Step } from './cases/case';
 import { examine, type Examined, SMALL } from './examine';
@@ -14,9 +15,8 @@ import { Network } from './network';
 import { t } from './words';
 
 export interface Stage {
-  browser: Browser;
+  rack: PhoneRack;
   server: ScratchServer;
-  appUrl: string;
   /** Left out while the server is still empty. */
   market?: Market;
 }
@@ -31,17 +31,11 @@ export interface Sight extends Examined {
  * says nothing, then fails and then recovers, so that one walk shows three states.
  */
 export async function visit(stage: Stage, visited: Case, language: Language): Promise<Sight[]> {
-  const phone = await stage.browser.newContext({
-    locale: language,
-    viewport: SMALL,
-    reducedMotion: 'reduce',
-  });
+  const page = await stage.rack.newPhone(language, SMALL);
   const errors = new ConsoleErrors();
-  errors.watch(phone);
+  errors.watch(page);
   errors.allow(/status of 500 .*\/api\/\w+$/);
-  const page = await phone.newPage();
   page.setDefaultTimeout(20_000);
-  await switchOffProfiling(page);
   const network = await Network.of(page);
 
   const skeleton = page.getByRole('progressbar', { name: t.kit.loading[language] }).first();
@@ -83,7 +77,7 @@ export async function visit(stage: Stage, visited: Case, language: Language): Pr
   }
   await see(stage.market ? 'full' : 'empty');
   sights.at(-1)?.findings.push(...mishaps, ...errors.unexpected());
-  await phone.close();
+  await page.close();
   return sights;
 }
 
@@ -94,7 +88,7 @@ function opening(stage: Stage, { start }: Case): Step {
       return;
     }
     if (start !== 'firstStart') await preparePhone(page, (await userFor(stage, start))?.token);
-    await page.goto(stage.appUrl);
+    await page.goto(stage.rack.appUrl);
     await page.getByRole('button').first().waitFor();
   };
 }

@@ -5,13 +5,15 @@ import type { LaunchOptions } from '@playwright/test';
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /**
- * Each new window would draw the address bar's pop-ups, in a renderer of their own. The flag
- * replaces Playwright's, so the rest are those of its list that call out or change page loads.
+ * Each new window would draw the address bar's pop-ups, in a renderer of their own, and start a
+ * spare renderer. The flag replaces Playwright's, so the rest are those of its list that call out
+ * or change page loads.
  */
 const UNWANTED_FEATURES = [
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
   'InitialWebUI',
+  'SpareRendererForSitePerProcess',
   'AimEnabled',
   'HttpsFirstBalancedModeAutoEnable',
   'HttpsUpgrades',

@@ -1,4 +1,4 @@
-import type { BrowserContext } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 /** Chromium's own lines about what is no fault: a refusal, and being offline on purpose. */
 const EXPECTED = [/status of 4\d\d .*\/api\/\w+$/, /net::ERR_INTERNET_DISCONNECTED/];
@@ -7,12 +7,10 @@ export class ConsoleErrors {
   private readonly seen: string[] = [];
   private readonly allowed = [...EXPECTED];
 
-  watch(context: BrowserContext) {
+  watch(page: Page) {
     // A DOMException comes with an empty stack.
-    context.on('weberror', (thrown) =>
-      this.seen.push(thrown.error().stack || String(thrown.error())),
-    );
-    context.on('console', (line) => {
+    page.on('pageerror', (error) => this.seen.push(error.stack || String(error)));
+    page.on('console', (line) => {
       if (line.type() === 'error') this.seen.push(`${line.text()} at ${line.location().url}`);
     });
   }

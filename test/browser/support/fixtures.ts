@@ -1,14 +1,15 @@
-import { test as base, type BrowserContext, expect, type Page } from '@playwright/test';
+import type { Language } from '@huoyuan/domain/language';
+import { test as base, expect, type Page } from '@playwright/test';
 import type { Actor } from '../../../dev/server/actor';
 import { serveDevRoutes } from '../../../dev/server/dev-routes';
 import type { ScratchOptions } from '../../../dev/server/scratch-server';
 import { startWorld, type World } from '../../support/world';
 import { ConsoleErrors } from './console-errors';
-import { preparePhone, switchOffProfiling } from './prepare-phone';
-import { serveHost } from './serve-host';
+import { type PhoneRack, startPhoneRack } from './phone-rack';
+import { preparePhone } from './prepare-phone';
 
 interface PhoneOptions {
-  language?: 'en' | 'zh';
+  language?: Language;
   width?: number;
   height?: number;
   /** A `huoyuan://` link that starts the app. */
@@ -28,7 +29,16 @@ interface Fixtures {
   consoleErrors: ConsoleErrors;
 }
 
-export const test = base.extend<Fixtures>({
+export const test = base.extend<Fixtures, { rack: PhoneRack }>({
+  rack: [
+    async ({ browser }, use) => {
+      const rack = await startPhoneRack(browser);
+      await use(rack);
+      await rack.close();
+    },
+    { scope: 'worker' },
+  ],
+
   worldOptions: [{}, { option: true }],
 
   world: async ({ worldOptions }, use) => {
@@ -44,28 +54,22 @@ export const test = base.extend<Fixtures>({
     expect(errors.unexpected(), 'errors on the console').toEqual([]);
   },
 
-  open: async ({ browser, world, consoleErrors }, use) => {
-    const host = await serveHost(world.url);
-    const phones: BrowserContext[] = [];
+  open: async ({ rack, world, consoleErrors }, use) => {
+    rack.connectTo(world.url);
 
     await use(async (actor, options = {}) => {
       const { language = 'en', width = 390, height = 800, link, isFirstStart } = options;
-      const locale = language === 'zh' ? 'zh-CN' : 'en-US';
-      const permissions = ['clipboard-read', 'clipboard-write'];
-      const phone = await browser.newContext({ locale, permissions, viewport: { width, height } });
-      phones.push(phone);
-      consoleErrors.watch(phone);
+      const page = findingOnlyWhatIsVisible(await rack.newPhone(language, { width, height }));
+      consoleErrors.watch(page);
+      page.context().on('page', (opened) => consoleErrors.watch(opened));
 
-      const page = findingOnlyWhatIsVisible(await phone.newPage());
-      await switchOffProfiling(page);
       if (!isFirstStart) await preparePhone(page, actor?.token);
-      await page.goto(link ? `${host.url}?${new URLSearchParams({ link })}` : host.url);
+      await page.goto(link ? `${rack.appUrl}?${new URLSearchParams({ link })}` : rack.appUrl);
       await page.getByRole('tab').or(page.getByRole('button')).first().waitFor();
       return page;
     });
 
-    await Promise.all(phones.map((phone) => phone.close()));
-    await host.close();
+    await rack.clear();
   },
 });
 

@@ -10,11 +10,3 @@ export async function preparePhone(page: Page, token?: string): Promise<void> {
     `if (!sessionStorage.installed) Object.assign(sessionStorage, ${stored})`,
   );
 }
-
-/**
- * React's development build reports every element and render to the browser's profiler, where the
- * browser has these two functions. Nobody reads that here, and its warnings need neither.
- */
-export async function switchOffProfiling(page: Page): Promise<void> {
-  await page.addInitScript('delete console.createTask; delete console.timeStamp');
-}

@@ -1,10 +1,13 @@
-import { type Plugin, preview } from 'vite';
-import { proxyTo } from '../../../dev/host-config';
+import { type Plugin, preview, type ProxyOptions } from 'vite';
+import { SERVER_PATHS } from '../../../dev/host-config';
 
-/** Vite would gzip megabytes of script anew for every phone, only to cross the loopback. */
-const uncompressed: Plugin = {
-  name: 'uncompressed',
+const forTests: Plugin = {
+  name: 'for-tests',
   configurePreviewServer({ middlewares }) {
+    middlewares.use('/blank', (_request, response) =>
+      response.end('<!doctype html><link rel="icon" href="data:,">'),
+    );
+    // Vite would gzip megabytes of script for every phone, only to cross the loopback.
     middlewares.use((request, _response, next) => {
       delete request.headers['accept-encoding'];
       next();
@@ -12,14 +15,31 @@ const uncompressed: Plugin = {
   },
 };
 
-/** Serves this run's build of the browser host on a free port, in front of a server. */
-export async function serveHost(serverUrl: string) {
+/** Serves this run's build of the browser host on a free port, in front of one server at a time. */
+export async function serveHost(firstServerUrl?: string) {
+  const proxies: ProxyOptions[] = [];
   const host = await preview({
     configFile: false,
     logLevel: 'silent',
-    plugins: [uncompressed],
+    plugins: [forTests],
     build: { outDir: process.env.HOST_BUILD },
-    preview: { host: '127.0.0.1', port: 0, proxy: proxyTo(serverUrl) },
+    preview: {
+      host: '127.0.0.1',
+      port: 0,
+      proxy: {
+        [SERVER_PATHS]: {
+          target: firstServerUrl,
+          ws: true,
+          configure: (_proxy, options) => void proxies.push(options),
+        },
+      },
+    },
   });
-  return { url: host.resolvedUrls!.local[0]!, close: () => host.close() };
+  const url = host.resolvedUrls!.local[0]!;
+  return {
+    url,
+    blankUrl: `${url}blank`,
+    connectTo: (serverUrl: string) => proxies.forEach((proxy) => (proxy.target = serverUrl)),
+    close: () => host.close(),
+  };
 }
