@@ -1,5 +1,6 @@
 import type { MallOffer } from '@huoyuan/contract/endpoints/groups';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { usePorts } from '../../data/ports';
 import { useStrings } from '../../i18n/strings';
 import { Badge } from '../../ui/badge';
@@ -24,12 +25,16 @@ export function GroupGoods({ goods, prompt }: GroupGoodsProps): ReactNode {
       <Picture uri={backend.url(goods.thumbnailPath)} size={84} />
       <Column gap="xs" grow>
         <Text numberOfLines={2}>{goods.title}</Text>
-        <Row gap="xs" wrap>
+        {goods.variant ? (
+          <Text variant="caption" color="muted">
+            {goods.variant}
+          </Text>
+        ) : null}
+        <Row>
           <Badge small tone="red" label={t.size(goods.targetSize)} />
-          {goods.variant ? <Badge small label={goods.variant} /> : null}
         </Row>
-        <Row wrap>
-          <Row align="baseline" wrap grow>
+        <Row wrap gap="xs" justify="space-between">
+          <Row align="baseline" wrap style={styles.prices}>
             <Price amount={goods.groupPrice} />
             {goods.price > goods.groupPrice && <OriginalPrice amount={goods.price} />}
           </Row>
@@ -39,3 +44,5 @@ export function GroupGoods({ goods, prompt }: GroupGoodsProps): ReactNode {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ prices: { flexShrink: 1, rowGap: 0 } });

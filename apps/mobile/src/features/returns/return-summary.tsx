@@ -40,9 +40,7 @@ export function ReturnSummary({
     <Column>
       <Row>
         <Text grow bold>
-          {kind === 'refund'
-            ? t.refundOf(formatYuan(amount))
-            : t.exchangeFor(exchangeVariant ?? '')}
+          {kind === 'refund' ? t.refundOf(formatYuan(amount)) : t.kinds.exchange}
         </Text>
         {state === 'returning' && request.disputeReason !== null ? (
           <Badge tone="red" label={t.disputed} />
@@ -53,6 +51,7 @@ export function ReturnSummary({
       <GoodsRow goods={request.goods}>
         <Text color="muted">× {request.qty}</Text>
       </GoodsRow>
+      {kind === 'exchange' && <Text>{t.exchangeFor(exchangeVariant ?? '')}</Text>}
       {children}
       {dueAt !== null && (
         <Text variant="caption" color="amber">

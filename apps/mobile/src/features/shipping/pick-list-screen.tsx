@@ -14,7 +14,6 @@ import { EmptyState } from '../../ui/empty-state';
 import { Column, Divider, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { space } from '../../ui/theme';
 import { GoodsRow } from '../orders/parts/goods-row';
 import { usePlainCopy } from '../sharing/use-copy';
 import type { ShippingRoutes } from './routes';

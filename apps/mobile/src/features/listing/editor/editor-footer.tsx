@@ -24,7 +24,8 @@ export function EditorFooter({
   editor,
   onSubmitted,
 }: EditorFooterProps): ReactNode {
-  const t = { ...useStrings(listingStrings), ...useStrings(editorStrings) };
+  const t = useStrings(editorStrings);
+  const listing = useStrings(listingStrings);
   const common = useStrings(commonStrings);
   const { control } = editor.form;
   const { errors } = useFormState({ control });
@@ -51,14 +52,14 @@ export function EditorFooter({
         <Button
           grow
           variant="soft"
-          label={isOnSale ? t.unpublish : saveLabel}
+          label={isOnSale ? listing.unpublish : saveLabel}
           busy={unpublish.busy}
           disabled={save.busy}
           onPress={() => (isOnSale ? unpublish.run({ productId: id }) : submit(false))}
         />
         <Button
           grow
-          label={isOnSale ? common.save : t.publish}
+          label={isOnSale ? common.save : listing.publish}
           busy={save.busy}
           onPress={() => submit(!isOnSale)}
         />

@@ -1,6 +1,7 @@
 import type { MerchantProduct } from '@huoyuan/contract/endpoints/listing';
 import { formatYuan } from '@huoyuan/domain/money';
 import { brandFloor, dealCeiling } from '@huoyuan/domain/price-rules';
+import { variantOf } from '@huoyuan/domain/variants';
 import { type ReactNode, useState } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useStrings } from '../../../i18n/strings';
@@ -17,6 +18,9 @@ import { SkuTable } from './sku-table';
 import { editorStrings } from './strings';
 import type { Reveal } from './use-reveal';
 
+/** In characters. A longer variant would run down its column. */
+const LONGEST_VARIANT_BESIDE = 18;
+
 interface PricesCardProps {
   form: ProductForm;
   product: MerchantProduct;
@@ -30,6 +34,7 @@ export function PricesCard({ form, product, ...table }: PricesCardProps): ReactN
   const { fields } = useFieldArray({ control, name: 'skus' });
   const [offerRow, setOfferRow] = useState<number>();
 
+  const stacked = fields.some(({ attrs }) => variantOf(attrs).length > LONGEST_VARIANT_BESIDE);
   const heading = (words: string): ReactNode => (
     <Text aria-hidden variant="caption" color="muted">
       {words}
@@ -47,10 +52,16 @@ export function PricesCard({ form, product, ...table }: PricesCardProps): ReactN
       </Row>
       <PriceLimits form={form} product={product} />
       <Divider />
-      <SkuColumns price={heading(t.price)} stock={heading(t.stock)} group={heading(t.group)} />
+      <SkuColumns
+        stacked={stacked}
+        price={heading(t.price)}
+        stock={heading(t.stock)}
+        group={heading(t.group)}
+      />
       {fields.length > 1 && (
         <>
           <SkuColumns
+            stacked={stacked}
             variant={
               <Text variant="caption" bold>
                 {t.everyVariant}
@@ -62,7 +73,7 @@ export function PricesCard({ form, product, ...table }: PricesCardProps): ReactN
           <Divider />
         </>
       )}
-      <SkuTable {...table} form={form} skus={fields} onGroupOffer={setOfferRow} />
+      <SkuTable {...table} form={form} skus={fields} stacked={stacked} onGroupOffer={setOfferRow} />
       {offerRow !== undefined && (
         <GroupOfferSheet
           form={form}

@@ -16,13 +16,16 @@ import type { Reveal } from './use-reveal';
 /** Two rows, so that a marked one is seen among its neighbours. */
 const ROOM_ABOVE = 120;
 
-type Cells = Partial<Record<'variant' | 'price' | 'stock' | 'group', ReactNode>>;
+interface Cells extends Partial<Record<'variant' | 'price' | 'stock' | 'group', ReactNode>> {
+  /** Puts the variant above the other cells, as a narrow phone always does. */
+  stacked?: boolean;
+}
 
-/** The four columns that the table's heading and rows share. A narrow phone puts the first above. */
-export function SkuColumns({ variant, price, stock, group }: Cells): ReactNode {
+/** The four columns that the table's heading and rows share. */
+export function SkuColumns({ variant, price, stock, group, stacked }: Cells): ReactNode {
   return (
     <View style={styles.columns}>
-      <View style={styles.variant}>{variant}</View>
+      <View style={[styles.variant, stacked && styles.above]}>{variant}</View>
       <View style={styles.cells}>
         <View style={styles.price}>{price}</View>
         <View style={styles.stock}>{stock}</View>
@@ -41,6 +44,7 @@ interface SkuRowProps {
   form: ProductForm;
   row: number;
   name: string;
+  stacked: boolean;
   reveal: Reveal;
   onGroupOffer: () => void;
 }
@@ -49,6 +53,7 @@ export function SkuRow({
   form: { control },
   row,
   name,
+  stacked,
   reveal,
   onGroupOffer,
 }: SkuRowProps): ReactNode {
@@ -96,6 +101,7 @@ export function SkuRow({
       style={[styles.row, Boolean(error) && styles.marked]}
     >
       <SkuColumns
+        stacked={stacked}
         variant={<Text variant="caption">{name}</Text>}
         price={cell(price, 'yuan', t.price)}
         stock={cell(stock, 'count', t.stock)}
@@ -131,6 +137,7 @@ const styles = StyleSheet.create({
     rowGap: 2,
   },
   variant: { flexGrow: 2, flexBasis: 64, minWidth: 0 },
+  above: { flexBasis: '100%' },
   // Room for a stock of seven digits.
   cells: { flexGrow: 1, flexBasis: 240, flexDirection: 'row', alignItems: 'center', gap: 6 },
   price: { flex: 11 },

@@ -16,6 +16,7 @@ type Cell = `skus.${number}.${'price' | 'stock'}`;
 interface SkuTableProps {
   form: ProductForm;
   skus: SkuValues[];
+  stacked: boolean;
   reveal: Reveal;
   /** How many taps on Save or Publish have been answered. */
   submitCount: number;
@@ -26,6 +27,7 @@ interface SkuTableProps {
 export function SkuTable({
   form,
   skus,
+  stacked,
   reveal,
   submitCount,
   onGroupOffer,
@@ -81,6 +83,7 @@ export function SkuTable({
           form={form}
           row={row}
           reveal={reveal}
+          stacked={stacked}
           name={variant || common.onlyVariant}
           onGroupOffer={() => onGroupOffer(row)}
         />

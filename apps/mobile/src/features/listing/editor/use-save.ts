@@ -1,6 +1,5 @@
 import type { Problem } from '@huoyuan/contract/calls';
 import type { MerchantProduct } from '@huoyuan/contract/endpoints/listing';
-import { variantOf } from '@huoyuan/domain/variants';
 import { type Action, useTask } from '../../../data/use-action';
 import { useUserScope } from '../../../data/user-scope';
 import { commonStrings } from '../../../i18n/common-strings';
@@ -11,6 +10,7 @@ import { listingStrings } from '../strings';
 import { productRules } from './product-form';
 import { editorStrings } from './strings';
 import type { Editor } from './use-editor';
+import { useMarkRefused } from './use-mark-refused';
 
 const uploadsFailed = { code: 'uploadsFailed', message: '', details: undefined } as const;
 const fieldsInvalid = { ...uploadsFailed, code: 'fieldsInvalid' } as const;
@@ -59,60 +59,14 @@ export function useSave(
         uploadsMissing: t.uploadsMissing,
         stockChanged: t.stockChanged,
       },
-      onProblem: markRefused,
+      onProblem(problem) {
+        if (problem.code !== 'uploadsFailed' && problem.code !== 'fieldsInvalid')
+          markRefused(problem);
+      },
       onDone(_product, { publish }) {
         toast(publish ? published : common.saved);
         finish();
       },
     },
   );
-}
-
-function useMarkRefused({ form, images, video }: Editor): (problem: Failure) => void {
-  const t = useStrings(editorStrings);
-  const { refusals } = useStrings(listingStrings);
-
-  /** Marks a cell in the row of each SKU, and goes to the first. */
-  function markRows<Sku extends { variant: string }>(
-    skus: Sku[],
-    column: 'price' | 'stock',
-    messageOf: (sku: Sku, row: number) => string,
-  ): void {
-    const variants = form.getValues('skus').map(({ attrs }) => variantOf(attrs));
-    skus.forEach((sku, place) => {
-      const row = variants.indexOf(sku.variant);
-      if (row < 0) return;
-      const error = { message: messageOf(sku, row) };
-      form.setError(`skus.${row}.${column}`, error, { shouldFocus: place === 0 });
-    });
-  }
-
-  /** Her count is replaced, so that a second tap on Save cannot bring sold units back either. */
-  function takeStock({ stock }: { stock: number }, row: number): string {
-    const typed = form.getValues(`skus.${row}.stock`) ?? 0;
-    form.setValue(`skus.${row}.stock`, stock);
-    form.setValue(`skus.${row}.stockSeen`, stock);
-    return t.stockNow(stock, typed);
-  }
-
-  return (problem) => {
-    switch (problem.code) {
-      case 'dealPriceTooHigh':
-      case 'brandPriceTooLow':
-      case 'groupPriceNotLower':
-      case 'groupPriceTooLow':
-        return markRows(problem.details.skus, 'price', () => refusals[problem.code]);
-      case 'revealsSupplier': {
-        const { title, skus } = problem.details;
-        markRows(skus, 'price', ({ kind }) => t.reveals[kind]);
-        if (title) form.setError('title', { message: t.reveals[title] }, { shouldFocus: true });
-        return;
-      }
-      case 'stockChanged':
-        return markRows(problem.details.skus, 'stock', takeStock);
-      case 'uploadsMissing':
-        return [images, video].forEach((uploads) => uploads.sendAgain(problem.details.keys));
-      default:
-    }
-  };
 }

@@ -26,7 +26,8 @@ interface StageProps {
 
 /** The video, or the reason why there is none. */
 export const Stage = observer(function Stage({ room, about, children }: StageProps) {
-  const t = { ...useStrings(liveStrings), ...useStrings(roomStrings) };
+  const t = useStrings(roomStrings);
+  const { ended } = useStrings(liveStrings);
   const { ports, userId } = useUserScope();
   const focused = useIsFocused();
   const { status } = room;
@@ -40,7 +41,7 @@ export const Stage = observer(function Stage({ room, about, children }: StagePro
       )}
       {status?.hasEnded === false && <OnAirBadges counts={status} tone="dark" />}
       <View style={styles.middle}>
-        {status?.hasEnded && <Notice icon={VideoOff} text={t.ended} />}
+        {status?.hasEnded && <Notice icon={VideoOff} text={ended} />}
         {status?.hasEnded === false && !status.hasVideo && (
           <Notice icon={Coffee} text={isHost ? t.noOwnVideo : t.noVideo} />
         )}

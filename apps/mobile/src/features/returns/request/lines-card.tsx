@@ -1,5 +1,4 @@
 import type { ReturnableLine } from '@huoyuan/contract/endpoints/returns';
-import { formatYuan } from '@huoyuan/domain/money';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../../i18n/strings';
 import { Card } from '../../../ui/card';
@@ -37,8 +36,7 @@ export function LinesCard({
             disabled={line.verdict !== 'allowed'}
             onPress={() => choose(line)}
           >
-            <GoodsRow goods={line}>
-              <Text color="muted">{formatYuan(line.unitPrice)}</Text>
+            <GoodsRow goods={line} price={line.unitPrice}>
               {lines.length > 1 && line.verdict === 'allowed' && (
                 <CheckMark checked={line === chosen} />
               )}

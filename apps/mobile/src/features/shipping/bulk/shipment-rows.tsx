@@ -1,18 +1,17 @@
 import type { ShipmentRow } from '@huoyuan/contract/endpoints/shipping';
 import { takesNumber } from '@huoyuan/domain/shipments';
-import { FlashList } from '@shopify/flash-list';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { CardList, headerOfCards } from '../../../data/card-list';
 import { useLanguage } from '../../../i18n/language';
 import { useStrings } from '../../../i18n/strings';
 import { Card } from '../../../ui/card';
 import { Icon } from '../../../ui/icon';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
-import { space } from '../../../ui/theme';
 import { formatTracking } from '../../logistics/format-tracking';
 import { bulkStrings } from './strings';
 
@@ -39,11 +38,10 @@ interface ShipmentRowsProps {
 
 export function ShipmentRows({ rows, replacing, header }: ShipmentRowsProps): ReactNode {
   return (
-    <FlashList
+    <CardList
       data={rows}
       keyExtractor={({ line }) => String(line)}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.list}
+      ListHeaderComponentStyle={headerOfCards}
       ListHeaderComponent={header}
       renderItem={({ item }) => <RowCard row={item} verdict={verdictOf(item, replacing)} />}
     />
@@ -78,7 +76,4 @@ function RowCard({ row, verdict }: { row: ShipmentRow; verdict: Verdict }): Reac
   );
 }
 
-const styles = StyleSheet.create({
-  list: { padding: space.md },
-  row: { marginTop: space.sm, gap: 2 },
-});
+const styles = StyleSheet.create({ row: { gap: 2 } });

@@ -59,7 +59,7 @@ export function MerchantOrderCard({
           <OrderBadges order={order} />
         </Row>
         {order.lines.map((line) => (
-          <GoodsRow key={line.id} goods={line}>
+          <GoodsRow key={line.id} brief goods={line}>
             <Text bold>× {line.qty}</Text>
           </GoodsRow>
         ))}

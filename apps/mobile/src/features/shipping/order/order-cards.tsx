@@ -1,5 +1,4 @@
 import type { Output } from '@huoyuan/contract/calls';
-import { formatYuan } from '@huoyuan/domain/money';
 import type { ReactNode } from 'react';
 import { commonStrings } from '../../../i18n/common-strings';
 import { formatDateTime } from '../../../i18n/format';
@@ -7,7 +6,7 @@ import { useLanguage } from '../../../i18n/language';
 import { useStrings } from '../../../i18n/strings';
 import { Banner } from '../../../ui/banner';
 import { Card } from '../../../ui/card';
-import { Column, Divider, Row } from '../../../ui/layout';
+import { Divider, Row } from '../../../ui/layout';
 import { Price } from '../../../ui/price';
 import { Text } from '../../../ui/text';
 import { formatTracking } from '../../logistics/format-tracking';
@@ -79,13 +78,8 @@ export function GoodsCard({ order }: OrderProps): ReactNode {
   return (
     <Card>
       {order.lines.map((line) => (
-        <GoodsRow key={line.id} goods={line}>
-          <Column gap="none" align="flex-end">
-            <Text bold>× {line.qty}</Text>
-            <Text variant="caption" color="muted">
-              {formatYuan(line.unitPrice)}
-            </Text>
-          </Column>
+        <GoodsRow key={line.id} goods={line} price={line.unitPrice}>
+          <Text bold>× {line.qty}</Text>
         </GoodsRow>
       ))}
       {order.note !== '' && <Banner message={common.note(order.note)} />}
