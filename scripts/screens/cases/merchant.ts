@@ -1,13 +1,30 @@
 import { longestTrackingNo, NAMED } from '../longest';
 import { t } from '../words';
-import { alsoEmpty, button, from, onlyEmpty, radio, row, startAt, tab, type } from './case';
+import {
+  alsoEmpty,
+  button,
+  from,
+  onlyEmpty,
+  radio,
+  row,
+  startAt,
+  type Step,
+  tab,
+  type,
+} from './case';
 
-const PASTED_NUMBERS = `270109000000001 ${longestTrackingNo()}\n270109000000002 7.5E+12`;
+const PASTED_NUMBERS = `订单号,快递单号\nH1,${longestTrackingNo()}\nH2,7.5E+12`;
+
+/** As a last step, it spares the tap before it the failing server. */
+function heading(name: typeof t.bulk.title): Step {
+  return (page, language) => page.getByRole('heading', { name: name[language] }).waitFor();
+}
 
 const orders = startAt('merchant');
 const shipped = from(orders, tab(t.shipping.stages.shipped));
 const shippedOrder = from(shipped, row(NAMED.shipped));
 const bulkShip = from(orders, button(t.bulk.title));
+const pasted = from(bulkShip, type(t.bulk.paste, PASTED_NUMBERS), button(t.bulk.preview));
 
 const products = from(orders, tab(t.shell.tabs.MerchantProducts));
 const editor = from(products, row(NAMED.coat));
@@ -16,6 +33,7 @@ const returns = from(orders, tab(t.shell.tabs.ReturnsInbox));
 const closedReturns = from(returns, tab(t.returns.stages.closed));
 
 const goLive = from(orders, tab(t.shell.tabs.GoLive));
+const ownRoom = from(goLive, button(t.goLive.openRoom));
 
 const inbox = from(orders, row(t.inbox.inbox));
 const settings = from(orders, button(t.account.settings));
@@ -37,7 +55,8 @@ export const merchantCases = {
   'MerchantOrder.event': from(shippedOrder, button(t.events.addEvent)),
   PickList: from(orders, button(t.shipping.pickList)),
   BulkShip: bulkShip,
-  'BulkShip.preview': from(bulkShip, type(t.bulk.paste, PASTED_NUMBERS), button(t.bulk.preview)),
+  'BulkShip.pasted': pasted,
+  'BulkShip.preview': from(pasted, heading(t.bulk.previewTitle)),
 
   MerchantProducts: alsoEmpty(products),
   'MerchantProducts.on-sale': alsoEmpty(from(products, tab(t.listing.tabs.published))),
@@ -59,7 +78,8 @@ export const merchantCases = {
 
   GoLive: alsoEmpty(goLive),
   'GoLive.pins': alsoEmpty(from(goLive, row(t.goLive.pin))),
-  'LiveRoom.host': from(goLive, button(t.goLive.openRoom)),
+  'LiveRoom.host': ownRoom,
+  'LiveRoom.host-pins': from(ownRoom, row(t.live.pinnedProducts), heading(t.live.pinnedProducts)),
 
   'Inbox.merchant': inbox,
   Notice: from(inbox, row(NAMED.firstOfTwo)),

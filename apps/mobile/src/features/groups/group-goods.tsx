@@ -21,7 +21,7 @@ export function GroupGoods({ goods, prompt }: GroupGoodsProps): ReactNode {
   const t = useStrings(groupStrings);
   const { backend } = usePorts();
   return (
-    <Row gap="md">
+    <Row gap="md" align="flex-start">
       <Picture uri={backend.url(goods.thumbnailPath)} size={84} />
       <Column gap="xs" grow>
         <Text numberOfLines={2}>{goods.title}</Text>

@@ -1,4 +1,5 @@
 import { type LiveCard, PRODUCTS_PER_LIVE_CARD } from '@huoyuan/contract/endpoints/live';
+import { formatYuan } from '@huoyuan/domain/money';
 import { SECOND } from '@huoyuan/domain/time';
 import Radio from 'lucide-react-native/icons/radio';
 import Store from 'lucide-react-native/icons/store';
@@ -16,6 +17,7 @@ import { Column, Row } from '../../ui/layout';
 import { Picture } from '../../ui/picture';
 import { Price } from '../../ui/price';
 import { Screen } from '../../ui/screen';
+import { kitStrings } from '../../ui/strings';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import { HeaderButtons } from '../inbox/header-buttons';
@@ -70,9 +72,24 @@ function Shelf({ products }: { products: LiveCard['pinnedProducts'] }): ReactNod
       {places.map((product, index) => (
         <Column key={index} gap="xs" grow>
           {product && <Picture uri={backend.url(product.thumbnailPath)} label={product.title} />}
-          {product && <Price size="small" amount={product.price} from={product.pricesDiffer} />}
+          {product && <ShelfPrice {...product} />}
         </Column>
       ))}
     </Row>
+  );
+}
+
+/** A third of a narrow phone holds no more characters at a price's usual size. */
+const LONGEST_PRICE = '¥9999.99'.length;
+
+function ShelfPrice({ price, pricesDiffer }: LiveCard['pinnedProducts'][number]): ReactNode {
+  const { before, after } = useStrings(kitStrings).priceFrom;
+  const figure = formatYuan(price);
+  if (figure.length <= LONGEST_PRICE)
+    return <Price size="small" amount={price} from={pricesDiffer} />;
+  return (
+    <Text variant="micro" color="red" bold>
+      {pricesDiffer ? before + figure + after : figure}
+    </Text>
   );
 }

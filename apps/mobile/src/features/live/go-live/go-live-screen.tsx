@@ -1,4 +1,3 @@
-import { SECOND } from '@huoyuan/domain/time';
 import type { ReactNode } from 'react';
 import { PendingScreen } from '../../../data/pending-screen';
 import { useResource } from '../../../data/use-resource';
@@ -9,7 +8,7 @@ import { goLiveStrings } from './strings';
 
 export function GoLiveScreen(): ReactNode {
   const t = useStrings(goLiveStrings);
-  const own = useResource('getOwnLiveSession', {}, { pollMs: 1.5 * SECOND });
+  const own = useResource('getOwnLiveSession', {});
   const session = own.data?.session;
 
   if (session === undefined) return <PendingScreen title={t.goLive} resource={own} />;

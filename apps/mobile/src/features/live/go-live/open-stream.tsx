@@ -1,5 +1,7 @@
 import type { Encoder, OwnLiveSession } from '@huoyuan/contract/endpoints/live';
+import { SECOND } from '@huoyuan/domain/time';
 import type { ReactNode } from 'react';
+import { useResource } from '../../../data/use-resource';
 import { useStrings } from '../../../i18n/strings';
 import { Badge } from '../../../ui/badge';
 import { Button } from '../../../ui/button';
@@ -24,6 +26,8 @@ interface OpenStreamProps {
 export function OpenStream({ session, encoder }: OpenStreamProps): ReactNode {
   const t = useStrings(goLiveStrings);
   const { pinnedProducts } = useStrings(liveStrings);
+  // Nothing pushes the encoder's state, so it is asked for while the stream is open.
+  useResource('getOwnLiveSession', {}, { pollMs: 1.5 * SECOND });
   const sessionId = session.id;
   const form = useTitleForm(session.title);
   const update = useUpdateStream(sessionId);

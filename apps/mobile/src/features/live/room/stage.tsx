@@ -43,7 +43,7 @@ export const Stage = observer(function Stage({ room, about, children }: StagePro
       <View style={styles.middle}>
         {status?.hasEnded && <Notice icon={VideoOff} text={ended} />}
         {status?.hasEnded === false && !status.hasVideo && (
-          <Notice icon={Coffee} text={isHost ? t.noOwnVideo : t.noVideo} />
+          <Notice icon={isHost ? VideoOff : Coffee} text={isHost ? t.noOwnVideo : t.noVideo} />
         )}
       </View>
       {children}
