@@ -66,7 +66,7 @@ test('a reseller and a merchant take an exchange, a rejection and a refund to th
 
   await test.step('he approves, and she gets the address and sends the goods back', async () => {
     await shop.getByRole('tab', { name: 'Returns, 1' }).click();
-    await expect(shop.getByRole('group')).toContainText(/红色 \/ L.*× 2.*1 photo · Wrong size/);
+    await expect(shop.getByRole('group')).toContainText(/× 2.*for 红色 \/ L.*1 photo · Wrong size/);
     await shot(shop, 'returns-inbox');
     await expectAccessible(shop);
     await tap(shop, 'Approve');

@@ -58,23 +58,24 @@ export function PlaceForm({
   });
   const confirm = (): unknown => quote && hold.run({ ...place, fingerprint: quote.fingerprint });
 
-  const footer = quote ? (
+  const needsRecipient = addressId === '' || resource.problem?.code === 'notFound';
+  const footer = needsRecipient ? (
+    <Button label={t.chooseRecipient} onPress={chooseRecipient} />
+  ) : (
     <>
-      {hold.error && (
+      {quote && hold.error && (
         <Banner
           tone={hold.problem?.code === 'quoteChanged' ? 'amber' : 'red'}
           message={hold.error}
         />
       )}
       <Button
-        label={t.confirm(formatYuan(quote.total))}
+        label={quote ? `${t.confirm} · ${formatYuan(quote.total)}` : t.confirm}
         busy={hold.busy}
-        disabled={!online}
+        disabled={!online || !quote}
         onPress={confirm}
       />
     </>
-  ) : (
-    <Button label={t.chooseRecipient} busy={resource.fetching} onPress={chooseRecipient} />
   );
 
   return (

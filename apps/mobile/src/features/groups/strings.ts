@@ -43,7 +43,7 @@ export const groupStrings = defineStrings({
     free: 'Free',
     remoteWarning: (fee: string) => `Remote region: ${fee} shipping is included.`,
     returnsAllowed: '7-day returns',
-    confirm: (total: string) => `Confirm · ${total}`,
+    confirm: 'Confirm',
     quoteChanged: 'A price or term has changed. Check it and confirm again.',
     refusals: {
       alreadyJoined: 'You have already joined this group',
@@ -92,7 +92,7 @@ export const groupStrings = defineStrings({
     free: '包邮',
     remoteWarning: (fee) => `偏远地区，已含运费 ${fee}。`,
     returnsAllowed: '7天退换',
-    confirm: (total) => `提交 · ${total}`,
+    confirm: '提交',
     quoteChanged: '价格或条款有变化，请核对后再提交。',
     refusals: {
       alreadyJoined: '你已经参加了这个团',
