@@ -1,3 +1,4 @@
+import { NOTICES } from '@huoyuan/domain/notices';
 import { longestTrackingNo, NAMED } from '../longest';
 import { t } from '../words';
 import {
@@ -82,7 +83,7 @@ export const merchantCases = {
   'LiveRoom.host-pins': from(ownRoom, row(t.live.pinnedProducts), heading(t.live.pinnedProducts)),
 
   'Inbox.merchant': inbox,
-  Notice: from(inbox, row(NAMED.firstOfTwo)),
+  Notice: from(inbox, row(NOTICES.order_late.title)),
   'Settings.merchant': settings,
   Statement: alsoEmpty(statement),
   'Statement.dates': from(statement, radio(t.reports.chooseDays)),
