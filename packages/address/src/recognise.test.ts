@@ -196,6 +196,9 @@ describe('corrections', () => {
     ['尾号是5566 刚才打错了', ['phone']],
     ['名字打错了 是张珊', ['name']],
     ['不好意思 是502', ['detail']],
+    ['哦 3单元', ['detail']],
+    ['sorry 电话是15900002211', ['phone']],
+    ['收件人就写张先生吧', ['name']],
   ])('after %s, asks for %j', (correction, missing) => {
     expect(only(`张三 ${PHONE} ${ADDRESS}\n${correction}`).missing).toEqual(missing);
   });

@@ -1,7 +1,8 @@
 // One order often takes several messages, with other people's in between.
 import { CORRECTION } from './fields/corrections';
 import { GAPS, isPhoneLike, ofKind, type Token, wordsOf } from './tokens/token';
-import { readsAsTalk } from './words/talk';
+import { isShapedLikeName } from './words/personal-names';
+import { isChatter, readsAsTalk } from './words/talk';
 
 /** A group of tokens, with the part of the paste that they were cut from. */
 export interface Passage {
@@ -37,11 +38,17 @@ function amends(earlier: Passage, passage: Passage, text: string): boolean {
   const corrects = CORRECTION.test(wordsOf([...earlier.tokens.slice(-2), ...tokens], text));
   if (isRewritten) return corrects;
   if (isEntry(passage) || (hasPhone(passage) && hasPlace(passage))) return false;
-  if (ofKind(tokens, 'word').some(({ asName }) => asName >= 2.5)) return false;
-  // An address with nobody of its own is someone's second, if talk or their line leads into it.
-  const isLedInto =
-    readsAsTalk(wordsOf(tokens.slice(0, 1), text)) || tokens.every(({ gap }) => gap < GAPS.line);
-  return corrects || (hasPlace(passage) && hasPhone(earlier) && isLedInto);
+  if (namesIn(passage, text).some(isShapedLikeName)) return false;
+  if (corrects) return true;
+  if (isOnlyTalk(passage) || !hasPhone(earlier)) return false;
+  // A phone or an address with nobody of its own is someone's second, if talk or their line leads into it.
+  const lead = tokens.slice(
+    0,
+    tokens.findIndex((token) => isPhoneLike(token) || token.kind === 'place'),
+  );
+  const words = ofKind(lead, 'word').map((word) => wordsOf([word], text));
+  if (words.some((word) => readsAsTalk(word) || isChatter(word))) return true;
+  return hasPlace(passage) && tokens.every(({ gap }) => gap < GAPS.line);
 }
 
 function continues(

@@ -7,15 +7,15 @@ import { isPersonalName } from '../words/personal-names';
 export const CORRECTION = new RegExp(
   anyOf(`
     [写发打填说弄搞给记][错反] 错了 不对 [更纠]正 应该是 [少多漏][写打] [改换](?:[成为到寄发送了个]|一下|地址|电话|号)
-    搬(?:家了|到) 不是.{1,12}?是 是.{1,12}?不是 (?:不好意思|抱歉).{0,6}?是 (?<!\\S)[哦噢啊](?=[ 是不])(?! 对)
-    新的?地址 现在[在住] 以.{1,4}为准 门牌号?是 (?<![价格高重围共])是(?:\\d{3,4}(?![\\d元块斤码])|\\d{1,3}(?:[栋幢楼]|单元|号楼)) (?<!单)尾号 真名 不[姓叫] 地址(?:不[用要]|作废)`),
+    搬(?:家了|到) 不是.{1,12}?是 是.{1,12}?不是 (?:不好意思|抱歉).{0,6}?是 (?<!\\S)[哦噢啊](?=[\\s是不])(?!\\s对)
+    新的?地址 现在[在住] 以.{1,4}为准 门牌号?是 (?<![价格高重围共])是(?:\\d{3,4}(?![\\d元块斤码])|\\d{1,3}(?:[栋幢楼]|单元|号楼)) (?<!单)尾号 真名 不[姓叫] (?:名字|收[件货]人)就?[写填] 地址(?:不[用要]|作废)`),
 );
 const HOUSE_NUMBER =
   /(?<!\d|尾号.?)\d{3,4}(?![\d码件元斤块])|[\da-z一二三四五六七八九十](?:[号栋幢室楼座期]|单元)|[路街]$|小区/;
 const OF_NAME = /名字|真名|姓|收[件货]人/;
 const OF_PHONE = /电话|手机|号码|(?<!单)尾号|[一二两三四\d]位/;
-/** What leads up to the right name: 是席涓, 改成王芳. */
-const BEFORE_NAME = /^.*(?:[是叫写]|[改换][成为])/;
+/** What is said around the right name: 是席涓, 改成王芳吧. */
+const AROUND_NAME = /^.*(?:[是叫写]|[改换][成为])|[吧哦哈]$/g;
 
 /** A message on both sides of its correction. */
 interface Halves {
@@ -28,7 +28,7 @@ const has = (tokens: readonly Token[], kind: Token['kind']): boolean =>
 const isOfAddress = (token: Token): boolean =>
   token.kind === 'place' || (token.kind === 'word' && token.asDetail > 0 && token.asName < 3);
 const nameIn = ({ start, end }: Token, text: string): string =>
-  text.slice(start, end).replace(BEFORE_NAME, '');
+  text.slice(start, end).replace(AROUND_NAME, '');
 
 /** Only what follows a field can correct it: 地址改一下 may as well open the message. */
 function splitAtCorrection(group: readonly Token[], text: string): Halves | null {

@@ -72,7 +72,7 @@ export function readToken(token: Token, folded: string, index: ProductIndex): Re
 }
 
 /** The runs of tokens that are written with nothing between them. A remark is a clause of its own. */
-export function clausesOf(read: readonly ReadToken[]): ReadToken[][] {
+function clausesOf(read: readonly ReadToken[]): ReadToken[][] {
   const clauses: ReadToken[][] = [];
   read.forEach((each, at) => {
     const [before, { token }] = [read[at - 1]?.token, each];

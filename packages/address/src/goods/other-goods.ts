@@ -32,7 +32,7 @@ function thingsIn(read: readonly ReadToken[], { detail, candidates }: Recipient)
         (lastGoods < 0 || at < lastGoods || isMerchandise(each.words)),
     )
     .map((each) => each.words.replace(/^[这那][个款种]/, ''))
-    .filter((word) => !/\d/.test(word) && !candidates.name.includes(word));
+    .filter((word) => /^\D{2,}$/.test(word) && !candidates.name.includes(word));
   // With nothing else to say what is ordered, so may the word that the address ends in.
   const isDescribed = read.some(({ terms }) =>
     terms.some(({ kind }) => kind === 'choice' || kind === 'product'),

@@ -43,7 +43,8 @@ const ENDS_NO_NAME = new RegExp(`[${TALK_CHARACTERS}款码色货单件价装领�
 
 /** Given names are spelt with a few hundred favourite characters, or else with rare ones. */
 const suitsName = (character: string): boolean =>
-  GIVEN_NAME_CHARACTERS.includes(character) || !EVERYDAY_CHARACTERS.includes(character);
+  GIVEN_NAME_CHARACTERS.includes(character) ||
+  !(EVERYDAY_CHARACTERS.includes(character) || TALK_CHARACTERS.includes(character));
 
 /** Whether a word is built as names and nicknames are. 高领 and 方便面 only begin like one. */
 export function isShapedLikeName(word: string): boolean {

@@ -11,7 +11,7 @@ const TRADE_TALK = `
   [补拼跟追改加首]单 回购 复购 礼物 赠品 发票 自提 客户 顾客 同款 [一照]样$ 照旧 随[便机意] 都[行可] 可以 确认 [着很较]急`;
 const WHEN =
   '^(?:白天|晚上|[上中下]午|周[末日]|工作日|[上下这](?:次|周|个月)|[年节][前后]|过[年节]|放假|等[下会]|随时|全天)';
-const WHOSE = '^(?:给|送)?(?:本人|自[己用]|同事|朋友|闺蜜|家[里人]|老家|单位|邻居|亲戚)';
+const WHOSE = '^[给送老]?(?:本人|自[己用]|同[事学]|朋友|闺蜜|家[里人]|老家|单位|邻居|亲戚)';
 
 const CHATTER = new RegExp(
   `^${anyOf(`
@@ -21,7 +21,7 @@ const CHATTER = new RegExp(
       `[吗呢吧啦哦哈呀了哒嘛哟噢呗]$ 一下 这[个里] 不是 同号 同上 复制 ${TRADE_TALK} ${WHEN} ${WHOSE}`,
     ),
 );
-const ENGLISH_CHATTER = /^(?:hi|hello|thanks?|ok|please|pls|china|prc|p\.?r\.?\s?china)\b/;
+const ENGLISH_CHATTER = /^(?:hi|hello|sorry|thanks?|ok|please|pls|china|prc|p\.?r\.?\s?china)\b/;
 
 export const isChatter = (word: string): boolean =>
   ENGLISH_CHATTER.test(word) || (hasChinese(word) && !isPersonalName(word) && CHATTER.test(word));
