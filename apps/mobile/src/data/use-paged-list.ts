@@ -4,6 +4,7 @@ import { infiniteQueryOptions, noop, useInfiniteQuery } from '@tanstack/react-qu
 import { useEffect, useState } from 'react';
 import { joinPages, type Page, Pager, type Row, type Span } from './pager';
 import { valueOf } from './queries';
+import { useLastingError } from './use-lasting-error';
 import { type LoadOptions, useQueryOptions } from './use-query-options';
 import { useUserScope } from './user-scope';
 
@@ -54,6 +55,7 @@ export function usePagedList<Name extends PagedName>(
   });
   const query = useInfiniteQuery(pages);
   const { data, fetchNextPage } = query;
+  const error = useLastingError(query, options);
 
   // Where rows have gone, pages that were far off come near without any scrolling.
   useEffect(() => void pager.catchUp(query));
@@ -72,7 +74,7 @@ export function usePagedList<Name extends PagedName>(
     items: joined?.rows,
     reach: joined?.reach ?? 0,
     firstPage: data?.pages[0] as Output<Name> | undefined,
-    problem: query.error?.problem as Problem<Name> | undefined,
+    problem: error?.problem as Problem<Name> | undefined,
     fetching: query.isFetching,
     hasMore: query.hasNextPage,
     loadMore: () => setWantedCursor(nextCursor),

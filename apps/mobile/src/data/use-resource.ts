@@ -2,6 +2,7 @@ import { type Input, isUndecided, type Output, type Problem } from '@huoyuan/con
 import type { EndpointName } from '@huoyuan/contract/endpoints';
 import { useQuery } from '@tanstack/react-query';
 import { type QueryKey, valueOf } from './queries';
+import { useLastingError } from './use-lasting-error';
 import { type LoadOptions, useQueryOptions } from './use-query-options';
 import { useUserScope } from './user-scope';
 
@@ -24,11 +25,13 @@ export function useResource<Name extends EndpointName>(
 ): Resource<Output<Name>, Problem<Name>> {
   const { api, queries } = useUserScope();
   const queryKey: QueryKey = [name, 'resource', input];
-  const { data, error, isFetching, refetch } = useQuery({
+  const query = useQuery({
     ...useQueryOptions(options),
     queryKey,
     queryFn: async () => valueOf(await api(name, input, { changes: [] })),
   });
+  const { data, isFetching, refetch } = query;
+  const error = useLastingError(query, options);
 
   return {
     data: error && !isUndecided(error.problem) ? undefined : data,
