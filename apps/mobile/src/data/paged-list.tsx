@@ -6,7 +6,6 @@ import { ErrorState } from '../ui/empty-state';
 import { Skeleton } from '../ui/skeleton';
 import { colors, space } from '../ui/theme';
 import { CardList, type CardListProps } from './card-list';
-import type { Span } from './pager';
 import { type AnyProblem, useProblemText } from './problem-text';
 import { StaleBanner } from './stale-banner';
 import { dataStrings } from './strings';
@@ -24,8 +23,6 @@ interface PagedListProps<Item> extends Omit<CardListProps<Item>, 'data'> {
   /** An EmptyState that says what to do next. */
   empty: ReactElement;
   skeleton?: ReactElement;
-  /** Runs when other rows come into sight. */
-  onSight?: (rows: Span) => void;
 }
 
 /** A list of cards with its skeleton, empty and error states, pull to refresh and paging. */
@@ -33,7 +30,6 @@ export function PagedList<Item>({
   list,
   empty,
   skeleton = <Skeleton />,
-  onSight,
   ...flashList
 }: PagedListProps<Item>): ReactNode {
   const t = useStrings(dataStrings);
@@ -43,10 +39,7 @@ export function PagedList<Item>({
 
   function tellSight({ viewableItems }: { viewableItems: ViewToken<Item>[] }): void {
     const places = viewableItems.map(({ index }) => index ?? 0);
-    if (places.length === 0) return;
-    const rows = { first: Math.min(...places), last: Math.max(...places) };
-    list.see(rows);
-    onSight?.(rows);
+    if (places.length > 0) list.see({ first: Math.min(...places), last: Math.max(...places) });
   }
 
   function placeholder(): ReactElement {

@@ -1,4 +1,3 @@
-import type { ProductCard } from '@huoyuan/contract/endpoints/catalogue';
 import type { Section } from '@huoyuan/domain/sections';
 import type { FlashListRef } from '@shopify/flash-list';
 import PackageOpen from 'lucide-react-native/icons/package-open';
@@ -16,7 +15,7 @@ import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { DealClock } from './deal-clock';
 import { NewArrivalsPill } from './new-arrivals-pill';
-import { ProductGrid } from './product-grid';
+import { type Pair, ProductGrid } from './product-grid';
 import { catalogueStrings } from './strings';
 
 /** The narrowest screen on which Group Buy's hint fits beside its name. */
@@ -27,7 +26,7 @@ const GROUP_MALL_ENTRY = <GroupMallEntry />;
 /** One tab of Home. While she is looking at it, it changes only when she asks. */
 export function Feed({ section }: { section: Section }): ReactNode {
   const t = useStrings(catalogueStrings);
-  const grid = useRef<FlashListRef<ProductCard>>(null);
+  const grid = useRef<FlashListRef<Pair>>(null);
   const list = usePagedList('listFeed', { section }, { offline: true, steady: true });
   const focused = useIsFocused();
   const online = useOnline();

@@ -112,8 +112,12 @@ const Terms = memo(function Terms({ shipping, returns, dispatch }: TermsProps): 
   );
 });
 
+/** A transform gives a view its own origin. A browser then moves it without painting it all again. */
+const ownOrigin = { transform: [{ translateX: 0 }] };
+
 const styles = StyleSheet.create({
   tile: {
+    ...ownOrigin,
     flexGrow: 1,
     margin: TILE_MARGIN,
     borderRadius: radius.card,
@@ -142,6 +146,7 @@ const styles = StyleSheet.create({
   earn: { alignSelf: 'flex-start', marginHorizontal: space.sm, marginBottom: 13 },
   clearOfButtons: { marginRight: 72 },
   buttons: {
+    ...ownOrigin,
     position: 'absolute',
     left: TILE_MARGIN,
     right: TILE_MARGIN,
