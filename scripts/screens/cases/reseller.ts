@@ -87,7 +87,7 @@ export const resellerCases = {
   'LiveRoom.message': from(room, row(NAMED.chat)),
   'LiveRoom.more': from(room, button(t.room.more)),
 
-  Selection: alsoEmpty(selection),
+  Selection: { ...alsoEmpty(selection), loadsAtStart: true },
   'Selection.history': alsoEmpty(from(selection, tab(t.selection.history))),
   'Selection.terms': from(selection, row(t.selection.editOf(NAMED.coat))),
   'Selection.picking': picking,
