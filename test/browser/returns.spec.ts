@@ -110,6 +110,7 @@ test('a reseller and a merchant take an exchange, a rejection and a refund to th
     await expect(shop.getByText('Reason for rejection: Please add a photo')).toBeVisible();
 
     await tap(shop, 'Back');
+    await expect(shop.getByRole('button', { name: /Refund ¥59.*Rejected/ })).toBeVisible();
     await askReturn(reseller, orderId);
     await tap(shop, /Refund ¥59.*Requested/);
     await tap(shop, 'Approve');
