@@ -3,21 +3,18 @@ import { resolvePeriod } from '@huoyuan/domain/periods';
 import { MINUTE } from '@huoyuan/domain/time';
 import { sql } from 'kysely';
 import { inTransaction, type Tx } from '../database/database';
-import { oneAtATime } from '../files/one-at-a-time';
+import { inTurn } from '../files/in-turn';
 import { readInBatches } from '../files/read-in-batches';
 import type { SpooledFile } from '../files/spool-file';
 import type { Handler } from '../kernel/handler';
 import { type RateLimit, spendAllowance } from '../kernel/rate-limit';
-import { refuse } from '../kernel/refusal';
+import { isRefusal, refuse } from '../kernel/refusal';
 import { inBeijing } from './beijing-time';
 import { entriesOf } from './statement-entries';
 import { type LabelledSums, writeStatement } from './statement-sheet';
 
 /** A large file takes seconds of a processor. */
 const EXPORTS: RateLimit = { name: 'statementExport', max: 20, windowMs: 10 * MINUTE };
-
-/** Each holds one of the database's few connections while it is written. */
-const inTurn = oneAtATime();
 
 export const exportStatement: Handler<'exportStatement'> = async (context, input) => {
   const { db, pool, clock, caller } = context;
@@ -44,5 +41,6 @@ export const exportStatement: Handler<'exportStatement'> = async (context, input
       headings: ['time', 'number'],
       rows: readInBatches(tx, labelled),
     });
-  return { file: await inTurn(() => inTransaction(pool, write)) };
+  const file = await inTurn(caller.merchantId, () => inTransaction(pool, write));
+  return isRefusal(file) ? file : { file };
 };

@@ -3,7 +3,7 @@ import { merchantMay } from '@huoyuan/domain/shipping-stages';
 import { MINUTE } from '@huoyuan/domain/time';
 import { sql } from 'kysely';
 import type { Tx } from '../database/database';
-import { oneAtATime } from '../files/one-at-a-time';
+import { inTurn } from '../files/in-turn';
 import { readInBatches } from '../files/read-in-batches';
 import type { SpooledFile } from '../files/spool-file';
 import type { Handler, RefusalOf } from '../kernel/handler';
@@ -19,8 +19,6 @@ import { printoutName, type Waybill, waybillSchema } from './waybill';
 /** A large file takes seconds of a processor. Labels printed one by one are not limited. */
 const LARGE_PRINTOUT = 100;
 const LARGE_PRINTOUTS: RateLimit = { name: 'printout', max: 30, windowMs: 10 * MINUTE };
-
-const inTurn = oneAtATime();
 
 /** In the order of the ids. */
 async function loadWaybills(db: Tx, orderIds: string[]): Promise<Waybill[]> {
@@ -43,9 +41,8 @@ async function loadWaybills(db: Tx, orderIds: string[]): Promise<Waybill[]> {
 async function takeWaybills(
   work: Work,
   merchantId: string,
-  orderIds: string[] | undefined,
+  ids: string[],
 ): Promise<Waybill[] | RefusalOf<'exportOrders'>> {
-  const ids = unique(orderIds ?? (await fetchIds(dueFirst(work.db, merchantId))));
   const locked = await lockBatch(work.db, merchantId, ids);
   if (!locked) return refuse('notFound');
 
@@ -64,15 +61,16 @@ function printWith(
   write: (name: string, waybills: Waybill[]) => Promise<SpooledFile>,
 ): Handler<'exportOrders'> & Handler<'printLabels'> {
   return async (context, { orderIds }) => {
-    const waybills = await transact(context, (work) =>
-      takeWaybills(work, context.caller.merchantId, orderIds),
-    );
-    if (isRefusal(waybills)) return waybills;
+    const { merchantId } = context.caller;
+    const ids = unique(orderIds ?? (await fetchIds(dueFirst(context.db, merchantId))));
 
-    const name = printoutName(kind, context.clock.now());
-    const print = (): Promise<SpooledFile> => write(name, waybills);
-    const file = await (waybills.length < LARGE_PRINTOUT ? print() : inTurn(print));
-    return { file, orderCount: waybills.length };
+    async function print(): ReturnType<Handler<'exportOrders'>> {
+      const waybills = await transact(context, (work) => takeWaybills(work, merchantId, ids));
+      if (isRefusal(waybills)) return waybills;
+      const file = await write(printoutName(kind, context.clock.now()), waybills);
+      return { file, orderCount: waybills.length };
+    }
+    return ids.length < LARGE_PRINTOUT ? print() : inTurn(merchantId, print);
   };
 }
 
