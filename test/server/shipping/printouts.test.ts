@@ -1,8 +1,11 @@
-import { beforeAll, expect, test } from 'vitest';
+import { transact } from '@huoyuan/server/kernel/work';
+import { sql } from 'kysely';
+import { beforeAll, expect, test, vi } from 'vitest';
 import { buy } from '../../../dev/server/shopping';
 import { addRecipient } from '../../actors/addresses';
 import { listProduct, RETURN_ADDRESS } from '../../actors/listing';
 import { openExport, shopWithOrders } from '../../actors/shipping';
+import { somebodyWaitsForALock } from '../../support/locks';
 import { readPdf } from '../../support/read-pdf';
 import { worldForFile } from '../../support/world-for-file';
 import { ordersWithIds } from './records';
@@ -11,7 +14,14 @@ const SHOP = '小满女装';
 const SECRETS = new RegExp(`${SHOP}|${RETURN_ADDRESS.phone}|XM-77|61\\.?07`);
 const TRACKING_NO = 'YT7512345678901';
 
-const world = worldForFile();
+let unheardReplies = 0;
+const world = worldForFile({
+  extend(app) {
+    app.addHook('onSend', async (_request, reply) => {
+      if (reply.raw.destroyed) unheardReplies++;
+    });
+  },
+});
 let merchant, batch, number;
 
 beforeAll(async () => {
@@ -88,4 +98,24 @@ test('printing accepts new orders, and leaves cancelled ones out', async () => {
     'accepted',
   ]);
   expect(await merchant.outcome('exportOrders', { orderIds: [orderIds[0]] })).toBe('nothingToShip');
+});
+
+test("a phone that hangs up before its file is ready is no error of the server's", async () => {
+  const phone = new AbortController();
+  await transact(world.services, async ({ db }) => {
+    await sql`select from orders for update`.execute(db);
+    const reply = fetch(`${world.url}/api/exportOrders`, {
+      method: 'POST',
+      headers: { authorization: `Bearer ${merchant.token}`, 'content-type': 'application/json' },
+      body: JSON.stringify(batch),
+      signal: phone.signal,
+    });
+    await vi.waitUntil(() => somebodyWaitsForALock(world), { timeout: 30_000 });
+    phone.abort();
+    await expect(reply).rejects.toThrow('aborted');
+  });
+
+  await vi.waitUntil(() => unheardReplies > 0, { timeout: 30_000 });
+  expect(await merchant.call('exportOrders', batch)).toMatchObject({ orderCount: 1 });
+  expect(world.takeErrors()).toEqual([]);
 });

@@ -39,7 +39,10 @@ export function answerErrors(app: FastifyInstance, report: Report): void {
       const spec = { ...commonRefusals.invalidInput, status };
       return sendRefusal(reply, invalidInput('', error.message), { invalidInput: spec });
     }
-    report(error, { source: request.routeOptions.url ?? 'http', userId: request.userId });
+    const hasHungUp = error.code === 'ERR_STREAM_PREMATURE_CLOSE' && reply.raw.destroyed;
+    if (!hasHungUp) {
+      report(error, { source: request.routeOptions.url ?? 'http', userId: request.userId });
+    }
     return sendRefusal(reply, refuse('serverError'));
   });
 }
