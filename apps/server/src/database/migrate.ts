@@ -16,6 +16,7 @@ import { live } from './migrations/0013-live';
 import { forwarding } from './migrations/0014-forwarding';
 import { returns } from './migrations/0015-returns';
 import { groups } from './migrations/0016-groups';
+import { dealIndex } from './migrations/0017-deal-index';
 
 /** Run in the order of their names. A released script never changes: add another. */
 const scripts: Record<string, string> = {
@@ -35,6 +36,7 @@ const scripts: Record<string, string> = {
   '0014-forwarding': forwarding,
   '0015-returns': returns,
   '0016-groups': groups,
+  '0017-deal-index': dealIndex,
 };
 
 function toMigration(script: string): Migration {
@@ -56,7 +58,7 @@ export function withSchemaLock<Result>(db: Db, change: () => Promise<Result>): P
   });
 }
 
-function migratorOf(db: Db): Migrator {
+export function migratorOf(db: Db): Migrator {
   const migrations = Object.fromEntries(
     Object.entries(scripts).map(([name, script]) => [name, toMigration(script)]),
   );
