@@ -40,6 +40,7 @@ test.each([
   ['PUBLIC_URL', 'https://shop.example/huoyuan'],
   ['MEDIA_DIR', 'package.json'],
   ['MEDIA_DIR', 'not-mounted'],
+  ['TMPDIR', 'not-mounted'],
   ['TRUSTED_PROXIES', 'true'],
   ['PORT', '65536'],
   ['SENTRY_DSN', 'https://collector.example'],

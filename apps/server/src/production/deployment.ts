@@ -1,4 +1,5 @@
 import { accessSync, constants, statSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { resolve } from 'node:path';
 import type { LevelWithSilent } from 'pino';
 import { z } from 'zod';
@@ -38,6 +39,8 @@ function isWritableFolder(path: string): boolean {
   }
 }
 
+const folder = z.string().refine(isWritableFolder, 'must be a folder that this user can write to');
+
 const host = z.union([z.ipv4(), z.ipv6()], 'must be an IP address');
 
 const port = z
@@ -60,7 +63,9 @@ const variables = z.object({
   SECRET: z.string().min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`),
   PUBLIC_URL: origin,
   // Never created here: a volume that failed to mount must not be replaced by an empty folder.
-  MEDIA_DIR: z.string().refine(isWritableFolder, 'must be a folder that this user can write to'),
+  MEDIA_DIR: folder,
+  // Node reads it. It is checked here, or a read-only disk would show only when an export fails.
+  TMPDIR: folder.prefault(tmpdir),
   // No default is safe: with too few all users share one limit, and with too many there is none.
   TRUSTED_PROXIES: z
     .string()
