@@ -17,6 +17,9 @@ test.each([
   ['ＪＴ1234567890123', 'jtexpress'],
   ['SF1234567890123', 'shunfeng'],
   ['JDVA12345678901', 'jd'],
+  ['JDVX13700009999', 'jd'],
+  ['8613700009999', 'youzhengguonei'],
+  ['QQ123456789CN', 'ems'],
   ['9812345678901', 'youzhengguonei'],
   ['EA123456789CN', 'ems'],
   ['DPK123456789012', 'debangkuaidi'],
@@ -34,6 +37,12 @@ test.each([
   'ZTO 78123456789012',
   '4.33123E+14',
   '13800001234',
+  'WX13700009999',
+  'vx 137-0000-9999',
+  'TEL8613700009999',
+  '13700009999wx',
+  'QQ88886666',
+  'weixin xiaoman88',
   '1'.repeat(33),
 ])('"%s" is no tracking number', (text) => expect(isTrackingNumber(tidyNumber(text))).toBe(false));
 

@@ -81,13 +81,22 @@ export function tidyNumber(typed: string): string {
 const MIN_TRACKING_LENGTH = 6;
 export const MAX_TRACKING_LENGTH = 32;
 
-/** Of a tidied number. A mobile number is none: it would show customers somebody's phone. */
+/** Not any letters before a mobile number: JD's numbers end in eleven digits, which may look like one. */
+const CONTACTS = [
+  /^1[3-9]\d{9}$/,
+  /^(WX|VX|V|TEL|PHONE|MOBILE|CALL)(86)?1[3-9]\d{9}$/,
+  /^1[3-9]\d{9}(WX|VX)$/,
+  /^QQ[1-9]\d{4,10}$/,
+  /WEIXIN|WECHAT|^WXID/,
+];
+
+/** Of a tidied number. A phone or an account is none: it would lead customers to the supplier. */
 export function isTrackingNumber(number: string): boolean {
   return (
     number.length >= MIN_TRACKING_LENGTH &&
     number.length <= MAX_TRACKING_LENGTH &&
     /^[A-Z]*\d[A-Z\d]*$/.test(number) &&
-    !/^1[3-9]\d{9}$/.test(number)
+    !CONTACTS.some((contact) => contact.test(number))
   );
 }
 
