@@ -48,11 +48,12 @@ test('an order is found by customer, phone, product or number, and only by its b
 
   const phones = ['8810', '８８１０', '13712348810', '137 1234 8810', '137-1234-8810'];
   const others = ['古丽', '茶壶', 'TEAPOT', 'ch-88', '古丽 茶壶', number.toLowerCase()];
-  for (const keyword of [...phones, ...others]) {
+  const endings = ['尾号8810', '尾号 8810', '手机尾号：８８１０', '古丽尾号8810'];
+  for (const keyword of [...phones, ...endings, ...others]) {
     expect(await found(keyword), keyword).toEqual([teapot]);
   }
   expect(await found(trackingNo)).toEqual([dress]);
-  for (const keyword of ['1234', '小美', '古丽 连衣裙', '%']) {
+  for (const keyword of ['1234', '尾号1234', '小美', '古丽 连衣裙', '%']) {
     expect(await found(keyword), keyword).toEqual([]);
   }
   expect(await found(number, await world.newReseller())).toEqual([]);

@@ -17,6 +17,9 @@ interface Search {
   bySender: boolean;
 }
 
+/** A customer gives the end of her phone as "手机尾号5040". */
+const ENDING_LEAD_IN = /(?:(?:手机|电话)号?码?)?尾号[是为]?[\s:：]*(?=\p{Nd})/u;
+
 function mentions(word: string, { keyword, bySender }: Search): RawBuilder<SqlBool> {
   // Four digits alone are an ending. As any part, "0108" would find all orders of 8 January.
   const needle = /^\d{4}$/.test(keyword) ? `${word} ` : word;
@@ -33,7 +36,8 @@ function mentions(word: string, { keyword, bySender }: Search): RawBuilder<SqlBo
 }
 
 export async function findOrders(orders: OrderQuery, search: Search): Promise<OrderRow[]> {
-  const number = tidyNumber(search.keyword);
+  const typed = search.keyword.replace(ENDING_LEAD_IN, ' ').trim();
+  const number = tidyNumber(typed);
   const withNumber = orders.where((row) => row.or({ number, trackingNo: number }));
   const numbered = await newestOrders(withNumber, search.cursor);
   if (numbered.length > 0) return numbered;
@@ -48,7 +52,7 @@ export async function findOrders(orders: OrderQuery, search: Search): Promise<Or
 
   // A phone is copied from a chat with its gaps and hyphens, or typed in full-width digits.
   const isPhone = /^(\d{4}|1\d{10})$/.test(number);
-  const keyword = isPhone ? number : search.keyword;
+  const keyword = isPhone ? number : typed;
   const words = keyword.split(/\s+/).map((word) => mentions(word, { ...search, keyword }));
   return newestOrders(
     recent.where((row) => row.and(words)),
