@@ -90,6 +90,7 @@ export function usePagedList<Name extends PagedName>(
     },
     async refresh() {
       await queries.cancelQueries({ queryKey: pages.queryKey, exact: true });
+      pager.restart();
       // A failure reaches the screen as `problem`, and leaves the pages as they were.
       await queries.infiniteQuery({ ...pages, pages: 1, staleTime: 0 }).catch(noop);
     },
