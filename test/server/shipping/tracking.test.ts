@@ -107,3 +107,9 @@ test('delivery counts from when it is learnt of, or from 10 days after shipping'
   const { shippedAt, deliveredAt } = await timesOf(silent);
   expect(deliveredAt).toEqual(after(shippedAt, 10 * DAY));
 });
+
+test("an event may carry the time that a carrier's system writes for none", async () => {
+  const { merchant, orderIds } = await shopWithOrders(world, 1);
+  const event = { trackingNo: newTrackingNo(), time: '0001-01-01T00:00:00+08:00', text: '已揽收' };
+  expect(await merchant.outcome('addTracking', { orderId: orderIds[0], ...event })).toBe('ok');
+});

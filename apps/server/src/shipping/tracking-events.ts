@@ -1,8 +1,9 @@
 import type { TrackingEventInput } from '@huoyuan/contract/tracking';
 import { after, MINUTE } from '@huoyuan/domain/time';
 import { inferTrackingKind } from '@huoyuan/domain/tracking';
+import { sql } from 'kysely';
 import type { Db } from '../database/database';
-import { insertRows, newId } from '../database/rows';
+import { newId } from '../database/rows';
 import { type Refusal, refuse } from '../kernel/refusal';
 import type { Work } from '../kernel/work';
 import type { ShippingTables } from './tables';
@@ -32,8 +33,13 @@ export async function recordTrackingEvent(
   // It would stay the latest event, and hide every real one from the customer.
   if (event.time > after(now, CLOCK_SKEW)) return refuse('eventInFuture');
 
-  const rows = [parcels].flat().map((parcel) => ({ id: newId(), ...parcel, ...event }));
-  await insertRows(db, 'trackingEvents', rows);
+  // The event is sent once and not as JSON, in which PostgreSQL reads no time before the year 1.
+  const rows = [parcels].flat().map((parcel) => ({ id: newId(), ...parcel }));
+  await sql`
+    insert into tracking_events (id, order_id, parcel_id, kind, time, location, text)
+    select *, ${event.kind}, ${event.time}::timestamptz, ${location}, ${text}
+    from json_to_recordset(${JSON.stringify(rows)}) as (id uuid, "orderId" uuid, "parcelId" uuid)
+  `.execute(db);
   return event;
 }
 
