@@ -22,7 +22,12 @@ test('a new merchant signs up with a code, through a failure and a restart', asy
 
   const code = world.outbox.latestCodeFor('13800001234')!;
   await field(page, 'Code').fill(code === '000000' ? '000001' : '000000');
-  await expect(page.getByText('The code is wrong or has expired.')).toBeVisible();
+  // A code has five tries, and insisting on one typo must not use them up.
+  for (let taps = 0; taps < 5; taps++) {
+    await expect(page.getByText('The code is wrong or has expired.')).toBeVisible();
+    await page.keyboard.press('Enter');
+    await field(page, 'Code').focus();
+  }
 
   consoleErrors.allow(/ERR_FAILED/);
   await page.route('**/api/auth', (route) => route.abort(), { times: 3 });

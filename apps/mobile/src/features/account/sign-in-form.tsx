@@ -27,14 +27,21 @@ export function SignInForm(): ReactNode {
   const session = useSession();
   const passwordLook = usePasswordLook();
   const [method, setMethod] = useState<keyof typeof resolvers>('code');
-  const { clearErrors, control, handleSubmit, setFocus, trigger, watch } = useForm<Input<'auth'>>({
+  const form = useForm<Input<'auth'>>({
     resolver: resolvers[method] as Resolver<Input<'auth'>>,
     defaultValues: { login: '' },
   });
+  const { clearErrors, control, handleSubmit, setFocus, trigger, watch } = form;
 
   const signIn = useTask((input: Input<'auth'>) => session.signIn(input), {
     refusals: t.refusals,
     inline: true,
+    onProblem({ code }, tried) {
+      // Left in the field, it would be sent again by her tap on Sign in, and cost another try.
+      const isStillTyped =
+        'code' in tried && tried.code === signInCode.safeParse(form.getValues('code')).data;
+      if (code === 'wrongCode' && isStillTyped) form.setValue('code', '');
+    },
   });
   const submit = (): void => void handleSubmit(signIn.run)();
 
