@@ -103,13 +103,25 @@ test('a merchant accepts, ships, corrects, tracks and cancels orders', async ({ 
 test('shipping 500 orders takes at most 10 taps', async ({ world, open }) => {
   const { merchant } = await shopWithOrders(world, 500);
   const page = await open(merchant);
+  await expect(page.getByText('500 orders')).toBeVisible();
+
+  await test.step('a ticked order stays current, however far she scrolls from it', async () => {
+    await page.getByRole('checkbox').first().click();
+    await expect(async () => {
+      await page.mouse.wheel(0, 2500);
+      expect(await page.getByText(/^顾客[4-9]\d$/).count()).toBeGreaterThan(0);
+    }).toPass({ intervals: [100] });
+    await tap(page, 'Accept selected');
+    await expect(page.getByRole('button', { name: 'Bulk ship' })).toBeVisible();
+    await tap(page, 'Clear');
+  });
+
   await page.evaluate(() => {
     window.taps = 0;
     // The file chooser is opened by a click too, which stands for the tap on the file.
     document.addEventListener('click', () => window.taps++, { capture: true });
   });
 
-  await expect(page.getByText('500 orders')).toBeVisible();
   await tap(page, 'Export');
   const buffer = await fillExport(await takeSharedFile(page));
   await tap(page, 'Bulk ship');

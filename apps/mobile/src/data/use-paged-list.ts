@@ -37,11 +37,16 @@ interface Holdable {
   hold: () => void;
 }
 
+interface ListOptions<Item> extends LoadOptions {
+  /** Rows that a button outside the list works on are kept as current as those in sight. */
+  isActedOn?: (item: Item, place: number) => boolean;
+}
+
 /** The pages of a list, kept fresh while its screen is in view. `<PagedList>` draws it. */
 export function usePagedList<Name extends PagedName>(
   name: Name,
   input: Omit<Input<Name>, 'cursor'>,
-  options: LoadOptions = {},
+  { isActedOn, ...options }: ListOptions<ItemOf<Name>> = {},
 ): Paged<ItemOf<Name>, Problem<Name>, Output<Name>> & Holdable {
   const { api, queries } = useUserScope();
   const [pager] = useState(() => new Pager());
@@ -78,8 +83,10 @@ export function usePagedList<Name extends PagedName>(
     fetching: query.isFetching,
     hasMore: query.hasNextPage,
     loadMore: () => setWantedCursor(nextCursor),
-    see(rows) {
-      pager.see(rows);
+    see({ first, last }) {
+      const places = [first, last];
+      if (isActedOn) joined?.rows.forEach((row, at) => isActedOn(row, at) && places.push(at));
+      pager.see({ first: Math.min(...places), last: Math.max(...places) });
       void pager.catchUp(query);
     },
     retry: () => (query.isFetchNextPageError ? fetchNextPage() : query.refetch()),

@@ -19,7 +19,11 @@ export function InboxScreen(): ReactNode {
   const { navigate } = useNavigation();
   const openSubject = useOpenSubject();
   const unread = useUnreadCount();
-  const list = usePagedList('listNotices', {}, { refreshOn: ['inboxChanged'] });
+  const list = usePagedList(
+    'listNotices',
+    {},
+    { refreshOn: ['inboxChanged'], isActedOn: (_, place) => place === 0 },
+  );
   const markRead = useAction('markNoticeRead', { changes: ['listNotices', 'countUnreadNotices'] });
   const newest = list.items?.[0];
 

@@ -27,13 +27,17 @@ export function StageOrders({ stage, empty, ...props }: StageOrdersProps): React
   const list = usePagedList(
     'listMerchantOrders',
     { stage },
-    { enabled: props.shown, refreshOn: ['ordersChanged'] },
+    { enabled: props.shown, refreshOn: ['ordersChanged'], isActedOn: props.picks.has },
   );
   return <OrderList {...props} list={list} empty={<EmptyState icon={Package} {...empty} />} />;
 }
 
 export function FoundOrders({ keyword, ...props }: ListProps & { keyword: string }): ReactNode {
-  const list = usePagedList('searchMerchantOrders', { keyword }, { refreshOn: ['ordersChanged'] });
+  const list = usePagedList(
+    'searchMerchantOrders',
+    { keyword },
+    { refreshOn: ['ordersChanged'], isActedOn: props.picks.has },
+  );
   return <OrderList {...props} list={list} empty={<NoOrdersFound />} />;
 }
 
