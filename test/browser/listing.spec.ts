@@ -161,7 +161,15 @@ test('a new merchant lists a product, through a failed upload and a restart', as
   const colours = await Promise.all(product.thumbnails.map((path) => colourOf(world.url + path)));
   expect(colours).toEqual(['blue', 'red', 'lime']);
 
+  // A similar product is a draft only once she has typed into it.
   await tap(page, 'List similar');
+  await field(page, 'Title').waitFor();
+  await tap(page, 'Back');
+  await tap(page, 'List similar');
+  await field(page, 'Title').fill('羊毛开衫');
+  await tap(page, 'Back');
+  await expect(page.getByText('Not saved yet')).toHaveText([/羊毛开衫/]);
+  await tap(page, 'Continue');
   await expect(field(page, 'Price, 黑色 / L')).toHaveValue('42');
   await expect(field(page, 'Stock, 黑色 / L')).toBeEmpty();
 });

@@ -1,13 +1,11 @@
-import type { Output, Problem } from '@huoyuan/contract/calls';
+import type { Problem } from '@huoyuan/contract/calls';
 import type { ReactNode } from 'react';
-import { useStore } from '../../data/store';
 import { useTask } from '../../data/use-action';
 import { useUserScope } from '../../data/user-scope';
 import { useStrings } from '../../i18n/strings';
 import { useNavigation } from '../../navigation/use-navigation';
 import { Button } from '../../ui/button';
-import { DraftStore } from './draft-store';
-import { draftLike } from './editor/draft';
+import type { ListingRoutes } from './routes';
 import { listingStrings } from './strings';
 
 /** Opens the editor on a new product that is filled in after this one. */
@@ -15,15 +13,14 @@ export function ListSimilarButton({ productId }: { productId: string }): ReactNo
   const t = useStrings(listingStrings);
   const { api } = useUserScope();
   const { navigate } = useNavigation();
-  const store = useStore(DraftStore);
 
-  const create = useTask<string, Output<'createProduct'>, Problem<'getMerchantProduct'>>(
+  const create = useTask<string, ListingRoutes['ProductEditor'], Problem<'getMerchantProduct'>>(
     async (modelId) => {
       const model = await api('getMerchantProduct', { productId: modelId });
       if (!model.ok) return model;
       const created = await api('createProduct', {}, { changes: [] });
-      if (created.ok) store.set(created.value.productId, draftLike(model.value));
-      return created;
+      if (!created.ok) return created;
+      return { ok: true, value: { ...created.value, model: model.value } };
     },
     { onDone: (created) => navigate('ProductEditor', created) },
   );

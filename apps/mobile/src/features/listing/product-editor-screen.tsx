@@ -29,22 +29,31 @@ import type { ListingRoutes } from './routes';
 import { StandingBadges } from './standing-badges';
 import { listingStrings } from './strings';
 
-export function ProductEditorScreen({ productId }: ListingRoutes['ProductEditor']): ReactNode {
+export function ProductEditorScreen({
+  productId,
+  model,
+}: ListingRoutes['ProductEditor']): ReactNode {
   const t = useStrings(editorStrings);
   return (
     <FreshlyLoaded
       title={t.editProduct}
       resource={useResource('getMerchantProduct', { productId })}
     >
-      {(product) => <ProductEditor product={product} />}
+      {(product) => <ProductEditor product={product} model={model} />}
     </FreshlyLoaded>
   );
 }
 
-function ProductEditor({ product }: { product: MerchantProduct }): ReactNode {
+function ProductEditor({
+  product,
+  model,
+}: {
+  product: MerchantProduct;
+  model?: MerchantProduct;
+}): ReactNode {
   const t = useStrings(editorStrings);
   const { newProduct } = useStrings(listingStrings);
-  const editor = useEditor(product);
+  const editor = useEditor(product, model);
   const { form } = editor;
   const { scrollRef, reveal } = useReveal();
   const prices = useRef<ComponentRef<typeof View>>(null);

@@ -10,7 +10,7 @@ import type { UploadTarget } from '../../media/send-file';
 import type { UploadList } from '../../media/upload-list';
 import { useUploads } from '../../media/use-uploads';
 import { DraftStore } from '../draft-store';
-import { contentOf, draftOf, withDraft } from './draft';
+import { contentOf, draftLike, draftOf, withDraft } from './draft';
 import { type ProductForm, productRules } from './product-form';
 import { editorStrings } from './strings';
 
@@ -23,7 +23,7 @@ export interface Editor {
 }
 
 /** The editor's form and uploads. Every change goes into the product's draft as it is made. */
-export function useEditor(product: MerchantProduct): Editor {
+export function useEditor(product: MerchantProduct, model?: MerchantProduct): Editor {
   const { usualOptions } = useStrings(editorStrings);
   const { api } = useUserScope();
   const store = useStore(DraftStore);
@@ -31,8 +31,9 @@ export function useEditor(product: MerchantProduct): Editor {
 
   const [opened] = useState(() => {
     const saved = contentOf(product, usualOptions);
-    const { images, video, ...values } = withDraft(saved, store.drafts.get(productId));
-    return { saved, images, video, values };
+    const preset = model && draftLike(model);
+    const { images, video, ...values } = withDraft(saved, store.drafts.get(productId) ?? preset);
+    return { saved, preset, images, video, values };
   });
   const saved = useRef(opened.saved);
 
@@ -45,14 +46,15 @@ export function useEditor(product: MerchantProduct): Editor {
   useEffect(() => {
     function keepDraft(): void {
       const shown = { ...form.getValues(), images: images.saved, video: video.saved };
-      store.set(productId, draftOf(saved.current, shown));
+      const isAsPreset = opened.preset && !draftOf(withDraft(opened.saved, opened.preset), shown);
+      store.set(productId, isAsPreset ? undefined : draftOf(saved.current, shown));
     }
     const stops = [
       form.subscribe({ formState: { values: true }, callback: keepDraft }),
       reaction(() => JSON.stringify([images.saved, video.saved]), keepDraft),
     ];
     return () => stops.forEach((stop) => stop());
-  }, [form, images, video, store, productId]);
+  }, [form, images, video, store, productId, opened]);
 
   function resetTo(latest: MerchantProduct): void {
     saved.current = contentOf(latest, usualOptions);
