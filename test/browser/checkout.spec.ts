@@ -234,8 +234,14 @@ test('at five unpaid checkouts she cancels one, and sees its late payment refund
   await world.runJobs();
   await expectStanding(page, 'Refunded');
 
+  // Going back while Confirm is on its way leaves the provider for her to open.
   await tap(page, 'Back');
+  await page.route('**/api/confirmCheckout', async (route) => {
+    await tap(page, 'Back');
+    await route.continue();
+  });
   await tap(page, 'Confirm');
+  await tap(page, 'Pay ¥590');
   await expectStanding(page, 'Waiting for the result');
 
   // She pays on the provider's page, whose notification never comes.

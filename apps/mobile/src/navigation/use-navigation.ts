@@ -11,6 +11,8 @@ export interface Navigation {
   finish: () => void;
   /** Finishes this screen and opens another. */
   replace: (...to: Destination) => void;
+  /** Lets a late reply ask whether she has gone back from this screen meanwhile. */
+  isOpen: () => boolean;
 }
 
 export const PlaceContext = createContext<{ navigator: Navigator; key: number } | null>(null);
@@ -27,6 +29,7 @@ export function useNavigation(): Navigation {
         navigator.close(key);
         navigator.navigate(...to);
       },
+      isOpen: () => [...navigator.tabs, ...navigator.stack].some((entry) => entry.key === key),
     }),
     [navigator, key],
   );

@@ -28,7 +28,7 @@ import { UnpaidSheet } from './unpaid-checkouts';
 export const CheckoutScreen = observer(function CheckoutScreen(): ReactNode {
   const t = useStrings(checkoutStrings);
   const { queries } = useUserScope();
-  const { replace, finish } = useNavigation();
+  const { replace, finish, isOpen } = useNavigation();
   const toast = useToast();
   const online = useOnline();
   const cart = useStore(CartStore);
@@ -60,7 +60,7 @@ export const CheckoutScreen = observer(function CheckoutScreen(): ReactNode {
       tooManyUnpaid: null,
     },
     onDone: ({ checkoutId }) =>
-      replace('Pay', { checkoutId, atOnce: true, hasNext: ordersLeft > 0 }),
+      replace('Pay', { checkoutId, atOnce: isOpen(), hasNext: ordersLeft > 0 }),
     onProblem: (problem) => problem.code === 'quoteChanged' && resource.set(problem.details.quote),
   });
 

@@ -6,6 +6,7 @@ import { usePorts } from '../../data/ports';
 import { useAction } from '../../data/use-action';
 import { type Resource, useResource } from '../../data/use-resource';
 import { useStrings } from '../../i18n/strings';
+import { useNavigation } from '../../navigation/use-navigation';
 import { useToast } from '../../ui/overlays';
 import { useOnce } from '../../ui/use-once';
 import { payStrings } from './strings';
@@ -28,6 +29,7 @@ export interface Payment {
 export function usePayment(checkoutId: string, atOnce: boolean): Payment {
   const t = useStrings(payStrings);
   const { links } = usePorts();
+  const { isOpen } = useNavigation();
   const toast = useToast();
   const [wasSent, setWasSent] = useState(false);
 
@@ -56,6 +58,7 @@ export function usePayment(checkoutId: string, atOnce: boolean): Payment {
     refusals: t.payRefusals,
     changes: ['getCheckout', 'confirmPayment'],
     onDone: ({ payUrl }) =>
+      isOpen() &&
       links.open(payUrl).then(
         () => setWasSent(true),
         () => toast(t.cannotOpen),

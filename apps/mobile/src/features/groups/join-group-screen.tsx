@@ -10,10 +10,10 @@ import { UnpaidPlace } from './unpaid-place';
 
 export function JoinGroupScreen({ groupId, addressId }: GroupsRoutes['JoinGroup']): ReactNode {
   const t = useStrings(groupStrings);
-  const { replace } = useNavigation();
+  const { replace, isOpen } = useNavigation();
   const group = useResource('getGroup', { groupId }, { refreshOn: ['groupChanged'] }).data;
   const payFor = ({ checkoutId }: { checkoutId: string }): void =>
-    replace('Pay', { checkoutId, atOnce: true });
+    replace('Pay', { checkoutId, atOnce: isOpen() });
 
   const place = group?.myPlace;
   if (place && !place.isPaid) {
