@@ -3,6 +3,7 @@ import { idsOf } from '@huoyuan/domain/collections';
 import { type ReactNode, useState } from 'react';
 import { useStore } from '../../data/store';
 import { useTask } from '../../data/use-action';
+import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { Banner } from '../../ui/banner';
 import { CartStore } from './cart-store';
@@ -13,6 +14,7 @@ import { Variants } from './variants';
 /** Changes the variant for every recipient of a SKU at once, as when it has sold out. */
 export function GoodsSheet({ sku, onClose }: { sku: CartSku; onClose: () => void }): ReactNode {
   const t = useStrings(cartStrings);
+  const common = useStrings(commonStrings);
   const cart = useStore(CartStore);
   const [lines] = useState(() => cart.lines.filter((line) => line.skuId === sku.id));
   const [skuId, setSkuId] = useState<string | undefined>(sku.id);
@@ -24,7 +26,7 @@ export function GoodsSheet({ sku, onClose }: { sku: CartSku; onClose: () => void
 
   return (
     <EditSheet
-      title={t.variant}
+      title={common.variant}
       lines={lines}
       change={change}
       onSave={skuId === undefined ? undefined : () => change.run({ lineIds: idsOf(lines), skuId })}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Loaded } from '../../data/loaded';
 import { useOnline } from '../../data/use-online';
 import { useResource } from '../../data/use-resource';
+import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { useNavigation } from '../../navigation/use-navigation';
 import { Banner } from '../../ui/banner';
@@ -101,6 +102,7 @@ function OpenFooter({ group }: { group: Group }): ReactNode {
 
 function EndedFooter({ group: { productId, myPlace } }: { group: Group }): ReactNode {
   const t = useStrings(groupStrings);
+  const common = useStrings(commonStrings);
   const { navigate } = useNavigation();
   if (!myPlace?.isPaid) {
     return <Button label={t.startAnother} onPress={() => navigate('StartGroup', { productId })} />;
@@ -108,7 +110,7 @@ function EndedFooter({ group: { productId, myPlace } }: { group: Group }): React
 
   const { orderId, checkoutId } = myPlace;
   return orderId ? (
-    <Button label={t.viewOrder} onPress={() => navigate('Order', { orderId })} />
+    <Button label={common.viewOrder} onPress={() => navigate('Order', { orderId })} />
   ) : (
     <Button label={t.viewRefund} onPress={() => navigate('Pay', { checkoutId })} />
   );

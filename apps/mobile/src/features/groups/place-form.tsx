@@ -63,6 +63,9 @@ export function PlaceForm({
     <Button label={t.chooseRecipient} onPress={chooseRecipient} />
   ) : (
     <>
+      {quote && quote.shippingFee > 0 && (
+        <Banner message={t.remoteWarning(formatYuan(quote.shippingFee))} />
+      )}
       {quote && hold.error && (
         <Banner
           tone={hold.problem?.code === 'quoteChanged' ? 'amber' : 'red'}

@@ -3,7 +3,6 @@ import { formatYuan } from '@huoyuan/domain/money';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n/strings';
 import { Badge } from '../../ui/badge';
-import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/layout';
@@ -30,7 +29,6 @@ export function PlaceQuoteCards({ quote, onChangeRecipient }: PlaceQuoteProps): 
           <Button small variant="text" label={t.change} onPress={onChangeRecipient} />
         </Row>
       </Card>
-      {fee ? <Banner message={t.remoteWarning(fee)} /> : null}
       <Card>
         <Row>
           <Text grow>{t.groupPrice}</Text>

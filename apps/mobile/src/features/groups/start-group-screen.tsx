@@ -2,8 +2,9 @@ import type { Output } from '@huoyuan/contract/calls';
 import { HOUR } from '@huoyuan/domain/time';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
-import { Loaded } from '../../data/loaded';
+import { PendingScreen } from '../../data/pending-screen';
 import { useResource } from '../../data/use-resource';
+import { commonStrings } from '../../i18n/common-strings';
 import { formatDuration } from '../../i18n/format';
 import { useLanguage } from '../../i18n/language';
 import { useStrings } from '../../i18n/strings';
@@ -21,16 +22,18 @@ import { UnpaidPlace } from './unpaid-place';
 
 export function StartGroupScreen({ productId }: GroupsRoutes['StartGroup']): ReactNode {
   const t = useStrings(groupStrings);
+  const common = useStrings(commonStrings);
   const language = useLanguage();
-  const { navigate, replace } = useNavigation();
+  const { navigate, replace, isOpen } = useNavigation();
   const resource = useResource('getProduct', { productId });
   const unpaid = useResource('listGroups', { scope: 'unpaid' }, { refreshOn: ['groupChanged'] });
   const [chosenId, choose] = useState<string>();
 
   /** Leaves the group under Pay, so that she comes back to Invite. */
   function payFor({ groupId, checkoutId }: Output<'startGroupBuy'>): void {
+    const atOnce = isOpen();
     replace('Group', { groupId });
-    navigate('Pay', { checkoutId, atOnce: true });
+    navigate('Pay', { checkoutId, atOnce });
   }
 
   const held = unpaid.data?.items.find((group) => group.productId === productId);
@@ -40,30 +43,34 @@ export function StartGroupScreen({ productId }: GroupsRoutes['StartGroup']): Rea
   }
 
   const product = resource.data;
-  const offered = (product?.skus ?? []).flatMap(({ groupOffer, ...sku }) =>
+  if (!product) {
+    return <PendingScreen title={t.start} resource={resource} notFound={t.refusals.notOnSale} />;
+  }
+
+  const offered = product.skus.flatMap(({ groupOffer, ...sku }) =>
     groupOffer && sku.stock > 0 ? [{ ...sku, offer: groupOffer }] : [],
   );
   // The cheapest is the one whose price brought her here.
   const [cheapest] = [...offered].sort((a, b) => a.offer.price - b.offer.price);
   const sku = offered.find(({ id }) => id === chosenId) ?? cheapest;
-  if (!product || !sku) {
+  if (!sku) {
     const seeOffers = { label: t.seeOffers, onPress: (): void => replace('GroupMall') };
     return (
       <Screen title={t.start}>
-        <Loaded resource={resource} refusals={{ notFound: t.refusals.notOnSale }}>
-          {() => <EmptyState icon={Users} title={t.refusals.notOnSale} action={seeOffers} />}
-        </Loaded>
+        <EmptyState icon={Users} title={t.refusals.notOnSale} action={seeOffers} />
       </Screen>
     );
   }
 
   const { price: groupPrice, size: targetSize, hours } = sku.offer;
+  const hasChoice = offered.length > 1;
+  const variant = hasChoice ? '' : sku.variant;
   return (
     <PlaceForm title={t.start} target={{ skuId: sku.id }} onHeld={payFor}>
       <Card>
-        <GroupGoods goods={{ ...product, ...sku, productId, groupPrice, targetSize }} />
-        {offered.length > 1 && (
-          <Chips label={t.variant}>
+        <GroupGoods goods={{ ...product, ...sku, productId, variant, groupPrice, targetSize }} />
+        {hasChoice && (
+          <Chips label={common.variant}>
             {offered.map(({ id, variant }) => (
               <Chip key={id} label={variant} selected={id === sku.id} onPress={() => choose(id)} />
             ))}

@@ -4,6 +4,7 @@ import Package from 'lucide-react-native/icons/package';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Truck from 'lucide-react-native/icons/truck';
 import { type ReactNode, useState } from 'react';
+import { commonStrings } from '../../../i18n/common-strings';
 import { useLanguage } from '../../../i18n/language';
 import { useStrings } from '../../../i18n/strings';
 import { useNavigation } from '../../../navigation/use-navigation';
@@ -45,6 +46,7 @@ export function RequestCard({ request }: DetailProps): ReactNode {
 /** The numbers of both parcels, and the way to the order. */
 export function NumbersCard({ request }: DetailProps): ReactNode {
   const t = useStrings(returnDetailStrings);
+  const common = useStrings(commonStrings);
   const { correctNumber } = useStrings(shippingStrings);
   const language = useLanguage();
   const { navigate } = useNavigation();
@@ -79,7 +81,7 @@ export function NumbersCard({ request }: DetailProps): ReactNode {
         ))}
         <ListRow
           icon={Package}
-          title={t.order}
+          title={common.viewOrder}
           subtitle={`${request.recipient.name} · ${request.number}`}
           onPress={() => navigate(orderRoute, { orderId })}
         />
