@@ -7,6 +7,7 @@ import type { Resource } from './use-resource';
 
 export interface PendingScreenProps<Value> {
   title: string;
+  action?: ReactNode;
   resource: Resource<Value, CommonProblem | (AnyProblem & { code: 'notFound' })>;
   skeleton?: ReactNode;
   /** In place of the usual words for `notFound`. */
@@ -16,12 +17,13 @@ export interface PendingScreenProps<Value> {
 /** Stands in for a screen that cannot be drawn without its data: a skeleton, or the failure. */
 export function PendingScreen<Value>({
   title,
+  action,
   resource,
   skeleton,
   notFound,
 }: PendingScreenProps<Value>): ReactNode {
   return (
-    <Screen title={title}>
+    <Screen title={title} action={action}>
       <Loaded
         resource={{ ...resource, data: undefined }}
         skeleton={skeleton}

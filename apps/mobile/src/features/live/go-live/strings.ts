@@ -49,7 +49,7 @@ export const goLiveStrings = defineStrings({
     streamKey: 'Stream key',
     copyBoth: 'Copy both for your computer',
     encoderHint:
-      'In OBS, open Settings › Stream › Custom and paste both. Use H.264, AAC and a keyframe interval of 1 s. Keep the key secret.',
+      'In OBS, open Settings › Stream › Custom and paste both. Use H.264, AAC and a keyframe interval of 1 second. Keep the key secret.',
     longKeyframes: (interval: number, delay: number) =>
       `Keyframes are ${interval} s apart, so viewers are about ${delay} s behind. Set the keyframe interval to 1 s.`,
     unsupportedCodec: (codec: string) =>
