@@ -45,7 +45,7 @@ export function Sheet({
         <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
         <View style={[styles.sheet, !scroll && styles.tall, { paddingBottom: insets.bottom }]}>
           <View style={styles.header}>
-            <Text role="heading" variant="title" grow numberOfLines={2}>
+            <Text role="heading" variant="title" grow numberOfLines={2} style={styles.title}>
               {title}
             </Text>
             <IconButton icon={X} label={t.close} onPress={close} />
@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
     paddingLeft: space.lg,
     paddingRight: 6,
   },
+  title: { paddingVertical: space.sm },
   content: { gap: space.md, padding: space.lg, paddingTop: space.sm },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: 10 },
 });

@@ -115,6 +115,6 @@ export function AddressFields({ draft, onChange, startAt }: AddressFieldsProps):
 
 const styles = StyleSheet.create({
   phone: { flex: 1 },
-  extension: { width: 84 },
+  extension: { width: 104 },
   detail: { minHeight: 84 },
 });

@@ -64,29 +64,33 @@ function StreamCard({ stream }: { stream: LiveCard }): ReactNode {
   );
 }
 
+/** A third of a narrow phone holds no more characters at a price's usual size. */
+const LONGEST_PRICE = '¥9999.99'.length;
+
 function Shelf({ products }: { products: LiveCard['pinnedProducts'] }): ReactNode {
   const { backend } = usePorts();
   const places = Array.from({ length: PRODUCTS_PER_LIVE_CARD }, (_, index) => products[index]);
+  const isTight = products.some(({ price }) => formatYuan(price).length > LONGEST_PRICE);
   return (
     <Row align="flex-start">
       {places.map((product, index) => (
         <Column key={index} gap="xs" grow>
           {product && <Picture uri={backend.url(product.thumbnailPath)} label={product.title} />}
-          {product && <ShelfPrice {...product} />}
+          {product && <ShelfPrice {...product} isTight={isTight} />}
         </Column>
       ))}
     </Row>
   );
 }
 
-/** A third of a narrow phone holds no more characters at a price's usual size. */
-const LONGEST_PRICE = '¥9999.99'.length;
-
-function ShelfPrice({ price, pricesDiffer }: LiveCard['pinnedProducts'][number]): ReactNode {
+function ShelfPrice({
+  price,
+  pricesDiffer,
+  isTight,
+}: LiveCard['pinnedProducts'][number] & { isTight: boolean }): ReactNode {
   const { before, after } = useStrings(kitStrings).priceFrom;
+  if (!isTight) return <Price size="small" amount={price} from={pricesDiffer} />;
   const figure = formatYuan(price);
-  if (figure.length <= LONGEST_PRICE)
-    return <Price size="small" amount={price} from={pricesDiffer} />;
   return (
     <Text variant="micro" color="red" bold>
       {pricesDiffer ? before + figure + after : figure}

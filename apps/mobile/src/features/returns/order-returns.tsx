@@ -33,7 +33,7 @@ export function OrderReturns({ orderId }: { orderId: string }): ReactNode {
               <Fragment key={request.id}>
                 <Divider />
                 <Touchable onPress={() => navigate('Return', { returnId: request.id })}>
-                  <ReturnSummary request={request} />
+                  <ReturnSummary brief request={request} />
                 </Touchable>
               </Fragment>
             ))}

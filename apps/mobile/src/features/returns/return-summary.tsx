@@ -24,14 +24,16 @@ const TONES: Record<ReturnState, Tone> = {
   lapsed: 'neutral',
 };
 
-/** What is asked for, how far it has come and what the clock will do. `children` follow the goods. */
-export function ReturnSummary({
-  request,
-  children,
-}: {
+interface ReturnSummaryProps {
   request: ReturnRequest;
+  /** Cuts long variants short, on a card that opens to the whole. */
+  brief?: boolean;
+  /** They follow the goods. */
   children?: ReactNode;
-}): ReactNode {
+}
+
+/** What is asked for, how far it has come and what the clock will do. */
+export function ReturnSummary({ request, brief, children }: ReturnSummaryProps): ReactNode {
   const t = useStrings(returnsStrings);
   const language = useLanguage();
   const { kind, state, exchangeVariant, amount, dueAt } = request;
@@ -48,10 +50,12 @@ export function ReturnSummary({
           <Badge tone={TONES[state]} label={t.states[state]} />
         )}
       </Row>
-      <GoodsRow goods={request.goods}>
+      <GoodsRow goods={request.goods} brief={brief}>
         <Text color="muted">× {request.qty}</Text>
       </GoodsRow>
-      {kind === 'exchange' && <Text>{t.exchangeFor(exchangeVariant ?? '')}</Text>}
+      {kind === 'exchange' && (
+        <Text numberOfLines={brief ? 3 : undefined}>{t.exchangeFor(exchangeVariant ?? '')}</Text>
+      )}
       {children}
       {dueAt !== null && (
         <Text variant="caption" color="amber">

@@ -23,7 +23,7 @@ export function ReturnCard({ request }: { request: ReturnRequest }): ReactNode {
   return (
     <Card role="group" aria-label={number}>
       <Touchable onPress={() => navigate('Return', { returnId })}>
-        <ReturnSummary request={request}>
+        <ReturnSummary brief request={request}>
           <Column gap="none">
             {grounds !== '' && <Text numberOfLines={2}>{grounds}</Text>}
             <Text variant="caption" color="muted">
