@@ -76,7 +76,7 @@ export const catalogueStrings = defineStrings({
     sections: { new: '实时上新', deal: '每日必抢', brand: '品牌', factory: '工厂' },
     flags: { brand: '品牌', factory: '工厂直供' },
     noProducts: '暂无商品',
-    noProductsHint: '商家上架后，会第一时间出现在这里。',
+    noProductsHint: '供货商上架后，会第一时间出现在这里。',
     refresh: '刷新',
     newArrivals: (count, more) => `${count}${more ? '+' : ''} 件新品`,
     groupMall: '拼团商城',
@@ -116,7 +116,7 @@ export const catalogueStrings = defineStrings({
     pasteOrdersHint: '粘贴聊天记录，一次为多位顾客下单',
     startGroup: '发起拼团',
     groupOffer: (price, size) => `${size} 人成团，每件 ${price}`,
-    noGroupOffer: '商家未给这件商品设置拼团价',
+    noGroupOffer: '供货商未给这件商品设置拼团价',
     groupSoldOut: '可拼团的规格已售罄',
     groupOffline: '联网后才能发起拼团',
 

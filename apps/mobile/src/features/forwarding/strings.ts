@@ -62,7 +62,7 @@ export const forwardingStrings = defineStrings({
   zh: {
     forward: '转发',
     forwardOf: (title) => `转发${title}`,
-    forbidden: '商家不允许转发这件商品',
+    forbidden: '供货商不允许转发这件商品',
     offline: '联网后才能转发',
     withdrawn: '这件商品已下架',
     soldOut: '这件商品暂时售罄',

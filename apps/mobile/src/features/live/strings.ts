@@ -35,7 +35,7 @@ export const liveStrings = defineStrings({
     viewers: (count) => `${inChinese(count)} 人在看`,
     likes: (count) => `${inChinese(count)} 赞`,
     nobodyLive: '暂时没有直播',
-    nobodyLiveHint: '商家开播后会显示在这里。',
+    nobodyLiveHint: '供货商开播后会显示在这里。',
     offline: '看直播需要联网',
     offlineHint: '网络恢复后即可继续观看。',
     ended: '直播已结束',

@@ -18,7 +18,7 @@ export const logisticsStrings = defineStrings({
   zh: {
     shareLogistics: '分享物流',
     forms: { text: '文字', image: '图片', link: '链接' },
-    confidential: '顾客看到的寄件人是你，不含店铺和价格。',
+    confidential: '顾客看到的寄件人是你，不含供货商和价格。',
     linkHint: '页面始终显示最新物流，无需安装应用，不显示完整手机号和地址。',
     preview: '预览页面',
     notDrawn: '物流卡片生成失败。',

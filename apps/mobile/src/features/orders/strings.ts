@@ -77,7 +77,7 @@ export const ordersStrings = defineStrings({
     noneHere: '暂无订单',
     noneHereHints: {
       unpaid: '下单后 30 分钟内可在这里付款。',
-      toShip: '已付款的订单在这里等待商家发货。',
+      toShip: '已付款的订单在这里等待供货商发货。',
       shipped: '在途包裹和最新物流会显示在这里。',
       delivered: '签收后的订单会显示在这里。',
       returns: '打开已签收的订单，即可申请退换货。',
@@ -89,8 +89,8 @@ export const ordersStrings = defineStrings({
     cancelReasons: {
       expired: '超时未付款',
       by_buyer: '你已取消订单',
-      out_of_stock: '商家缺货',
-      shop_suspended: '店铺已被停用',
+      out_of_stock: '供货商缺货',
+      shop_suspended: '供货商已被停用',
     },
     moreGoods: (count) => `另有 ${count} 款`,
     orderedAt: (time) => `${time} 下单`,
@@ -105,7 +105,7 @@ export const ordersStrings = defineStrings({
     obstacles: {
       unpaid: '未付款的订单请在付款页整批取消。',
       paid: '订单已付款。',
-      accepted: '商家已接单。',
+      accepted: '供货商已接单。',
       notShipped: '订单尚未发货。',
       shipped: '订单已发货。',
       delivered: '订单已签收。',

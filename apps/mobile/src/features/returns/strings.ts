@@ -140,7 +140,7 @@ export const returnsStrings = defineStrings({
     refund: '改为退款',
     refundTitle: '不换货，改为退款？',
     shopRefunds: (amount) => `将退给买家 ${amount}，为换货预留的商品不会退回库存。`,
-    buyerTakesRefund: (amount) => `商家未按时发出换货，可改为退款 ${amount}。`,
+    buyerTakesRefund: (amount) => `供货商未按时发出换货，可改为退款 ${amount}。`,
     sendExchange: '发出换货',
     sendBack: '填写退货单号',
     withdraw: '撤销申请',

@@ -83,7 +83,7 @@ export const selectionStrings = defineStrings({
     withdrawn: '已下架',
     costUp: (by) => `之后进价涨了 ${by}`,
     costDown: (by) => `之后进价降了 ${by}`,
-    noForwarding: '商家不允许转发',
+    noForwarding: '供货商不允许转发',
     forwardedOn: (date) => `${date}已转发`,
 
     selectSeveral: '多选',
@@ -105,7 +105,7 @@ export const selectionStrings = defineStrings({
     atCost: '不加价时，售价就是你的进价',
     yourPrice: '售价',
     customTitle: '我的标题',
-    customTitleHint: '留空则使用商家的标题。',
+    customTitleHint: '留空则使用供货商的标题。',
     addsToSelection: '保存后，这件商品会加入我的选品。',
     markupSet: (count) => `已为 ${count} 件商品设置加价`,
     removed: (count) => `已删除 ${count} 件商品`,

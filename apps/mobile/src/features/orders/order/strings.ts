@@ -23,7 +23,7 @@ export const orderDetailStrings = defineStrings({
     cancelMessage: (amount: string) => `You get ${amount} back, the way you paid it.`,
   },
   zh: {
-    lateHint: '商家未按时发货，你可以取消订单并全额退款。',
+    lateHint: '供货商未按时发货，你可以取消订单并全额退款。',
     autoDelivery: (time) => `最迟 ${time} 自动确认收货`,
     copyTrackingNo: '复制快递单号',
     ordered: '已下单',
@@ -38,7 +38,7 @@ export const orderDetailStrings = defineStrings({
     receiptTitle: '包裹已经收到？',
     notYet: '还没有',
     cancel: '取消订单',
-    cancelLater: '商家已接单，超时未发货才可取消。',
+    cancelLater: '供货商已接单，超时未发货才可取消。',
     cancelTitle: '取消这个订单？',
     cancelMessage: (amount) => `${amount} 将原路退回。`,
   },
