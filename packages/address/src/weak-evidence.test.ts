@@ -54,7 +54,7 @@ describe('an estate or a shop named like a region', () => {
 });
 
 describe('a word beside the phone', () => {
-  test.each(['老地方', '娘家', '儿子', '闺女的', '之前的', '常温', '黄桃罐头', '回头客'])(
+  test.each(['老地方', '娘家', '儿子', '闺女的', '之前的', '常温', '黄桃罐头', '回头客', '晚安'])(
     '%s is only offered',
     (word) => {
       expect(only(`${word} ${PHONE} ${ADDRESS}`)).toMatchObject({
@@ -81,6 +81,12 @@ describe('a word beside the phone', () => {
     ['那文华', '那文华'],
     ['才让', '才让'],
     ['任重', '任重'],
+    ['岩温香', '岩温香'],
+    ['密长青', '密长青'],
+    ['税敏', '税敏'],
+    ['二胖', '二胖'],
+    ['吉克阿依莫', '吉克阿依莫'],
+    ['David Brown', 'David Brown'],
     ['小辣椒', '小辣椒'],
     ['王（女士）', '王女士'],
   ])('%s is the name %s', (written, name) => {

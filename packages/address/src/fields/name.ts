@@ -2,7 +2,7 @@ import type { Span, Spellings } from '../text/normalise';
 import { GAPS, isLabel, isPhoneLike, type Token, type TokenOf } from '../tokens/token';
 import { RECEIVES } from '../words/attached-names';
 import { NAME_LENGTH, nameLikeness } from '../words/name-likeness';
-import { isShapedLikeName } from '../words/personal-names';
+import { endsLikeName, isShapedLikeName } from '../words/personal-names';
 import { isChatter, readsAsTalk } from '../words/talk';
 import { isDetail, isInsideAddress } from './detail';
 
@@ -98,6 +98,12 @@ interface Option {
   isPlausible: boolean;
 }
 
+/** Just before the phone, a word needs no known surname to be the name. */
+function standsAsName(token: Token, tokens: readonly Token[], text: string): boolean {
+  const next = tokens.slice(tokens.indexOf(token) + 1).find(({ kind }) => kind !== 'label');
+  return token.kind === 'word' && isPhoneLike(next) && endsLikeName(text) && !readsAsTalk(text);
+}
+
 function optionOf(token: Token, tokens: readonly Token[], { plain, folded }: Spellings): Option[] {
   if (token.kind !== 'word' && token.kind !== 'speaker') return [];
   const { start, end }: Span = token.kind === 'word' ? token : token.speaker;
@@ -108,7 +114,10 @@ function optionOf(token: Token, tokens: readonly Token[], { plain, folded }: Spe
 
   const label = tokens[tokens.indexOf(token) - 1];
   const isFirm = token.kind === 'word' && token.asDetail > 0;
-  const isPlausible = isFirm || isShapedLikeName(closeUp(text.replace(RECEIVES, '')));
+  const isPlausible =
+    isFirm ||
+    isShapedLikeName(closeUp(text.replace(RECEIVES, ''))) ||
+    standsAsName(token, tokens, text);
   const isPointedAt = isLabel(label, 'name') || isLabel(label, 'addressee') || RECEIVES.test(text);
   // Without a colon, a label may only be a word in a sentence: 名字随便写.
   const isSentence =

@@ -15,6 +15,7 @@ const ADDRESS_END =
   /(?:\d|[\d一二三四五六七八九十][号室楼栋幢层座组房]|单元|驿站|公司|小区|超市|门口)$/;
 const AWAITS_NUMBER = /(?:[路街巷弄道栋幢座楼层元厦区苑园]|block|tower|building|unit|zone|room) ?$/;
 const REFUSING = /(?:不要|不是|不喜欢|除了|别发|没有|就.)$/;
+const GIVEN_NAME = /[a-z]{2}\.? $/;
 const PARTICLE = /[的款装]/;
 const REMARK = new RegExp(REMARK_OPENING, 'y');
 
@@ -76,6 +77,10 @@ function canClose(term: Term, length: number, text: string): boolean {
 
 function isGoods(terms: readonly Term[], span: Span, text: string): boolean {
   const words = textOf(text, span);
+  // David Brown orders nothing.
+  const isSurname =
+    terms.length === 1 && /^[a-z]{4,}$/.test(words) && GIVEN_NAME.test(textBefore(text, span));
+  if (isSurname && terms[0]?.kind === 'choice' && terms[0].dimension === 'colour') return false;
   if (terms.some((term) => isTelling(term, text))) return true;
   // 白白 is someone's nickname; 蓝 S and 黑38 are not.
   return terms.length > 1 ? /[ -~]/.test(words) : /^[a-z]$/.test(words);

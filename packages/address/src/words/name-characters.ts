@@ -19,11 +19,15 @@ export const RARE_SURNAMES =
 export const COMPOUND_SURNAMES =
   '欧阳 上官 司马 诸葛 东方 皇甫 尉迟 公孙 慕容 令狐 司徒 夏侯 南宫 端木 长孙 宇文 轩辕 独孤 西门 百里 呼延 闻人 申屠 淳于 澹台 钟离 第五 完颜 司空';
 
-export const GIVEN_NAME_CHARACTERS =
+export const FAVOURITE_CHARACTERS =
   '伟芳娜敏静丽强磊军洋勇艳杰娟涛明超秀霞平刚桂英华玉萍红玲芬燕彬鹏辉建国文志海林波斌宇浩凯健俊' +
   '帆帅旭宁龙欣怡婷雪琳晶颖慧莉倩璐瑶丹梅兰凤春美佳思雨梓涵轩诗瑞小晓子一嘉晨阳博泽睿昊然豪天翔' +
   '飞峰锋亮东成新兵永庆荣德福贵祥生民忠义礼仁信武清云月秋冬菊莲珍珠琴花香蓉薇蕾莹璇琪琦妍媛婉娇' +
-  '娥姣馨悦萱彤瑾曦妮露茜菲萌梦心语若可依雅淑惠素翠爱巧彩青金银宝鑫坤毅恒航源远达立力正光学世家' +
+  '娥姣馨悦萱彤瑾曦妮露茜菲萌梦心语若可依雅淑惠素翠爱巧彩青';
+
+export const GIVEN_NAME_CHARACTERS =
+  FAVOURITE_CHARACTERS +
+  '金银宝鑫坤毅恒航源远达立力正光学世家' +
   '振兴昌盛胜利安康乐良松柏森楠栋彪虎威雄剑锐钢铭锦哲智聪贤俭勤克宏洪鸿弘广长元友有才发进江河山' +
   '川润沛淼冰洁晴虹霖雯艺伊诺奕逸亦宸辰晗煜炜烨焕灿皓晖昕昱星朗卫亚向继绍承传启开培增树根连道维' +
   '君卿士少大中方芝芸茹蕊苗荷莎珊珂玮瑜瑛琼环婕娅婧嫣姗娴芮芷沁汐淇涓滢潇澜羽翼骏驰腾跃迪凡宜容' +
@@ -45,7 +49,7 @@ export const TALK_CHARACTERS =
 /** What Uyghur, Tibetan and Mongolian names are spelt with. */
 export const TRANSCRIPTION_CHARACTERS =
   '阿艾巴白拜布次措达德登迪顿多额尔格古哈汗合吉加江杰卡克库拉兰勒里力丽玛马买麦曼梅孟米姆木娜尼' +
-  '努帕平其琪曲热仁日如肉萨桑沙斯苏塔特提图吐娃旺乌西夏亚央依伊玉扎孜卓宗才让央珠仓周旦增洛朗';
+  '努帕平其琪曲热仁日如肉萨桑沙斯苏塔特提图吐娃旺乌西夏亚央依伊玉扎孜卓宗才让央珠仓周旦增洛朗莫呷惹';
 
 export const PINYIN_SURNAMES = `
   wang li zhang liu chen yang huang zhao wu zhou xu sun ma zhu hu guo he gao lin luo zheng liang xie

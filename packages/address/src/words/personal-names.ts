@@ -4,6 +4,7 @@ import { anyOf, HAN } from '../text/patterns';
 import {
   COMMON_SURNAMES,
   COMPOUND_SURNAMES,
+  FAVOURITE_CHARACTERS,
   GIVEN_NAME_CHARACTERS,
   RARE_SURNAMES,
   TALK_CHARACTERS,
@@ -37,7 +38,12 @@ export function isPersonalName(word: string): boolean {
   return isGivenName(given) || TITLE_ALONE.test(given);
 }
 
-const NICKNAME = /^[小老阿大]..?$|(.)\1|[子仔儿宝妹妞君喵猫]$|[^\u3400-\u9fff]/;
+const NICKNAME = /^[小老阿大]..?$|(.)\1|[子仔儿宝妹妞君喵猫胖丫]$|[^\u3400-\u9fff](?!.*的$)/;
+
+const UNLISTED_NAME = new RegExp(
+  `^.[${GIVEN_NAME_CHARACTERS}${COMMON_SURNAMES}]?[${FAVOURITE_CHARACTERS}]$`,
+);
+const ONLY_IN_NAMES = /(?<![过灵美华])[伟芳娜敏丽磊娟涛霞萍玲芬彬鹏辉斌婷琳颖慧莉倩璐瑶]$/;
 
 const ENDS_NO_NAME = new RegExp(`[${TALK_CHARACTERS}款码色货单件价装领袖腰绒品]$`);
 
@@ -46,14 +52,21 @@ const suitsName = (character: string): boolean =>
   GIVEN_NAME_CHARACTERS.includes(character) ||
   !(EVERYDAY_CHARACTERS.includes(character) || TALK_CHARACTERS.includes(character));
 
+const opensOrdinaryWord = (word: string): boolean =>
+  WORDS_LIKE_NAMES.includes(` ${word.slice(0, 2)} `);
+
+/** No list holds every surname, so in a name's own place it is enough to end like one: 税敏, 岩温香. */
+export const endsLikeName = (word: string): boolean =>
+  UNLISTED_NAME.test(word) && !opensOrdinaryWord(word);
+
 /** Whether a word is built as names and nicknames are. 高领 and 方便面 only begin like one. */
 export function isShapedLikeName(word: string): boolean {
   if (word.length < 4 && surnameLength(word) > 0) {
-    const isOrdinary =
-      WORDS_LIKE_NAMES.includes(` ${word.slice(0, 2)} `) || ENDS_NO_NAME.test(word);
-    if (!isOrdinary || (word.length === 3 && isGivenName(word.slice(2)))) return true;
+    if (word.length === 3 && isGivenName(word.slice(2))) return true;
+    if (!ENDS_NO_NAME.test(word) && !opensOrdinaryWord(word)) return true;
   }
   const surname = surnameLength(word) || Number(RARE_SURNAMES.includes(word.charAt(0)));
   if (word.length - surname <= 3 && [...word.slice(surname)].every(suitsName)) return true;
+  if (ONLY_IN_NAMES.test(word) && endsLikeName(word)) return true;
   return NICKNAME.test(word) || TITLED.test(word) || TRANSCRIBED.test(word);
 }
