@@ -1,7 +1,17 @@
 // Cuts a paste's tokens into one group for each person. Every way of cutting is scored, by how
 // complete its groups are and how natural its cuts, and the best one is found by dynamic programming.
+import { CORRECTION } from './fields/corrections';
 import { agreed, WHOLE_ADDRESS } from './places/find-places';
-import { GAPS, isLabel, type Token, type TokenOf } from './tokens/token';
+import {
+  GAPS,
+  has,
+  isField,
+  isLabel,
+  linesOf,
+  type Token,
+  type TokenOf,
+  wordsOf,
+} from './tokens/token';
 
 /** Bounds the work for each token, which keeps the whole linear. */
 const MOST_TOKENS = 60;
@@ -14,6 +24,9 @@ const COST_OF_PERSON = 4.5;
 const COST_OF_CHATTER = 2;
 const CLASH = { phone: 1.4, wholeAddress: 4, sameRegion: 1.4, place: 1, nameLabel: 3 };
 
+/** More than any person is worth: what is said of someone above is never part of a neighbour. */
+const CUT_AROUND_REFERENCE = 12;
+const CUT_AROUND_CORRECTION = 2;
 const CUT_AT_ENTRY = 3;
 const CUT_AT_MESSAGE = 1;
 const CUT_AT_LEADING_GOODS = 0.35;
@@ -76,6 +89,9 @@ class Tally {
   }
 }
 
+const isOpening = (token: Token | undefined): boolean =>
+  token?.kind === 'bullet' || token?.kind === 'speaker';
+
 /** A label and its value, or two parts of one address. */
 function isOneField(before: Token, token: Token): boolean {
   if (before.kind === 'label') return token.gap < GAPS.line;
@@ -92,33 +108,64 @@ function leadsWithGoods(tokens: readonly Token[]): boolean {
   return parts[0]?.kind === 'goods' && parts.at(-1)?.kind !== 'goods';
 }
 
+/** What is gained by cutting out the sentences that look back, by the token before each cut. */
+function afterthoughtScores(
+  tokens: readonly Token[],
+  text: string,
+): Map<Token | undefined, number> {
+  const scores = new Map<Token | undefined, number>();
+  const isAlone = tokens.filter(isField).length <= 2;
+  if (!has(tokens, 'reference') && (isAlone || !CORRECTION.test(text))) return scores;
+  linesOf(tokens, GAPS.stop).forEach((sentence, at, sentences) => {
+    const before = sentences[at - 1];
+    if (!before) return;
+    const said = before.some(isField) ? sentence : [...before, ...sentence];
+    if (has(sentence, 'reference')) scores.set(sentence.at(-1), CUT_AROUND_REFERENCE);
+    else if (sentence.filter(isField).length === 1 && CORRECTION.test(wordsOf(said, text))) {
+      scores.set(sentence.at(-1), CUT_AROUND_CORRECTION);
+      if (!scores.has(before.at(-1))) scores.set(before.at(-1), CUT_AROUND_CORRECTION);
+    }
+  });
+  return scores;
+}
+
 /** For each token, what is gained by starting a group there. */
 function cutScores(tokens: readonly Token[], text: string): number[] {
   let speaking = '';
   const goodsLead = leadsWithGoods(tokens);
   return tokens.map((token, index) => {
     const before = tokens[index - 1];
-    const followsOpening = before?.kind === 'bullet' || before?.kind === 'speaker';
+    const followsOpening = isOpening(before);
+    const opensReference = (isOpening(token) ? tokens[index + 1] : token)?.kind === 'reference';
     if (token.kind === 'speaker') {
       const previous = speaking;
       speaking = text.slice(token.speaker.start, token.speaker.end);
-      if (!followsOpening) return speaking === previous ? CUT_AT_MESSAGE : CUT_AT_ENTRY;
+      if (!followsOpening && !opensReference)
+        return speaking === previous ? CUT_AT_MESSAGE : CUT_AT_ENTRY;
     }
+    if (opensReference && !followsOpening) return CUT_AROUND_REFERENCE;
     if (followsOpening || (before && isOneField(before, token))) return CUT_INSIDE_FIELD;
     if (token.kind === 'bullet') return CUT_AT_ENTRY;
     const opensEntry = goodsLead && token.kind === 'goods' && before?.kind !== 'goods';
-    return (CUT_AT_GAP[token.gap] ?? 0) + (opensEntry ? CUT_AT_LEADING_GOODS : 0);
+    // After goods or talk, a full stop ends an order as well as a new line does.
+    const isAfterTalk =
+      before?.kind === 'goods' ||
+      before?.kind === 'remark' ||
+      (before?.kind === 'word' && before.asName < 0.5 && before.asDetail === 0);
+    const gap = token.gap === GAPS.stop && isAfterTalk && !goodsLead ? GAPS.line : token.gap;
+    return (CUT_AT_GAP[gap] ?? 0) + (opensEntry ? CUT_AT_LEADING_GOODS : 0);
   });
 }
 
 export function groupByPerson(tokens: readonly Token[], text: string): Token[][] {
   const cuts = cutScores(tokens, text);
+  const afterthoughts = afterthoughtScores(tokens, text);
   // The best score of the first n tokens, and where the last of their groups starts.
   const best = new Float64Array(tokens.length + 1).fill(-Infinity, 1);
   const lastStart = new Uint32Array(tokens.length + 1);
 
   cuts.forEach((cut, start) => {
-    const before = (best[start] ?? 0) + cut;
+    const before = (best[start] ?? 0) + cut + (afterthoughts.get(tokens[start - 1]) ?? 0);
     const tally = new Tally();
     for (let end = start + 1; end <= start + MOST_TOKENS && tally.clash < HOPELESS_CLASH; end++) {
       const token = tokens[end - 1];

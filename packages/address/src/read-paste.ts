@@ -1,9 +1,11 @@
-import { DITTO } from './fields/detail';
+import { withDitto } from './fields/ditto';
 import { type Person, readPerson } from './fields/read-person';
 import type { ProductIndex } from './goods/product-index';
 import { groupByPerson } from './group';
+import { askAboutLooseEnds } from './loose-ends';
 import { normalise, type Spellings } from './text/normalise';
 import { joinThreads } from './threads';
+import { isField } from './tokens/token';
 import { tokenise } from './tokens/tokenise';
 
 /** In characters: about 4,000 recipients. */
@@ -18,32 +20,11 @@ interface ReadPaste {
   tooLong: boolean;
 }
 
-/** 地址同上 means the address of the person before. */
-function withDitto(person: Person, before: Person | undefined): Person {
-  const { recipient } = person;
-  if (!before || recipient.province || recipient.detail || !DITTO.test(recipient.source))
-    return person;
-  const { province, city, district, detail, missing, candidates } = before.recipient;
-  const isOwn = (field: string): boolean => field === 'name' || field === 'phone';
-  return {
-    ...person,
-    recipient: {
-      ...recipient,
-      province,
-      city,
-      district,
-      detail,
-      missing: [...recipient.missing.filter(isOwn), ...missing.filter((field) => !isOwn(field))],
-      candidates: { ...recipient.candidates, region: candidates.region },
-    },
-  };
-}
-
 /** The stages in order: normalise, cut into tokens, group them by person, join threads, and fill the fields. */
 export function readPaste(paste: string, products: ProductIndex | null): ReadPaste {
   const tooLong = paste.length > MAX_PASTE_LENGTH;
   const text = normalise(tooLong ? '' : paste);
-  const tokens = tokenise(text.folded, products);
+  const tokens = tokenise(text, products);
   const groups = groupByPerson(tokens, text.folded);
   // A bracket that opens a group's first token goes with that group.
   const starts = groups.map(([first], index) => {
@@ -55,14 +36,21 @@ export function readPaste(paste: string, products: ProductIndex | null): ReadPas
     source: text.source.slice(starts[index], starts[index + 1]).trim(),
   }));
 
+  const threads = joinThreads(passages, text.folded);
+  const hasCompany = threads.filter((thread) => thread.tokens.some(isField)).length > 1;
+  const read = threads.map((thread) => ({
+    ...thread,
+    person: readPerson(thread.tokens, text, thread.source, hasCompany),
+  }));
+  askAboutLooseEnds(read, text.folded);
+
   const people: Person[] = [];
   const unread: string[] = [];
   let title = '';
-  for (const thread of joinThreads(passages, text.folded)) {
-    const person = readPerson(thread.tokens, text, thread.source);
+  for (const { person, source } of read) {
     if (person) people.push(withDitto(person, people.at(-1)));
-    else unread.push(thread.source);
-    if (people.length === 0) title += `${thread.source}\n`;
+    else unread.push(source);
+    if (people.length === 0) title += `${source}\n`;
   }
   return { text, people, title, unread: unread.join('\n'), tooLong };
 }

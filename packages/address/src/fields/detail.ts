@@ -5,7 +5,8 @@ import { surnameLength } from '../words/personal-names';
 import { isChatter, isMerchandise, isSentence } from '../words/talk';
 
 /** Written in place of an address that is the same as the one before. */
-export const DITTO = /同上|同一个?地址|地址(?:一样|相同)/;
+export const SAME = '(?:同上|一样|相同)';
+const SAYS_SAME = new RegExp(`${SAME}[次回]?$`);
 
 export const isDetail = (token: Token | undefined): boolean =>
   token?.kind === 'word' && token.asDetail === 2;
@@ -29,7 +30,7 @@ const WHICH_DOOR = /^[a-z]$|[左右]|[东西南北里][边侧面头]|菜鸟/;
 
 /** Whether a word carries on an address, of whose detail `soFar` is written. */
 function carriesOn(word: TokenOf<'word'>, text: string, soFar: string): boolean {
-  if (text === '同上') return false;
+  if (SAYS_SAME.test(text)) return false;
   const isOther = word.asDetail === 0 && (isMerchandise(text) || isSentence(text));
   if (word.gap === GAPS.none) return soFar === '' || !isOther;
   if ((word.asDetail < 2 && isChatter(text)) || isSentence(text)) return false;

@@ -1,5 +1,6 @@
 import { anyOf } from '../text/patterns';
 import { GAPS, ofKind, type Token, type TokenOf } from '../tokens/token';
+import type { IsOwn } from './subject';
 
 interface ChosenPhone {
   phone: string;
@@ -12,8 +13,6 @@ const DEAD = new RegExp(anyOf('不用了 停[机用] 作废 注销 别打 不要
 const FORMER = /[旧老原](?:来|先)?的?(?:号|电话|手机|$)|[之以]前|不是$/;
 const SPARE =
   /备用|不通|[没不]人?接|关机|不[在上到]|紧急|或|微信|下单|家人|我的(?:电话|手机|号码?)[是:]?$/;
-/** 第一个的电话改成… need not be about the person whom it follows. */
-const ANOTHERS = /第.|[上前]面|上一/;
 const MEANT =
   /常用|收[货件]人?(?:电话|手机)|新的?(?:号|电话|手机)|[改换][成为]|应该是|正确|更正|错了.{0,2}是/;
 
@@ -34,7 +33,6 @@ function wordsBeside(phone: Token, step: 1 | -1, tokens: readonly Token[], text:
 function standing(phone: Token, tokens: readonly Token[], text: string): number {
   const before = wordsBeside(phone, -1, tokens, text);
   const after = wordsBeside(phone, 1, tokens, text);
-  if (ANOTHERS.test(before)) return 0;
   if (MEANT.test(before)) return 1;
   if (FORMER.test(before) || DEAD.test(after)) return -2;
   const isLast = ofKind(tokens, 'phone').at(-1) === phone;
@@ -42,12 +40,17 @@ function standing(phone: Token, tokens: readonly Token[], text: string): number 
 }
 
 /** Of several numbers, the one that the message prefers; undefined if it does not say. */
-function mainPhone(tokens: readonly Token[], text: string): TokenOf<'phone'> | undefined {
+function mainPhone(
+  tokens: readonly Token[],
+  text: string,
+  isOwn: IsOwn,
+): TokenOf<'phone'> | undefined {
   const phones = ofKind(tokens, 'phone');
   if (phones.every(({ phone }) => phone === phones[0]?.phone)) return phones[0];
   const standings = phones.map((phone) => standing(phone, tokens, text));
+  const isPromoted = (phone: Token): boolean => phone !== phones[0] || standings[0] === 1;
   const [first, ...equals] = phones.filter((_, at) => standings[at] === Math.max(...standings));
-  if (!first) return undefined;
+  if (!first || (isPromoted(first) && !isOwn(first))) return undefined;
   // Whoever lists numbers side by side gives the main one first.
   const yields = (other: TokenOf<'phone'>, at: number): boolean =>
     other.phone === first.phone || tokens.indexOf(other) === tokens.indexOf(first) + at + 1;
@@ -70,8 +73,9 @@ export function choosePhone(
   tokens: readonly Token[],
   withdrawn: readonly Token[],
   text: string,
+  isOwn: IsOwn,
 ): ChosenPhone {
-  const phone = mainPhone(tokens, text)?.phone ?? '';
+  const phone = mainPhone(tokens, text, isOwn)?.phone ?? '';
   const dialled = [
     ...ofKind(tokens, 'phone').filter((each) => each.phone === phone),
     ...ofKind(tokens, 'extension'),

@@ -1,6 +1,6 @@
 import type { Recipient, RecipientField } from '../recipient';
 import type { Spellings } from '../text/normalise';
-import { isLabel, isPhoneLike, ofKind, type Token } from '../tokens/token';
+import { has, isLabel, isPhoneLike, ofKind, type Token } from '../tokens/token';
 import { isChatter } from '../words/talk';
 import { findWithdrawn, namesAmong } from './corrections';
 import { chooseDetail, isDetail, joinTokens } from './detail';
@@ -8,11 +8,14 @@ import { chooseName } from './name';
 import { choosePhone } from './phone';
 import { choosePlace } from './place';
 import { readRegion } from './region';
+import { judgeOwnership } from './subject';
 
 export interface Person {
   recipient: Recipient;
   /** The tokens of `recipient.leftover`. */
   leftover: Token[];
+  /** Words in another part of the paste change or cancel this order. */
+  isChangedElsewhere: boolean;
 }
 
 const FIELDS: readonly RecipientField[] = [
@@ -37,27 +40,32 @@ function isAboutSomeone(tokens: readonly Token[], hasName: boolean, folded: stri
   return talk.length === 0 && details.some(({ hasDigit }) => hasDigit);
 }
 
-/** Fills one person's fields from a group of tokens; null if the group is about no one. */
+/**
+ * Fills one person's fields from a group of tokens; null if the group is about no one.
+ * @param hasCompany Whether the paste holds other people too.
+ */
 export function readPerson(
   group: readonly Token[],
   text: Spellings,
   source: string,
+  hasCompany: boolean,
 ): Person | null {
-  const withdrawn = findWithdrawn(group, text.folded);
+  const isOwn = judgeOwnership(group, text.folded, hasCompany);
+  const withdrawn = findWithdrawn(group, text.folded, isOwn);
   const { tokens, places, readings, hints } = choosePlace(
     group.filter((each) => !withdrawn.includes(each)),
     text.folded,
   );
   const written = [...tokens, ...withdrawn].sort((a, b) => a.start - b.start);
-  const named = chooseName(tokens, text);
+  // A phone that is in doubt still ends the address, and still stands beside the name.
+  const inOrder = written.filter((token) => token.kind === 'phone' || !withdrawn.includes(token));
+  const named = chooseName(inOrder, text);
   if (!isAboutSomeone(written, named.name !== '', text.folded)) return null;
 
-  const detailTokens = chooseDetail(
-    tokens,
-    places,
-    [...named.tokens, ...named.doubted],
-    text.folded,
-  );
+  const detailTokens =
+    places.length === 0 && has(withdrawn, 'place')
+      ? []
+      : chooseDetail(inOrder, places, [...named.tokens, ...named.doubted], text.folded);
   const detail = joinTokens(detailTokens, text);
   const region = readRegion(
     readings,
@@ -65,7 +73,7 @@ export function readPerson(
     detail,
   );
 
-  const dialled = choosePhone(tokens, withdrawn, text.folded);
+  const dialled = choosePhone(tokens, withdrawn, text.folded, isOwn);
 
   // A name with several readings (Taizhou) fills no level, and so is left over.
   const isPlaced = Object.values(region.names).some(Boolean);
@@ -99,5 +107,5 @@ export function readPerson(
       .filter((token) => !leftover.includes(token))
       .map(({ start, end }) => text.plain.slice(start, end).trim()),
   };
-  return { recipient, leftover };
+  return { recipient, leftover, isChangedElsewhere: false };
 }

@@ -1,4 +1,6 @@
 // Words that were not understood, yet say that an order is not what its terms add up to.
+import { isDetail } from '../fields/detail';
+import type { Recipient } from '../recipient';
 import { anyOf } from '../text/patterns';
 import { isMerchandise } from '../words/talk';
 import { besideTerms, isUnread, mentionedTerms, type ReadToken } from './clauses';
@@ -26,6 +28,8 @@ const SOME_NUMERAL = new RegExp(NUMERAL);
 
 /** A count that cannot be told from the address's last number: 3栋2012件, "100号 2". */
 const COUNT_IN_DETAIL = /\d件$|[号室],? \d$/;
+/** The message that a reply quotes may hold the count that the reply agrees to. */
+const QUOTED_COUNT = new RegExp(`^(?:\\[|引用).*:.*${NUMERAL}${UNIT}`);
 const CONTENTS = new RegExp(`(?<=[2-9]|\\d\\d)${UNIT}(?!套)`, 'g');
 /** Gives the count by pointing at another order, or at a price. */
 const AS_ELSEWHERE = /(?<!地址.?)同上|一样|同样|照旧|老样子|老规矩|剩[下余]|其[余他]|[元块]钱?的/;
@@ -54,12 +58,18 @@ export function countsContents(
 }
 
 /** Where no count was read, any number that is not plainly something else may be it: 3斤, 买二送一. */
-export function mayHideCount(read: readonly ReadToken[], detail: string): boolean {
+export function mayHideCount(read: readonly ReadToken[], { detail, ignored }: Recipient): boolean {
   const holdsCount = ({ words }: ReadToken): boolean =>
     SOME_NUMERAL.test(words.replace(NOT_A_COUNT, '')) || AS_ELSEWHERE.test(words);
+  // The numbers of an address that was taken back count nothing.
+  const isStreet = ({ token, words }: ReadToken, at: number): boolean =>
+    isDetail(token) && read[at - 1]?.token.kind === 'place' && !COUNT_IN_DETAIL.test(words);
   return (
     COUNT_IN_DETAIL.test(detail) ||
-    read.some((each) => !each.isSpent && !isName(each) && holdsCount(each))
+    ignored.some((words) => QUOTED_COUNT.test(words)) ||
+    read.some(
+      (each, at) => !each.isSpent && !isName(each) && !isStreet(each, at) && holdsCount(each),
+    )
   );
 }
 

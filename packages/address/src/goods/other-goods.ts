@@ -14,6 +14,7 @@ const KIND = new RegExp(
 );
 /** 再来点草莓, 只要被套. */
 const ASKS_FOR_MORE = /(?:[再还只]|另外|顺便)[要来买加带][^\s]{2}/;
+const IN_STOCK = /^(?:[这那][个款件条双])? ?还?有货?[吗么]$/;
 const ITEM_CODE = /(?<![a-z\d])(?!x\d)[a-z]{1,2}-?\d{2,5}(?![a-z\d])/;
 const ITEM_CODE_AFTER_HOUSE = /(?:\d{3}|[室号]) [a-z]{1,2}\d{2,5}$/i;
 
@@ -50,11 +51,16 @@ export function namesOtherGoods(
   const words = read.filter(isUnread).map(besideTerms).join(' ');
   const isKnown = (kind: string): boolean =>
     products.some(({ title }) => [...kind].every((character) => title.includes(character)));
+  // Asking after the one product that is then ordered names nothing else.
+  const isOrdered =
+    products.length === 1 &&
+    read.some(({ isSpent, terms }) => isSpent && terms.some(({ kind }) => kind === 'choice'));
+  const said = isOrdered ? read.filter((each) => !IN_STOCK.test(besideTerms(each))) : read;
   return (
     ITEM_CODE.test(words) ||
     ASKS_FOR_MORE.test(words) ||
     ITEM_CODE_AFTER_HOUSE.test(recipient.detail) ||
-    mentionedTerms(read).some(({ kind }) => kind === 'product') ||
+    mentionedTerms(said).some(({ kind }) => kind === 'product') ||
     ![...(words.match(KIND) ?? []), ...thingsIn(read, recipient)].every(isKnown)
   );
 }

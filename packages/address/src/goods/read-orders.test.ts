@@ -42,6 +42,18 @@ function only(paste, index = chosen) {
   return orders[0];
 }
 
+test.each([
+  ['2条连衣裙红色M 小白鞋黑色37', '红色M×2 黑色37×1'],
+  ['2条连衣裙红色M 雾霾蓝L', '红色M×? 雾霾蓝L×?'],
+  ['两件 连衣裙红色M 小白鞋黑色37', '红色M×? 黑色37×?'],
+])('the count that opens %s is not taken for a total', (goods, items) => {
+  expect(summary(only(`张三 ${REST} ${goods}`, several).items)).toBe(items);
+});
+
+test('asking after a product and then ordering it names no other goods', () => {
+  expect(only(`这个连衣裙还有吗\n那来条红色M的\n张三 ${REST}`).namesOtherGoods).toBe(false);
+});
+
 describe('for a chosen product', () => {
   test.each([
     [' 红色M 2件', '红色M×2', ''],
@@ -61,6 +73,8 @@ describe('for a chosen product', () => {
     [' 红色 M 2件 L 1件', '红色M×2 红色L×1', ''],
     [' 2件红色M 1件蓝色L', '红色M×2 雾霾蓝L×1', ''],
     [' 红色 蓝色 M 各两件', '红色M×2 雾霾蓝M×2', ''],
+    ['\n那来条红色M的', '红色M×1', ''],
+    [' 红色M\n两件先尝尝', '红色M×2', ''],
     [' 红色中码两条', '红色M×2', ''],
     [' 要两件 红M 蓝M', '红色M×1 雾霾蓝M×1', ''],
     [' 红色和蓝色各一件 都要M', '红色M×1 雾霾蓝M×1', ''],

@@ -11,7 +11,7 @@ import { type GoodsItem, matchWish, offers } from './match-wish';
 import { namesOtherGoods } from './other-goods';
 import type { IndexedProduct, ProductIndex } from './product-index';
 import { findCrossTalk, type CrossTalk } from './cross-talk';
-import { findTerms } from './terms';
+import { findTerms, type Term } from './terms';
 import { sortIntoWishes } from './wishes';
 
 interface PastedOrder {
@@ -72,7 +72,7 @@ interface Context {
 }
 
 function readOrder(
-  { recipient, leftover }: Person,
+  { recipient, leftover, isChangedElsewhere }: Person,
   position: number,
   { text, index, unnamed, crossTalk }: Context,
 ): PastedOrder {
@@ -81,7 +81,8 @@ function readOrder(
   const isCounted = terms.some(({ kind }) => kind === 'quantity');
   const numbers = terms.filter((term) => term.kind === 'number');
   const oddNumbers = numbers.filter(({ count }) => isCounted || count > MOST_BARE_COUNT);
-  const wishes = sortIntoWishes(terms.filter((term) => !oddNumbers.some((odd) => odd === term)));
+  const odd = new Set<Term>(oddNumbers);
+  const wishes = sortIntoWishes(terms.filter((term) => !odd.has(term)));
   const products = [...new Set(wishes.flatMap((wish) => wish.products ?? unnamed))];
 
   const isEachCounted = wishes.every(({ quantity }) => quantity !== undefined);
@@ -89,8 +90,9 @@ function readOrder(
     crossTalk.sharesCount ||
     (crossTalk.hasHeading && terms.length === 0) ||
     oddNumbers.length > 0 ||
-    mayHideCount(read, recipient.detail);
+    mayHideCount(read, recipient);
   const isCountInDoubt =
+    isChangedElsewhere ||
     crossTalk.changed.includes(position) ||
     oddNumbers.some(({ count }) => count <= MOST_BARE_COUNT) ||
     countsContents(read, products) ||

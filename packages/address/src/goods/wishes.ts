@@ -59,21 +59,33 @@ function isUnclear(wishes: readonly Wish[], total: number | undefined): boolean 
   return isOnlyLastCounted && counted?.quantity !== 1 && !counted?.products;
 }
 
-/** Whether the count that opens "两件 红M 黑M" or "3件 两件白 一件黑" is for all that follows. */
-function opensWithTotal([first, ...rest]: readonly Term[]): boolean {
-  if (first?.kind !== 'quantity') return false;
+/**
+ * What the count that opens an order is for: all of "两件 红M 黑M" or "3件 两件白 一件黑", the first
+ * of "两盒凝珠 围巾灰色", and either in "两件红M 黑M".
+ */
+function openingScope([first, ...rest]: readonly Term[]): 'all' | 'first' | 'either' {
+  if (first?.kind !== 'quantity' || first.scope === 'total') return 'first';
   const counts = rest.filter(({ kind }) => kind === 'quantity');
-  return counts.length === 0 || (counts.length > 1 && rest[0] === counts[0]);
+  if (counts.length > 0) return counts.length > 1 && rest[0] === counts[0] ? 'all' : 'first';
+  if (first.scope === 'each') return 'either';
+  const [product, ...others] = rest.filter((term) => term.kind === 'product');
+  const named = new Set(product?.products);
+  const hasSeveral = others.some(({ products }) => !products.some((each) => named.has(each)));
+  if (rest[0]?.start === first.end) return hasSeveral ? 'first' : 'either';
+  return hasSeveral ? 'either' : 'all';
 }
 
 export function sortIntoWishes(terms: readonly Term[]): Wish[] {
   let wish: Wish = { products: null, choices: [] };
   const wishes = [wish];
   let total: number | undefined;
+  const opening = openingScope(terms);
+  // For each dimension, how many wishes a 都 has reached already.
+  const reached = new Map<string, number>();
   for (const term of terms) {
     if (
       term.kind === 'quantity' &&
-      (term.scope === 'total' || (term === terms[0] && opensWithTotal(terms)))
+      (term.scope === 'total' || (term === terms[0] && opening === 'all'))
     ) {
       total = term.count;
       continue;
@@ -81,13 +93,16 @@ export function sortIntoWishes(terms: readonly Term[]): Wish[] {
     const taker = take(wish, term);
     if (taker !== wish) wishes.push((wish = taker));
     if (term.kind === 'choice' && term.isForAll) {
-      for (const each of wishes) if (!hasDimension(each, term)) each.choices.push(term);
+      for (const each of wishes.slice(reached.get(term.dimension))) {
+        if (!hasDimension(each, term)) each.choices.push(term);
+      }
+      reached.set(term.dimension, wishes.length);
     }
     if (term.kind === 'quantity' && term.scope === 'each') shareBackwards(wishes, wish);
   }
 
   if (wishes.length === 1) wish.quantity ??= total;
-  const unclear = isUnclear(wishes, total);
+  const unclear = isUnclear(wishes, total) || (opening === 'either' && wishes.length > 1);
   wishes.forEach((each, at) => {
     // In "茶壶1个 盖子4个", nothing that is known says what the four are.
     const isBareCount = at > 0 && !each.products && each.choices.length === 0;

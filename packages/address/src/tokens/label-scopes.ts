@@ -1,7 +1,8 @@
 // Some labels govern more than the next word: all of a note, and all about the sender.
-import { GAPS, isLabel, isPhoneLike, type Token } from './token';
+import { GAPS, isLabel, isPhoneLike, ofKind, type Token } from './token';
 
 const MOST_GOVERNED = 24;
+const ENDS_SENDER: readonly Token['kind'][] = ['bullet', 'goods'];
 
 function following(
   tokens: readonly Token[],
@@ -24,22 +25,55 @@ function senderLength(tokens: readonly Token[], label: number, text: string): nu
   let phones = 0;
   return following(tokens, label, (token, offset) => {
     if (isPhoneLike(token) && ++phones > 1) return true;
-    if (token.gap === GAPS.blankLine || token.kind === 'bullet') return true;
+    if (token.gap === GAPS.blankLine || ENDS_SENDER.includes(token.kind)) return true;
     if (token.kind !== 'label') return token.gap === GAPS.line && offset > 0;
     return text[token.start] === '收' || !(token.field === 'phone' || token.field === 'address');
   }).length;
 }
 
+/** A buyer's name and phone. An address after them is still where the parcel goes. */
+function buyerLength(tokens: readonly Token[], label: number, text: string): number {
+  const beforeAddress = following(
+    tokens,
+    label,
+    (token) => token.kind === 'place' || isLabel(token, 'address'),
+  );
+  return Math.min(beforeAddress.length, senderLength(tokens, label, text));
+}
+
+/** Whether an address follows a buyer before anyone else is named. */
+function leadsToAddress(tokens: readonly Token[], label: number): boolean {
+  const own = following(
+    tokens,
+    label,
+    (token) => token.kind === 'place' || isLabel(token, 'name') || isLabel(token, 'buyer'),
+  );
+  const namesAnother = ofKind(own.slice(1), 'word').some(({ asName }) => asName >= 2);
+  return (
+    tokens[label + own.length + 1]?.kind === 'place' &&
+    !namesAnother &&
+    own.filter(isPhoneLike).length < 2
+  );
+}
+
 export function applyLabelScopes(tokens: readonly Token[], text: string): Token[] {
   const scoped: Token[] = [];
+  const recipients = tokens.filter((token) => isLabel(token, 'name'));
+  const hasSpareAddress = ofKind(tokens, 'place').length > recipients.length;
+  let awaitsAddress = false;
   let noteEnd = -1;
   let senderEnd = -1;
   tokens.forEach((token, index) => {
     if (index <= senderEnd) return;
     const { start, end, gap } = token;
     if (isLabel(token, 'note')) noteEnd = index + noteLength(tokens, index);
-    if (isLabel(token, 'sender')) {
-      senderEnd = index + senderLength(tokens, index, text);
+    awaitsAddress = isLabel(token, 'name') || (awaitsAddress && token.kind !== 'place');
+    // A buyer with an address that no recipient needs is a recipient too.
+    const isBuyer = isLabel(token, 'buyer');
+    if (isBuyer && hasSpareAddress && !awaitsAddress && leadsToAddress(tokens, index)) {
+      scoped.push({ start, end, gap, kind: 'label', field: 'name' });
+    } else if (isBuyer || isLabel(token, 'sender')) {
+      senderEnd = index + (isBuyer ? buyerLength : senderLength)(tokens, index, text);
       scoped.push({ start, end: tokens[senderEnd]?.end ?? end, gap, kind: 'aside' });
     } else if (token.kind === 'word' && isLabel(tokens[index - 1], 'goods') && gap < GAPS.line) {
       scoped.push({ start, end, gap, kind: 'goods' });

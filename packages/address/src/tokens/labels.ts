@@ -125,7 +125,7 @@ export function claimLabels(scanner: Scanner): void {
   scanner.claim(LABELS_IN_A_ROW, { kind: 'label', field: 'addressee' });
   if (hasColon) scanner.claim(HALF_NAME, { kind: 'label', field: 'halfName' });
   // Whoever ordered is the recipient, unless another is named.
-  if (/收[货件]人/.test(scanner.rest)) scanner.claim(BUYER, { kind: 'label', field: 'sender' });
+  if (/收[货件]人/.test(scanner.rest)) scanner.claim(BUYER, { kind: 'label', field: 'buyer' });
   for (const [field, pattern] of LABELS) scanner.add(findLabels(scanner.rest, field, pattern));
   if (hasColon) scanner.claim(PART_LABEL, { kind: 'label', field: 'address' });
 }

@@ -1,10 +1,11 @@
 // What chats, lists and tables put around the addresses.
 import { COUNT, UNIT } from '../goods/vocabulary';
 import { anyOf, CLAIMED, HAN } from '../text/patterns';
-import { nameLikeness } from '../words/name-likeness';
 import { COMMON_SURNAMES } from '../words/name-characters';
-import type { Scanner } from './scanner';
-import type { Meaning } from './token';
+import { claimLabels } from './labels';
+import { claimNumbers } from './numbers';
+import { Scanner } from './scanner';
+import { isPhoneLike, type Meaning } from './token';
 
 const DATE =
   '(?:(?:20)?\\d\\d[-/.年]\\d\\d?[-/.月]\\d\\d?日?|\\d\\d?[-/月]\\d\\d?日?|[昨今前]天|(?:星期|周).)';
@@ -28,9 +29,10 @@ const ATTACHMENT = new RegExp(
   `\\[语音\\] ?\\d\\d?(?:["″秒s]|'')|\\[${anyOf('图片 语音 视频 表情 动画表情 文件 链接 (?:微信)?(?:红包|转账) 位置 玫瑰 微笑 呲牙 愉快 抱拳 握手 爱心 捂脸 强 ok photo image .{1,3}[笑哭] 害羞 可爱 亲亲 拥抱 合十 胜利 庆祝 加油 调皮 得意 旺柴 耶')}\\]|(?<!\\S)@[^\\s\\d,。]{1,16}(?!\\S)`,
   'g',
 );
-/** WeChat's own notices, and the message that a reply quotes unless it holds a phone. */
+/** The message that a reply quotes, after its writer's name, and WeChat's own notices. */
 const NOT_THE_WRITERS =
-  /^(?!.*\d{11})(?:\[.{1,24}:.{1,200}\]\n[- ]{5,60}|引用.{1,24}:.{1,200}|.{1,24}(?:撤回了一条消息|拍了拍|加入了群聊).{0,24})$/gm;
+  /^(?:\[([^\n:]{1,24}:).{1,200}\]\n[- ]{5,60}|引用.{1,24}:.{1,200}|.{1,24}(?:撤回了一条消息 ?(?:重新编辑)?|(?:拍了拍|加入了群聊).{0,24}))$/gm;
+const HOUSE = /[路街道巷弄村]\d{1,5}号|\d[栋幢室]/;
 /** WeChat opens a 接龙 with a sample entry. */
 const SAMPLE_ENTRY = /^(?:例如?|示例|格式)[ :].{0,200}$/gm;
 const COLUMN =
@@ -58,10 +60,6 @@ const BULLET = new RegExp(
 const SPEAKER = new RegExp(`^([^\\n:,。${CLAIMED}]{1,16}):`, 'gm');
 /** An address, a count or a variant before a colon is a heading. */
 const NO_SPEAKER = new RegExp(`..[省市区县路街]|\\d[号栋室]|(?:${COUNT}${UNIT}|[色码])的?:`);
-const REFERENCE = new RegExp(
-  `(?<=\\n)(?:刚才|那个|把|给)?([${HAN}]{2,3}?)(?: ?的|(?= ?(?:[那这改换再要]|先?不要|地址|电话)))(?=.{0,12}(?:[改换错再加退]|不要|取消))`,
-  'g',
-);
 
 function speakerIn(match: RegExpExecArray, isTimed: boolean): Meaning {
   const nickname = (match[1] ?? '').trim();
@@ -75,9 +73,22 @@ function isTableHeader(line: string): boolean {
   return titles >= 3 && 2 * titles > line.split(/[\s,;|"]+/).filter(Boolean).length;
 }
 
-export function claimHeaders(scanner: Scanner): void {
+/** A form has brackets and rules too, but WeChat quotes in 「」, and a person rather than a label. */
+function maySetAside({ 0: words, 1: writer, index }: RegExpExecArray, source: string): boolean {
+  const [whole, opening] = [new Scanner(words), new Scanner(writer ?? '')];
+  claimNumbers(whole);
+  if (whole.tokens.some(isPhoneLike) || HOUSE.test(words)) return false;
+  claimLabels(opening);
+  return !writer || (source[index] === '「' && opening.tokens.length === 0);
+}
+
+export function claimHeaders(scanner: Scanner, source: string): void {
   const hasLines = scanner.rest.includes('\n');
-  if (hasLines) scanner.claim(NOT_THE_WRITERS, { kind: 'aside' });
+  if (hasLines) {
+    scanner.claim(NOT_THE_WRITERS, (match) =>
+      maySetAside(match, source) ? { kind: 'aside' } : null,
+    );
+  }
   if (/[[@]/.test(scanner.rest)) scanner.claim(ATTACHMENT, { kind: 'aside' });
   if (/\d:\d\d/.test(scanner.rest)) {
     for (const header of HEADERS) scanner.claim(header, (match) => speakerIn(match, true));
@@ -86,16 +97,6 @@ export function claimHeaders(scanner: Scanner): void {
   scanner.claim(RULE, { kind: 'bullet' });
   scanner.claim(SAMPLE_ENTRY, { kind: 'aside' });
   scanner.claim(LINE_WITHOUT_DIGITS, ([line]) => (isTableHeader(line) ? { kind: 'aside' } : null));
-}
-
-/** A line that comes back to someone named above (张三的改成L码) is as good as their own message. */
-export function claimReferences(scanner: Scanner): void {
-  if (!scanner.rest.includes('\n')) return;
-  scanner.claim(REFERENCE, (match) => {
-    const name = match[1] ?? '';
-    const isKnown = nameLikeness(name) >= 2 && match.input.lastIndexOf(name, match.index - 1) >= 0;
-    return isKnown ? speakerIn(match, true) : null;
-  });
 }
 
 /** Runs after the labels are claimed, so that whatever else ends in a colon is someone speaking. */

@@ -5,7 +5,7 @@ import type { Span } from '../text/normalise';
 export const GAPS = { none: 0, space: 1, comma: 2, stop: 3, line: 4, blankLine: 5 } as const;
 
 export type LabelField =
-  'name' | 'halfName' | 'addressee' | 'phone' | 'address' | 'note' | 'goods' | 'sender';
+  'name' | 'halfName' | 'addressee' | 'phone' | 'address' | 'note' | 'goods' | 'sender' | 'buyer';
 
 export type Meaning =
   | { kind: 'label'; field: LabelField }
@@ -17,6 +17,8 @@ export type Meaning =
   | { kind: 'bullet' }
   /** Who wrote a chat message. Without a time beside it, it may be the recipient. */
   | { kind: 'speaker'; speaker: Span; isTimed: boolean }
+  /** Comes back to someone named above: 张三的 in 张三的电话改成…. */
+  | { kind: 'reference'; name: string }
   | { kind: 'aside' }
   | { kind: 'goods' }
   | { kind: 'remark' }
@@ -53,6 +55,22 @@ export const isLabel = (token: Token | undefined, field: LabelField): boolean =>
 
 export const isPhoneLike = (token: Token | undefined): boolean =>
   token?.kind === 'phone' || token?.kind === 'unusablePhone';
+
+export const isField = (token: Token | undefined): boolean =>
+  isPhoneLike(token) || token?.kind === 'place';
+
+export const has = (tokens: readonly Token[], kind: Token['kind']): boolean =>
+  tokens.some((token) => token.kind === kind);
+
+/** The lines, or with `GAPS.stop` the sentences. */
+export function linesOf(tokens: readonly Token[], gap: number = GAPS.line): Token[][] {
+  const lines: Token[][] = [];
+  for (const token of tokens) {
+    if (token.gap >= gap || lines.length === 0) lines.push([token]);
+    else lines.at(-1)?.push(token);
+  }
+  return lines;
+}
 
 /** The tokens' own text, with a space wherever they do not touch. */
 export const wordsOf = (tokens: readonly Span[], text: string): string =>

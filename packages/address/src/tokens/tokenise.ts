@@ -2,11 +2,13 @@ import { findGoodsPhrases } from '../goods/phrases';
 import type { ProductIndex } from '../goods/product-index';
 import { SURE } from '../places/chains';
 import { findPlaces } from '../places/find-places';
+import type { Spellings } from '../text/normalise';
 import { REMARK } from '../words/remarks';
 import { applyLabelScopes } from './label-scopes';
 import { claimLabels } from './labels';
-import { claimHeaders, claimLineOpenings, claimReferences } from './layout';
+import { claimHeaders, claimLineOpenings } from './layout';
 import { claimNumbers } from './numbers';
+import { findReferences } from './references';
 import { Scanner } from './scanner';
 import { GAPS, isLabel, type Token, tokenAt } from './token';
 import { claimWords } from './words';
@@ -43,11 +45,14 @@ function arrange(tokens: Token[], text: string): Token[] {
   return arranged;
 }
 
-/** Cuts a folded text into tokens that cover all of its letters and digits. */
-export function tokenise(text: string, products: ProductIndex | null): Token[] {
+function scan(
+  { folded: text, source }: Spellings,
+  references: readonly Token[],
+  products: ProductIndex | null,
+): Token[] {
   const scanner = new Scanner(text);
-  claimHeaders(scanner);
-  claimReferences(scanner);
+  claimHeaders(scanner, source);
+  scanner.add(references);
   claimNumbers(scanner);
   claimLabels(scanner);
   claimLineOpenings(scanner);
@@ -64,4 +69,12 @@ export function tokenise(text: string, products: ProductIndex | null): Token[] {
     chains.filter(({ weight }) => weight < SURE),
   );
   return applyLabelScopes(arrange(scanner.tokens, text), text);
+}
+
+/** Cuts a text into tokens that cover all of its letters and digits. */
+export function tokenise(text: Spellings, products: ProductIndex | null): Token[] {
+  const tokens = scan(text, [], products);
+  // Only a first reading tells who is named, and a reference changes how its line is cut.
+  const references = /[\n改换]/.test(text.folded) ? findReferences(tokens, text.folded) : [];
+  return references.length > 0 ? scan(text, references, products) : tokens;
 }
