@@ -1,8 +1,14 @@
 import type { Locator, Page } from '@playwright/test';
 
+/** Chromium draws a tab that is behind another once a second, and a click waits for two frames. */
+async function clickInFront(target: Locator) {
+  await target.page().bringToFront();
+  await target.click();
+}
+
 /** Taps the button of exactly this name, or whose name matches the pattern. */
 export function tap(within: Page | Locator, name: string | RegExp) {
-  return within.getByRole('button', { name, exact: true }).click();
+  return clickInFront(within.getByRole('button', { name, exact: true }));
 }
 
 export function field(within: Page | Locator, label: string) {
@@ -11,7 +17,7 @@ export function field(within: Page | Locator, label: string) {
 
 /** Opens a bottom or top tab, whatever its badge says. */
 export function openTab(page: Page, label: string) {
-  return page.getByRole('tab', { name: new RegExp(`^${label}(, \\d+)?$`) }).click();
+  return clickInFront(page.getByRole('tab', { name: new RegExp(`^${label}(, \\d+)?$`) }));
 }
 
 /** The dev panel's Offline switch. Unlike the browser's own, it lets the app restart meanwhile. */
