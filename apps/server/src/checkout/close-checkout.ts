@@ -8,9 +8,11 @@ import type { LockedCheckout } from './lock-checkout';
 
 /** Ends an unpaid checkout whose money has come. */
 export async function closeAsPaid(work: Work, checkout: LockedCheckout): Promise<void> {
-  await endCheckouts(work, [checkout], 'paidAt');
-  if (checkout.group) await seatMember(work, checkout.group, checkout.id);
-  else await payOrders(work, { checkoutId: checkout.id });
+  const { id: checkoutId, group } = checkout;
+  await Promise.all([
+    endCheckouts(work, [checkout], 'paidAt'),
+    group ? seatMember(work, group, checkoutId) : payOrders(work, { checkoutId }),
+  ]);
 }
 
 /** Ends an unpaid checkout without money, and frees what it held. */

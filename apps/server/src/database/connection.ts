@@ -119,10 +119,11 @@ export class Connection implements DatabaseConnection {
   private submit(statement: Statement): Promise<pg.QueryResult> {
     const { sql: text, parameters } = statement;
     return new Promise((resolve, reject) => {
-      this.client.query(
-        { name: nameOf(statement), text, values: [...parameters] },
-        (error, result) => (error ? reject(error) : resolve(result)),
+      const query = new pg.Query(text, [...parameters], (error, result) =>
+        error ? reject(error) : resolve(result),
       );
+      // Given a config object instead, pg copies it by descriptors, which is slower than sending it.
+      this.client.query(Object.assign(query, { name: nameOf(statement) }));
     });
   }
 }

@@ -1,4 +1,4 @@
-import type { Driver } from 'kysely';
+import type { DatabaseConnection, Driver } from 'kysely';
 import type pg from 'pg';
 import { Connection } from './connection';
 
@@ -24,16 +24,16 @@ export function poolDriver(pool: pg.Pool): Driver {
  */
 export function transactionDriver(connection: Connection, isOpen: () => boolean): Driver {
   const refuseToNest = (): Promise<never> => Promise.reject(new Error('Transactions do not nest'));
+  const guarded: DatabaseConnection = {
+    executeQuery: (statement) =>
+      isOpen()
+        ? connection.executeQuery(statement)
+        : Promise.reject(new Error('The transaction has ended')),
+    streamQuery: () => connection.streamQuery(),
+  };
   return {
     init: nothingToDo,
-    acquireConnection: () =>
-      Promise.resolve({
-        executeQuery: (statement) =>
-          isOpen()
-            ? connection.executeQuery(statement)
-            : Promise.reject(new Error('The transaction has ended')),
-        streamQuery: () => connection.streamQuery(),
-      }),
+    acquireConnection: () => Promise.resolve(guarded),
     beginTransaction: refuseToNest,
     commitTransaction: refuseToNest,
     rollbackTransaction: refuseToNest,

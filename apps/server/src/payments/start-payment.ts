@@ -11,18 +11,24 @@ import { checkOpenAttempt } from './check-attempt';
 import { NOTIFICATION_PATH } from './receive-notifications';
 import { referenceOf } from './references';
 
+type Opening = { request: PaymentRequest; isResumed: boolean } | RefusalOf<'startPayment'>;
+
 /** The attempt is committed before the provider hears of it, so no money can come unexpected. */
 export const startPayment: Handler<'startPayment'> = async (context, { checkoutId }) => {
   const { payments, caller } = context;
   if (!payments) return refuse('paymentsUnavailable');
 
-  // An earlier try may have been paid or declined since the phone last asked.
-  await checkOpenAttempt(context, caller.userId, checkoutId);
-  const request = await transact(context, (work) => openAttempt(work, caller.userId, checkoutId));
-  if (isRefusal(request)) return request;
+  const open = (work: Work): Promise<Opening> => openAttempt(work, caller.userId, checkoutId);
+  let opening = await transact(context, open);
+  if (isRefusal(opening) || opening.isResumed) {
+    // An earlier try may have been paid or declined since the phone last asked.
+    await checkOpenAttempt(context, caller.userId, checkoutId);
+    opening = await transact(context, open);
+  }
+  if (isRefusal(opening)) return opening;
 
   try {
-    return await payments.start(request);
+    return await payments.start(opening.request);
   } catch (error) {
     context.report(error, { source: 'payments.start', userId: caller.userId });
     return refuse('providerSilent');
@@ -60,16 +66,18 @@ async function openAttempt(
   { db, now, settings }: Work,
   userId: string,
   checkoutId: string,
-): Promise<PaymentRequest | RefusalOf<'startPayment'>> {
+): Promise<Opening> {
   const checkout = await lockCheckout(db, checkoutId);
   if (checkout?.userId !== userId) return refuse('notFound');
   if (checkoutActions(checkout, now).pay !== 'allowed') return refuse('notPayable');
 
   const { total: amount, expiresAt } = checkout;
   const nextCheckAt = nextPaymentCheck(expiresAt, now);
-  const [attempt] = await beginOrResume(db, { id: newId(), checkoutId, now, nextCheckAt });
+  const id = newId();
+  const [attempt] = await beginOrResume(db, { id, checkoutId, now, nextCheckAt });
   if (!attempt) throw new Error(`No attempt was opened for ${checkoutId}`);
 
   const notifyUrl = settings.publicUrl + NOTIFICATION_PATH;
-  return { reference: referenceOf(attempt.id), checkoutId, amount, expiresAt, notifyUrl };
+  const request = { reference: referenceOf(attempt.id), checkoutId, amount, expiresAt, notifyUrl };
+  return { request, isResumed: attempt.id !== id };
 }
