@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Input, Output, Result } from '@huoyuan/contract/calls';
+import type { Call, Input, Output, Result } from '@huoyuan/contract/calls';
 import { createClient } from '@huoyuan/contract/client';
 import type { EndpointName } from '@huoyuan/contract/endpoints';
 import type { Account } from '@huoyuan/contract/endpoints/accounts';
@@ -28,7 +28,10 @@ export interface Actor extends Visitor {
 const PATIENCE_MS = 60_000;
 
 export function createVisitor(serverUrl: string, token?: string): Visitor {
-  const send = createClient({ serverUrl, timeoutMs: PATIENCE_MS });
+  return visitThrough(createClient({ serverUrl, timeoutMs: PATIENCE_MS }), token);
+}
+
+export function visitThrough(send: Call, token?: string): Visitor {
   const attempt: Visitor['attempt'] = (name, input, key = randomUUID()) =>
     send(name, input, { token, key });
 
