@@ -240,7 +240,10 @@ test('at five unpaid checkouts she cancels one, and sees its late payment refund
     await tap(page, 'Back');
     await route.continue();
   });
-  await tap(page, 'Confirm');
+  const called: string[] = [];
+  page.on('request', (request) => called.push(request.url()));
+  await Promise.all([page.waitForResponse('**/api/confirmPayment'), tap(page, 'Confirm')]);
+  expect(called.join()).not.toContain('startPayment');
   await tap(page, 'Pay ¥590');
   await expectStanding(page, 'Waiting for the result');
 
