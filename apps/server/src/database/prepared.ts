@@ -30,7 +30,7 @@ export function template<Shape, Args, Row>(
     const parameters = statement.parameters.map((value) =>
       value instanceof Placeholder ? args[value.name as keyof Args] : value,
     );
-    return { ...statement, parameters };
+    return { sql: statement.sql, query: statement.query, queryId: statement.queryId, parameters };
   };
 }
 
