@@ -1,23 +1,35 @@
-// A change that could not be followed may still say whom it concerns: 电话改成… 是张三的, 第一个改寄….
-// Their order is then asked about, so that it does not go out as first written.
+// A message that is no plain new order may mention another: 电话改成… 是张三的, 锦州那个要两件.
+// That order is then asked about, so that it does not go out as first written.
 import { CORRECTION, OF_PHONE } from './fields/corrections';
 import type { Person } from './fields/read-person';
-import { COUNT, parseCount } from './goods/vocabulary';
-import { addTo } from './text/multimap';
-import { GAPS, has, isField, linesOf, type Token, wordsOf } from './tokens/token';
-import { NAME_LENGTH } from './words/name-likeness';
+import { ANOTHER_ORDER } from './fields/subject';
+import { COUNT, UNIT } from './goods/vocabulary';
+import { Roster } from './roster';
+import type { Spellings } from './text/normalise';
+import { GAPS, has, isField, linesOf, ofKind, type Token, wordsOf } from './tokens/token';
 
-const CHANGE = new RegExp(`${CORRECTION.source}|新号|[改加]${COUNT}|不要了|取消|退[掉了款]`);
+const CHANGE = new RegExp(
+  `${CORRECTION.source}|新号|重新?发|[改加]${COUNT}|不[要买]了|先[别不][发寄]|取消|作废|退[掉了款]`,
+);
 const OF_ADDRESS = /地址|门牌|房间|搬/;
-const REWRITTEN = /(?:地址|电话|号码).?[错改换]|新地址/;
-const ORDINAL = new RegExp(`第(${COUNT})[个单位]|^(\\d\\d?)[号的]`, 'g');
-/** Bounds the work for each name. */
-const MOST_NAMESAKES = 50;
+const REWRITTEN = /(?:地址|电话|号码).?[错改换]|新地址|作废/;
+/** Speaks of what follows, even when it was grouped with the order above. */
+const ANNOUNCEMENT = /(?:为准|[更纠]正|重新?发)(?:一[下遍次])?$/;
+const OF_GOODS = new RegExp(`${COUNT}${UNIT}|[色码改换]`);
+/** Another's order is only the model for this one. */
+const LIKENESS = /同款|一样|推荐|介绍/;
 const TALK_KINDS: readonly Token['kind'][] = ['reference', 'remark', 'goods', 'aside'];
 
-function askPhone({ recipient }: Person): void {
+/** A thread's tokens, with the person read from them, if any. */
+interface Thread {
+  tokens: readonly Token[];
+  person: Person | null;
+}
+
+function askPhone({ recipient }: Person, statement: readonly Token[]): void {
   if (!recipient.phone) return;
-  recipient.candidates.phone = [recipient.phone];
+  const offered = ofKind(statement, 'phone').map(({ phone }) => phone);
+  recipient.candidates.phone = [...new Set([...offered.reverse(), recipient.phone])];
   recipient.phone = '';
   recipient.missing.push('phone');
 }
@@ -33,7 +45,7 @@ function askCount(person: Person): void {
   person.isChangedElsewhere = true;
 }
 
-type Question = (person: Person) => void;
+type Question = (person: Person, statement: readonly Token[]) => void;
 
 function questionsOf(line: readonly Token[], words: string): Question[] {
   const questions = [
@@ -43,60 +55,86 @@ function questionsOf(line: readonly Token[], words: string): Question[] {
   return questions.length > 0 ? questions : [askCount];
 }
 
-/** Each sentence, with the one before it if that is only talk: 第一个那单, then 改寄…. */
-const statementsOf = (tokens: readonly Token[]): Token[][] =>
-  linesOf(tokens, GAPS.stop).map((sentence, at, sentences) => {
-    const before = sentences[at - 1] ?? [];
-    return before.some(isField) ? sentence : [...before, ...sentence];
-  });
+const isWholeOrder = (tokens: readonly Token[]): boolean =>
+  has(tokens, 'phone') && has(tokens, 'place');
 
-/** The known names in some talk, the longest at each place: 张三丰 is not 张三. */
-function namesWithin(talk: string, known: ReadonlyMap<string, unknown>): string[] {
-  const names: string[] = [];
-  for (let start = 0; start < talk.length; start++) {
-    let name = talk.slice(start, start + NAME_LENGTH.max);
-    while (name && !known.has(name)) name = name.slice(0, -1);
-    if (name) names.push(name);
-  }
-  return names;
+/** Whether a token may name someone, which its owner's own fields do not. */
+function isTalk(token: Token, owner: Person | null, text: string): boolean {
+  // What stands before a colon is not always who speaks: 张三的以这个为准:….
+  if (token.kind === 'speaker') return !token.isTimed && CHANGE.test(wordsOf([token], text));
+  if (token.kind !== 'word') return TALK_KINDS.includes(token.kind);
+  if (!owner) return true;
+  return (
+    owner.leftover.includes(token) && wordsOf([token], text) !== owner.recipient.name.toLowerCase()
+  );
 }
 
-/** The words of a statement that may name someone, which its owner's own fields do not. */
-function talkIn(statement: readonly Token[], owner: Person | null, text: string): string {
-  // In 地址写错了 张三 …, the name is that of an earlier order too.
-  const isRewritten = REWRITTEN.test(wordsOf(statement, text));
-  const isTalk = (token: Token): boolean => {
-    if (token.kind !== 'word') return TALK_KINDS.includes(token.kind);
-    if (wordsOf([token], text) === owner?.recipient.name.toLowerCase()) return isRewritten;
-    return owner?.leftover.includes(token) ?? true;
-  };
-  return wordsOf(statement.filter(isTalk), text);
-}
-
-/** @param threads The tokens of each thread, with the person read from them, if any. */
-export function askAboutLooseEnds(
-  threads: readonly { tokens: readonly Token[]; person: Person | null }[],
+/** Words of change concern whomever they mention, wherever in the statement. */
+function mentionedIn(
+  statement: readonly Token[],
+  owner: Person | null,
+  roster: Roster,
   text: string,
-): void {
-  if (threads.length < 2 || !CHANGE.test(text)) return;
-  const people = threads.flatMap(({ person }) => person ?? []);
-  const bearers = new Map<string, Person[]>();
-  for (const person of people) addTo(bearers, person.recipient.name.toLowerCase(), person);
+): Person[] {
+  const words = wordsOf(statement, text);
+  // In 更正 张三 138…, the name and the phone are those of an earlier order too.
+  const isRewritten =
+    REWRITTEN.test(words) ||
+    (!ANOTHER_ORDER.test(words) && (CORRECTION.test(words) || !isWholeOrder(statement)));
+  const identifies = (token: Token): boolean =>
+    token.kind === 'phone' || wordsOf([token], text) === owner?.recipient.name.toLowerCase();
+  const talk = statement.filter(
+    (token) => isTalk(token, owner, text) || (isRewritten && identifies(token)),
+  );
+  const named = roster.namedIn(wordsOf(talk, text));
+  return named.length > 0 ? named : roster.placedIn(words);
+}
 
-  const peopleIn = (talk: string): Person[] => [
-    ...namesWithin(talk, bearers).flatMap(
-      (name) => bearers.get(name)?.slice(0, MOST_NAMESAKES) ?? [],
-    ),
-    ...[...talk.matchAll(ORDINAL)].flatMap(
-      ([, ordinal, number]) => people[parseCount(ordinal ?? number ?? '') - 1] ?? [],
-    ),
-  ];
-  for (const { tokens, person: owner } of threads) {
-    for (const statement of statementsOf(tokens)) {
-      const words = wordsOf(statement, text);
-      const concerned = CHANGE.test(words) ? peopleIn(talkIn(statement, owner, text)) : [];
-      if (concerned.every((person) => person === owner)) continue;
-      for (const ask of questionsOf(statement, words)) concerned.forEach(ask);
-    }
+/** Without such words, a sentence must open with the order, and go on to goods or a field. */
+function subjectOf(
+  sentence: readonly Token[],
+  { tokens, person: owner }: Thread,
+  roster: Roster,
+  text: string,
+): Person[] {
+  if (isWholeOrder(sentence)) return [];
+  const said = sentence.filter(({ kind }) => kind !== 'speaker' && kind !== 'bullet');
+  // A known name with nothing but a phone or an address is hardly a second order.
+  const isFragment =
+    owner?.leftover.length === 0 && !isWholeOrder(tokens) && !has(tokens, 'bullet');
+  const [first] = said;
+  if (!first || first.kind === 'goods' || !(isFragment || isTalk(first, owner, text))) return [];
+  const words = wordsOf(said, text);
+  const mayChange = has(said, 'goods') || said.some(isField) || OF_GOODS.test(words);
+  return mayChange && !LIKENESS.test(words) ? roster.opening(words) : [];
+}
+
+export function askAboutLooseEnds(threads: readonly Thread[], { folded, plain }: Spellings): void {
+  if (threads.length < 2) return;
+  const hasChanges = CHANGE.test(folded);
+  const roster = new Roster(threads.flatMap(({ person }) => person ?? []));
+  let before: Token[] = [];
+  for (const thread of threads) {
+    const { tokens, person: owner } = thread;
+    if (owner) roster.reach(owner, wordsOf(ofKind(tokens.slice(0, 2), 'bullet'), folded));
+    linesOf(tokens, GAPS.stop).forEach((sentence, at) => {
+      // Talk may lead into a change: 第一个那单, then 改寄….
+      const isLed = !before.some(isField) && (at > 0 || ANNOUNCEMENT.test(wordsOf(before, folded)));
+      const led = isLed ? [...before, ...sentence] : sentence;
+      before = sentence;
+      const isChange = hasChanges && CHANGE.test(wordsOf(led, folded));
+      const statement = isChange ? led : sentence;
+      const concerned = isChange
+        ? mentionedIn(statement, owner, roster, folded)
+        : subjectOf(statement, thread, roster, folded);
+      if (concerned.every((person) => person === owner)) return;
+
+      const questions = questionsOf(statement, wordsOf(statement, folded));
+      const reason = wordsOf(statement, plain);
+      for (const person of new Set(concerned)) {
+        for (const ask of questions) ask(person, statement);
+        if (person !== owner) person.recipient.ignored.push(reason);
+      }
+    });
   }
 }

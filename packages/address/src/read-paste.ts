@@ -42,7 +42,7 @@ export function readPaste(paste: string, products: ProductIndex | null): ReadPas
     ...thread,
     person: readPerson(thread.tokens, text, thread.source, hasCompany),
   }));
-  askAboutLooseEnds(read, text.folded);
+  askAboutLooseEnds(read, text);
 
   const people: Person[] = [];
   const unread: string[] = [];

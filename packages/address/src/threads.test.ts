@@ -70,9 +70,32 @@ describe('a correction', () => {
     ['张三和李四的地址写反了', `张三 ${P1} ? 2盒`],
     [`地址写错了 张三 ${P1} ${C}`, '张三 ? ? 2盒'],
     ['取消张三的订单', `张三 ${P1} ${A} ?`],
+    ['张三只要一盒', `张三 ${P1} ${A} ?`],
+    ['张三说一盒就够', `张三 ${P1} ${A} ?`],
+    ['杭州那个要5盒', `张三 ${P1} ${A} ?`],
+    [`更正：张三 ${P3}`, `张三 ? ${A} 2盒`],
+    [`杭州那个电话换成${P3}`, `张三 ? ${A} 2盒`],
+    [`${P1}这个号不对，应该是${P3}`, `张三 ? ${A} 2盒`],
+    [`张三的以这个为准：张三 ${P1} ${C} 2盒`, '张三 ? ? 2盒'],
+    [`以这个为准\n张三 ${P1}\n${C} 2盒`, `张三 ? ${A} 2盒`],
   ])('such as %s, which is not followed, asks about the order that it concerns', (words, first) => {
     expect(lines(`${ZHANG}\n${LI}\n${words}`)[0]).toBe(first);
   });
+
+  test.each(['1号改5盒', '1号不要了'])('such as %s asks about that entry alone', (words) => {
+    expect(lines(`1. ${ZHANG}\n2. ${LI}\n${words}`)).toEqual([`张三 ${P1} ${A} ?`, LI]);
+  });
+});
+
+test.each([
+  '张三已付款',
+  '杭州的几天能到',
+  '张三同款 1盒',
+  '1号再发',
+  '第一个链接 2盒',
+  '改寄杭州市滨江区江陵路8号',
+])('talk such as %s leaves an earlier order alone', (words) => {
+  expect(lines(`1. ${ZHANG}\n2. ${LI}\n${words}`)[0]).toBe(ZHANG);
 });
 
 test.each([

@@ -16,7 +16,10 @@ const ABOUT_ORDER = new RegExp(
 );
 /** Inside a line, only an outright change is surely not part of the order that the line holds. */
 const CHANGE = new RegExp(`的(?=${FIELD}?[改换])`, 'y');
-const BEFORE_GOODS = new RegExp(`的|(?=要|[^a-z${HAN}])`, 'y');
+const BEFORE_GOODS = new RegExp(`的|(?=[只就]?要|[^a-z${HAN}])`, 'y');
+/** An entry of a list, by its number. 3号改5号 is a house, 2号再发 a date, and 38号 a shoe. */
+const ENTRY =
+  /(?!3[4-9]|4[0-6])\d\d?号(?:的|那[个单位])?(?= ?(?:[改换](?!.?\d+[号栋幢室楼])|再?加|[只不]要|取消))/y;
 
 /** Most pastes hold none of these words, and need not be searched. */
 const MAY_REFER = /[改换错再加退搬]|不[要对]|取消|[的新](?:电话|手机|号|地址|门牌)/;
@@ -88,11 +91,25 @@ function referencesIn(
   return found;
 }
 
+function entryOpening(sentence: readonly Token[], entries: number, text: string): Token[] {
+  const first = sentence.find(({ kind }) => kind !== 'speaker');
+  const name = first && !sentence.some(isField) && matchAt(ENTRY, text, first.start);
+  if (!name || parseInt(name) > entries) return [];
+  return [tokenAt(first.start, first.start + name.length, { kind: 'reference', name })];
+}
+
 /** The references among a paste's tokens, in order. */
 export function findReferences(tokens: readonly Token[], text: string): Token[] {
   if (!MAY_REFER.test(text) && !has(tokens, 'goods')) return [];
   const known = new Set<string>();
+  // One person's goods may be numbered too, so an entry must hold a phone.
+  let [entries, isInEntry] = [0, false];
   return linesOf(tokens, GAPS.stop).flatMap((sentence, at, sentences) => {
+    const entry = entries > 1 ? entryOpening(sentence, entries, text) : [];
+    if (entry.length > 0) return entry;
+    isInEntry ||= has(sentence, 'bullet');
+    if (isInEntry && has(sentence, 'phone')) [entries, isInEntry] = [entries + 1, false];
+
     const references = known.size > 0 ? referencesIn(sentences, at, known, text) : [];
     if (references.length === 0) for (const name of namesIn(sentence, text)) known.add(name);
     return references;
