@@ -83,6 +83,9 @@ describe('a word beside the phone', () => {
     ['任重', '任重'],
     ['岩温香', '岩温香'],
     ['密长青', '密长青'],
+    ['玉罕叫', '玉罕叫'],
+    ['泽仁拉姆', '泽仁拉姆'],
+    ['Coco酱', 'Coco酱'],
     ['税敏', '税敏'],
     ['二胖', '二胖'],
     ['吉克阿依莫', '吉克阿依莫'],
@@ -107,6 +110,13 @@ describe('a word beside the phone', () => {
       candidates: { name: ['先小梅'] },
     });
   });
+});
+
+test.each([
+  [`肖雨 ${PHONE} 番禺市桥街德兴路93号`, '肖雨', '市桥街德兴路93号'],
+  [`shenzhen shi futian qu fuhua lu 88 hao chen mei ${PHONE}`, 'chen mei', 'fuhua lu 88 hao'],
+])('the street of %s keeps both its ends', (paste, name, detail) => {
+  expect(only(paste)).toMatchObject({ name, detail, missing: [] });
 });
 
 test.each(['Flat 3C, Tower 1, 8 Zhujiang Road', '1502, 3 East Wing, Zhujiang Road'])(

@@ -33,11 +33,11 @@ const indexFor = remembered((initial: number) => {
 });
 
 const PEOPLES = `(?:(?:(?![省市区县州])[${HAN}]){0,12}?自治|[${HAN}]{1,3}族)?`;
-/** The ranks that people give to a province, a city and a district. 市场 is a market. */
+/** The ranks that people give to a province, a city and a district. 市场 is a market, and 市桥 is in 番禺. */
 const RANKS = [
   new RegExp(`省|市(?!场)|特区|${PEOPLES}区`, 'y'),
   new RegExp(`市区(?![政委])|市辖区|市(?!场)|地区|盟|${PEOPLES}州`, 'y'),
-  new RegExp(`市(?!场)|新区|${PEOPLES}[区县旗]`, 'y'),
+  new RegExp(`市(?!场|桥(?![头东西南北]))|新区|${PEOPLES}[区县旗]`, 'y'),
 ];
 const TOWN_RANK = /街道(?:办事处)?|[镇区]/y;
 

@@ -27,7 +27,7 @@ const AFTER_PLACE =
   /[路街道巷镇乡村屯庄组号楼室区苑园厂店馆院局所站场湾城府部科处口门旁厦寓库司学校心面近边柜市台行]$/;
 const SET_OFF = new RegExp(`[-/、+.(\\[_~](?=[${HAN}a-z·]{2,8}$)`);
 const ENGLISH_TAIL = new RegExp(
-  `(?<=\\d[a-z]?|\\b${ENGLISH_PLACE_NOUN}\\.?|\\d ?hao) (?=[a-z]{2,12}(?: [a-z]{2,12}){1,2}$)`,
+  `(?<=\\d[a-z]?|\\b${ENGLISH_PLACE_NOUN}\\.?|\\d ?hao) (?!(?<=\\d )hao [a-z]+ )(?=[a-z]{2,12}(?: [a-z]{2,12}){1,2}$)`,
   'g',
 );
 const ENGLISH_HEAD =

@@ -49,7 +49,7 @@ export const TALK_CHARACTERS =
 /** What Uyghur, Tibetan and Mongolian names are spelt with. */
 export const TRANSCRIPTION_CHARACTERS =
   '阿艾巴白拜布次措达德登迪顿多额尔格古哈汗合吉加江杰卡克库拉兰勒里力丽玛马买麦曼梅孟米姆木娜尼' +
-  '努帕平其琪曲热仁日如肉萨桑沙斯苏塔特提图吐娃旺乌西夏亚央依伊玉扎孜卓宗才让央珠仓周旦增洛朗莫呷惹';
+  '努帕平其琪曲热仁日如肉萨桑沙斯苏塔特提图吐娃旺乌西夏亚央依伊玉扎孜卓宗才让央珠仓周旦增洛朗莫呷惹泽';
 
 export const PINYIN_SURNAMES = `
   wang li zhang liu chen yang huang zhao wu zhou xu sun ma zhu hu guo he gao lin luo zheng liang xie

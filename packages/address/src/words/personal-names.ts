@@ -15,7 +15,9 @@ const TITLE = anyOf(`
   先生 女士 小姐 老师 师傅 经理 同学 医生 老板娘? 太太 阿姨 叔叔 奶奶 爷爷 妈妈 爸爸 主任 大[哥姐] 姐姐 [姐哥总妈爸叔姨工生]`);
 const TITLE_ALONE = new RegExp(`^${TITLE}$`);
 export const TITLED = new RegExp(`^(?:[${HAN}]{1,3}|[a-z]{1,12})\\(?${TITLE}\\)?$`);
-export const TRANSCRIBED = new RegExp(`^[${TRANSCRIPTION_CHARACTERS}]{2,10}$`);
+/** Dai names have no surname: 岩 opens a man's, and 玉 a woman's. */
+const DAI_NAME = '[岩玉][罕叫香温应坎]{1,2}';
+export const TRANSCRIBED = new RegExp(`^(?:[${TRANSCRIPTION_CHARACTERS}]{2,10}|${DAI_NAME})$`);
 const COMPOUND_SURNAME = new RegExp(`^${anyOf(COMPOUND_SURNAMES)}`);
 
 export function surnameLength(word: string): number {

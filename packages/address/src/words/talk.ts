@@ -26,8 +26,8 @@ const ENGLISH_CHATTER = /^(?:hi|hello|sorry|thanks?|ok|please|pls|china|prc|p\.?
 export const isChatter = (word: string): boolean =>
   ENGLISH_CHATTER.test(word) || (hasChinese(word) && !isPersonalName(word) && CHATTER.test(word));
 
-/** These end the names of foods and household goods and, unlike 茶 or 电器, not those of shops. */
-const WARE = '.[霜膏液乳露皂酱蜜枣橙柑莓蕉薯蛋肠碗盆垫枕]';
+/** These end the names of foods and household goods and, unlike 茶 or 电器, not those of shops. Coco酱 is someone. */
+const WARE = '.[霜膏液乳露皂酱蜜枣橙柑莓蕉薯蛋肠碗盆垫枕](?<![a-z]{3}酱)';
 const MERCHANDISE = new RegExp(
   `(?:${GOODS_NOUN}子?|${GOODS_WORD}|${WARE})(?:\\d{1,3}[件双条])?$|` +
     `[${NUMERALS}半几](?:(?:公?斤|[箱盒袋瓶打件罐桶片粒卷根颗克]|kg)装?$|[件盒])|\\d[元块]|(?<![\\d.])\\d\\.\\d(?![\\d.])|[红黄绿蓝紫黑白灰粉]色|.味$`,
