@@ -45,7 +45,7 @@ export const NOTICES = {
   return_withdrawn: notice('return', 'good', 'Return withdrawn', '退换货申请已撤销'),
   return_lapsed: notice('return', 'bad', 'Not sent back in time', '超时未寄回，申请已关闭'),
   return_returning: notice('return', 'task', 'Return on its way', '买家已寄回商品'),
-  return_disputed: notice('return', 'bad', 'Return parcel disputed', '商家对退货提出异议'),
+  return_disputed: notice('return', 'bad', 'Return parcel disputed', '供货商对退货提出异议'),
   return_tracking_corrected: notice(
     'return',
     'task',
