@@ -1,5 +1,4 @@
 import { idsOf } from '@huoyuan/domain/collections';
-import { lockUser } from '../accounts/lock-user';
 import { removeLines } from '../cart/remove-lines';
 import { newId } from '../database/rows';
 import type { Handler } from '../kernel/handler';
@@ -7,6 +6,7 @@ import { isRefusal, refuse } from '../kernel/refusal';
 import type { NewOrder } from '../order-state/new-order';
 import { placeOrders } from '../order-state/place-orders';
 import { type MovedUnits, reserveStock } from '../stock/move-stock';
+import { lockBuyer } from './lock-buyer';
 import { openCheckout } from './open-checkout';
 import { quoteLines } from './quote-checkout';
 
@@ -14,7 +14,7 @@ import { quoteLines } from './quote-checkout';
 export const confirmCheckout: Handler<'confirmCheckout'> = async (work, input) => {
   const { db, caller } = work;
   const [buyer, quote] = await Promise.all([
-    lockUser(db, caller.userId),
+    lockBuyer(db, caller.userId),
     quoteLines(db, caller.userId, input.lineIds),
   ]);
   if (isRefusal(quote)) return quote;

@@ -1,6 +1,6 @@
 import { groupStateAt } from '@huoyuan/domain/group-buy';
 import { after, HOUR } from '@huoyuan/domain/time';
-import { type LockedUser, lockUser } from '../accounts/lock-user';
+import { lockBuyer, type LockedBuyer } from '../checkout/lock-buyer';
 import { openCheckout } from '../checkout/open-checkout';
 import { newId } from '../database/rows';
 import type { Handler, RefusalOf, Reply } from '../kernel/handler';
@@ -13,7 +13,7 @@ import { quotePlace, termsOfOffer } from './quote-place';
 import type { GroupRow } from './tables';
 
 export const startGroupBuy: Handler<'startGroupBuy'> = async (work, input) => {
-  const buyer = await lockUser(work.db, work.caller.userId);
+  const buyer = await lockBuyer(work.db, work.caller.userId);
   const offer = await termsOfOffer(work.db, input.skuId);
   if (isRefusal(offer)) return offer;
   // After a lost reply she may try another variant or recipient, which her key does not cover.
@@ -27,7 +27,7 @@ export const startGroupBuy: Handler<'startGroupBuy'> = async (work, input) => {
 };
 
 export const joinGroupBuy: Handler<'joinGroupBuy'> = async (work, input) => {
-  const buyer = await lockUser(work.db, work.caller.userId);
+  const buyer = await lockBuyer(work.db, work.caller.userId);
   const group = await lockGroup(work.db, input.groupId);
   if (!group) return refuse('notFound');
 
@@ -41,7 +41,7 @@ export const joinGroupBuy: Handler<'joinGroupBuy'> = async (work, input) => {
 /** Reserves one unit, on a checkout of its own. No order exists until the group succeeds. */
 async function holdPlace(
   work: Work,
-  buyer: LockedUser,
+  buyer: LockedBuyer,
   group: GroupRow,
   { addressId, fingerprint }: { addressId: string; fingerprint: string },
 ): Promise<Reply<'joinGroupBuy'> | RefusalOf<'joinGroupBuy'>> {

@@ -16,7 +16,6 @@ import type { Caller, Handlers } from '../kernel/handler';
 import { runOnce } from '../kernel/idempotency';
 import { isRefusal, type Refusal, refuse } from '../kernel/refusal';
 import type { Services } from '../kernel/services';
-import { transact } from '../kernel/work';
 import { networkOf } from './network-of';
 import { invalidInput, sendRefusal } from './refusals';
 
@@ -79,7 +78,7 @@ async function answer(api: Api, name: EndpointName, request: FastifyRequest): Pr
       const key = idempotencyKey.safeParse(request.headers[IDEMPOTENCY_HEADER]);
       if (!key.success) return invalidInput(IDEMPOTENCY_HEADER, idempotencyKey.description ?? '');
       const keyed = { userId: caller.userId, key: key.data, content: [name, input.data] };
-      return transact(services, (work) => runOnce(work, keyed, () => handle(work)));
+      return runOnce(services, keyed, handle);
     }
   }
 }

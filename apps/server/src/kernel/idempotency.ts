@@ -1,10 +1,12 @@
 import { after, DAY } from '@huoyuan/domain/time';
-import { prepare, type Slot, template } from '../database/prepared';
-import { write } from '../database/rows';
+import pg from 'pg';
+import { type Slot, template } from '../database/prepared';
+import { insertRows, write } from '../database/rows';
 import { fingerprintOf } from './fingerprint';
 import { EVERY_HOUR, type Job } from './jobs';
-import { isRefusal, refuse } from './refusal';
-import type { Work } from './work';
+import { isRefusal, type Refusal, refuse } from './refusal';
+import type { Services } from './services';
+import { transact, type Work } from './work';
 
 /** A stored reply may hold addresses, so it is kept only this long. Its key is kept for good. */
 const REPLY_LIFETIME = 7 * DAY;
@@ -16,27 +18,13 @@ interface KeyedRequest {
   content: unknown;
 }
 
-type Key = Pick<KeyedRequest, 'userId' | 'key'>;
-
-const claimKey = prepare((db, slot: Slot<Key & { fingerprint: string; now: Date }>) =>
-  db
-    .insertInto('requestKeys')
-    .values({
-      userId: slot('userId'),
-      key: slot('key'),
-      fingerprint: slot('fingerprint'),
-      createdAt: slot('now'),
-    })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('key'),
-);
-
-const keepReply = template((db, _shape: null, slot: Slot<Key & { reply: string }>) =>
-  db
-    .updateTable('requestKeys')
-    .set({ reply: slot('reply') })
-    .where('userId', '=', slot('userId'))
-    .where('key', '=', slot('key')),
+const keepReply = template(
+  (db, _shape: null, slot: Slot<Record<'userId' | 'key' | 'reply', string>>) =>
+    db
+      .updateTable('requestKeys')
+      .set({ reply: slot('reply') })
+      .where('userId', '=', slot('userId'))
+      .where('key', '=', slot('key')),
 );
 
 /**
@@ -44,27 +32,36 @@ const keepReply = template((db, _shape: null, slot: Slot<Key & { reply: string }
  * transaction's first lock, so a repeat that arrives meanwhile waits for the outcome.
  */
 export async function runOnce(
-  { db, now }: Work,
+  services: Services,
   { userId, key, content }: KeyedRequest,
-  run: () => Promise<unknown>,
+  run: (work: Work) => Promise<unknown>,
 ): Promise<unknown> {
   const fingerprint = fingerprintOf(content);
-  const [claimed] = await claimKey(db, { userId, key, fingerprint, now });
+  const outcome = await transact(services, async (work) => {
+    const { db, now } = work;
+    await insertRows(db, 'requestKeys', [{ userId, key, fingerprint, createdAt: now }]);
+    const reply = await run(work);
+    if (isRefusal(reply)) return reply;
+    await write(db, keepReply(db, null, { userId, key, reply: JSON.stringify(reply) }));
+    return reply;
+  }).catch(refuseTakenKey);
+  if (!isRefusal(outcome)) return outcome;
 
-  if (!claimed) {
-    const earlier = await db
-      .selectFrom('requestKeys')
-      .select(['fingerprint', 'reply'])
-      .where((row) => row.and({ userId, key }))
-      .executeTakeFirstOrThrow();
-    if (earlier.fingerprint !== fingerprint) return refuse('keyReused');
-    return earlier.reply ?? refuse('replyExpired');
-  }
+  // Any refusal gives way to an earlier run, as it may have come before the key's row was sent.
+  const earlier = await services.db
+    .selectFrom('requestKeys')
+    .select(['fingerprint', 'reply'])
+    .where((row) => row.and({ userId, key }))
+    .executeTakeFirst();
+  if (!earlier) return outcome;
+  if (earlier.fingerprint !== fingerprint) return refuse('keyReused');
+  return earlier.reply ?? refuse('replyExpired');
+}
 
-  const outcome = await run();
-  if (isRefusal(outcome)) return outcome;
-  await write(db, keepReply(db, null, { userId, key, reply: JSON.stringify(outcome) }));
-  return outcome;
+function refuseTakenKey(error: unknown): Refusal {
+  const isTaken = error instanceof pg.DatabaseError && error.constraint === 'request_keys_pkey';
+  if (!isTaken) throw error;
+  return refuse('keyReused');
 }
 
 export const expireReplies: Job = {
