@@ -1,7 +1,7 @@
 import { after, DAY } from '@huoyuan/domain/time';
 import pg from 'pg';
 import { type Slot, template } from '../database/prepared';
-import { insertRows, write } from '../database/rows';
+import { write } from '../database/rows';
 import { fingerprintOf } from './fingerprint';
 import { EVERY_HOUR, type Job } from './jobs';
 import { isRefusal, type Refusal, refuse } from './refusal';
@@ -18,13 +18,24 @@ interface KeyedRequest {
   content: unknown;
 }
 
-const keepReply = template(
-  (db, _shape: null, slot: Slot<Record<'userId' | 'key' | 'reply', string>>) =>
-    db
-      .updateTable('requestKeys')
-      .set({ reply: slot('reply') })
-      .where('userId', '=', slot('userId'))
-      .where('key', '=', slot('key')),
+type Key = Pick<KeyedRequest, 'userId' | 'key'>;
+
+const claimKey = template(
+  (db, _shape: null, slot: Slot<Key & { fingerprint: string; now: Date }>) =>
+    db.insertInto('requestKeys').values({
+      userId: slot('userId'),
+      key: slot('key'),
+      fingerprint: slot('fingerprint'),
+      createdAt: slot('now'),
+    }),
+);
+
+const keepReply = template((db, _shape: null, slot: Slot<Key & { reply: string }>) =>
+  db
+    .updateTable('requestKeys')
+    .set({ reply: slot('reply') })
+    .where('userId', '=', slot('userId'))
+    .where('key', '=', slot('key')),
 );
 
 /**
@@ -39,7 +50,7 @@ export async function runOnce(
   const fingerprint = fingerprintOf(content);
   const outcome = await transact(services, async (work) => {
     const { db, now } = work;
-    await insertRows(db, 'requestKeys', [{ userId, key, fingerprint, createdAt: now }]);
+    await write(db, claimKey(db, null, { userId, key, fingerprint, now }));
     const reply = await run(work);
     if (isRefusal(reply)) return reply;
     await write(db, keepReply(db, null, { userId, key, reply: JSON.stringify(reply) }));
