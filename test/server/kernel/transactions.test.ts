@@ -1,4 +1,4 @@
-import { insertRows } from '@huoyuan/server/database/rows';
+import { insertRows, newId, updateRows } from '@huoyuan/server/database/rows';
 import { refuse } from '@huoyuan/server/kernel/refusal';
 import { transact } from '@huoyuan/server/kernel/work';
 import { sql } from 'kysely';
@@ -42,6 +42,26 @@ test('a write that fails on its way with a read is thrown as itself', async () =
     });
     await expect(attempt).rejects.toMatchObject({ constraint: 'rate_limits_pkey' });
   }
+});
+
+test('waiting writes that depend on each other all take effect', async () => {
+  const { id: userId } = (await world.newReseller()).account;
+  const [id, now] = [newId(), new Date()];
+  await transact(world.services, async ({ db }) => {
+    await insertRows(db, 'checkouts', [{ id, userId, total: 1, createdAt: now, expiresAt: now }]);
+    await insertRows(db, 'paymentAttempts', [
+      { id, checkoutId: id, state: 'open', createdAt: now },
+    ]);
+    await updateRows(db, 'checkouts', [{ id, total: 2 }]);
+    await updateRows(db, 'paymentAttempts', [{ id, state: 'failed' }]);
+  });
+  const written = sql`select total, state from checkouts join payment_attempts using (id)`;
+  expect((await written.execute(world.services.db)).rows).toEqual([{ total: 2, state: 'failed' }]);
+});
+
+test('ids ascend, also within a millisecond', () => {
+  const ids = Array.from({ length: 20_000 }, newId);
+  expect([...new Set(ids)].sort()).toEqual(ids);
 });
 
 test('a read that travels with a lock sees what the holder of that lock committed', async () => {

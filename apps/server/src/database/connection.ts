@@ -5,10 +5,13 @@ import {
   type TransactionSettings,
 } from 'kysely';
 import pg from 'pg';
+import { joinWrites } from './join-writes';
 
 /** A statement that may wait, inside a transaction, to travel with the next one. */
 export interface Statement extends CompiledQuery {
   needsNoAnswer?: boolean;
+  /** The only table that such a write names, where it may be joined with writes to others. */
+  table?: string;
 }
 
 /** The server has some 300 statements. Any beyond this limit are planned each time. */
@@ -39,16 +42,17 @@ function nameOf({ sql, parameters }: Statement): string | undefined {
  */
 export class Connection implements DatabaseConnection {
   private waiting: Statement[] = [];
+  /** The latest writes, each to another table. They wait behind the other statements. */
+  private joinable: Statement[] = [];
   /** The answers to the waiting statements, once one of them has been asked for. */
   private answers: Promise<pg.QueryResult[]> | null = null;
-  private isInTransaction = false;
   private isSpoiled = false;
 
   constructor(private readonly client: pg.PoolClient) {}
 
   async executeQuery<Row>(statement: Statement): Promise<QueryResult<Row>> {
-    if (statement.needsNoAnswer && this.isInTransaction) {
-      this.waiting.push(statement);
+    if (statement.needsNoAnswer) {
+      this.queue(statement);
       return { rows: [] };
     }
     const { rows, rowCount } = await this.send(statement);
@@ -62,17 +66,15 @@ export class Connection implements DatabaseConnection {
   begin({ isolationLevel, accessMode }: TransactionSettings = {}): void {
     const words = ['begin', isolationLevel && `isolation level ${isolationLevel}`, accessMode];
     this.waiting.push(CompiledQuery.raw(words.filter(Boolean).join(' ')));
-    this.isInTransaction = true;
   }
 
   async commit(): Promise<void> {
     const { command } = await this.send(COMMIT);
     if (command !== 'COMMIT') throw new Error('An earlier failure had aborted the transaction');
-    this.isInTransaction = false;
   }
 
   async rollBack(): Promise<void> {
-    this.isInTransaction = false;
+    this.joinable = [];
     if (!this.answers) this.waiting = [];
     // Closing the connection rolls back too, and leaves the first failure to be reported.
     await this.send(ROLLBACK).catch(() => {
@@ -84,9 +86,19 @@ export class Connection implements DatabaseConnection {
     this.client.release(this.isSpoiled);
   }
 
+  private queue(statement: Statement): void {
+    const { table } = statement;
+    if (!table || this.joinable.some((write) => write.table === table)) {
+      const writes = this.joinable.splice(0);
+      this.waiting.push(...(writes.length > 1 ? [joinWrites(writes)] : writes));
+    }
+    (table ? this.joinable : this.waiting).push(statement);
+  }
+
   /** Throws the first failure in the statement's packet, since that causes all later ones. */
   private async send(statement: Statement): Promise<pg.QueryResult> {
-    const place = this.waiting.push(statement) - 1;
+    this.queue(statement);
+    const place = this.waiting.length - 1;
     this.answers ??= this.sendWaiting();
     try {
       return (await this.answers)[place] as pg.QueryResult;

@@ -1,14 +1,24 @@
+import { randomInt } from 'node:crypto';
 import { idsOf } from '@huoyuan/domain/collections';
 import { type CompiledQuery, type Insertable, type RawBuilder, sql, type Updateable } from 'kysely';
+import { random } from 'nanoid';
 import { v7 } from 'uuid';
 import type { Statement } from './connection';
 import type { Db } from './database';
 import { type Slot, template } from './prepared';
 import type { Tables } from './tables';
 
+/** Leaves half of an id's counter to count in. */
+const COUNTER_STARTS = 2 ** 31;
+let lastId = { msecs: 0, seq: 0 };
+
 /** Ids ascend with time, so "newest first" is an order by id and inserts append to the index. */
 export function newId(): string {
-  return v7();
+  const msecs = Math.max(Date.now(), lastId.msecs);
+  const seq = msecs === lastId.msecs ? lastId.seq + 1 : randomInt(COUNTER_STARTS);
+  lastId = { msecs, seq };
+  // Left to itself, uuid calls OpenSSL for each id, which is slow. These draw from pools.
+  return v7({ msecs, seq, random: random(16) });
 }
 
 /** For `where(column, '=', anyOf(values))`: one parameter, and valid for an empty list too. */
@@ -27,10 +37,11 @@ export function literals<const Value extends string>(
 
 /**
  * Runs a write whose result nobody reads. In a transaction it travels with the next statement, or
- * with the commit, and that is where a failure of it is thrown.
+ * with the commit, and that is where a failure of it is thrown. Name its `table` if it comes from a
+ * template, names no other table and waits for no lock: it then shares a statement with its neighbours.
  */
-export async function write(db: Db, query: CompiledQuery): Promise<void> {
-  const statement: Statement = { ...query, needsNoAnswer: true };
+export async function write(db: Db, query: CompiledQuery, table?: keyof Tables): Promise<void> {
+  const statement: Statement = db.isTransaction ? { ...query, needsNoAnswer: true, table } : query;
   await db.executeQuery(statement);
 }
 
@@ -73,7 +84,7 @@ export async function insertRows<Table extends keyof Tables>(
 ): Promise<void> {
   if (!rows[0]) return;
   const fields = Object.keys(rows[0]);
-  await write(db, insertion(db, { table, fields }, { records: asRecords(fields, rows) }));
+  await write(db, insertion(db, { table, fields }, { records: asRecords(fields, rows) }), table);
 }
 
 const update = template(
@@ -98,5 +109,5 @@ export async function updateRows<Table extends keyof Tables>(
   if (!rows[0]) return;
   const fields = Object.keys(rows[0]);
   const args = { records: asRecords(fields, rows), ids: idsOf(rows) };
-  await write(db, update(db, { table, fields }, args));
+  await write(db, update(db, { table, fields }, args), table);
 }

@@ -53,7 +53,11 @@ export async function runOnce(
     await write(db, claimKey(db, null, { userId, key, fingerprint, now }));
     const reply = await run(work);
     if (isRefusal(reply)) return reply;
-    await write(db, keepReply(db, null, { userId, key, reply: JSON.stringify(reply) }));
+    await write(
+      db,
+      keepReply(db, null, { userId, key, reply: JSON.stringify(reply) }),
+      'requestKeys',
+    );
     return reply;
   }).catch(refuseTakenKey);
   if (!isRefusal(outcome)) return outcome;
