@@ -45,6 +45,13 @@ describe('a correction', () => {
     ]);
   });
 
+  test.each([
+    `阿芬：${ZHANG}\n青青：${LI}\n阿芬：${P3}\n阿芬：用这个号 刚才那个是旧的`,
+    `张三 2盒 ${A} ${P1}\n${P3}\n用这个号\n${LI}`,
+  ])('that follows a bare number asks for the phone in %j', (paste) => {
+    expect(lines(paste)).toEqual([`张三 ? ${A} 2盒`, LI]);
+  });
+
   test('that points at nobody is for the order above', () => {
     expect(lines(`${ZHANG}\n${LI}\n电话写错了 是${P3}`)).toEqual([ZHANG, `李四 ${P3} ${B} 3盒`]);
   });

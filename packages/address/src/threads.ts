@@ -1,5 +1,6 @@
 // One order often takes several messages, with other people's in between.
 import { CORRECTION } from './fields/corrections';
+import { SUPERSEDES } from './fields/phone';
 import { ANOTHER_ORDER } from './fields/subject';
 import { namesIn } from './tokens/references';
 import { GAPS, has, isField, isPhoneLike, ofKind, type Token, wordsOf } from './tokens/token';
@@ -51,6 +52,7 @@ function amends(earlier: Passage, passage: Passage, text: string): boolean {
   if (corrects) return true;
   if (isOnlyTalk(passage) || !hasPhone(earlier)) return false;
   if (has(tokens, 'goods') && has(earlier.tokens, 'goods')) return false;
+  if (!has(tokens, 'place') && SUPERSEDES.test(said)) return true;
   // A phone or an address with nobody of its own is someone's second, if talk or their line leads into it.
   const lead = tokens.slice(0, tokens.findIndex(isField));
   const words = ofKind(lead, 'word').map((word) => wordsOf([word], text));

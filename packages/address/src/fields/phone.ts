@@ -1,5 +1,5 @@
 import { anyOf } from '../text/patterns';
-import { GAPS, ofKind, type Token, type TokenOf } from '../tokens/token';
+import { GAPS, ofKind, type Token, type TokenOf, wordsOf } from '../tokens/token';
 import type { IsOwn } from './subject';
 
 interface ChosenPhone {
@@ -15,6 +15,8 @@ const SPARE =
   /备用|不通|[没不]人?接|关机|不[在上到]|紧急|或|微信|下单|家人|我的(?:电话|手机|号码?)[是:]?$/;
 const MEANT =
   /常用|收[货件]人?(?:电话|手机)|新的?(?:号|电话|手机)|[改换][成为]|应该是|正确|更正|错了.{0,2}是/;
+/** Said after a number that may replace an earlier one: 用这个号, 刚才那个是旧的. */
+export const SUPERSEDES = /[用打留]这个|是[新旧]的|[新旧]的?(?:号|电话|手机)/;
 
 /** The talk and labels that stand on one side of a phone, up to the next field. */
 function wordsBeside(phone: Token, step: 1 | -1, tokens: readonly Token[], text: string): string {
@@ -51,9 +53,12 @@ function mainPhone(
   const isPromoted = (phone: Token): boolean => phone !== phones[0] || standings[0] === 1;
   const [first, ...equals] = phones.filter((_, at) => standings[at] === Math.max(...standings));
   if (!first || (isPromoted(first) && !isOwn(first))) return undefined;
+  const supersedes = (other: Token): boolean =>
+    SUPERSEDES.test(wordsOf(tokens.slice(tokens.indexOf(other)).slice(1, 3), text));
   // Whoever lists numbers side by side gives the main one first.
   const yields = (other: TokenOf<'phone'>, at: number): boolean =>
-    other.phone === first.phone || tokens.indexOf(other) === tokens.indexOf(first) + at + 1;
+    other.phone === first.phone ||
+    (tokens.indexOf(other) === tokens.indexOf(first) + at + 1 && !supersedes(other));
   return equals.every(yields) ? first : undefined;
 }
 
