@@ -29,6 +29,10 @@ const ORDERING = new RegExp(
 /** A remark that names a variant without ordering it: 没有红色就发蓝色. */
 const CONDITIONAL = /如果|要是|没有|没货|不要|不是|别|的话/;
 
+/** Beside these, even bare digits are a variant: 换500, 350太小了. */
+const CHANGED_TO = /[改换][成为个]?$/;
+const MISFITS = /^(?:太|有点|偏)[大小]|^[大小]了/;
+
 export const namesProduct = (term: Term): boolean => term.kind === 'product' && term.isTelling;
 
 /** Neither understood nor a remark for the merchant. */
@@ -64,7 +68,11 @@ export function readToken(token: Token, folded: string, index: ProductIndex): Re
   const counts = (term: Term): boolean => {
     if (token.kind === 'goods') return term.kind !== 'number';
     if (term.kind !== 'choice') return token.kind === 'word' && namesProduct(term);
-    const isClear = isTelling(term, words) || /^(?:[sml]|.的)/.test(words.slice(term.start));
+    const isClear =
+      isTelling(term, words) ||
+      /^(?:[sml]|.的)/.test(words.slice(term.start)) ||
+      CHANGED_TO.test(words.slice(Math.max(0, term.start - 2), term.start)) ||
+      MISFITS.test(words.slice(term.end));
     return isClear && !CONDITIONAL.test(words);
   };
   const hasLooseCount = token.kind !== 'goods' && terms.some(({ kind }) => kind === 'quantity');

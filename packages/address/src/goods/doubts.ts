@@ -4,6 +4,7 @@ import type { Recipient } from '../recipient';
 import { anyOf } from '../text/patterns';
 import { isMerchandise } from '../words/talk';
 import { besideTerms, isUnread, mentionedTerms, type ReadToken } from './clauses';
+import { isThing } from './other-goods';
 import type { IndexedProduct } from './product-index';
 import { NUMERALS, UNIT } from './vocabulary';
 
@@ -39,9 +40,19 @@ const SHIFTED = /[大小]一?个?[码号]|[大小]一点|(?:换|啥|什么|哪)�
 
 const isName = ({ token }: ReadToken): boolean => token.kind === 'word' && token.asName >= 2;
 
+/** In "连衣裙 红色M 蜂蜜 2瓶", the first count may be for goods that are not on offer. */
+function countsOtherGoods(read: readonly ReadToken[]): boolean {
+  const at = read.findIndex(({ terms }) => terms.some(({ kind }) => kind === 'quantity'));
+  const before = read[at - 1];
+  if (!before || before.terms.length > 0 || read[at]?.terms[0]?.kind !== 'quantity') return false;
+  const followsGoods = read.slice(0, at).some(({ terms }) => terms.length > 0);
+  return followsGoods && isUnread(before) && isThing(before.words);
+}
+
 /** Whether the counts that were read may not be the ones meant. */
 export const doubtsCounts = (read: readonly ReadToken[], said: string): boolean =>
   UNSURE_COUNT.test(said) ||
+  countsOtherGoods(read) ||
   read.some(({ hasLooseCount }) => hasLooseCount) ||
   mentionedTerms(read).some(({ kind }) => kind === 'quantity');
 

@@ -19,7 +19,7 @@ const ITEM_CODE = /(?<![a-z\d])(?!x\d)[a-z]{1,2}-?\d{2,5}(?![a-z\d])/;
 const ITEM_CODE_AFTER_HOUSE = /(?:\d{3}|[室号]) [a-z]{1,2}\d{2,5}$/i;
 
 /** A word that is no talk, name or place is most likely a thing: 护手霜, 黄桃罐头. */
-const isThing = (word: string): boolean =>
+export const isThing = (word: string): boolean =>
   !isChatter(word) && !isSentence(word) && detailLikeness(word) === 0 && !isShapedLikeName(word);
 
 /** The words that stand where the goods would. After the goods, such a word is only a note: 加绒. */

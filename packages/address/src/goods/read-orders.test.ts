@@ -50,6 +50,42 @@ test.each([
   expect(summary(only(`张三 ${REST} ${goods}`, several).items)).toBe(items);
 });
 
+test.each([
+  ['连衣裙红色M\n再帮我加两双小白鞋黑色37', '红色M×1 黑色37×2'],
+  ['连衣裙红色M 两双小白鞋黑色37 一盒坚果礼盒原味1kg', '红色M×1 黑色37×2 原味1kg×1'],
+  ['连衣裙红色M两双小白鞋黑色37', '红色M×? 黑色37×?'],
+  ['连衣裙红色M 两件小白鞋黑色37 一双', '红色M×2 黑色37×1'],
+  ['连衣裙红色M\n两件\n还要小白鞋黑色37', '红色M×2 黑色37×1'],
+  ['鞋子要两双，米白37，黑色38', '米白37×1 黑色38×1'],
+  ['鞋子要三双，米白37，黑色38', '米白37×? 黑色38×?'],
+  ['鞋子两双米白37 一双黑色38', '米白37×2 黑色38×1'],
+])('a count may be for what follows it: %j orders %s', (goods, items) => {
+  expect(summary(only(`张三 ${REST} ${goods}`, several).items)).toBe(items);
+});
+
+test('a count may run on from the digits of a size, but not from those of a street', () => {
+  const { items } = only(`小白鞋黑色37两双 连衣裙红色M一件\n张三 ${REST}`, several);
+  expect(summary(items)).toBe('黑色37×2 红色M×1');
+  const { recipient } = only('张三 13800001234 北京市东城区安定路12二条 红色M');
+  expect(recipient.detail).toBe('安定路12二条');
+});
+
+test('doubt about a variant loses no other product', () => {
+  const { items } = only(`张三 ${REST} 小白鞋黑色37 1双\n连衣裙1件 红色好看吗`, several);
+  expect(items.map(({ productId }) => productId)).toEqual(['shoes', 'dress']);
+});
+
+test.each(['37太小了 换38的', '换38', '37太小了'])('a later %s asks for the variant', (change) => {
+  const { items } = only(`张三 ${REST} 小白鞋黑色37 1双\n${change}`, several);
+  expect(items).toMatchObject([{ productId: 'shoes', skuId: null }]);
+});
+
+test.each(['蜂蜜 2瓶', '茶叶 2罐'])('the count of %s is not given to the dress', (other) => {
+  const order = only(`张三 ${REST} 连衣裙 红色M ${other}`);
+  expect(summary(order.items)).toBe('红色M×?');
+  expect(order.namesOtherGoods).toBe(true);
+});
+
 test('asking after a product and then ordering it names no other goods', () => {
   expect(only(`这个连衣裙还有吗\n那来条红色M的\n张三 ${REST}`).namesOtherGoods).toBe(false);
 });

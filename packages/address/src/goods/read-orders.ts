@@ -2,6 +2,7 @@ import { joinTokens } from '../fields/detail';
 import type { Person } from '../fields/read-person';
 import { readPaste } from '../read-paste';
 import type { Recipient } from '../recipient';
+import { addTo } from '../text/multimap';
 import { normalise, type Spellings } from '../text/normalise';
 import { GAPS, type Token } from '../tokens/token';
 import { isChatter } from '../words/talk';
@@ -62,6 +63,13 @@ function asOneQuestion(items: readonly GoodsItem[]): GoodsItem {
   };
 }
 
+/** Doubt about a variant must not lose another product of the same order. */
+function asQuestionPerProduct(items: readonly GoodsItem[]): GoodsItem[] {
+  const byProduct = new Map<string, GoodsItem[]>();
+  for (const item of items) addTo(byProduct, item.productId ?? '', item);
+  return [...byProduct.values()].map(asOneQuestion);
+}
+
 /** What holds for every order of a paste. */
 interface Context {
   text: Spellings;
@@ -113,10 +121,9 @@ function readOrder(
   const note = noteTokens(read);
   const rest = read.filter(({ token, isSpent }) => !isSpent && !note.includes(token));
 
-  const items = wishes.map((wish) => matchWish(wish, unnamed));
-  const isUndecided =
-    (items.length > 1 && wavers(read, isEachCounted)) ||
-    (unoffered.length === 0 && doubtsVariant(read));
+  let items = wishes.map((wish) => matchWish(wish, unnamed));
+  if (items.length > 1 && wavers(read, isEachCounted)) items = [asOneQuestion(items)];
+  else if (unoffered.length === 0 && doubtsVariant(read)) items = asQuestionPerProduct(items);
   return {
     recipient: {
       ...recipient,
@@ -125,7 +132,7 @@ function readOrder(
         text,
       ),
     },
-    items: isUndecided ? [asOneQuestion(items)] : items,
+    items,
     note: joinTokens(note, text),
     namesOtherGoods: namesOtherGoods(read, recipient, products),
   };

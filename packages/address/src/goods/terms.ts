@@ -11,15 +11,21 @@ type Sense =
   | { kind: 'product'; products: IndexedProduct[]; by: 'code' | 'title'; isTelling: boolean };
 
 /** A word that may be about goods. Whether it is depends on its neighbours. */
-export type Term = Span & Sense;
+export type Term = Span &
+  Sense & {
+    /** Nothing stands between it and the term before. */
+    isAttached?: boolean;
+  };
 
 const COMMON_TERM = new RegExp(
   `(${COLOUR})|(${SIZE})|` +
-    `(各|一共|总共|共计?|合计)?(?:(?:[x×*]|乘以?) ?(\\d{1,4})${UNIT}?(?!\\d)|(?<!\\d)(${COUNT}) ?${UNIT}(?!套|地址|快递|包裹|人|月|小时|星期)|(?<![我你他她咱们])([俩仨]))|` +
+    `(各|一共|总共|共计?|合计)?(?:(?:[x×*]|乘以?) ?(\\d{1,4})${UNIT}?(?!\\d)|(?<!\\d(?=\\d))(${COUNT}) ?${UNIT}(?!套|地址|快递|包裹|人|月|小时|星期)|(?<![我你他她咱们])([俩仨]))|` +
     '(各)?(?<!\\d\\.?)(\\d{1,3})(?![\\d元块]|\\.\\d)',
   'g',
 );
 const FOR_ALL = /(?<=都[要是拿]?)/y;
+/** A count straight after digits, which must then be a variant: 藏青120一件, but not 安定路12二条. */
+const AFTER_DIGITS = /(?<=\d)(?!一共)[一二两三四五六七八九十]/y;
 const LONGEST_TITLE = 120;
 
 function commonTerm(match: RegExpExecArray): Term {
@@ -93,6 +99,13 @@ export function findTerms(text: string, index: ProductIndex | null): Term[] {
   while (position < text.length) {
     if (common && common.start < position) common = nextCommon(position);
     let term = common?.start === position ? common : null;
+    const attachedTo = terms.at(-1)?.end === position ? terms.at(-1) : undefined;
+    if (
+      term?.kind === 'quantity' &&
+      attachedTo?.kind !== 'choice' &&
+      matchAt(AFTER_DIGITS, text, position)
+    )
+      term = null;
     if (index && !splitsWord(text, position)) {
       const listed = listedTerm(text, position, index);
       if (listed && listed.end >= (term?.end ?? 0)) term = listed;
@@ -100,6 +113,7 @@ export function findTerms(text: string, index: ProductIndex | null): Term[] {
       if (titled && titled.end > (term?.end ?? 0)) term = titled;
     }
     if (term?.kind === 'choice') term.isForAll = matchAt(FOR_ALL, text, position) !== undefined;
+    if (term && attachedTo) term.isAttached = true;
     if (term) terms.push(term);
     position = term?.end ?? position + 1;
   }

@@ -8,6 +8,8 @@ export interface Wish {
   choices: Choice[];
   /** Undefined when none is written, and null when it is unclear. */
   quantity?: number | null;
+  /** The term that parted it from the wish before. */
+  openedBy?: Term;
 }
 
 const hasDimension = ({ choices }: Wish, { dimension }: Choice): boolean =>
@@ -75,6 +77,49 @@ function openingScope([first, ...rest]: readonly Term[]): 'all' | 'first' | 'eit
   return hasSeveral ? 'either' : 'all';
 }
 
+/** A wish's count, with the terms on both sides of it. */
+interface PlacedCount {
+  before: Term | undefined;
+  count: Term & { kind: 'quantity' };
+  after: Term | undefined;
+}
+
+/** In "保温杯 两盒面膜", the count is for the goods that it runs into, which have no other. */
+function passCountOn(wishes: readonly Wish[], at: number, { count, after }: PlacedCount): void {
+  const [wish, next, third] = wishes.slice(at, at + 3);
+  if (!wish || !after?.isAttached || next?.openedBy !== after || next.quantity !== undefined)
+    return;
+  if (count.isAttached && count.count === 1) return;
+  const mayBeTotal = count.count > 1 && third?.products === null && third.quantity === undefined;
+  const isInDoubt = mayBeTotal || count.isAttached;
+  next.quantity = isInDoubt ? null : count.count;
+  wish.quantity = isInDoubt ? null : undefined;
+}
+
+/** In "鞋子两双 米白36 黑色39", the count is for all the variants that follow it. */
+function spreadCount(wishes: readonly Wish[], at: number, placed: PlacedCount): void {
+  const { before, count, after } = placed;
+  if (before?.kind !== 'product' || !after || after !== wishes[at]?.choices[0]) return;
+  let end = at + 1;
+  while (wishes[end]?.products === null) end++;
+  const variants = wishes.slice(at, end);
+  const uncounted = variants.filter(({ quantity }) => quantity === undefined);
+  const described = variants.filter(({ choices }) => choices.length > 0);
+  const isEachCounted = uncounted.length === 0 && described.length === variants.length;
+  if (described.length < 2 || isEachCounted) return;
+  const addsUp = count.count === variants.length && uncounted.length === variants.length - 1;
+  const isOneEach = addsUp && count.scope === 'item' && !after.isAttached;
+  for (const variant of variants) variant.quantity = isOneEach ? 1 : null;
+}
+
+/** A count is first taken for the goods before it. This moves those that are for what follows. */
+function settleCounts(wishes: readonly Wish[], counts: ReadonlyMap<number, PlacedCount>): void {
+  for (const [at, placed] of [...counts].reverse()) {
+    if (placed.count.scope === 'item') passCountOn(wishes, at, placed);
+    spreadCount(wishes, at, placed);
+  }
+}
+
 export function sortIntoWishes(terms: readonly Term[]): Wish[] {
   let wish: Wish = { products: null, choices: [] };
   const wishes = [wish];
@@ -82,7 +127,8 @@ export function sortIntoWishes(terms: readonly Term[]): Wish[] {
   const opening = openingScope(terms);
   // For each dimension, how many wishes a 都 has reached already.
   const reached = new Map<string, number>();
-  for (const term of terms) {
+  const counts = new Map<number, PlacedCount>();
+  for (const [at, term] of terms.entries()) {
     if (
       term.kind === 'quantity' &&
       (term.scope === 'total' || (term === terms[0] && opening === 'all'))
@@ -91,15 +137,21 @@ export function sortIntoWishes(terms: readonly Term[]): Wish[] {
       continue;
     }
     const taker = take(wish, term);
-    if (taker !== wish) wishes.push((wish = taker));
+    if (taker !== wish) {
+      taker.openedBy = term;
+      wishes.push((wish = taker));
+    }
     if (term.kind === 'choice' && term.isForAll) {
       for (const each of wishes.slice(reached.get(term.dimension))) {
         if (!hasDimension(each, term)) each.choices.push(term);
       }
       reached.set(term.dimension, wishes.length);
     }
-    if (term.kind === 'quantity' && term.scope === 'each') shareBackwards(wishes, wish);
+    if (term.kind !== 'quantity') continue;
+    counts.set(wishes.length - 1, { before: terms[at - 1], count: term, after: terms[at + 1] });
+    if (term.scope === 'each') shareBackwards(wishes, wish);
   }
+  if (wishes.length > 1) settleCounts(wishes, counts);
 
   if (wishes.length === 1) wish.quantity ??= total;
   const unclear = isUnclear(wishes, total) || (opening === 'either' && wishes.length > 1);
