@@ -5,7 +5,7 @@ import { type Actor, createActor } from '../../../dev/server/actor';
 import { startDevServer } from '../../../dev/server/dev-server';
 import { allTitles } from '../../actors/catalogue';
 import { draftProduct, listProduct, REMOTE_FEE } from '../../actors/listing';
-import { listenAs } from '../../support/push-listener';
+import { listenAs, untilEventsSent } from '../../support/push-listener';
 import { worldForFile } from '../../support/world-for-file';
 
 const world = worldForFile();
@@ -92,6 +92,7 @@ test('a phone on another server hears of a new arrival; an old product is not co
   await merchant.call('unpublishProduct', { productId: old.id });
   const seen = await listProduct(merchant);
 
+  await untilEventsSent(world);
   const other = await startDevServer({ settings: world.services.settings });
   onTestFinished(() => other.close());
   const { events } = await listenAs(createActor(other.url, reseller));

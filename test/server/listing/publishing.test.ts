@@ -2,7 +2,7 @@ import { beijingDay, after, DAY, HOUR } from '@huoyuan/domain/time';
 import { operate } from '@huoyuan/server/operator/operate';
 import { expect, test } from 'vitest';
 import { draftProduct, editOf, listProduct, RETURN_ADDRESS, setUpShop } from '../../actors/listing';
-import { listenAs } from '../../support/push-listener';
+import { listenAs, untilEventsSent } from '../../support/push-listener';
 import { worldForFile } from '../../support/world-for-file';
 
 const world = worldForFile();
@@ -119,6 +119,7 @@ test('publishing needs an image, a return address and, to exclude regions, the r
 
 test('a product arrives once: republishing neither moves publishedAt nor announces it', async () => {
   const merchant = await world.newMerchant();
+  await untilEventsSent(world);
   const phone = await listenAs(await world.newReseller());
   const { id: productId, publishedAt } = await listProduct(merchant);
 
