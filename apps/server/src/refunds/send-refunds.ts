@@ -1,5 +1,7 @@
+import { groupBy, idsOf } from '@huoyuan/domain/collections';
 import { after, HOUR, MINUTE } from '@huoyuan/domain/time';
-import type { Selectable } from 'kysely';
+import { type Selectable, sql } from 'kysely';
+import { anyOf } from '../database/rows';
 import { addNotices } from '../inbox/add-notices';
 import { EVERY_MINUTE, forEachDue, type Job } from '../kernel/jobs';
 import type { Services } from '../kernel/services';
@@ -20,10 +22,32 @@ export const sendRefunds: Job = {
   async run(services) {
     const { payments } = services;
     if (!payments) return;
-    const due = await claimDueRefunds(services);
-    await forEachDue(services, 'sendRefunds', due, (refund) => send(services, payments, refund));
+    let unsent: Refund[] = [];
+    do {
+      const due = await claimDueRefunds(services);
+      unsent = await sendRound(services, payments, [...due, ...unsent]);
+    } while (unsent.length > 0);
   },
 };
+
+/**
+ * Sends one refund of each payment, and gives back the others. A provider may want a pause between
+ * one payment's refunds, and in rounds all payments sit out their pauses together.
+ */
+async function sendRound(
+  services: Services,
+  payments: PaymentProvider,
+  claimed: Refund[],
+): Promise<Refund[]> {
+  const unsent: Refund[] = [];
+  const byPayment = [...groupBy(claimed, (refund) => refund.attemptId).values()];
+  await forEachDue(services, 'sendRefunds', byPayment, async (refunds) => {
+    const [first, ...others] = await renewClaim(services, refunds);
+    unsent.push(...others);
+    if (first) await send(services, payments, first);
+  });
+  return unsent;
+}
 
 /** Sets the next try before this one is made, so that a crash or a "later" needs no further step. */
 function claimDueRefunds({ db, clock }: Services): Promise<Refund[]> {
@@ -39,6 +63,19 @@ function claimDueRefunds({ db, clock }: Services): Promise<Refund[]> {
     .updateTable('refunds')
     .set((row) => ({ tries: row('tries', '+', 1), nextTryAt: after(now, RETRY_PAUSE) }))
     .where('id', 'in', due)
+    .returningAll()
+    .execute();
+}
+
+/** Gives those that are still this run's. A run that took over a lapsed claim has raised `tries`. */
+function renewClaim({ db, clock }: Services, refunds: Refund[]): Promise<Refund[]> {
+  const ids = idsOf(refunds);
+  const tries = refunds.map((refund) => refund.tries);
+  return db
+    .updateTable('refunds')
+    .set({ nextTryAt: after(clock.now(), RETRY_PAUSE) })
+    .where('id', '=', anyOf(ids))
+    .where(sql<boolean>`(id, tries) in (select * from unnest(${ids}::uuid[], ${tries}::int[]))`)
     .returningAll()
     .execute();
 }
