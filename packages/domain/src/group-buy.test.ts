@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { groupStateAt } from './group-buy';
+import { groupActions, groupStateAt } from './group-buy';
 import { after, HOUR } from './time';
 
 const expiresAt = new Date('2027-01-09T00:00:00Z');
@@ -17,6 +17,17 @@ test('a group succeeds exactly when enough members pay before it expires, and th
       const inTime = hours.filter((hour) => hour < 0).length;
       const ending = groupStateAt(group, hours.length, after(expiresAt, 4 * HOUR));
       expect(ending).toBe(inTime >= targetSize ? 'succeeded' : 'failed');
+    }),
+  );
+});
+
+test('a group takes newcomers only while it is cheaper than buying alone', () => {
+  const cents = fc.integer({ min: 1, max: 10 });
+  fc.assert(
+    fc.property(cents, cents, (price, groupPrice) => {
+      const group = { state: 'open', isOnSale: true, stock: 1, price, groupPrice };
+      const verdict = groupPrice < price ? 'allowed' : 'notOnSale';
+      expect(groupActions(group, false)).toEqual({ join: verdict, invite: verdict });
     }),
   );
 });

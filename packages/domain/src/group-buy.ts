@@ -1,3 +1,4 @@
+import type { Cents } from './money';
 import type { Verdicts } from './verdicts';
 
 export const GROUP_STATES = ['open', 'succeeded', 'failed'] as const;
@@ -24,16 +25,27 @@ export const GROUP_OBSTACLES = {
 
 type GroupActions = Verdicts<typeof GROUP_OBSTACLES>;
 
-interface Vacancy {
-  state: GroupState;
+interface GroupGoods {
   isOnSale: boolean;
+  /** The SKU's ordinary price today. */
+  price: Cents;
+  groupPrice: Cents;
+}
+
+/** A group keeps the price that it started with, so a later cut can leave it with no discount. */
+export function isOnGroupSale({ isOnSale, price, groupPrice }: GroupGoods): boolean {
+  return isOnSale && groupPrice < price;
+}
+
+interface Vacancy extends GroupGoods {
+  state: GroupState;
   stock: number;
 }
 
-function newcomerVerdict({ state, isOnSale, stock }: Vacancy): GroupActions['invite'] {
-  if (state !== 'open') return 'groupClosed';
-  if (!isOnSale) return 'notOnSale';
-  return stock > 0 ? 'allowed' : 'soldOut';
+function newcomerVerdict(group: Vacancy): GroupActions['invite'] {
+  if (group.state !== 'open') return 'groupClosed';
+  if (!isOnGroupSale(group)) return 'notOnSale';
+  return group.stock > 0 ? 'allowed' : 'soldOut';
 }
 
 /** She may invite for as long as a friend could join. */

@@ -212,3 +212,21 @@ test('nobody is invited to goods that are off sale, whose title may name the sup
   expect((await fetch(inviteUrl)).status).toBe(404);
   await expect(newJoiner(world, groupId)).rejects.toThrow('notOnSale');
 });
+
+test('a group is neither listed nor joined while the ordinary price is as low as its own', async () => {
+  const { merchant, product, groupId } = await openGroup(world);
+  const stranger = await world.newReseller();
+  const place = { groupId, addressId: (await addRecipient(stranger)).id };
+  const { fingerprint } = await stranger.call('quoteGroupPlace', place);
+  async function prospectsAt(price) {
+    await editProduct(merchant, product.id, { everySku: { price, groupOffer: null } });
+    return [
+      (await listedFor(stranger, 'open')).includes(groupId),
+      (await stranger.call('getGroup', { groupId })).actions.join,
+      await stranger.outcome('joinGroupBuy', { ...place, fingerprint }),
+    ];
+  }
+
+  expect(await prospectsAt(GROUP_PRICE)).toEqual([false, 'notOnSale', 'notOnSale']);
+  expect(await prospectsAt(GROUP_PRICE + 1)).toEqual([true, 'allowed', 'ok']);
+});

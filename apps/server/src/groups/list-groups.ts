@@ -6,12 +6,14 @@ import { skuIsOnSale } from '../listing/sale-columns';
 import { presentGroups } from './present-groups';
 
 /**
- * A group is shown to strangers once somebody has paid, and while its goods can be had. As joins,
- * this would be worked out for every open group. As a subquery it stops when the page is full.
+ * A group is shown to strangers once somebody has paid, and while its goods can be had at a
+ * discount. As joins, this would be worked out for every open group. As a subquery it stops when the
+ * page is full.
  */
 function isShown(now: Date): RawBuilder<boolean> {
   return sql`(
     select expires_at > ${now} and ${skuIsOnSale} and stock > 0
+      and group_buys.group_price < skus.price
       and (select bool_or(state = 'paid') from group_places where group_id = group_buys.id)
     from skus join products on products.id = product_id where skus.id = sku_id
   )`;

@@ -1,4 +1,5 @@
 import type { PlaceQuote } from '@huoyuan/contract/endpoints/groups';
+import { isOnGroupSale } from '@huoyuan/domain/group-buy';
 import { type PlannedOrder, planOrder } from '@huoyuan/domain/order-plan';
 import { loadRecipients } from '../cart/load-cart';
 import { loadOffers } from '../cart/offers';
@@ -55,7 +56,7 @@ export async function quotePlace(
   const [address] = await loadRecipients(db, userId, [addressId]);
   const [sku] = await loadOffers(db, userId, [skuId]);
   if (!address || !sku) return refuse('notFound');
-  if (!sku.isOnSale) return refuse('notOnSale');
+  if (!isOnGroupSale({ ...sku, groupPrice })) return refuse('notOnSale');
 
   const order = planOrder([{ qty: 1, note: '', address, sku: { ...sku, price: groupPrice } }]);
   const fingerprint = fingerprintOf([agreedTerms(order), targetSize]);
