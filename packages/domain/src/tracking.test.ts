@@ -15,6 +15,27 @@ test.each([
   ['Could not be delivered', 'problem'],
   ['Delivered to the sorting center', 'in_transit'],
   ['On the truck', 'in_transit'],
+  ['已签收，如有异常请致电95338', 'delivered'],
+  ['如有疑问请致电95338，您的快件已签收', 'delivered'],
+  ['派送失败，如有疑问请致电95338', 'problem'],
+  ['未能送达', 'problem'],
+  ['超时未取，快件已退回', 'problem'],
+  ['快件有破损，请联系网点', 'problem'],
+  ['【如皋】的张若曦已揽收', 'collected'],
+  ['快件在【若羌】滞留', 'problem'],
+  ['顺丰速运 已收取快件', 'collected'],
+  ['【九堡驿站】已揽收，取件码 8203', 'collected'],
+  ['快递员已取走包裹', 'collected'],
+  ['快件已到达【玉林路菜鸟驿站】', 'ready_for_pickup'],
+  ['您的快件已由【菜鸟驿站】代签收', 'ready_for_pickup'],
+  ['已签收，签收人：玉林路菜鸟驿站', 'ready_for_pickup'],
+  ['已签收，签收人：本人 感谢使用菜鸟驿站', 'delivered'],
+  ['您已凭取件码取出快件，感谢使用丰巢', 'delivered'],
+  ['快件已到达【成都派送中心】', 'arrived'],
+  ['快件已到达成都，预计明天派送', 'arrived'],
+  ['运输中，预计明天到达成都', 'in_transit'],
+  ['Delivered to the parcel locker', 'ready_for_pickup'],
+  ['Left in the locker, waiting to be collected', 'ready_for_pickup'],
 ])('"%s" is %s', (text, kind) => {
   expect(inferTrackingKind(text)).toBe(kind);
 });
@@ -41,6 +62,51 @@ test('a delivery that is only expected or denied is never a delivery', () => {
   fc.assert(
     fc.property(step, notYet, (before, after) => {
       expect(inferTrackingKind(`${before}, ${after}`)).not.toBe('delivered');
+    }),
+  );
+});
+
+test("a carrier's advice changes no event's kind", () => {
+  const advice = fc.constantFrom(
+    '如有异常请致电95338',
+    '如遇破损、丢失，可拒收',
+    '若无法联系到您，快件将退回',
+    '如需放驿站或快递柜请联系派件员',
+    '如非本人签收请联系网点',
+    '如已签收请忽略',
+    '有异常请联系我们',
+    '请保持电话畅通，以免退回',
+    '逾期未取将退回',
+    '外包装无破损',
+    'if it is damaged or lost, call us',
+    'call 95338 to report a delivery problem',
+  );
+  const kind = fc.constantFrom(...TRACKING_KINDS);
+  const language = fc.constantFrom('zh', 'en');
+  const joint = fc.constantFrom('，', '。', ' ', '; ');
+  fc.assert(
+    fc.property(kind, language, joint, advice, (kind, language, joint, advice) => {
+      expect(inferTrackingKind(TRACKING_PHRASES[kind][language] + joint + advice)).toBe(kind);
+    }),
+    { numRuns: 1000 },
+  );
+});
+
+test('a collection or a departure is one whatever its place is called', () => {
+  const place = fc.constantFrom(
+    '四季青菜鸟驿站',
+    '丰巢快递柜',
+    '九堡代收点',
+    '九堡自提点',
+    '杭州派送中心',
+    'Sijiqing pickup point',
+  );
+  fc.assert(
+    fc.property(place, (name) => {
+      const collections = [`【${name}】已揽收`, `快递员已在${name}揽件`, `Picked up at ${name}`];
+      const departures = [`快件离开【${name}】`, `已发往【${name}】`, `Departed ${name}`];
+      for (const text of collections) expect(inferTrackingKind(text)).toBe('collected');
+      for (const text of departures) expect(inferTrackingKind(text)).toBe('departed');
     }),
   );
 });

@@ -28,31 +28,78 @@ export const TRACKING_PHRASES: Record<TrackingKind, Phrase> = {
 const TROUBLE =
   /异常|失败|拒收|拒签|退回|破损|丢失|滞留|问题件|无法|未能|fail|unable|undeliver|refused|damaged|\blost\b|exception|delivery problem|returned|delayed|could not/i;
 
-/** "Will be delivered" and "签收前请验货" speak of a delivery that has not happened. */
-const NOT_YET =
-  /(预计|即将|将于|等待|待|尚未|还未|暂未|未|没有?|请)[^，。,.;；]{0,12}?(签收|送达|妥投)|(签收|送达)[前后时]|(\bnot|n't|\bbe)( yet| been)* (delivered|signed)/gi;
+const IN_CLAUSE = '[^，。；！,.;!]';
 
-/** The first that matches decides, so later steps come before earlier ones. */
+/** 如 and 若 alone also begin names, such as 如皋 and 若羌. */
+const CONDITION = '[如若]([果有遇需已未无非因对您你超逾]|[发出]现|快件|包裹|物流|外?包装)';
+
+/** Parcels are both handed in and fetched at these, so the name alone says little. */
+const PICKUP_POINT = '(驿站|快递柜|快递超市|丰巢|代收点|自提[点柜]|locker|pick-?up point)';
+
+function either(...patterns: (RegExp | string)[]): RegExp {
+  const sources = patterns.map((each) => (typeof each === 'string' ? each : each.source));
+  return new RegExp(sources.join('|'), 'i');
+}
+
+/** What carriers add to an event, about trouble that has not happened. */
+const ADVICE = either(
+  // A condition and what follows from it, up to the next report: "如有破损，可拒收".
+  `${CONDITION}${IN_CLAUSE}*([，,](?!${IN_CLAUSE}*(已|正在))${IN_CLAUSE}*)*`,
+  `[，。；！,.;!\\s][有遇]${IN_CLAUSE}{0,8}[请可]`,
+  /\b(if|in case|to report)\b[^.;!]*/,
+  // A warning: "逾期将退回".
+  `(以免|避免|以防|否则|(逾期|超时)(未取)?[将会])${IN_CLAUSE}{0,8}?(${TROUBLE.source})+`,
+  /\bor it will be (returned|delayed)/,
+  // A denial: "外包装无破损".
+  /(无|没有|未发现|未见)(任何|明显)?(异常|破损)+|\b(un|not )damaged/,
+);
+
+/** "Will be delivered" and "签收前请验货" speak of a step that has not happened. */
+const NOT_YET = either(
+  `(预计|即将|将于|等待|待|尚未|还未|暂未|未|没有?|请)${IN_CLAUSE}{0,12}?(签收|送达|妥投)`,
+  `(预计|即将|等待)${IN_CLAUSE}{0,12}?(派[送件]|到达|抵达)`,
+  /(签收|送达)[前后时]|(\bnot|n't|\bbe)( yet| been)* (delivered|signed)/,
+);
+
+/**
+ * The first that matches decides. Later steps come before earlier ones, and words for what was done
+ * come before those that may only name a place or a person.
+ */
 const WORDINGS: [TrackingKind, RegExp][] = [
   [
-    'ready_for_pickup',
-    /待取|取件码|自提|(驿站|快递柜|丰巢|代收点)已?(代收|签收)|ready for (pick|collect)/i,
+    'delivered',
+    either(`(您|用户|客户|收件人|本人)已([从凭]${IN_CLAUSE}{0,16})?取(出|走|件(?!码))`),
   ],
-  ['out_for_delivery', /正在.{0,6}派|派[送件]中|out for delivery|being delivered/i],
+  [
+    'ready_for_pickup',
+    either(
+      /待取|(?<!揽[收件].*)取件码|自提(?![点柜])|ready for (pick|collect)/,
+      `${PICKUP_POINT}[】\\]\\s]*已?(代签|代收(?!点)|签收)`,
+      `签收人[：:是为](?! ?本人)${IN_CLAUSE}{0,12}${PICKUP_POINT}`,
+      `^(?=.*${PICKUP_POINT}).*\\bbe (collected|picked up)`,
+    ),
+  ],
+  ['out_for_delivery', /正在.{0,6}派|派[送件]中(?!心)|out for delivery|being delivered/i],
   [
     'delivered',
-    /签收|妥投|已取[出走]|\bdelivered\b(?! to .{0,30}(hub|cent|facility|carrier|station))|signed (for|by)/i,
+    /签收|妥投|(?<!员.{0,8})已取[出走]|\bdelivered\b(?! to .{0,30}(hub|cent|facility|carrier|station|locker|point))|signed (for|by)/i,
   ],
-  ['ready_for_pickup', /驿站|快递柜|丰巢|代收点|locker|pick-?up point/i],
-  ['out_for_delivery', /派[送件]/],
-  ['collected', /揽[收件]|已收件|已取件|已收寄|collected|picked up/i],
-  ['departed', /离开|已?发往|已发出|depart|\bleft\b/i],
+  ['collected', /揽[收件]|已收[件寄取]|已取[件走]|collected|picked up/i],
+  ['ready_for_pickup', either(`([存放至到入]|\\b(in|at|to)\\b)${IN_CLAUSE}{0,30}${PICKUP_POINT}`)],
+  ['out_for_delivery', /派[送件](?![部站点]|中心|网点)/],
+  ['departed', /离开|发往|已发出|depart|\bleft\b/i],
+  ['ready_for_pickup', either(PICKUP_POINT)],
   ['arrived', /到达|抵达|arriv/i],
 ];
 
+function without(pattern: RegExp, text: string): string {
+  return text.replace(new RegExp(pattern, 'gi'), '，');
+}
+
 /** Unclear text is "in transit". A false "delivered" would start the return window early. */
 export function inferTrackingKind(text: string): TrackingKind {
-  if (TROUBLE.test(text)) return 'problem';
-  const happened = text.replace(NOT_YET, '');
+  const report = without(ADVICE, text);
+  if (TROUBLE.test(report)) return 'problem';
+  const happened = without(NOT_YET, report);
   return WORDINGS.find(([, wording]) => wording.test(happened))?.[0] ?? 'in_transit';
 }
