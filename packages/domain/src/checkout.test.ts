@@ -1,7 +1,13 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { checkoutActions, CHECKOUT_STAGES, nextPaymentCheck, paymentStateOf } from './checkout';
-import { after, DAY, HOUR } from './time';
+import {
+  checkoutActions,
+  CHECKOUT_STAGES,
+  nextCheckAfterSilence,
+  nextPaymentCheck,
+  paymentStateOf,
+} from './checkout';
+import { after, DAY, HOUR, MINUTE } from './time';
 
 const expiresAt = new Date('2027-01-08T10:30:00Z');
 
@@ -34,4 +40,16 @@ test('an undecided payment is watched for at least a day after expiry, in few ch
   for (let at = expiresAt; at; at = nextPaymentCheck(expiresAt, at)) checks.push(at);
   expect(checks.at(-1).getTime()).toBeGreaterThanOrEqual(after(expiresAt, DAY).getTime());
   expect(checks.length).toBeLessThan(15);
+});
+
+test('after silence the provider is always asked again, in a minute to an hour', () => {
+  const offset = fc.oneof(fc.integer({ min: -HOUR, max: HOUR }), fc.nat(20 * DAY));
+  fc.assert(
+    fc.property(offset, (overdue) => {
+      const now = after(expiresAt, overdue);
+      const pause = nextCheckAfterSilence(expiresAt, now) - now;
+      expect(pause).toBeGreaterThanOrEqual(overdue < HOUR ? MINUTE : HOUR);
+      expect(pause).toBeLessThanOrEqual(overdue < 0 ? MINUTE : HOUR);
+    }),
+  );
 });

@@ -1,5 +1,5 @@
 import type { Cents } from './money';
-import { after, DAY, MINUTE } from './time';
+import { after, DAY, HOUR, MINUTE } from './time';
 import type { Verdicts } from './verdicts';
 
 export const MAX_ORDERS_PER_CHECKOUT = 50;
@@ -63,6 +63,15 @@ export function paymentStateOf({
 export function nextPaymentCheck(expiresAt: Date, now: Date): Date | null {
   const overdue = now.getTime() - expiresAt.getTime();
   return overdue < DAY ? after(now, Math.max(MINUTE, overdue)) : null;
+}
+
+/**
+ * When to ask again after no answer. The intervals double in the same way, but only up to an hour,
+ * and never end: the provider may be holding money.
+ */
+export function nextCheckAfterSilence(expiresAt: Date, now: Date): Date {
+  const overdue = now.getTime() - expiresAt.getTime();
+  return after(now, Math.min(Math.max(MINUTE, overdue), HOUR));
 }
 
 export const CHECKOUT_OBSTACLES = {

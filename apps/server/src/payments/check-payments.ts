@@ -1,4 +1,4 @@
-import { nextPaymentCheck } from '@huoyuan/domain/checkout';
+import { nextCheckAfterSilence, nextPaymentCheck } from '@huoyuan/domain/checkout';
 import { EVERY_MINUTE, forEachDue, type Job } from '../kernel/jobs';
 import { checkAttempt } from './check-attempt';
 import { referenceOf } from './references';
@@ -17,13 +17,17 @@ export const checkPayments: Job = {
       .execute();
 
     await forEachDue(services, 'checkPayments', due, async (attempt) => {
-      if ((await checkAttempt(services, attempt)) !== 'pending') return;
+      const answer = await checkAttempt(services, attempt);
+      if (answer === 'paid' || answer === 'failed') return;
+      const nextCheck = answer === 'silent' ? nextCheckAfterSilence : nextPaymentCheck;
       await db
         .updateTable('paymentAttempts')
-        .set({ nextCheckAt: nextPaymentCheck(attempt.expiresAt, now) })
+        .set({ nextCheckAt: nextCheck(attempt.expiresAt, now) })
         .where((row) => row.and({ id: attempt.id, state: attempt.state }))
         .execute();
-      if (attempt.state === 'closed') await payments?.close(referenceOf(attempt.id));
+      if (answer === 'pending' && attempt.state === 'closed') {
+        await payments?.close(referenceOf(attempt.id));
+      }
     });
   },
 };
