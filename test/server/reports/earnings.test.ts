@@ -2,6 +2,7 @@ import { beijingDay, DAY } from '@huoyuan/domain/time';
 import { expect, test } from 'vitest';
 import { buy, checkOut } from '../../../dev/server/shopping';
 import { addRecipient, URUMQI } from '../../actors/addresses';
+import { newSale } from '../../actors/checkout';
 import { listProduct } from '../../actors/listing';
 import { advanceReturn, askReturn, deliveredOrder } from '../../actors/returns';
 import { deliver } from '../../actors/shipping';
@@ -80,4 +81,22 @@ test("a customer's remote fee is deducted once, and stays a loss when the goods 
     days: [{ margin: -1200 }],
     products: [],
   });
+});
+
+test('a sale at no markup counts, with its remote fee, exactly while it goes to a customer', async () => {
+  const { reseller, skuId } = await newSale(world, { freeShipExcludedRegions: ['650000'] });
+  await reseller.call('updateAccount', { defaultMarkupBp: 0 });
+  const customer = await addRecipient(reseller, { ...URUMQI, name: '古丽' });
+  const home = await addRecipient(reseller, { ...URUMQI, name: '小美', isOwn: true });
+  const [orderId] = (await buy(reseller, [{ skuId, qty: 2, addressId: customer.id }])).orderIds;
+  const earnings = () => reseller.call('getEarnings', { period: 'last7Days' });
+  const asSold = { margin: -1200, shippingFees: 1200, sales: 2 * 5900, units: 2, products: [] };
+  expect(await earnings()).toMatchObject(asSold);
+
+  await reseller.call('correctOrderAddress', { orderId, address: home });
+  await reseller.call('updateAddress', { addressId: home.id, address: home, isOwn: false });
+  expect(await earnings()).toMatchObject({ margin: 0, shippingFees: 0, sales: 0, units: 0 });
+
+  await reseller.call('correctOrderAddress', { orderId, address: customer });
+  expect(await earnings()).toMatchObject(asSold);
 });

@@ -15,14 +15,15 @@ async function rowsByTable(db) {
   return rows;
 }
 
-/** Gives the rows that it holds. */
-async function restoreFirstRelease(databaseUrl: string) {
+/** Gives the rows that it holds, after any `changes` in SQL. */
+async function restoreFirstRelease(databaseUrl: string, changes = '') {
   await ensureDatabase(databaseUrl);
   const pool = createPool(databaseUrl);
   const db = createDb(pool);
   try {
     await migratorOf(db).migrateTo('0016-groups');
-    await pool.query(await readFile(new URL('release-0.1.0.sql', import.meta.url), 'utf8'));
+    const dump = await readFile(new URL('release-0.1.0.sql', import.meta.url), 'utf8');
+    await pool.query(dump + changes);
     return await rowsByTable(db);
   } finally {
     await db.destroy();
@@ -51,4 +52,23 @@ test("the first release's database opens whole, and trade goes on in it", async 
   expect(lines).toMatchObject([{ note: 'hers-note' }]);
   expect((await buy(reseller, lines)).orderIds).toHaveLength(1);
   expect((await audit(world.services.db)).filter(isBroken)).toEqual([]);
+});
+
+test.each([
+  ['for herself', { isOwn: true, resalePrice: 5900, sales: 0 }],
+  ['for a customer, at no markup', { isOwn: false, resalePrice: 5900, sales: 2 * 5900 }],
+  ['for an address that she later marked', { isOwn: true, resalePrice: 7080, sales: 2 * 7080 }],
+])('earnings know an earlier order %s', async (_for, { isOwn, resalePrice, sales }) => {
+  const templateUrl = scratchDatabaseUrl();
+  onTestFinished(() => dropDatabase(templateUrl));
+  await restoreFirstRelease(
+    templateUrl,
+    `update addresses set is_own = ${isOwn}; update order_lines set resale_price = ${resalePrice}`,
+  );
+  const world = await startWorld({ templateUrl });
+  onTestFinished(() => world.close());
+
+  const reseller = await world.signIn('19900000002');
+  const period = { from: '2027-01-09', to: '2027-01-09' };
+  expect(await reseller.call('getEarnings', { period })).toMatchObject({ sales });
 });

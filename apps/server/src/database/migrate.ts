@@ -17,6 +17,7 @@ import { forwarding } from './migrations/0014-forwarding';
 import { returns } from './migrations/0015-returns';
 import { groups } from './migrations/0016-groups';
 import { dealIndex } from './migrations/0017-deal-index';
+import { ownOrders } from './migrations/0018-own-orders';
 
 /** Run in the order of their names. A released script never changes: add another. */
 const scripts: Record<string, string> = {
@@ -37,6 +38,7 @@ const scripts: Record<string, string> = {
   '0015-returns': returns,
   '0016-groups': groups,
   '0017-deal-index': dealIndex,
+  '0018-own-orders': ownOrders,
 };
 
 function toMigration(script: string): Migration {

@@ -29,6 +29,7 @@ export async function placeOrders(work: Work, orders: NewOrder[]): Promise<void>
     merchantId: order.merchantId,
     addressId: order.address.id,
     addressSnapshot: postalAddressSchema.parse(order.address),
+    toOwnAddress: order.address.isOwn,
     note: unique(order.lines.map((line) => line.note).filter(Boolean)).join('；'),
     dispatchHours: order.dispatchHours,
     shippingFee: order.shippingFee,

@@ -16,6 +16,8 @@ export interface OrderTables {
     /** Where the snapshot came from. Parcels go to the snapshot. */
     addressId: string;
     addressSnapshot: PostalAddress;
+    /** She bought it for herself, so it is no sale of hers. */
+    toOwnAddress: boolean;
     senderName: string;
     senderPhone: string;
     /** The lines' notes together. */

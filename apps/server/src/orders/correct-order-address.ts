@@ -55,9 +55,14 @@ export const correctOrderAddress: Handler<'correctOrderAddress'> = async (
   if (shippingFee !== order.shippingFee) return refuse('feeWouldChange', { shippingFee });
 
   await updateRows(db, 'orders', [
-    { id: orderId, addressId: recipient.id, addressSnapshot: postalAddressSchema.parse(address) },
+    {
+      id: orderId,
+      addressId: recipient.id,
+      addressSnapshot: postalAddressSchema.parse(address),
+      toOwnAddress: recipient.isOwn,
+    },
   ]);
-  if (former.isOwn || recipient.isOwn) await resellTo(db, order, recipient);
+  if (order.toOwnAddress !== recipient.isOwn) await resellTo(db, order, recipient);
   if (order.paidAt) {
     // He may have copied the old address onto a waybill without accepting the order.
     await tellMerchants(work, 'address_corrected', [order]);

@@ -19,8 +19,8 @@ type Sums = {
 
 /**
  * A margin counts on the day of its payment, and a refund takes it off that same day. What she
- * bought for herself was copied with its price as the resale price, so it is left out. No return
- * gives a shipping fee back, so the fee stays on its day, counted with the order's first line.
+ * bought for herself is left out. No return gives a shipping fee back, so the fee stays on its day,
+ * counted with the order's first line.
  */
 export const getEarnings: Handler<'getEarnings'> = async ({ db, now, caller }, input) => {
   const period = resolvePeriod(input.period, now);
@@ -33,8 +33,7 @@ export const getEarnings: Handler<'getEarnings'> = async ({ db, now, caller }, i
       coalesce(sum(shipping_fee) filter (where place = 1), 0) as fees
     from orders,
       lateral (
-        select *, row_number() over () as place from order_lines
-        where order_id = orders.id and resale_price <> unit_price
+        select *, row_number() over () as place from order_lines where order_id = orders.id
       ) as line,
       lateral (
         select ${inBeijing('paidAt')}::date as day, line.qty - coalesce(sum(request.qty), 0) as kept
@@ -42,7 +41,7 @@ export const getEarnings: Handler<'getEarnings'> = async ({ db, now, caller }, i
         where request.order_id = orders.id and line_id = line.id and request.state = 'refunded'
       ) as net
     where user_id = ${caller.userId} and paid_at >= ${start} and paid_at < ${end}
-      and state <> 'cancelled'
+      and state <> 'cancelled' and not to_own_address
     group by grouping sets (day, product_id)
     order by day, margin desc, product_id
   `.execute(db);
@@ -52,7 +51,7 @@ export const getEarnings: Handler<'getEarnings'> = async ({ db, now, caller }, i
     .map((day) => ({ ...day, margin: day.margin - day.fees }));
   const products = rows
     .filter((row) => row.day === null)
-    .filter(({ units }) => units > 0)
+    .filter(({ margin }) => margin > 0)
     .slice(0, MAX_EARNING_PRODUCTS);
   return {
     period,

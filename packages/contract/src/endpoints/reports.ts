@@ -77,7 +77,7 @@ export const reportsEndpoints = {
       units: z.int(),
       /** Oldest first, without those on which she earned nothing. */
       days: z.array(z.object({ day: z.string(), margin: cents })),
-      /** Those that earned most, best first. */
+      /** Those that earned most, best first, and none that earned nothing. */
       products: z.array(
         z.object({ id, title: z.string(), image: z.string(), units: z.int(), margin: cents }),
       ),
