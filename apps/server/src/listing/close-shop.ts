@@ -1,8 +1,10 @@
 import { idsOf } from '@huoyuan/domain/collections';
+import { TO_SHIP_STATES } from '@huoyuan/domain/order-states';
 import { expireShopGroups } from '../groups/expire-groups';
 import type { Work } from '../kernel/work';
 import { cutStream } from '../live/end-live-session';
-import { cancelShopOrders } from '../order-state/cancel-orders';
+import { cancelOrders } from '../order-state/cancel-orders';
+import { lockOrders } from '../order-state/lock-orders';
 import { takeOffSale } from './publish-product';
 
 /** Returns the shop's name. */
@@ -29,7 +31,8 @@ export async function closeShop(
   await expireShopGroups(work, merchantId);
   const shopName = await markShop(work, merchantId, work.now);
   await cutStream(work, { merchantId });
-  const refunded = await cancelShopOrders(work, merchantId);
+  // No more can become paid meanwhile, because `payOrders` waits for the shop's lock.
+  const unshipped = await lockOrders(work.db, { sellerId: merchantId, states: TO_SHIP_STATES });
   const onSale = await work.db
     .selectFrom('products')
     .select('id')
@@ -37,6 +40,8 @@ export async function closeShop(
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
+  // This locks SKUs, which come after their products.
+  await cancelOrders(work, unshipped, 'shop_suspended');
   await takeOffSale(work, idsOf(onSale));
-  return { shopName, takenOffSale: onSale.length, refunded };
+  return { shopName, takenOffSale: onSale.length, refunded: unshipped.length };
 }

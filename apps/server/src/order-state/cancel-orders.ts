@@ -1,8 +1,8 @@
-import { type CancelReason, type OrderActor, TO_SHIP_STATES } from '@huoyuan/domain/order-states';
+import type { CancelReason, OrderActor } from '@huoyuan/domain/order-states';
 import type { Work } from '../kernel/work';
 import { refundOrders } from '../refunds/owe-refunds';
 import { settleStock } from '../stock/move-stock';
-import { type LockedOrder, lockOrders } from './lock-orders';
+import type { LockedOrder } from './lock-orders';
 import { moveOrders } from './move-orders';
 import { tellBuyers, tellMerchants, unitsOf } from './order-effects';
 
@@ -32,14 +32,4 @@ export async function cancelOrders(
   if (by !== 'buyer') await tellBuyers(work, 'order_cancelled', paid);
   if (by !== 'merchant') await tellMerchants(work, 'order_cancelled', paid);
   await settleStock(work, stock, await unitsOf(work.db, orders));
-}
-
-/**
- * Refunds the unshipped orders of a shop that this transaction has suspended, and returns how many.
- * No more can become paid meanwhile, because `payOrders` waits for the shop's lock.
- */
-export async function cancelShopOrders(work: Work, sellerId: string): Promise<number> {
-  const unshipped = await lockOrders(work.db, { sellerId, states: TO_SHIP_STATES });
-  await cancelOrders(work, unshipped, 'shop_suspended');
-  return unshipped.length;
 }
