@@ -40,3 +40,24 @@ test('a shop can only dispute a parcel: the operator decides, or else the clock 
   expect(await statesAfter(17 * DAY - MINUTE)).toEqual(['rejected', 'refunded', 'returning']);
   expect(await statesAfter(MINUTE)).toEqual(['rejected', 'refunded', 'refunded']);
 });
+
+test('the list of disputes stops at the 200 most urgent', async () => {
+  const { merchant, returnId } = await exchangeAt(world, 'returning');
+  await merchant.call('disputeReturn', { returnId, reason: '空包裹' });
+  await world.services.pool.query(
+    `insert into return_requests
+    select copy.* from return_requests as original, generate_series(1, 200) as n,
+      jsonb_populate_record(original, jsonb_build_object(
+        'id', gen_random_uuid(), 'number', 'COPY' || n, 'due_at', original.due_at - n * interval '1 s'
+      )) as copy
+    where original.id = $1`,
+    [returnId],
+  );
+
+  const lines = (await operate(world.services, 'disputes')).split('\n');
+  expect(lines[0]).toMatch(/^COPY200\t/);
+  expect(lines.slice(199)).toEqual([
+    expect.stringMatching(/^COPY1\t/),
+    'Only the most urgent 200 are shown',
+  ]);
+});

@@ -38,8 +38,8 @@ export function line(...cells: string[]): string {
 export const MAX_LINES = 200;
 
 /** A listing, fetched with one line more than `MAX_LINES` so that it can say when it is cut. */
-export function print(lines: string[]): string {
+export function print(lines: string[], onTop = 'newest'): string {
   if (lines.length === 0) return 'None';
-  const more = lines.length > MAX_LINES ? [`Only the newest ${MAX_LINES} are shown`] : [];
+  const more = lines.length > MAX_LINES ? [`Only the ${onTop} ${MAX_LINES} are shown`] : [];
   return [...lines.slice(0, MAX_LINES), ...more].join('\n');
 }

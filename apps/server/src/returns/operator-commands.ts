@@ -5,7 +5,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Tables } from '../database/tables';
 import type { Work } from '../kernel/work';
-import { defineCommand, line, OperatorError } from '../operator/command';
+import { defineCommand, line, MAX_LINES, OperatorError, print } from '../operator/command';
 import { moveReturn } from './move-return';
 import { type LockedReturn, lockReturn } from './party-returns';
 
@@ -39,6 +39,7 @@ export const listDisputes = defineCommand({
       .selectAll('returnRequests')
       .select(['shopName', 'senderName', 'senderPhone'])
       .orderBy('dueAt')
+      .limit(MAX_LINES + 1)
       .execute();
     const lines = disputes.map((dispute) =>
       line(
@@ -50,7 +51,7 @@ export const listDisputes = defineCommand({
         `${dispute.shopName}: ${dispute.disputeReason}`,
       ),
     );
-    return lines.join('\n') || 'None';
+    return print(lines, 'most urgent');
   },
 });
 
