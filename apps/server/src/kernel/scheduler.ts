@@ -1,6 +1,7 @@
 import type { RunnerOptions } from 'graphile-worker';
 import { withSchemaLock } from '../database/migrate';
 import type { Job } from './jobs';
+import { PacedTask } from './paced-task';
 import type { Services } from './services';
 import { jobWanted } from './topics';
 
@@ -8,21 +9,13 @@ import { jobWanted } from './topics';
 const JOBS_AT_ONCE = 4;
 
 /**
- * A job that is asked for while it runs is run once more afterwards. Were it started again each
- * minute, one slow job would soon hold every worker.
+ * Only the worker that starts a job waits for it. Were another to wait each minute, one slow job
+ * would soon hold them all.
  */
-function oneAtATime(run: () => Promise<void>): () => Promise<void> {
-  let isRunning = false;
-  let isWanted = false;
+function onOneWorker(run: () => Promise<void>): () => Promise<void> {
+  const task = new PacedTask(run);
   return async () => {
-    isWanted = true;
-    if (isRunning) return;
-    isRunning = true;
-    while (isWanted) {
-      isWanted = false;
-      await run();
-    }
-    isRunning = false;
+    if (task.request()) await task.finished();
   };
 }
 
@@ -48,7 +41,7 @@ export async function startScheduler(
     taskList: Object.fromEntries(
       entries.map(([name, job]) => [
         name,
-        oneAtATime(() => job.run(services).catch(reportAs(name))),
+        onOneWorker(() => job.run(services).catch(reportAs(name))),
       ]),
     ),
     parsedCronItems: parseCronItems(

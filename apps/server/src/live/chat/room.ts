@@ -6,11 +6,11 @@ import { HEARTBEAT_MS } from '@huoyuan/contract/socket';
 import { SECOND } from '@huoyuan/domain/time';
 import { newId } from '../../database/rows';
 import { sendFrame } from '../../http/sockets';
+import { PacedTask } from '../../kernel/paced-task';
 import type { Services } from '../../kernel/services';
 import { roomStirred, sessionChanged } from '../topics';
 import { Audience } from './audience';
 import type { Participant } from './chat-token';
-import { PacedTask } from './paced-task';
 import { addLikes, saveAudience } from './room-records';
 import { RoomView } from './room-view';
 

@@ -11,12 +11,15 @@ export class PacedTask {
   /** `task` must not reject. */
   constructor(
     private readonly task: () => Promise<void>,
-    private readonly gapMs: () => number,
+    private readonly gapMs: () => number = () => 0,
   ) {}
 
-  request(): void {
+  /** Tells whether this request found it idle, and so started it. */
+  request(): boolean {
     this.isWanted = true;
-    this.running ??= this.runWhileWanted();
+    if (this.running) return false;
+    this.running = this.runWhileWanted();
+    return true;
   }
 
   async finished(): Promise<void> {
