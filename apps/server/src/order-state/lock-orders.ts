@@ -2,7 +2,7 @@ import type { OrderState } from '@huoyuan/domain/order-states';
 import type { Tx } from '../database/database';
 import { prepareShapes, type Slot } from '../database/prepared';
 import { anyOf } from '../database/rows';
-import type { OrderRow } from './order-rows';
+import { isSeenByMerchant, type OrderRow } from './order-rows';
 
 export interface LockedOrder extends OrderRow {
   merchantUserId: string;
@@ -14,7 +14,7 @@ interface OrderFilter {
   checkoutId?: string;
   states?: readonly OrderState[];
   buyerId?: string;
-  /** Matches only what this merchant may see, which is never an unpaid order. */
+  /** Matches only what this merchant may see. */
   sellerId?: string;
 }
 
@@ -32,7 +32,7 @@ const selectOrders = prepareShapes((db, given: Criterion[], slot: Slot<Required<
         checkoutId: row('checkoutId', '=', slot('checkoutId')),
         states: row('state', '=', anyOf(slot('states'))),
         buyerId: row('orders.userId', '=', slot('buyerId')),
-        sellerId: row('merchantId', '=', slot('sellerId')).and('paidAt', 'is not', null),
+        sellerId: isSeenByMerchant(slot('sellerId')),
       };
       return row.and(given.map((criterion) => conditions[criterion]));
     })

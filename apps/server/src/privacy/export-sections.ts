@@ -1,5 +1,6 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { Tables } from '../database/tables';
+import { isSeenByMerchant } from '../order-state/order-rows';
 import type { Owner } from './erase-user';
 
 type Sql = RawBuilder<unknown>;
@@ -113,7 +114,7 @@ function ofShop(merchantId: string): Section[] {
       nested('skus', 'productId', ['variant', 'price', 'stock', 'groupPrice', 'archivedAt']),
     ]),
     section('liveSessions', its, ['id', 'title', 'likes', 'startedAt', 'endedAt']),
-    section('orders', sql`${its} and paid_at is not null`, [
+    section('orders', isSeenByMerchant(merchantId), [
       'id',
       ...orderFields,
       nested('orderLines', 'orderId', [...goods]),

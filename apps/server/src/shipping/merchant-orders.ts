@@ -1,14 +1,11 @@
 import { type ShippingStage, STAGE_STATES } from '@huoyuan/domain/shipping-stages';
 import type { Db } from '../database/database';
 import { literals } from '../database/rows';
-import type { OrderQuery } from '../order-state/order-rows';
+import { isSeenByMerchant, type OrderQuery } from '../order-state/order-rows';
 
-/** Every read starts here, since a merchant never sees an order that was not paid. */
+/** Every read of a merchant's starts here. */
 export function ordersOf(db: Db, merchantId: string): OrderQuery {
-  return db
-    .selectFrom('orders')
-    .where('merchantId', '=', merchantId)
-    .where('paidAt', 'is not', null);
+  return db.selectFrom('orders').where(isSeenByMerchant(merchantId));
 }
 
 export function ordersAt(db: Db, merchantId: string, stage: ShippingStage): OrderQuery {
