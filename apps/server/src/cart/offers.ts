@@ -7,6 +7,7 @@ import type { Tables } from '../database/tables';
 import { coverImageKey, skuIsOnSale } from '../listing/sale-columns';
 import { thumbnailPath } from '../media/media-paths';
 import type { OfferedSku } from '../order-state/new-order';
+import { markupType, markupValue } from '../selection/markup-columns';
 
 type OfferRow = Omit<OfferedSku, 'thumbnailPath' | 'resalePrice'> & Markup;
 
@@ -41,8 +42,8 @@ export function selectOffers(
       coverImageKey.as('imageKey'),
       skuIsOnSale.as('isOnSale'),
       sql<number>`coalesce(remote_fee, 0)`.as('remoteFee'),
-      sql<Markup['markupType']>`coalesce(markup_type, 'pct')`.as('markupType'),
-      sql<number>`coalesce(markup_value, default_markup_bp)`.as('markupValue'),
+      markupType.as('markupType'),
+      markupValue.as('markupValue'),
     ]);
 }
 

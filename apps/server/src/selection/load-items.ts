@@ -5,6 +5,7 @@ import { type CardRow, selectCards, toCard } from '../catalogue/product-cards';
 import { prepareList } from '../database/prepared';
 import { anyOf } from '../database/rows';
 import type { Reading } from '../kernel/handler';
+import { markupType, markupValue } from './markup-columns';
 
 interface LoadedItem extends SelectionItem {
   isSelected: boolean;
@@ -15,8 +16,8 @@ interface LoadedItem extends SelectionItem {
 type ItemRow = CardRow & Omit<LoadedItem, 'product'>;
 
 const markup = sql<Markup>`json_build_object(
-  'markupType', coalesce(item.markup_type, 'pct'),
-  'markupValue', coalesce(item.markup_value, users.default_markup_bp)
+  'markupType', ${markupType},
+  'markupValue', ${markupValue}
 )`.as('markup');
 
 const lastForward = sql<SelectionItem['lastForward']>`(
