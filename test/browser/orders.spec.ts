@@ -36,6 +36,8 @@ test('a reseller finds, corrects, cancels and receives her orders', async ({ wor
     await tap(cards, 'Put back in cart');
     await expect(field(page, 'Quantity for 顾客1')).toHaveValue('2');
     await openTab(page, 'Orders');
+    await expect(cards).toHaveCount(4);
+    await expect(row('Put back in cart')).toBeHidden();
   });
 
   await test.step('a late order is cancelled, and its refund followed', async () => {

@@ -1,11 +1,13 @@
 import { HOUR } from '@huoyuan/domain/time';
 import { expect, test } from 'vitest';
+import { buy } from '../../../dev/server/shopping';
 import { addRecipient, someAddress, URUMQI } from '../../actors/addresses';
 import { paidOrder, unpaidOrder } from '../../actors/checkout';
 import { inboxOf } from '../../actors/inbox';
 import { editProduct, REMOTE_FEE } from '../../actors/listing';
 import { newTrackingNo, ship, shopWithOrders } from '../../actors/shipping';
 import { levelsOf } from '../../support/books';
+import { listenAs } from '../../support/push-listener';
 import { worldForFile } from '../../support/world-for-file';
 
 const world = worldForFile();
@@ -111,6 +113,24 @@ test("an unpaid order's correction stays from the merchant, and goes back into t
   await reseller.call('putBackInCart', { checkoutId });
   const [{ addressId }] = (await reseller.call('getCart', {})).lines;
   expect(await reseller.call('getAddress', { addressId })).toMatchObject(CHENGDU);
+});
+
+test('Put back in cart is offered on an order that was cancelled unpaid, until it is used', async () => {
+  const { reseller, orderId, checkoutId, line } = await unpaidOrder(world);
+  const [refunded] = (await buy(reseller, [line])).orderIds;
+  await reseller.call('cancelOrder', { orderId: refunded });
+  const verdicts = async () =>
+    (await reseller.call('listOrders', {})).items.map(({ actions }) => actions.putBack);
+  expect(await verdicts()).toEqual(['notCancelled', 'notCancelled']);
+
+  await reseller.call('cancelCheckout', { checkoutId });
+  expect(await verdicts()).toEqual(['notCancelled', 'allowed']);
+
+  const phone = await listenAs(reseller);
+  await reseller.call('putBackInCart', { checkoutId });
+  expect(await verdicts()).toEqual(['notCancelled', 'alreadyPutBack']);
+  expect((await reseller.call('getOrder', { orderId })).actions.putBack).toBe('alreadyPutBack');
+  await expect.poll(() => phone.events).toContainEqual({ type: 'ordersChanged' });
 });
 
 test('she confirms the receipt of a shipped order, once', async () => {

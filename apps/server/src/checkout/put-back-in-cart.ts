@@ -3,6 +3,7 @@ import { lockUser } from '../accounts/lock-user';
 import { addLines } from '../cart/add-lines';
 import type { Handler } from '../kernel/handler';
 import { refuse } from '../kernel/refusal';
+import { phonesOf } from '../kernel/topics';
 import { lockCheckout } from './lock-checkout';
 
 export const putBackInCart: Handler<'putBackInCart'> = async (work, { checkoutId }) => {
@@ -23,5 +24,6 @@ export const putBackInCart: Handler<'putBackInCart'> = async (work, { checkoutId
     .orderBy('orderLines.id')
     .execute();
   await db.updateTable('checkouts').set({ putBackAt: now }).where('id', '=', checkoutId).execute();
+  work.publish(phonesOf(buyer.id), { type: 'ordersChanged' });
   return (await addLines(db, buyer, lines)) ?? {};
 };

@@ -1,4 +1,5 @@
 import { BUYER_OBSTACLES, BUYER_STAGES } from '@huoyuan/domain/buyer-orders';
+import { CHECKOUT_OBSTACLES } from '@huoyuan/domain/checkout';
 import { CANCEL_REASONS, ORDER_ACTORS, ORDER_STATES } from '@huoyuan/domain/order-states';
 import { z } from 'zod';
 import { postalAddressSchema } from '../address';
@@ -26,6 +27,8 @@ const orderSchema = z.object({
     correctAddress: allowedUnless(BUYER_OBSTACLES.correctAddress),
     confirmReceipt: allowedUnless(BUYER_OBSTACLES.confirmReceipt),
     share: allowedUnless(BUYER_OBSTACLES.share),
+    /** For its whole checkout, through `putBackInCart`. */
+    putBack: allowedUnless(CHECKOUT_OBSTACLES.putBack),
   }),
   createdAt: timestamp,
   /** Null for an order that was never paid, as is `dispatchBy`. */

@@ -6,12 +6,16 @@ import { Button } from '../../ui/button';
 import { PutBackButton } from '../checkout/put-back-button';
 import { ordersStrings } from './strings';
 
-/** For an order that was never paid. Either way, it acts on the order's whole checkout. */
+export function hasPayButton({ actions }: Order): boolean {
+  return actions.pay === 'allowed' || actions.putBack === 'allowed';
+}
+
+/** Pays an order, or puts it back in the cart. Either way, it acts on the order's whole checkout. */
 export function PayButton({ order, small }: { order: Order; small?: boolean }): ReactNode {
   const t = useStrings(ordersStrings);
   const { navigate } = useNavigation();
-  const { checkoutId, state } = order;
-  if (state === 'cancelled') return <PutBackButton checkoutId={checkoutId} small={small} />;
+  const { checkoutId, actions } = order;
+  if (actions.putBack === 'allowed') return <PutBackButton checkoutId={checkoutId} small={small} />;
   return (
     <Button
       small={small}

@@ -21,7 +21,7 @@ import { SharedParcels } from '../../logistics/shared-parcels';
 import { logisticsStrings } from '../../logistics/strings';
 import { useCopyTracking } from '../../logistics/use-copy-tracking';
 import { OrderNews } from '../order-news';
-import { PayButton } from '../pay-button';
+import { hasPayButton, PayButton } from '../pay-button';
 import { GoodsRow } from '../parts/goods-row';
 import { LateBadge, StateBadge } from '../parts/state-badges';
 import { ordersStrings } from '../strings';
@@ -33,7 +33,7 @@ export function OrderCard({ order }: { order: Order }): ReactNode {
   const { navigate } = useNavigation();
   const { id: orderId, recipient, lines } = order;
   const canShare = order.actions.share === 'allowed';
-  const hasButtons = canShare || order.paidAt === null;
+  const hasButtons = canShare || hasPayButton(order);
   const total = <Price size="small" color="text" amount={order.total} />;
 
   return (

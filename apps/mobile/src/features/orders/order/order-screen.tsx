@@ -13,7 +13,7 @@ import { useCopyTracking } from '../../logistics/use-copy-tracking';
 import { OrderReturns } from '../../returns/order-returns';
 import { sharingStrings } from '../../sharing/strings';
 import { sharedOrderStrings } from '../parts/strings';
-import { PayButton } from '../pay-button';
+import { hasPayButton, PayButton } from '../pay-button';
 import type { OrdersRoutes } from '../routes';
 import { ordersStrings } from '../strings';
 import { ActionsCard } from './actions-card';
@@ -44,7 +44,7 @@ export function OrderScreen({ orderId }: OrdersRoutes['Order']): ReactNode {
 }
 
 function mainAction(order: Order): ReactNode {
-  if (order.paidAt === null) return <PayButton order={order} />;
+  if (hasPayButton(order)) return <PayButton order={order} />;
   return order.state !== 'cancelled' && <ShareFooter order={order} />;
 }
 
