@@ -2,20 +2,22 @@ import { userInfo } from 'node:os';
 import { MINUTE } from '@huoyuan/domain/time';
 import {
   CamelCasePlugin,
-  type Driver,
+  type ConnectionProvider,
+  DefaultQueryExecutor,
   Kysely,
   type KyselyConfig,
   PostgresAdapter,
   PostgresIntrospector,
   PostgresQueryCompiler,
+  Transaction,
 } from 'kysely';
 import pg from 'pg';
 import { Connection } from './connection';
-import { poolDriver, transactionDriver } from './driver';
+import { poolDriver } from './driver';
 import type { Tables } from './tables';
 
 export type Db = Kysely<Tables>;
-export type Tx = Transaction;
+export type Tx = Transaction<Tables>;
 
 // As psql does. pg reads $USER, which services and containers often leave unset.
 pg.defaults.user ??= userInfo().username;
@@ -70,10 +72,10 @@ export async function connect(databaseUrl: string): Promise<pg.Client> {
  */
 export const camelCase = new CamelCasePlugin({ maintainNestedObjectKeys: true });
 
-function configFor(driver: Driver): KyselyConfig {
+function configFor(pool: pg.Pool): KyselyConfig {
   return {
     dialect: {
-      createDriver: () => driver,
+      createDriver: () => poolDriver(pool),
       createAdapter: () => new PostgresAdapter(),
       createIntrospector: (db) => new PostgresIntrospector(db),
       createQueryCompiler: () => new PostgresQueryCompiler(),
@@ -83,17 +85,23 @@ function configFor(driver: Driver): KyselyConfig {
 }
 
 export function createDb(pool: pg.Pool): Db {
-  return new Kysely<Tables>(configFor(poolDriver(pool)));
+  return new Kysely<Tables>(configFor(pool));
 }
 
-class Transaction extends Kysely<Tables> {
-  override get isTransaction(): true {
-    return true;
-  }
+function transactionOn(pool: pg.Pool, connections: ConnectionProvider): Tx {
+  const config = configFor(pool);
+  const { dialect, plugins } = config;
+  const executor = new DefaultQueryExecutor(
+    dialect.createQueryCompiler(),
+    dialect.createAdapter(),
+    connections,
+    plugins,
+  );
+  return new Transaction({ config, dialect, driver: dialect.createDriver(), executor });
 }
 
 /**
- * Kysely's own transaction awaits each answer before it sends the next statement. In this one,
+ * `db.transaction()` awaits each answer before it sends the next statement. In this transaction,
  * statements begun together travel together, and each still sees what those before it did or locked.
  */
 export async function inTransaction<Result>(
@@ -102,7 +110,11 @@ export async function inTransaction<Result>(
 ): Promise<Result> {
   const connection = new Connection(await pool.connect());
   let isOpen = true;
-  const tx = new Transaction(configFor(transactionDriver(connection, () => isOpen)));
+  const tx = transactionOn(pool, {
+    // A statement that comes too late fails, as the connection may by then serve another.
+    provideConnection: (use) =>
+      isOpen ? use(connection) : Promise.reject(new Error('The transaction has ended')),
+  });
   try {
     connection.begin();
     const result = await perform(tx).finally(() => (isOpen = false));

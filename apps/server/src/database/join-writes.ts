@@ -18,7 +18,7 @@ function compileTogether(writes: CompiledQuery[]): CompiledQuery {
  * other's rows, but foreign keys are checked once all have run.
  */
 export function joinWrites(writes: CompiledQuery[]): CompiledQuery {
-  const key = writes.map(({ sql }) => sql).join();
+  const key = writes.map(({ queryId }) => queryId.queryId).join();
   const joined = joinedStatements.get(key) ?? compileTogether(writes);
   joinedStatements.set(key, joined);
   return { ...joined, parameters: writes.flatMap(({ parameters }) => parameters) };
