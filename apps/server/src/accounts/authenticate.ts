@@ -1,9 +1,8 @@
 import { unique } from '@huoyuan/domain/collections';
 import DataLoader from 'dataloader';
-import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { prepare, type Slot } from '../database/prepared';
-import { anyOf } from '../database/rows';
+import { anyIdOf } from '../database/rows';
 import type { Caller } from '../kernel/handler';
 import { type Refusal, refuse } from '../kernel/refusal';
 import type { Services } from '../kernel/services';
@@ -17,10 +16,7 @@ type Session = Caller & { suspendedAt: Date | null; expiresAt: Date };
 
 const REMEMBERED_SIGNATURES = 20_000;
 
-/**
- * With a condition on the expiry, the planner would at times read all sessions by that index. The
- * subquery hides how few the ids are, for which it would plan afresh at every request.
- */
+/** With a condition on the expiry, the planner would at times read all sessions by that index. */
 const selectSessions = prepare((db, slot: Slot<{ ids: string[] }>) =>
   db
     .selectFrom('sessions')
@@ -28,7 +24,7 @@ const selectSessions = prepare((db, slot: Slot<{ ids: string[] }>) =>
     .leftJoin('merchants', 'merchants.userId', 'users.id')
     .select(['sessions.id as sessionId', 'sessions.userId', 'merchants.id as merchantId'])
     .select(['users.role', 'users.suspendedAt', 'sessions.expiresAt'])
-    .where('sessions.id', '=', anyOf(sql<string[]>`(select ${slot('ids')}::uuid[])::uuid[]`)),
+    .where('sessions.id', '=', anyIdOf(slot('ids'))),
 );
 
 /**

@@ -1,7 +1,7 @@
 import { giveUpPlace, seatMember } from '../groups/settle-place';
 import type { Work } from '../kernel/work';
 import { cancelOrders } from '../order-state/cancel-orders';
-import { lockOrders } from '../order-state/lock-orders';
+import { lockOrdersToMove } from '../order-state/lock-orders';
 import { payOrders } from '../order-state/pay-orders';
 import { endCheckouts } from './end-checkouts';
 import type { LockedCheckout } from './lock-checkout';
@@ -23,5 +23,6 @@ export async function closeAsCancelled(
 ): Promise<void> {
   await endCheckouts(work, [checkout], 'cancelledAt');
   if (checkout.group) await giveUpPlace(work, checkout.group, checkout.id);
-  else await cancelOrders(work, await lockOrders(work.db, { checkoutId: checkout.id }), reason);
+  else
+    await cancelOrders(work, await lockOrdersToMove(work.db, { checkoutId: checkout.id }), reason);
 }

@@ -1,7 +1,7 @@
 import { idsOf } from '@huoyuan/domain/collections';
 import { sql } from 'kysely';
 import { prepareShapes, type Slot } from '../database/prepared';
-import { anyOf } from '../database/rows';
+import { anyIdOf } from '../database/rows';
 import { jobWanted, phonesOf } from '../kernel/topics';
 import type { Work } from '../kernel/work';
 import type { CheckoutRow } from './tables';
@@ -16,11 +16,11 @@ const stampAndCloseTries = prepareShapes(
         step
           .updateTable('checkouts')
           .set(stamp, slot('now'))
-          .where('id', '=', anyOf(slot('ids'))),
+          .where('id', '=', anyIdOf(slot('ids'))),
       )
       .updateTable('paymentAttempts')
       .set({ state: 'closed', nextCheckAt: slot('now') })
-      .where('checkoutId', '=', anyOf(slot('ids')))
+      .where('checkoutId', '=', anyIdOf(slot('ids')))
       .where('state', '=', sql.lit('open'))
       .returning('id'),
 );

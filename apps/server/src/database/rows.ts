@@ -28,6 +28,14 @@ export function anyOf<Value>(
   return sql<Value>`any(${values})`;
 }
 
+/**
+ * As `anyOf`, for the busiest statements. The subquery hides how few the ids are, for which
+ * PostgreSQL would plan afresh at every run.
+ */
+export function anyIdOf(ids: RawBuilder<string[]>): RawBuilder<string> {
+  return anyOf(sql<string[]>`(select ${ids}::uuid[])::uuid[]`);
+}
+
 /** For `where('state', 'in', literals(states))`. A parameter hides its value from a partial index. */
 export function literals<const Value extends string>(
   values: readonly Value[],
@@ -41,7 +49,7 @@ export function literals<const Value extends string>(
  * template, names no other table and waits for no lock: it then shares a statement with its neighbours.
  */
 export async function write(db: Db, query: CompiledQuery, table?: keyof Tables): Promise<void> {
-  const statement: Statement = db.isTransaction ? { ...query, needsNoAnswer: true, table } : query;
+  const statement: Statement = db.isTransaction ? { needsNoAnswer: true, table, ...query } : query;
   await db.executeQuery(statement);
 }
 
@@ -100,7 +108,10 @@ const update = template(
   },
 );
 
-/** Gives each row, found by id, its own new values in one statement. Lock the rows first. */
+/**
+ * Gives each row, found by id, its own new values in one statement. Lock the rows first. All have
+ * the fields of the first, and unlike Kysely's `set`, this stores `undefined` as null.
+ */
 export async function updateRows<Table extends keyof Tables>(
   db: Db,
   table: Table,

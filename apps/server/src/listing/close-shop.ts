@@ -4,7 +4,7 @@ import { expireShopGroups } from '../groups/expire-groups';
 import type { Work } from '../kernel/work';
 import { cutStream } from '../live/end-live-session';
 import { cancelOrders } from '../order-state/cancel-orders';
-import { lockOrders } from '../order-state/lock-orders';
+import { lockOrdersToMove } from '../order-state/lock-orders';
 import { takeOffSale } from './publish-product';
 
 /** Returns the shop's name. */
@@ -32,7 +32,10 @@ export async function closeShop(
   const shopName = await markShop(work, merchantId, work.now);
   await cutStream(work, { merchantId });
   // No more can become paid meanwhile, because `payOrders` waits for the shop's lock.
-  const unshipped = await lockOrders(work.db, { sellerId: merchantId, states: TO_SHIP_STATES });
+  const unshipped = await lockOrdersToMove(work.db, {
+    sellerId: merchantId,
+    states: TO_SHIP_STATES,
+  });
   const onSale = await work.db
     .selectFrom('products')
     .select('id')

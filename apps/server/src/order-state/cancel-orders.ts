@@ -2,7 +2,7 @@ import type { CancelReason, OrderActor } from '@huoyuan/domain/order-states';
 import type { Work } from '../kernel/work';
 import { refundOrders } from '../refunds/owe-refunds';
 import { settleStock } from '../stock/move-stock';
-import type { LockedOrder } from './lock-orders';
+import type { MovableOrder } from './lock-orders';
 import { moveOrders } from './move-orders';
 import { tellBuyers, tellMerchants, unitsOf } from './order-effects';
 
@@ -16,7 +16,7 @@ const CANCELLATIONS: Record<CancelReason, { by: OrderActor; stock: 'release' | '
 /** Cancels orders, ends their reservations, refunds those that were paid and tells the other side. */
 export async function cancelOrders(
   work: Work,
-  orders: LockedOrder[],
+  orders: MovableOrder[],
   cancelReason: CancelReason,
 ): Promise<void> {
   if (orders.length === 0) return;

@@ -2,8 +2,8 @@ import { AUTO_DELIVERY, type OrderActor } from '@huoyuan/domain/order-states';
 import { after } from '@huoyuan/domain/time';
 import type { Work } from '../kernel/work';
 import { settleStock } from '../stock/move-stock';
-import type { LockedOrder } from './lock-orders';
-import { type MovableOrder, moveOrders } from './move-orders';
+import type { LockedOrder, MovableOrder } from './lock-orders';
+import { moveOrders } from './move-orders';
 import { tellBuyers, unitsOf } from './order-effects';
 
 export type NumberedOrder = MovableOrder & Pick<LockedOrder, 'carrier' | 'trackingNo'>;

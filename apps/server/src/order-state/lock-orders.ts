@@ -1,12 +1,32 @@
 import type { OrderState } from '@huoyuan/domain/order-states';
-import type { Tx } from '../database/database';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Db, Tx } from '../database/database';
 import { prepareShapes, type Slot } from '../database/prepared';
 import { anyOf } from '../database/rows';
+import type { Tables } from '../database/tables';
 import { isSeenByMerchant, type OrderRow } from './order-rows';
 
-export interface LockedOrder extends OrderRow {
+interface Seller {
   merchantUserId: string;
 }
+
+export type LockedOrder = OrderRow & Seller;
+
+const MOVING_COLUMNS = [
+  'id',
+  'checkoutId',
+  'userId',
+  'merchantId',
+  'state',
+  'dispatchHours',
+  'total',
+  'refundTotal',
+  'paidAt',
+  'autoDeliverAt',
+] as const;
+
+/** As much of a locked order as a move needs, so that a batch of thousands need load no more. */
+export type MovableOrder = Pick<OrderRow, (typeof MOVING_COLUMNS)[number]> & Seller;
 
 /** An order must match all that is given. */
 interface OrderFilter {
@@ -19,12 +39,16 @@ interface OrderFilter {
 }
 
 type Criterion = keyof OrderFilter;
+type Values = Required<OrderFilter>;
 
-const selectOrders = prepareShapes((db, given: Criterion[], slot: Slot<Required<OrderFilter>>) =>
-  db
+function selectLocked(
+  db: Db,
+  given: Criterion[],
+  slot: Slot<Values>,
+): SelectQueryBuilder<Tables, 'orders' | 'merchants', Seller> {
+  return db
     .selectFrom('orders')
     .innerJoin('merchants', 'merchants.id', 'orders.merchantId')
-    .selectAll('orders')
     .select('merchants.userId as merchantUserId')
     .where((row) => {
       const conditions = {
@@ -37,11 +61,27 @@ const selectOrders = prepareShapes((db, given: Criterion[], slot: Slot<Required<
       return row.and(given.map((criterion) => conditions[criterion]));
     })
     .orderBy('orders.id')
-    .forNoKeyUpdate('orders'),
+    .forNoKeyUpdate('orders');
+}
+
+const selectWhole = prepareShapes((db, given: Criterion[], slot: Slot<Values>) =>
+  selectLocked(db, given, slot).selectAll('orders'),
 );
+
+const selectMovable = prepareShapes((db, given: Criterion[], slot: Slot<Values>) =>
+  selectLocked(db, given, slot).select(MOVING_COLUMNS.map((column) => `orders.${column}` as const)),
+);
+
+function givenIn(filter: OrderFilter): Criterion[] {
+  return (Object.keys(filter) as Criterion[]).filter((criterion) => filter[criterion]);
+}
 
 /** Locks orders in id order, after any checkout and before any return or SKU. */
 export function lockOrders(db: Tx, filter: OrderFilter): Promise<LockedOrder[]> {
-  const given = (Object.keys(filter) as Criterion[]).filter((criterion) => filter[criterion]);
-  return selectOrders(db, given, filter as Required<OrderFilter>);
+  return selectWhole(db, givenIn(filter), filter as Values);
+}
+
+/** The same lock, for a command that only moves the orders on or cancels them. */
+export function lockOrdersToMove(db: Tx, filter: OrderFilter): Promise<MovableOrder[]> {
+  return selectMovable(db, givenIn(filter), filter as Values);
 }

@@ -3,15 +3,10 @@ import { insertRows, updateRows } from '../database/rows';
 import { phonesOf } from '../kernel/topics';
 import type { Work } from '../kernel/work';
 import { askForRating } from '../listing/rate-shops';
-import type { LockedOrder } from './lock-orders';
+import type { MovableOrder } from './lock-orders';
+import type { OrderRow } from './order-rows';
 
-/** As much of a locked order as a move needs, so that a batch of thousands need load no more. */
-export type MovableOrder = Pick<
-  LockedOrder,
-  'id' | 'state' | 'userId' | 'merchantId' | 'merchantUserId' | 'paidAt' | 'autoDeliverAt'
->;
-
-type Changes = Partial<Omit<LockedOrder, 'id' | 'state' | 'merchantUserId'>>;
+type Changes = Partial<Omit<OrderRow, 'id' | 'state'>>;
 
 interface Move<Order> {
   to: OrderState;

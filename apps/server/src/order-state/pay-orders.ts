@@ -1,10 +1,10 @@
 import { after, HOUR } from '@huoyuan/domain/time';
 import type { Tx } from '../database/database';
 import { prepareShapes, type Slot } from '../database/prepared';
-import { anyOf } from '../database/rows';
+import { anyIdOf } from '../database/rows';
 import type { Work } from '../kernel/work';
 import { cancelOrders } from './cancel-orders';
-import { lockOrders } from './lock-orders';
+import { lockOrdersToMove } from './lock-orders';
 import { moveOrders } from './move-orders';
 import { tellMerchants } from './order-effects';
 
@@ -14,7 +14,7 @@ type Which = { checkoutId: string } | { ids: string[] };
 export async function payOrders(work: Work, which: Which): Promise<void> {
   const [suspendedShops, orders] = await Promise.all([
     holdShops(work.db, which),
-    lockOrders(work.db, which),
+    lockOrdersToMove(work.db, which),
   ]);
   const paid = await moveOrders(work, orders, {
     to: 'paid',
@@ -34,7 +34,7 @@ const selectShops = prepareShapes((db, by: 'id' | 'checkoutId', slot: Slot<{ ids
   const sellers = db
     .selectFrom('orders')
     .select('merchantId')
-    .where(by, '=', anyOf(slot('ids')));
+    .where(by, '=', anyIdOf(slot('ids')));
   return db
     .selectFrom('merchants')
     .select(['id', 'suspendedAt'])

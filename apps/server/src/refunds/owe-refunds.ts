@@ -3,7 +3,7 @@ import type { Cents } from '@huoyuan/domain/money';
 import { anyOf, insertRows, newId, updateRows } from '../database/rows';
 import { jobWanted } from '../kernel/topics';
 import type { Work } from '../kernel/work';
-import type { LockedOrder } from '../order-state/lock-orders';
+import type { MovableOrder } from '../order-state/lock-orders';
 import type { RefundCause } from './tables';
 
 interface Debt {
@@ -23,7 +23,7 @@ interface CheckoutDebt extends Debt {
 export async function refundOrders(
   work: Work,
   cause: RefundCause,
-  debts: (Debt & { order: LockedOrder })[],
+  debts: (Debt & { order: MovableOrder })[],
 ): Promise<void> {
   const totals = [...groupBy(debts, ({ order }) => order.id)].map(([id, ofOrder]) => ({
     id,

@@ -3,7 +3,7 @@ import type { Handler } from '../kernel/handler';
 import { refuse } from '../kernel/refusal';
 import type { Work } from '../kernel/work';
 import * as fulfilment from '../order-state/fulfil-orders';
-import type { MovableOrder } from '../order-state/move-orders';
+import type { MovableOrder } from '../order-state/lock-orders';
 import { dueFirst, fetchIds, lockBatch } from './batches';
 
 /** Passes over the orders that are no longer new, so that one buyer's cancel stops no batch. */

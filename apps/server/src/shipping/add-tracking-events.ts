@@ -4,7 +4,7 @@ import type { Handler } from '../kernel/handler';
 import { isRefusal, type Refusal, refuse } from '../kernel/refusal';
 import type { Work } from '../kernel/work';
 import { deliverOrders } from '../order-state/fulfil-orders';
-import type { MovableOrder } from '../order-state/move-orders';
+import type { MovableOrder } from '../order-state/lock-orders';
 import { announceChange } from '../order-state/order-effects';
 import { lockBatch } from './batches';
 import { recordTrackingEvent } from './tracking-events';

@@ -1,9 +1,7 @@
 import { MAX_BATCH_ORDERS } from '@huoyuan/contract/endpoints/shipping';
 import { idsOf, unique } from '@huoyuan/domain/collections';
-import { sql } from 'kysely';
 import type { Db, Tx } from '../database/database';
-import { anyOf } from '../database/rows';
-import type { MovableOrder } from '../order-state/move-orders';
+import { lockOrdersToMove, type MovableOrder } from '../order-state/lock-orders';
 import type { OrderQuery } from '../order-state/order-rows';
 import { ordersAt, ordersOf } from './merchant-orders';
 
@@ -25,13 +23,6 @@ export async function lockBatch(
   merchantId: string,
   ids: string[],
 ): Promise<MovableOrder[] | null> {
-  const owner = sql<string>`(select user_id from merchants where id = ${merchantId})`;
-  const orders = await ordersOf(db, merchantId)
-    .select(['id', 'state', 'userId', 'merchantId', 'paidAt', 'autoDeliverAt'])
-    .select(owner.as('merchantUserId'))
-    .where('id', '=', anyOf(ids))
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
+  const orders = await lockOrdersToMove(db, { ids, sellerId: merchantId });
   return orders.length === unique(ids).length ? orders : null;
 }

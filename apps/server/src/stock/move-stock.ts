@@ -8,7 +8,7 @@ import {
   type Units,
 } from '@huoyuan/domain/stock';
 import { prepare, type Slot } from '../database/prepared';
-import { anyOf, insertRows, updateRows } from '../database/rows';
+import { anyIdOf, insertRows, updateRows } from '../database/rows';
 import { type Refusal, refuse } from '../kernel/refusal';
 import type { Work } from '../kernel/work';
 
@@ -76,7 +76,7 @@ const selectLevels = prepare((db, slot: Slot<{ skuIds: string[] }>) =>
   db
     .selectFrom('skus')
     .select(['id', 'stock', 'reserved'])
-    .where('id', '=', anyOf(slot('skuIds')))
+    .where('id', '=', anyIdOf(slot('skuIds')))
     .orderBy('id')
     .forNoKeyUpdate(),
 );
