@@ -58,6 +58,19 @@ describe('confirmPayment pays nothing', () => {
   });
 });
 
+test('a provider that changes its word about an amount is reported, and buys nothing', async () => {
+  const { reseller, checkoutId, trade } = await paymentUnderWay();
+  const { amount } = trade;
+  Object.assign(trade, { status: 'paid', amount: 1 });
+  await reseller.call('confirmPayment', { checkoutId });
+  await world.runJobs('sendRefunds');
+
+  trade.amount = amount;
+  expect((await world.cashier.notify(trade)).ok).toBe(false);
+  expect(world.takeErrors()).toHaveLength(1);
+  expect(await orderStatesOf(world, checkoutId)).toEqual(['pending_payment']);
+});
+
 describe('Retry', () => {
   test('begins a new attempt after a definite failure', async () => {
     const { reseller, checkoutId } = await unpaidOrder(world);

@@ -56,14 +56,16 @@ async function bookCapture(
   attemptId: string,
   { amount, providerRef }: Capture,
 ): Promise<void> {
-  const isWanted = isUnpaid(checkout) && amount === checkout.total;
-  const state = isWanted ? 'paid' : 'stray';
-  const [isNews] = await recordCapture(work.db, { attemptId, state, amount, providerRef });
-  if (!isNews) return;
+  const recordAs = async (state: Booking['state']): Promise<boolean> =>
+    (await recordCapture(work.db, { attemptId, state, amount, providerRef })).length > 0;
 
-  if (isWanted) return closeAsPaid(work, checkout);
-  const debt = { attemptId, checkoutId: checkout.id, causeId: attemptId, amount };
-  await refundPayments(work, 'stray_payment', [debt]);
+  if (isUnpaid(checkout) && amount === checkout.total) {
+    const [isNews] = await Promise.all([recordAs('paid'), closeAsPaid(work, checkout)]);
+    if (!isNews) throw new Error(`Attempt ${attemptId} was booked with another amount`);
+  } else if (await recordAs('stray')) {
+    const debt = { attemptId, checkoutId: checkout.id, causeId: attemptId, amount };
+    await refundPayments(work, 'stray_payment', [debt]);
+  }
 }
 
 async function bookFailure({ db }: Work, attemptId: string): Promise<void> {

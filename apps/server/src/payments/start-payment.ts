@@ -23,7 +23,7 @@ export const startPayment: Handler<'startPayment'> = async (context, { checkoutI
   if (isRefusal(opening) || opening.isResumed) {
     // An earlier try may have been paid or declined since the phone last asked.
     await checkOpenAttempt(context, caller.userId, checkoutId);
-    opening = await transact(context, open);
+    if (!isRefusal(opening)) opening = await transact(context, open);
   }
   if (isRefusal(opening)) return opening;
 
