@@ -12,8 +12,11 @@ import { selectLines } from './load-cart';
 import { selectListedSkus } from './offers';
 
 export const addCartLines: Handler<'addCartLines'> = async ({ db, caller }, { lines }) => {
-  const user = await lockUser(db, caller.userId);
-  return (await addLines(db, user, lines)) ?? {};
+  const [, refusal] = await Promise.all([
+    lockUser(db, caller.userId),
+    addLines(db, { id: caller.userId }, lines),
+  ]);
+  return refusal ?? {};
 };
 
 interface Named {
@@ -24,7 +27,7 @@ interface Named {
 
 /** What new lines name, her lines that they may fold into, and the size of her cart. */
 const findNamed = prepareLists((db, _shape: null, slot: Slot<Named>) => ({
-  skus: selectListedSkus(db, slot('skuIds')).select('skus.id'),
+  listed: selectListedSkus(db, slot('skuIds')).select('skus.id'),
   recipients: selectAddresses(db, slot('userId'))
     .clearSelect()
     .select('id')
@@ -36,17 +39,17 @@ const findNamed = prepareLists((db, _shape: null, slot: Slot<Named>) => ({
     .where('userId', '=', slot('userId')),
 }));
 
-/** Adds lines to her cart, folding each into a line of the same SKU, recipient and note. */
+/** Adds lines to a locked user's cart, folding each into a line of the same SKU, recipient and note. */
 export async function addLines(
   db: Tx,
-  { id: userId }: LockedUser,
+  { id: userId }: Pick<LockedUser, 'id'>,
   lines: (Omit<CartLine, 'id'> & { id?: string })[],
 ): Promise<Refusal<'notFound' | 'quantityTooHigh' | 'cartFull', undefined> | null> {
   const skuIds = unique(lines.map((line) => line.skuId));
   const addressIds = unique(lines.flatMap((line) => line.addressId ?? []));
   const named = { userId, skuIds, addressIds };
-  const { skus, recipients, present, cart } = await findNamed(db, null, named);
-  if (skus.length < skuIds.length || recipients.length < addressIds.length) {
+  const { listed, recipients, present, cart } = await findNamed(db, null, named);
+  if (listed.length < skuIds.length || recipients.length < addressIds.length) {
     return refuse('notFound');
   }
 

@@ -34,13 +34,12 @@ export function loadRecipients(db: Db, userId: string, addressIds: string[]): Pr
 const findCart = prepareLists(
   (db, isWhole: boolean, slot: Slot<{ userId: string; lineIds: string[] }>) => {
     const all = selectLines(db, slot('userId'));
-    const lines = isWhole ? all : all.where('id', '=', anyOf(slot('lineIds')));
     const namedBy = (column: keyof CartLine): RawBuilder<string[]> =>
-      sql`array(select distinct ${sql.ref(column)} from ${lines} as lines)`;
+      sql`array(select distinct ${sql.ref(column)} from lines)`;
     return {
-      lines,
+      lines: isWhole ? all : all.where('id', '=', anyOf(slot('lineIds'))),
       offers: selectOffers(db, slot('userId'), namedBy('skuId')),
-      addresses: selectAddresses(db, slot('userId')).where('id', '=', anyOf(namedBy('addressId'))),
+      recipients: selectAddresses(db, slot('userId')).where('id', '=', anyOf(namedBy('addressId'))),
     };
   },
 );
@@ -51,6 +50,9 @@ export async function loadCart(
   userId: string,
   lineIds?: string[],
 ): Promise<{ lines: CartLine[]; skus: OfferedSku[]; addresses: Address[] }> {
-  const { offers, ...cart } = await findCart(db, !lineIds, { userId, lineIds: lineIds ?? [] });
-  return { ...cart, skus: offers.map(toOffer) };
+  const { lines, offers, recipients } = await findCart(db, !lineIds, {
+    userId,
+    lineIds: lineIds ?? [],
+  });
+  return { lines, skus: offers.map(toOffer), addresses: recipients };
 }

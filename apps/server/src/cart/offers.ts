@@ -49,9 +49,9 @@ export function selectOffers(
 
 export function toOffer(row: OfferRow): OfferedSku {
   return {
-    ...row,
     thumbnailPath: thumbnailPath(row.imageKey),
     resalePrice: resalePrice(row.price, row),
+    ...row,
   };
 }
 

@@ -23,14 +23,15 @@ export const confirmCheckout: Handler<'confirmCheckout'> = async (work, input) =
   const purchase = await openCheckout(work, buyer, { total: quote.total });
   if (isRefusal(purchase)) return purchase;
 
-  const orders = quote.orders.map((order) => ({ ...order, id: newId(), purchase }));
+  const orders = quote.orders.map((order) => ({ id: newId(), purchase, ...order }));
   await placeOrders(work, orders);
 
   // Stock comes last, because other buyers wait for these SKUs from there until the commit.
-  const [, shortage] = await Promise.all([
+  const [removed, shortage] = await Promise.all([
     removeLines(db, buyer, input.lineIds),
     reserveStock(work, orders.flatMap(unitsWanted)),
   ]);
+  if (removed < new Set(input.lineIds).size) return refuse('notFound');
   return (
     shortage ?? { checkoutId: purchase.checkoutId, orderIds: idsOf(orders), total: quote.total }
   );

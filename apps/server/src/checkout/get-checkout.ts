@@ -19,7 +19,7 @@ const selectCheckout = prepare((db, slot: Slot<{ id: string; userId: string }>) 
     .where('checkoutId', '=', slot('id'));
   return db
     .selectFrom('checkouts')
-    .selectAll()
+    .select(['id', 'groupId', 'total', 'expiresAt', 'paidAt', 'cancelledAt', 'putBackAt'])
     .select([jsonArrayFrom(orders.orderBy('id')).as('orders'), jsonArrayFrom(attempts).as('tries')])
     .select(refundProgress('checkoutId', 'checkouts.id'))
     .where('id', '=', slot('id'))
@@ -37,7 +37,6 @@ export async function describeCheckout(
   const { tries, refunded } = checkout;
   const stage = checkoutStage(checkout, now);
   return {
-    ...checkout,
     stage,
     paymentState: paymentStateOf({
       stage,
@@ -49,5 +48,6 @@ export async function describeCheckout(
     now,
     orderIds: idsOf(checkout.orders),
     actions: checkoutActions(checkout, now),
+    ...checkout,
   };
 }

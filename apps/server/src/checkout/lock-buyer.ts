@@ -18,5 +18,5 @@ const selectUnpaid = prepare((db, slot: Slot<{ userId: string }>) =>
 /** Locks a user who is about to open a checkout. */
 export async function lockBuyer(db: Tx, userId: string): Promise<LockedBuyer> {
   const [user, unpaid] = await Promise.all([lockUser(db, userId), selectUnpaid(db, { userId })]);
-  return { ...user, unpaidCheckouts: unpaid.length };
+  return { unpaidCheckouts: unpaid.length, ...user };
 }

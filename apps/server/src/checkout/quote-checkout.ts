@@ -37,15 +37,15 @@ export async function quoteLines(
 
   const addressOf = lookUpById(addresses);
   const orders = planOrders(
-    lines.map((line) => ({ ...line, sku: skuOf(line.skuId), address: addressOf(line.addressId) })),
+    lines.map((line) => ({ sku: skuOf(line.skuId), address: addressOf(line.addressId), ...line })),
   );
   if (orders.length > MAX_ORDERS_PER_CHECKOUT) return refuse('tooManyOrders');
 
   return {
-    ...totalsOf(orders),
     orders,
     remoteOrderCount: orders.filter((order) => order.shippingFee > 0).length,
     fingerprint: fingerprintOf(orders.map(agreedTerms)),
+    ...totalsOf(orders),
   };
 }
 

@@ -54,16 +54,18 @@ type Lists<Rows> = { [Name in keyof Rows]: Rows[Name][] };
 
 /**
  * Several lists in one statement, and so from one moment. Each travels as one JSON value, which is
- * quicker to read than rows. Times in it are text.
+ * quicker to read than rows. Times in it are text. A list may read an earlier one by its name.
  */
 export function prepareLists<Shape, Args, Rows extends object>(
   build: Build<Shape, Args, { [Name in keyof Rows]: Expression<Rows[Name]> }>,
 ): (db: Db, shape: Shape, args: Args) => Promise<Lists<Rows>> {
   const fill = template<Shape, Args, Record<string, UnknownRow[] | null>>((...parts) => {
-    const columns = Object.entries(build(...parts)).map(
-      ([name, list]) => sql`(select json_agg(found) from ${list} as found) as ${sql.ref(name)}`,
+    const lists = Object.entries(build(...parts));
+    const definitions = lists.map(([name, list]) => sql`${sql.ref(name)} as ${list}`);
+    const columns = lists.map(
+      ([name]) => sql`(select json_agg(found) from ${sql.ref(name)} as found) as ${sql.ref(name)}`,
     );
-    return sql`select ${sql.join(columns)}`;
+    return sql`with ${sql.join(definitions)} select ${sql.join(columns)}`;
   });
 
   return async (db, shape, args) => {

@@ -60,7 +60,7 @@ async function answer(api: Api, name: EndpointName, request: FastifyRequest): Pr
   if (!input.success) return describeIssues(input.error);
 
   const handle = async (context: object): Promise<unknown> => {
-    const outcome = await (api.handlers[name] as AnyHandler)({ ...context, caller }, input.data);
+    const outcome = await (api.handlers[name] as AnyHandler)({ caller, ...context }, input.data);
     if (hasFile(outcome)) return streamReply(endpoint.output, outcome);
     return isRefusal(outcome) ? outcome : endpoint.output.parse(outcome);
   };
@@ -71,7 +71,7 @@ async function answer(api: Api, name: EndpointName, request: FastifyRequest): Pr
       return handle({ db, settings, tokens, now: clock.now() });
     }
     case 'action':
-      return handle({ ...services, ip: networkOf(request.ip) });
+      return handle({ ip: networkOf(request.ip), ...services });
     case 'command': {
       // A key belongs to a user, so no command is public.
       if (!caller) return refuse('signedOut');

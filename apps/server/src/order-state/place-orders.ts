@@ -23,7 +23,6 @@ function newOrderNumber(day: string): string {
 export async function placeOrders(work: Work, orders: NewOrder[]): Promise<void> {
   const day = formatBeijing(work.now, 'YYMMDD');
   const rows = orders.map((order) => ({
-    ...order.purchase,
     id: order.id,
     number: newOrderNumber(day),
     merchantId: order.merchantId,
@@ -36,6 +35,7 @@ export async function placeOrders(work: Work, orders: NewOrder[]): Promise<void>
     total: order.total,
     state: 'pending_payment' as const,
     createdAt: work.now,
+    ...order.purchase,
   }));
   const lines = orders.flatMap((order) => order.lines.map((line) => copyLine(order.id, line)));
 
