@@ -1,5 +1,6 @@
 import type { Markup } from '@huoyuan/domain/markup';
-import { insertRows, newId } from '@huoyuan/server/database/rows';
+import { newId } from '@huoyuan/server/database/ids';
+import { insertRows } from '@huoyuan/server/database/rows';
 import type { Actor } from '../../dev/server/actor';
 import type { World } from '../support/world';
 import { listProduct } from './listing';

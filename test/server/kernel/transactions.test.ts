@@ -1,4 +1,5 @@
-import { insertRows, newId, updateRows } from '@huoyuan/server/database/rows';
+import { newId } from '@huoyuan/server/database/ids';
+import { insertRows, updateRows } from '@huoyuan/server/database/rows';
 import { refuse } from '@huoyuan/server/kernel/refusal';
 import { transact } from '@huoyuan/server/kernel/work';
 import { sql } from 'kysely';

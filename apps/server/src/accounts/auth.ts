@@ -1,7 +1,7 @@
 import { isEmail } from '@huoyuan/domain/login';
 import { DEFAULT_MARKUP } from '@huoyuan/domain/markup';
 import { HOUR } from '@huoyuan/domain/time';
-import { newId } from '../database/rows';
+import { newId } from '../database/ids';
 import type { Handler, RefusalOf, Reply } from '../kernel/handler';
 import { type RateLimit, spendAllowance } from '../kernel/rate-limit';
 import { refuse } from '../kernel/refusal';

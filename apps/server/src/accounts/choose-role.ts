@@ -1,4 +1,4 @@
-import { newId } from '../database/rows';
+import { newId } from '../database/ids';
 import type { Handler } from '../kernel/handler';
 import { refuse } from '../kernel/refusal';
 import { loadAccount } from './get-account';

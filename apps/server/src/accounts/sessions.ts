@@ -1,6 +1,6 @@
 import { after, DAY } from '@huoyuan/domain/time';
 import { z } from 'zod';
-import { newId } from '../database/rows';
+import { newId } from '../database/ids';
 import type { TokenKind } from '../kernel/tokens';
 import { sessionsEnded } from '../kernel/topics';
 import type { Work } from '../kernel/work';

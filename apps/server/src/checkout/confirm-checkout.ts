@@ -1,6 +1,6 @@
 import { idsOf } from '@huoyuan/domain/collections';
 import { removeLines } from '../cart/remove-lines';
-import { newId } from '../database/rows';
+import { newId } from '../database/ids';
 import type { Handler } from '../kernel/handler';
 import { isRefusal, refuse } from '../kernel/refusal';
 import type { NewOrder } from '../order-state/new-order';

@@ -1,7 +1,8 @@
 import { MAX_CHECKOUT_TOTAL, MAX_UNPAID_CHECKOUTS, PAYMENT_WINDOW } from '@huoyuan/domain/checkout';
 import type { Cents } from '@huoyuan/domain/money';
 import { after } from '@huoyuan/domain/time';
-import { insertRows, newId } from '../database/rows';
+import { newId } from '../database/ids';
+import { insertRows } from '../database/rows';
 import { type Refusal, refuse } from '../kernel/refusal';
 import type { Work } from '../kernel/work';
 import type { Purchase } from '../order-state/new-order';

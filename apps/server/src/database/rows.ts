@@ -1,25 +1,9 @@
-import { randomInt } from 'node:crypto';
 import { idsOf } from '@huoyuan/domain/collections';
 import { type CompiledQuery, type Insertable, type RawBuilder, sql, type Updateable } from 'kysely';
-import { random } from 'nanoid';
-import { v7 } from 'uuid';
 import type { Statement } from './connection';
 import type { Db } from './database';
 import { type Slot, template } from './prepared';
 import type { Tables } from './tables';
-
-/** Leaves half of an id's counter to count in. */
-const COUNTER_STARTS = 2 ** 31;
-let lastId = { msecs: 0, seq: 0 };
-
-/** Ids ascend with time, so "newest first" is an order by id and inserts append to the index. */
-export function newId(): string {
-  const msecs = Math.max(Date.now(), lastId.msecs);
-  const seq = msecs === lastId.msecs ? lastId.seq + 1 : randomInt(COUNTER_STARTS);
-  lastId = { msecs, seq };
-  // Left to itself, uuid calls OpenSSL for each id, which is slow. These draw from pools.
-  return v7({ msecs, seq, random: random(16) });
-}
 
 /** For `where(column, '=', anyOf(values))`: one parameter, and valid for an empty list too. */
 export function anyOf<Value>(

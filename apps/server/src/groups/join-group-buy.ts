@@ -2,7 +2,7 @@ import { groupStateAt } from '@huoyuan/domain/group-buy';
 import { after, HOUR } from '@huoyuan/domain/time';
 import { lockBuyer, type LockedBuyer } from '../checkout/lock-buyer';
 import { openCheckout } from '../checkout/open-checkout';
-import { newId } from '../database/rows';
+import { newId } from '../database/ids';
 import type { Handler, RefusalOf, Reply } from '../kernel/handler';
 import { isRefusal, refuse } from '../kernel/refusal';
 import type { Work } from '../kernel/work';

@@ -1,6 +1,7 @@
 import { groupBy, unique } from '@huoyuan/domain/collections';
 import type { NoticeKind } from '@huoyuan/domain/notices';
-import { insertRows, newId } from '../database/rows';
+import { newId } from '../database/ids';
+import { insertRows } from '../database/rows';
 import { phonesOf } from '../kernel/topics';
 import type { Work } from '../kernel/work';
 

@@ -1,6 +1,6 @@
 import type { ProductInput } from '@huoyuan/contract/endpoints/listing';
 import { HOUR } from '@huoyuan/domain/time';
-import { newId } from '../database/rows';
+import { newId } from '../database/ids';
 import type { Handler } from '../kernel/handler';
 import { type RateLimit, spendAllowance } from '../kernel/rate-limit';
 

@@ -2,7 +2,8 @@ import { unique } from '@huoyuan/domain/collections';
 import { type ShopRecord, shopRating } from '@huoyuan/domain/shop-rating';
 import { sql } from 'kysely';
 import type { Db } from '../database/database';
-import { anyOf, insertRows, newId } from '../database/rows';
+import { newId } from '../database/ids';
+import { anyOf, insertRows } from '../database/rows';
 import { EVERY_HOUR, forEachDue, type Job } from '../kernel/jobs';
 import { transact, type Work } from '../kernel/work';
 

@@ -1,7 +1,8 @@
 import type { SkuInput } from '@huoyuan/contract/endpoints/listing';
 import { idsOf, lookUpById } from '@huoyuan/domain/collections';
 import { variantOf } from '@huoyuan/domain/variants';
-import { insertRows, newId, updateRows } from '../database/rows';
+import { newId } from '../database/ids';
+import { insertRows, updateRows } from '../database/rows';
 import type { RefusalOf } from '../kernel/handler';
 import { refuse } from '../kernel/refusal';
 import type { Work } from '../kernel/work';

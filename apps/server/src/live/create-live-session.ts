@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { newId } from '../database/rows';
+import { newId } from '../database/ids';
 import type { Handler } from '../kernel/handler';
 import { refuse } from '../kernel/refusal';
 import { holdShop } from '../listing/shop';

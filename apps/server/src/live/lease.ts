@@ -1,7 +1,7 @@
 import type { EncoderFault } from '@huoyuan/contract/endpoints/live';
 import { after, SECOND } from '@huoyuan/domain/time';
 import { sql } from 'kysely';
-import { newId } from '../database/rows';
+import { newId } from '../database/ids';
 import type { Services } from '../kernel/services';
 import type { StoredSegment } from './hls/playlist';
 import { RTMP_LIMITS } from './rtmp/limits';

@@ -1,5 +1,5 @@
 import { HOUR } from '@huoyuan/domain/time';
-import { newId } from '../database/rows';
+import { newId } from '../database/ids';
 import type { Handler } from '../kernel/handler';
 import { type RateLimit, spendAllowance } from '../kernel/rate-limit';
 import { refuse } from '../kernel/refusal';

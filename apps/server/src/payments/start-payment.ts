@@ -1,8 +1,8 @@
 import { checkoutActions, nextPaymentCheck } from '@huoyuan/domain/checkout';
 import { sql } from 'kysely';
 import { lockCheckout } from '../checkout/lock-checkout';
+import { newId } from '../database/ids';
 import { prepare, type Slot } from '../database/prepared';
-import { newId } from '../database/rows';
 import type { Handler, RefusalOf } from '../kernel/handler';
 import { isRefusal, refuse } from '../kernel/refusal';
 import { transact, type Work } from '../kernel/work';

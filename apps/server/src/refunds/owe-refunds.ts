@@ -1,6 +1,7 @@
 import { groupBy, lookUpById, sumBy } from '@huoyuan/domain/collections';
 import type { Cents } from '@huoyuan/domain/money';
-import { anyOf, insertRows, newId, updateRows } from '../database/rows';
+import { newId } from '../database/ids';
+import { anyOf, insertRows, updateRows } from '../database/rows';
 import { jobWanted } from '../kernel/topics';
 import type { Work } from '../kernel/work';
 import type { MovableOrder } from '../order-state/lock-orders';

@@ -1,5 +1,5 @@
 import { idsOf, unique } from '@huoyuan/domain/collections';
-import { newId } from '../database/rows';
+import { newId } from '../database/ids';
 import type { Handler } from '../kernel/handler';
 import { refuse } from '../kernel/refusal';
 import { keepUploads } from '../media/keep-uploads';

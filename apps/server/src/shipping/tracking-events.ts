@@ -3,7 +3,7 @@ import { after, MINUTE } from '@huoyuan/domain/time';
 import { inferTrackingKind } from '@huoyuan/domain/tracking';
 import { sql } from 'kysely';
 import type { Db } from '../database/database';
-import { newId } from '../database/rows';
+import { newId } from '../database/ids';
 import { type Refusal, refuse } from '../kernel/refusal';
 import type { Work } from '../kernel/work';
 import type { ShippingTables } from './tables';

@@ -4,7 +4,7 @@ import type { WebSocket } from '@fastify/websocket';
 import type { Participation, RoomEvent } from '@huoyuan/contract/chat-socket';
 import { HEARTBEAT_MS } from '@huoyuan/contract/socket';
 import { SECOND } from '@huoyuan/domain/time';
-import { newId } from '../../database/rows';
+import { newId } from '../../database/ids';
 import { sendFrame } from '../../http/sockets';
 import { PacedTask } from '../../kernel/paced-task';
 import type { Services } from '../../kernel/services';
