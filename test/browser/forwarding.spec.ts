@@ -134,6 +134,10 @@ test('what stands in the way of a forward is explained', async ({ world, open, c
     await expect(page.getByText('would see what you pay: ¥59')).toBeVisible();
     await tap(page, 'Cancel');
     expect(await clipboardOf(page)).not.toContain('¥59');
+
+    await tap(page, 'Share');
+    await tap(page, 'Forward at cost');
+    await tap(outside(page, 'Share'), 'Cancel');
   });
 
   expect((await reseller.call('listForwards', {})).items).toEqual([]);

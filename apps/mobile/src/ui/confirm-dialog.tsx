@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { commonStrings } from '../i18n/common-strings';
 import { useStrings } from '../i18n/strings';
 import { Button } from './button';
@@ -20,6 +20,10 @@ interface ConfirmDialogProps extends Question {
   onAnswer: (confirmed: boolean) => void;
 }
 
+/**
+ * It gives its answer once it has left the screen. Whatever iOS presents before that, such as the
+ * share sheet, stands on the dialog and is dismissed with it.
+ */
 export function ConfirmDialog({
   title,
   message,
@@ -28,9 +32,27 @@ export function ConfirmDialog({
   onAnswer,
 }: ConfirmDialogProps): ReactNode {
   const common = useStrings(commonStrings);
-  const decline = (): void => onAnswer(false);
+  const [answer, setAnswer] = useState<boolean>();
+
+  function choose(confirmed: boolean): void {
+    if (Platform.OS === 'android') onAnswer(confirmed);
+    else setAnswer((first) => first ?? confirmed);
+  }
+
+  function giveAnswer(): void {
+    // The next question that waits is shown in this same dialog.
+    setAnswer(undefined);
+    onAnswer(answer ?? false);
+  }
+
+  const decline = (): void => choose(false);
   return (
-    <ModalLayer label={title} onDismiss={decline}>
+    <ModalLayer
+      label={title}
+      visible={answer === undefined}
+      onRequestClose={decline}
+      onDismiss={giveAnswer}
+    >
       <View style={styles.place}>
         <View style={styles.dialog}>
           <Text role="heading" variant="title">
@@ -39,7 +61,7 @@ export function ConfirmDialog({
           {message ? <Text color="muted">{message}</Text> : null}
           <Row wrap style={styles.answers}>
             <Button grow variant="neutral" label={cancelLabel ?? common.cancel} onPress={decline} />
-            <Button grow label={confirmLabel} onPress={() => onAnswer(true)} />
+            <Button grow label={confirmLabel} onPress={() => choose(true)} />
           </Row>
         </View>
       </View>

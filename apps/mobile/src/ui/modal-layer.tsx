@@ -5,12 +5,15 @@ import { colors } from './theme';
 interface ModalLayerProps {
   label: string;
   /** Android's back, or a keyboard's Escape. */
-  onDismiss: () => void;
+  onRequestClose: () => void;
+  visible?: boolean;
+  /** It has faded out after `visible` turned false. Android never tells. */
+  onDismiss?: () => void;
   children: ReactNode;
 }
 
 /** Dims the whole screen, the system's bars included, under a sheet or a question. */
-export function ModalLayer({ label, onDismiss, children }: ModalLayerProps): ReactNode {
+export function ModalLayer({ label, children, ...modal }: ModalLayerProps): ReactNode {
   return (
     <Modal
       aria-label={label}
@@ -18,7 +21,7 @@ export function ModalLayer({ label, onDismiss, children }: ModalLayerProps): Rea
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={onDismiss}
+      {...modal}
     >
       <View style={styles.scrim}>{children}</View>
     </Modal>

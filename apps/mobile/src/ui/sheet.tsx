@@ -37,7 +37,7 @@ export function Sheet({
   if (!visible) return null;
 
   return (
-    <ModalLayer label={title} onDismiss={close}>
+    <ModalLayer label={title} onRequestClose={close}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.place, { paddingTop: insets.top + space.xxl }]}
