@@ -6,6 +6,7 @@ import { kitStrings } from './strings';
 import { Text } from './text';
 import { colors, radius, space, TOUCH } from './theme';
 import { type Press, Touchable } from './touchable';
+import { useKeyboardHeight } from './use-keyboard-height';
 
 export interface ToastOptions {
   /** Offers Undo. */
@@ -21,13 +22,16 @@ interface ToastProps extends ToastOptions {
 
 /** Clears a tab bar with a footer above it. */
 const LIFT = 136;
+/** Clears the footer that stands on the keyboard. */
+const LIFT_OVER_KEYBOARD = 84;
 
 export function Toast({ message, undo, action, onDismiss }: ToastProps): ReactNode {
   const t = useStrings(kitStrings);
   const insets = useSafeAreaInsets();
+  const lift = Math.max(LIFT, useKeyboardHeight() + LIFT_OVER_KEYBOARD);
   const offer = undo ? { label: t.undo, onPress: undo } : action;
   return (
-    <View style={[styles.place, { bottom: insets.bottom + LIFT }]}>
+    <View style={[styles.place, { bottom: insets.bottom + lift }]}>
       <View style={styles.toast}>
         <View style={styles.message}>
           <Text role="status" color="white">
