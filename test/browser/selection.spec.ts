@@ -38,7 +38,11 @@ test('acceptance 1: Add puts a product in My Selection at the default markup', a
     await page.getByRole('radio', { name: 'Fixed amount' }).click();
     await field(page, 'Markup').fill('30');
     await field(page, 'Your title').fill('Daisy');
+    await setAirplaneMode(page, true);
+    await tap(page, 'Save');
+    await expect(page.getByRole('dialog').getByRole('alert')).toContainText('offline');
     await expectAccessible(page);
+    await setAirplaneMode(page, false);
     await tap(page, 'Save');
     await expect(page.getByRole('button', { name: /Daisy.*Markup ¥30.*89/ })).toBeVisible();
 

@@ -8,6 +8,7 @@ import { useAction } from '../../data/use-action';
 import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { useLeaveGuard } from '../../navigation/use-navigation';
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { FormField, FormNumberField } from '../../ui/form-field';
@@ -27,7 +28,11 @@ export function EditAccountScreen({ field }: AccountRoutes['EditAccount']): Reac
     resolver: zodResolver(endpoints.updateAccount.input),
     defaultValues: { [field]: account[field] ?? '' },
   });
-  const save = useAction('updateAccount', { subject: field, onDone: useAccountSaved() });
+  const save = useAction('updateAccount', {
+    subject: field,
+    inline: true,
+    onDone: useAccountSaved(),
+  });
   useLeaveGuard(formState.isDirty);
 
   const submit = (): void => void handleSubmit(save.run)();
@@ -43,7 +48,12 @@ export function EditAccountScreen({ field }: AccountRoutes['EditAccount']): Reac
   return (
     <Screen
       title={t[field]}
-      footer={<Button label={common.save} busy={save.busy} onPress={submit} />}
+      footer={
+        <>
+          {save.error && <Banner tone="red" message={save.error} />}
+          <Button label={common.save} busy={save.busy} onPress={submit} />
+        </>
+      }
     >
       <Card>
         {field === 'displayName' && <FormField {...shared} hint={t.displayNameHint} />}

@@ -6,6 +6,7 @@ import { useAction } from '../../data/use-action';
 import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { useLeaveGuard } from '../../navigation/use-navigation';
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { FormField } from '../../ui/form-field';
@@ -38,6 +39,7 @@ export function SetPasswordScreen(): ReactNode {
     defaultValues: { password: '' },
   });
   const save = useAction('setPassword', {
+    inline: true,
     refusals: { wrongCode: null, wrongPassword: null },
     onDone: useAccountSaved(),
     onProblem(problem) {
@@ -56,7 +58,12 @@ export function SetPasswordScreen(): ReactNode {
   return (
     <Screen
       title={t.password}
-      footer={<Button label={common.save} busy={save.busy} onPress={submit} />}
+      footer={
+        <>
+          {save.error && <Banner tone="red" message={save.error} />}
+          <Button label={common.save} busy={save.busy} onPress={submit} />
+        </>
+      }
     >
       <Card>
         {proof === 'password' && (

@@ -3,6 +3,7 @@ import { useAction } from '../../data/use-action';
 import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { useLeaveGuard, useNavigation } from '../../navigation/use-navigation';
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { useToast } from '../../ui/overlays';
@@ -22,6 +23,7 @@ export function AddAddressScreen(): ReactNode {
   useLeaveGuard(form.dirty);
 
   const save = useAction('saveAddresses', {
+    inline: true,
     onDone({ addresses }) {
       toast(t.saved(new Set(addresses.map(({ id }) => id)).size));
       finish();
@@ -35,12 +37,15 @@ export function AddAddressScreen(): ReactNode {
       title={t.addAddress}
       scroll={false}
       footer={
-        <Button
-          label={several ? t.saveMany(addresses.length) : common.save}
-          disabled={form.unfinished.length > 0}
-          busy={save.busy}
-          onPress={() => save.run({ addresses, isOwn: isOwn && !several })}
-        />
+        <>
+          {save.error && <Banner tone="red" message={save.error} />}
+          <Button
+            label={several ? t.saveMany(addresses.length) : common.save}
+            disabled={form.unfinished.length > 0}
+            busy={save.busy}
+            onPress={() => save.run({ addresses, isOwn: isOwn && !several })}
+          />
+        </>
       }
     >
       <NewRecipients form={form}>

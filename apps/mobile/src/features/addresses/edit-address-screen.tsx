@@ -6,6 +6,7 @@ import { useResource } from '../../data/use-resource';
 import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { useLeaveGuard, useNavigation } from '../../navigation/use-navigation';
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Screen } from '../../ui/screen';
@@ -33,6 +34,7 @@ function Editor({ saved }: { saved: Address }): ReactNode {
 
   const update = useAction('updateAddress', {
     subject: saved.id,
+    inline: true,
     refusals: { quantityTooHigh: t.mergedTooMany, cartFull: t.mergedTooMany },
     onDone: finish,
   });
@@ -41,12 +43,15 @@ function Editor({ saved }: { saved: Address }): ReactNode {
     <Screen
       title={t.editAddress}
       footer={
-        <Button
-          label={common.save}
-          disabled={!form.address}
-          busy={update.busy}
-          onPress={() => update.run({ addressId: saved.id, address: form.shown.fields, isOwn })}
-        />
+        <>
+          {update.error && <Banner tone="red" message={update.error} />}
+          <Button
+            label={common.save}
+            disabled={!form.address}
+            busy={update.busy}
+            onPress={() => update.run({ addressId: saved.id, address: form.shown.fields, isOwn })}
+          />
+        </>
       }
     >
       <AddressForm form={form} />

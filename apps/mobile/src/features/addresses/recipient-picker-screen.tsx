@@ -6,6 +6,7 @@ import { useAction } from '../../data/use-action';
 import { usePersisted } from '../../data/use-persisted';
 import { useStrings } from '../../i18n/strings';
 import { useLeaveGuard, useNavigation } from '../../navigation/use-navigation';
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Checkbox, CheckMark } from '../../ui/checkbox';
@@ -59,6 +60,7 @@ export function RecipientPickerScreen({ multiple }: AddressesRoutes['RecipientPi
   }
 
   const save = useAction('saveAddresses', {
+    inline: true,
     onDone: ({ addresses }) => pick([...ticked, ...addresses]),
   });
 
@@ -72,6 +74,7 @@ export function RecipientPickerScreen({ multiple }: AddressesRoutes['RecipientPi
         action={<Button label={t.addressBook} variant="text" onPress={() => setEntering(false)} />}
         footer={
           <>
+            {save.error && <Banner tone="red" message={save.error} />}
             {ticked.length > 0 && (
               <Text variant="caption" color="muted" numberOfLines={1}>
                 {t.alsoTicked(ticked.map(({ name }) => name))}

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useAction } from '../../data/use-action';
 import { useStrings } from '../../i18n/strings';
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { FormField } from '../../ui/form-field';
 import { Sheet } from '../../ui/sheet';
@@ -31,6 +32,7 @@ export function SenderPhoneSheet({ onSaved, onClose }: SenderPhoneSheetProps): R
   const save = useAction('updateAccount', {
     subject: 'senderPhone',
     changes: [],
+    inline: true,
     async onDone(account) {
       await session.setAccount(account);
       onClose();
@@ -43,7 +45,12 @@ export function SenderPhoneSheet({ onSaved, onClose }: SenderPhoneSheetProps): R
     <Sheet
       title={senderPhone}
       onClose={onClose}
-      footer={<Button label={t.saveAndGoOn} busy={save.busy} onPress={submit} />}
+      footer={
+        <>
+          {save.error && <Banner tone="red" message={save.error} />}
+          <Button label={t.saveAndGoOn} busy={save.busy} onPress={submit} />
+        </>
+      }
     >
       <FormField
         control={control}

@@ -6,6 +6,7 @@ import { useStore } from '../../data/store';
 import { useTask } from '../../data/use-action';
 import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { useToast } from '../../ui/overlays';
 import { Sheet } from '../../ui/sheet';
@@ -29,6 +30,7 @@ export function MarkupSheet({ productIds, onClose }: MarkupSheetProps): ReactNod
     defaultValues: { markup: percentMarkup(useAccount().defaultMarkupBp) },
   });
   const save = useTask(useStore(SelectionStore).update, {
+    inline: true,
     onDone() {
       onClose();
       toast(t.markupSet(productIds.length));
@@ -41,7 +43,12 @@ export function MarkupSheet({ productIds, onClose }: MarkupSheetProps): ReactNod
     <Sheet
       title={t.markupFor(productIds.length)}
       onClose={onClose}
-      footer={<Button label={common.save} busy={save.busy} onPress={submit} />}
+      footer={
+        <>
+          {save.error && <Banner tone="red" message={save.error} />}
+          <Button label={common.save} busy={save.busy} onPress={submit} />
+        </>
+      }
     >
       <MarkupFields form={form} onSubmit={submit} />
     </Sheet>

@@ -7,6 +7,7 @@ import { useStore } from '../../data/store';
 import { useTask } from '../../data/use-action';
 import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
+import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { FormField } from '../../ui/form-field';
 import { Row } from '../../ui/layout';
@@ -43,7 +44,7 @@ export function TermsSheet({ item, isSelected, onClose }: TermsSheetProps): Reac
       isSelected
         ? selection.update({ productIds: [productId], ...terms })
         : selection.add([{ productId, ...terms }]),
-    { refusals: { selectionFull: t.full }, onDone: onClose },
+    { refusals: { selectionFull: t.full }, inline: true, onDone: onClose },
   );
   const submit = (): void => void form.handleSubmit((terms) => save.run(terms))();
 
@@ -52,18 +53,21 @@ export function TermsSheet({ item, isSelected, onClose }: TermsSheetProps): Reac
       title={t.terms}
       onClose={onClose}
       footer={
-        <Row>
-          {isSelected && (
-            <Button
-              grow
-              variant="soft"
-              label={common.remove}
-              busy={remove.busy}
-              onPress={() => remove.run([item])}
-            />
-          )}
-          <Button grow label={common.save} busy={save.busy} onPress={submit} />
-        </Row>
+        <>
+          {save.error && <Banner tone="red" message={save.error} />}
+          <Row>
+            {isSelected && (
+              <Button
+                grow
+                variant="soft"
+                label={common.remove}
+                busy={remove.busy}
+                onPress={() => remove.run([item])}
+              />
+            )}
+            <Button grow label={common.save} busy={save.busy} onPress={submit} />
+          </Row>
+        </>
       }
     >
       <MarkupFields form={form} onSubmit={submit} />

@@ -53,7 +53,12 @@ export function TrackingNumberSheet({
     <Sheet
       title={title}
       onClose={onClose}
-      footer={<Button label={submitLabel} busy={formState.isSubmitting} onPress={submit} />}
+      footer={
+        <>
+          {error && <Banner tone="red" message={error} />}
+          <Button label={submitLabel} busy={formState.isSubmitting} onPress={submit} />
+        </>
+      }
     >
       <FormField
         control={control}
@@ -86,7 +91,6 @@ export function TrackingNumberSheet({
           ))}
         </Chips>
       </Column>
-      {error ? <Banner tone="red" message={error} /> : null}
     </Sheet>
   );
 }

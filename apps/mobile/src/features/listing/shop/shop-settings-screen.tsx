@@ -6,6 +6,7 @@ import { useResource } from '../../../data/use-resource';
 import { commonStrings } from '../../../i18n/common-strings';
 import { useStrings } from '../../../i18n/strings';
 import { useLeaveGuard, useNavigation } from '../../../navigation/use-navigation';
+import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Divider } from '../../../ui/layout';
@@ -47,7 +48,10 @@ function ShopSettings({ shop }: { shop: Shop }): ReactNode {
     <Screen
       title={t.title}
       footer={
-        <Button label={common.save} busy={form.busy} disabled={isHalfTyped} onPress={form.save} />
+        <>
+          {form.error && <Banner tone="red" message={form.error} />}
+          <Button label={common.save} busy={form.busy} disabled={isHalfTyped} onPress={form.save} />
+        </>
       }
     >
       <Card rows>

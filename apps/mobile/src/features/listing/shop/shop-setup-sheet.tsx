@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { AnyProblem } from '../../../data/problem-text';
 import { useResource } from '../../../data/use-resource';
 import { useStrings } from '../../../i18n/strings';
+import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Sheet } from '../../../ui/sheet';
 import { space } from '../../../ui/theme';
@@ -39,12 +40,15 @@ export function ShopSetupSheet({
       visible={needsShopSettings(problem)}
       onClose={onClose}
       footer={
-        <Button
-          label={t.saveAndGoOn}
-          busy={form.busy}
-          disabled={needsAddress && !form.addressForm.address}
-          onPress={form.save}
-        />
+        <>
+          {form.error && <Banner tone="red" message={form.error} />}
+          <Button
+            label={t.saveAndGoOn}
+            busy={form.busy}
+            disabled={needsAddress && !form.addressForm.address}
+            onPress={form.save}
+          />
+        </>
       }
     >
       <View style={styles.cards}>

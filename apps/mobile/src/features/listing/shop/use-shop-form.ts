@@ -20,6 +20,8 @@ export interface ShopForm {
   addressForm: AddressFormState;
   isDirty: boolean;
   busy: boolean;
+  /** Why the last save failed. */
+  error: string | undefined;
   /** Saves whichever of the two settings is filled in. */
   save: () => Promise<unknown>;
 }
@@ -30,13 +32,14 @@ export function useShopForm({ shop, needsFee, onSaved }: ShopFormOptions): ShopF
     resolver: zodResolver(needsFee ? feeRequired : feeOptional),
     defaultValues: { remoteFee: shop?.remoteFee ?? null },
   });
-  const update = useAction('updateShop', { subject: 'shop', onDone: onSaved });
+  const update = useAction('updateShop', { subject: 'shop', inline: true, onDone: onSaved });
 
   return {
     fee: control,
     addressForm,
     isDirty: formState.isDirty || addressForm.dirty,
     busy: update.busy,
+    error: update.error,
     save: handleSubmit((fee) =>
       update.run({
         remoteFee: fee.remoteFee ?? undefined,

@@ -71,15 +71,23 @@ function TrackButton({ returnId }: { returnId: string }): ReactNode {
   const [open, setOpen] = useState(false);
   const close = (): void => setOpen(false);
   const add = useAction('addExchangeTracking', {
+    inline: true,
     refusals: { returnMoved: useReturnMoved(), eventInFuture: null },
     onDone: close,
   });
+
+  function openSheet(): void {
+    add.reset();
+    setOpen(true);
+  }
+
   return (
     <>
-      <Button label={addEvent} onPress={() => setOpen(true)} />
+      <Button label={addEvent} onPress={openSheet} />
       {open && (
         <TrackingEventSheet
           busy={add.busy}
+          error={add.error}
           deliverMessage={deliverMessage}
           onAdd={(event) => add.run({ returnId, ...event })}
           onClose={close}

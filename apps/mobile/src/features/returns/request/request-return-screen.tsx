@@ -7,6 +7,7 @@ import { PendingScreen } from '../../../data/pending-screen';
 import { useResource } from '../../../data/use-resource';
 import { useStrings } from '../../../i18n/strings';
 import { useLeaveGuard } from '../../../navigation/use-navigation';
+import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Screen } from '../../../ui/screen';
@@ -40,7 +41,7 @@ const RequestForm = observer(function RequestForm({
   firstLineId,
 }: RequestFormProps): ReactNode {
   const t = useStrings(requestStrings);
-  const { form, uploads, submit } = useReturnForm(orderId, firstLineId);
+  const { form, uploads, error, submit } = useReturnForm(orderId, firstLineId);
   const [lineId, reason] = useWatch({ control: form.control, name: ['lineId', 'reason'] });
   const line = lookUpById(lines)(lineId);
   useLeaveGuard(reason !== '' || uploads.items.length > 0);
@@ -49,12 +50,15 @@ const RequestForm = observer(function RequestForm({
     <Screen
       title={t.title}
       footer={
-        <Button
-          label={t.submit}
-          disabled={line.verdict !== 'allowed'}
-          busy={form.formState.isSubmitting}
-          onPress={submit}
-        />
+        <>
+          {error && <Banner tone="red" message={error} />}
+          <Button
+            label={t.submit}
+            disabled={line.verdict !== 'allowed'}
+            busy={form.formState.isSubmitting}
+            onPress={submit}
+          />
+        </>
       }
     >
       <LinesCard form={form} line={line} lines={lines} />

@@ -1,13 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { imageFile } from '@huoyuan/contract/endpoints/media';
 import { MAX_RETURN_PHOTOS, returnInput } from '@huoyuan/contract/endpoints/returns';
+import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { useAction } from '../../../data/use-action';
 import { useUserScope } from '../../../data/user-scope';
 import { useStrings } from '../../../i18n/strings';
 import { useNavigation } from '../../../navigation/use-navigation';
-import { useToast } from '../../../ui/overlays';
 import type { UploadList } from '../../media/upload-list';
 import { useUploads } from '../../media/use-uploads';
 import { returnsStrings } from '../strings';
@@ -19,14 +19,18 @@ export type ReturnForm = UseFormReturn<
   z.output<typeof returnInput>
 >;
 
+interface ReturnFormState {
+  form: ReturnForm;
+  uploads: UploadList;
+  /** Why the last submission failed. */
+  error: string | undefined;
+  submit: () => Promise<unknown>;
+}
+
 /** A request in the making. `submit` waits for its photos, sends it and opens it. */
-export function useReturnForm(
-  orderId: string,
-  lineId: string,
-): { form: ReturnForm; uploads: UploadList; submit: () => Promise<unknown> } {
+export function useReturnForm(orderId: string, lineId: string): ReturnFormState {
   const t = useStrings(requestStrings);
   const { obstacles } = useStrings(returnsStrings);
-  const toast = useToast();
   const { api } = useUserScope();
   const { replace } = useNavigation();
   const form = useForm({
@@ -38,7 +42,9 @@ export function useReturnForm(
     requestGrant: (file) =>
       api('requestReturnUpload', { orderId, file: imageFile.parse(file) }, { changes: [] }),
   });
+  const [uploadsFailed, setUploadsFailed] = useState(false);
   const request = useAction('requestReturn', {
+    inline: true,
     refusals: {
       notReturnable: ({ reason }) => obstacles[reason],
       tooManyUnits: ({ qtyLeft }) => t.tooManyUnits(qtyLeft),
@@ -54,7 +60,8 @@ export function useReturnForm(
 
   const submit = form.handleSubmit(async (values) => {
     const photoKeys = await uploads.finished();
-    return photoKeys ? request.run({ ...values, photoKeys }) : toast(t.uploadsFailed);
+    setUploadsFailed(!photoKeys);
+    if (photoKeys) await request.run({ ...values, photoKeys });
   });
-  return { form, uploads, submit };
+  return { form, uploads, error: uploadsFailed ? t.uploadsFailed : request.error, submit };
 }

@@ -71,7 +71,12 @@ function ReasonSheet({ request, onClose, call, title, hint, label }: ReasonSheet
     <Sheet
       title={title}
       onClose={onClose}
-      footer={<Button label={label} busy={step.busy} onPress={submit} />}
+      footer={
+        <>
+          {step.error && <Banner tone="red" message={step.error} />}
+          <Button label={label} busy={step.busy} onPress={submit} />
+        </>
+      }
     >
       <FormField
         control={control}
@@ -83,7 +88,6 @@ function ReasonSheet({ request, onClose, call, title, hint, label }: ReasonSheet
         autoFocus
         multiline
       />
-      {step.error ? <Banner tone="red" message={step.error} /> : null}
     </Sheet>
   );
 }

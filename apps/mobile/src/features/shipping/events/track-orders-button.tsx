@@ -13,17 +13,26 @@ interface TrackOrdersButtonProps {
 export function TrackOrdersButton({ orderIds, onAdded }: TrackOrdersButtonProps): ReactNode {
   const t = useStrings(eventStrings);
   const [open, setOpen] = useState(false);
-  const track = useTrackOrders(() => {
-    setOpen(false);
-    onAdded?.();
+  const track = useTrackOrders({
+    inline: true,
+    onAdded() {
+      setOpen(false);
+      onAdded?.();
+    },
   });
+
+  function openSheet(): void {
+    track.reset();
+    setOpen(true);
+  }
 
   return (
     <>
-      <Button grow label={t.addEvent} onPress={() => setOpen(true)} />
+      <Button grow label={t.addEvent} onPress={openSheet} />
       {open && (
         <TrackingEventSheet
           busy={track.busy}
+          error={track.error}
           onAdd={(event) => track.run({ orderIds, ...event })}
           onClose={() => setOpen(false)}
         />

@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useLanguage } from '../../../i18n/language';
 import { useStrings } from '../../../i18n/strings';
+import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Chip, Chips } from '../../../ui/chip';
 import { FormField } from '../../../ui/form-field';
@@ -22,6 +23,8 @@ import { eventStrings } from './strings';
 
 interface TrackingEventSheetProps {
   busy: boolean;
+  /** Why the last event was not added. */
+  error: string | undefined;
   /** What delivery sets off, where that is not an order's return window. */
   deliverMessage?: string;
   onAdd: (event: TrackingEventInput & { kind: TrackingKind }) => Promise<unknown>;
@@ -31,6 +34,7 @@ interface TrackingEventSheetProps {
 /** Adds an event to any parcel: by one tap on its kind, or from the carrier's pasted text. */
 export function TrackingEventSheet({
   busy,
+  error,
   deliverMessage,
   onAdd,
   onClose,
@@ -62,12 +66,17 @@ export function TrackingEventSheet({
       title={t.addEvent}
       onClose={onClose}
       footer={
-        inferred && (
-          <Button
-            label={t.addAs(TRACKING_PHRASES[inferred][language])}
-            busy={busy}
-            onPress={() => add(inferred)}
-          />
+        (error || inferred) && (
+          <>
+            {error && <Banner tone="red" message={error} />}
+            {inferred && (
+              <Button
+                label={t.addAs(TRACKING_PHRASES[inferred][language])}
+                busy={busy}
+                onPress={() => add(inferred)}
+              />
+            )}
+          </>
         )
       }
     >

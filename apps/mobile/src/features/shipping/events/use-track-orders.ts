@@ -3,10 +3,20 @@ import { useStrings } from '../../../i18n/strings';
 import { useToast } from '../../../ui/overlays';
 import { eventStrings } from './strings';
 
-export function useTrackOrders(onAdded?: () => void): ActionOf<'addTrackingEvents'> {
+interface TrackOptions {
+  /** The caller shows a failure itself. */
+  inline?: boolean;
+  onAdded?: () => void;
+}
+
+export function useTrackOrders({
+  inline,
+  onAdded,
+}: TrackOptions = {}): ActionOf<'addTrackingEvents'> {
   const t = useStrings(eventStrings);
   const toast = useToast();
   return useAction('addTrackingEvents', {
+    inline,
     // The app sends no time, so the server takes its own.
     refusals: { eventInFuture: null },
     onDone({ added }) {
