@@ -54,11 +54,18 @@ test('a merchant accepts, ships, corrects, tracks and cancels orders', async ({ 
 
   await test.step('the carrier is suggested from the number', async () => {
     await tap(card('古丽'), 'Ship');
+    await tap(dialog, 'Close');
+    await tap(card('古丽'), 'Ship');
     await tap(dialog, 'Mark as shipped');
     await expect(dialog.getByText('Choose the carrier')).toBeVisible();
     await field(dialog, 'Tracking number').fill('yt 7512345678901');
     await expect(dialog.getByRole('radio', { name: 'YTO' })).toBeChecked();
     await shot(page, 'ship-sheet');
+  });
+
+  await test.step('a tap outside the sheet asks before it drops the number', async () => {
+    await page.mouse.click(10, 10);
+    await tap(page, 'Keep editing');
     await tap(dialog, 'Mark as shipped');
     await expect(card('古丽')).toBeHidden();
     await expect(page.getByText('1 selected')).toBeVisible();

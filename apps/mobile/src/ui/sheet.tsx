@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../i18n/strings';
 import { IconButton } from './icon-button';
 import { ModalLayer } from './modal-layer';
-import { OverlayOutlet } from './overlays';
+import { OverlayOutlet, useConfirm } from './overlays';
 import { kitStrings } from './strings';
 import { Text } from './text';
 import { colors, radius, space } from './theme';
@@ -14,6 +14,8 @@ import type { Press } from './touchable';
 interface SheetProps {
   title: string;
   onClose: Press;
+  /** While it is true, a tap outside, Close and Android's back ask first. */
+  unsaved?: boolean;
   /** Leave it out where the sheet is rendered only while open. */
   visible?: boolean;
   footer?: ReactNode;
@@ -26,6 +28,7 @@ interface SheetProps {
 export function Sheet({
   title,
   onClose,
+  unsaved = false,
   visible = true,
   footer,
   scroll = true,
@@ -33,8 +36,13 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const t = useStrings(kitStrings);
   const insets = useSafeAreaInsets();
-  const close = (): void => void onClose();
+  const confirm = useConfirm();
   if (!visible) return null;
+
+  async function askToClose(): Promise<void> {
+    if (!unsaved || (await confirm(t.discard))) onClose();
+  }
+  const close = (): void => void askToClose();
 
   return (
     <ModalLayer label={title} onRequestClose={close}>

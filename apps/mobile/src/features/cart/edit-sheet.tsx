@@ -16,8 +16,7 @@ interface EditSheetProps {
   change: { busy: boolean; error: string | undefined };
   /** Left out while there is nothing that could be saved. */
   onSave: Press | undefined;
-  /** Runs in place of `onClose` when she leaves without saving. */
-  onDismiss?: Press;
+  unsaved?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -27,8 +26,8 @@ export function EditSheet({
   lines,
   change,
   onSave,
+  unsaved,
   onClose,
-  onDismiss = onClose,
   children,
 }: EditSheetProps): ReactNode {
   const common = useStrings(commonStrings);
@@ -44,7 +43,8 @@ export function EditSheet({
     <Sheet
       title={title}
       visible={focused}
-      onClose={onDismiss}
+      unsaved={unsaved}
+      onClose={onClose}
       footer={
         <>
           {change.error && <Banner tone="red" message={change.error} />}

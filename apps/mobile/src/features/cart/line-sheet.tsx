@@ -12,8 +12,6 @@ import { useNavigation } from '../../navigation/use-navigation';
 import { Button } from '../../ui/button';
 import { FormField } from '../../ui/form-field';
 import { Column, Row } from '../../ui/layout';
-import { useConfirm } from '../../ui/overlays';
-import { kitStrings } from '../../ui/strings';
 import { Text } from '../../ui/text';
 import { contactOf } from '../addresses/contact-of';
 import { useRecipientPicker } from '../addresses/use-recipient-picker';
@@ -28,8 +26,6 @@ const noteForm = z.object({ note: buyerNote });
 /** Changes one recipient's line: who gets it, its variant and its note. */
 export function LineSheet({ line, onClose }: { line: LineEntry; onClose: () => void }): ReactNode {
   const t = useStrings(cartStrings);
-  const { discard } = useStrings(kitStrings);
-  const confirm = useConfirm();
   const { navigate } = useNavigation();
   const pickRecipients = useRecipientPicker();
   const { address } = line;
@@ -52,17 +48,13 @@ export function LineSheet({ line, onClose }: { line: LineEntry; onClose: () => v
     }),
   );
 
-  async function askToClose(): Promise<void> {
-    if (await confirm(discard)) onClose();
-  }
-
   return (
     <EditSheet
       title={address?.name ?? line.sku.title}
       lines={[line]}
       change={change}
       onSave={skuId === undefined ? undefined : save}
-      onDismiss={formState.isDirty ? askToClose : onClose}
+      unsaved={formState.isDirty}
       onClose={onClose}
     >
       {address && (

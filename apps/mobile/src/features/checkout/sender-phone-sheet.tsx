@@ -25,7 +25,7 @@ export function SenderPhoneSheet({ onSaved, onClose }: SenderPhoneSheetProps): R
   const t = useStrings(checkoutStrings);
   const { senderPhone, phoneInvalid } = useStrings(accountStrings);
   const session = useSession();
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(phoneForm),
     defaultValues: { senderPhone: '' },
   });
@@ -44,6 +44,7 @@ export function SenderPhoneSheet({ onSaved, onClose }: SenderPhoneSheetProps): R
   return (
     <Sheet
       title={senderPhone}
+      unsaved={formState.isDirty}
       onClose={onClose}
       footer={
         <>

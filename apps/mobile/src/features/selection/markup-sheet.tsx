@@ -42,6 +42,7 @@ export function MarkupSheet({ productIds, onClose }: MarkupSheetProps): ReactNod
   return (
     <Sheet
       title={t.markupFor(productIds.length)}
+      unsaved={form.formState.isDirty}
       onClose={onClose}
       footer={
         <>

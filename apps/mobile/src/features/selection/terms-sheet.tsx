@@ -51,6 +51,7 @@ export function TermsSheet({ item, isSelected, onClose }: TermsSheetProps): Reac
   return (
     <Sheet
       title={t.terms}
+      unsaved={form.formState.isDirty}
       onClose={onClose}
       footer={
         <>

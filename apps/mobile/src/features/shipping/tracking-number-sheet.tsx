@@ -52,6 +52,7 @@ export function TrackingNumberSheet({
   return (
     <Sheet
       title={title}
+      unsaved={formState.dirtyFields.trackingNo}
       onClose={onClose}
       footer={
         <>

@@ -22,7 +22,7 @@ interface PriceSheetProps {
 export function PriceSheet({ range, onApply, onClose }: PriceSheetProps): ReactNode {
   const t = useStrings(catalogueStrings);
   const common = useStrings(commonStrings);
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(priceRangeSchema),
     defaultValues: { minPrice: range.minPrice ?? null, maxPrice: range.maxPrice ?? null },
   });
@@ -31,6 +31,7 @@ export function PriceSheet({ range, onApply, onClose }: PriceSheetProps): ReactN
   return (
     <Sheet
       title={t.price}
+      unsaved={formState.isDirty}
       onClose={onClose}
       footer={
         <Row>

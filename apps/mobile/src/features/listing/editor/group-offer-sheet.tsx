@@ -32,7 +32,7 @@ export function GroupOfferSheet({ form, row, isBrand, onClose }: GroupOfferSheet
   const { skus, originalPrice } = form.getValues();
   const { attrs = {}, groupOffer } = skus[row] ?? {};
   const [forAll, setForAll] = useState(false);
-  const { control, handleSubmit, setError } = useForm<GroupOffer>({
+  const { control, formState, handleSubmit, setError } = useForm<GroupOffer>({
     resolver: zodResolver(groupOfferSchema),
     defaultValues: groupOffer ?? USUAL_OFFER,
   });
@@ -55,6 +55,7 @@ export function GroupOfferSheet({ form, row, isBrand, onClose }: GroupOfferSheet
   return (
     <Sheet
       title={[t.groupBuy, variantOf(attrs)].filter(Boolean).join(' · ')}
+      unsaved={Object.keys(formState.dirtyFields).length > 0}
       onClose={onClose}
       footer={
         <Row>

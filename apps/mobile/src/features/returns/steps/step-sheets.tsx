@@ -57,7 +57,7 @@ interface ReasonSheetProps extends StepSheetProps {
 
 function ReasonSheet({ request, onClose, call, title, hint, label }: ReasonSheetProps): ReactNode {
   const t = useStrings(returnsStrings);
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(rejectionInput),
     defaultValues: { reason: '' },
   });
@@ -70,6 +70,7 @@ function ReasonSheet({ request, onClose, call, title, hint, label }: ReasonSheet
   return (
     <Sheet
       title={title}
+      unsaved={formState.isDirty}
       onClose={onClose}
       footer={
         <>

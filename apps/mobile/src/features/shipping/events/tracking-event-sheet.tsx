@@ -43,7 +43,7 @@ export function TrackingEventSheet({
   const shared = useStrings(sharedOrderStrings);
   const language = useLanguage();
   const confirm = useConfirm();
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(trackingEventInput),
     defaultValues: { location: '', text: '' },
   });
@@ -64,6 +64,7 @@ export function TrackingEventSheet({
   return (
     <Sheet
       title={t.addEvent}
+      unsaved={formState.isDirty}
       onClose={onClose}
       footer={
         (error || inferred) && (
