@@ -129,4 +129,23 @@ test('the picker takes saved and pasted recipients together, and saves only by h
     .poll(() => cartInWords(reseller))
     .toEqual(['李明', '顾客2', '王芳', '赵磊'].map((name) => `${name} 红色 / M ×1`));
   expect((await reseller.call('listAddresses', { search: '王芳' })).items).toEqual([]);
+
+  await test.step('a split keeps a recipient who is not in the book, and a change replaces one', async () => {
+    await tap(page, /^王芳/);
+    await tap(page, 'Split');
+    await expect(page.getByRole('checkbox', { name: /^王芳/ })).toBeChecked();
+    await page.getByRole('checkbox', { name: /^顾客1/ }).click();
+    await shot(page, 'picker-split');
+    await tap(page, 'Use 2 recipients');
+    await expect(field(page, 'Quantity for 顾客1')).toBeVisible();
+
+    await tap(page, /^赵磊/);
+    await tap(page, 'Reassign');
+    await tap(page, /^顾客3/);
+    await expect
+      .poll(async () => new Set(await cartInWords(reseller)))
+      .toEqual(
+        new Set(['李明', '王芳', '顾客1', '顾客2', '顾客3'].map((name) => `${name} 红色 / M ×1`)),
+      );
+  });
 });

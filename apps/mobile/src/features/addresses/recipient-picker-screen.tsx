@@ -1,5 +1,5 @@
 import type { Address } from '@huoyuan/contract/address';
-import { type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { z } from 'zod';
 import { useStore } from '../../data/store';
 import { useAction } from '../../data/use-action';
@@ -33,7 +33,8 @@ export function RecipientPickerScreen({ multiple }: AddressesRoutes['RecipientPi
   const request = useStore(PickRequest);
   const form = useAddressForm();
   const [entering, setEntering] = useState(false);
-  const [ticked, setTicked] = useState<Address[]>([]);
+  const [initial] = useState(request.initial);
+  const [ticked, setTicked] = useState(initial);
   const [inBook = true, setInBook] = usePersisted('addresses/in-book', flag);
   useLeaveGuard(form.dirty);
 
@@ -57,6 +58,24 @@ export function RecipientPickerScreen({ multiple }: AddressesRoutes['RecipientPi
     const found = form.read(text);
     setEntering(found);
     return found;
+  }
+
+  function renderAddress(address: Address): ReactElement {
+    return (
+      <Touchable
+        key={address.id}
+        role={multiple ? 'checkbox' : 'button'}
+        aria-checked={multiple ? isTicked(address) : undefined}
+        onPress={() => tap(address)}
+      >
+        <Card>
+          <Row gap="md">
+            {multiple && <CheckMark checked={isTicked(address)} />}
+            <AddressSummary address={address} />
+          </Row>
+        </Card>
+      </Touchable>
+    );
   }
 
   const save = useAction('saveAddresses', {
@@ -105,21 +124,23 @@ export function RecipientPickerScreen({ multiple }: AddressesRoutes['RecipientPi
       }
     >
       <BookList
-        header={<PasteBox paste={{ ...form, read }} multiple={multiple} />}
-        renderAddress={(address) => (
-          <Touchable
-            role={multiple ? 'checkbox' : 'button'}
-            aria-checked={multiple ? isTicked(address) : undefined}
-            onPress={() => tap(address)}
-          >
-            <Card>
-              <Row gap="md">
-                {multiple && <CheckMark checked={isTicked(address)} />}
-                <AddressSummary address={address} />
-              </Row>
-            </Card>
-          </Touchable>
-        )}
+        header={
+          <>
+            <PasteBox paste={{ ...form, read }} multiple={multiple} />
+            {initial.length > 0 && (
+              <>
+                <Text role="heading" variant="caption" color="muted">
+                  {t.chosenSoFar}
+                </Text>
+                {initial.map(renderAddress)}
+                <Text role="heading" variant="caption" color="muted">
+                  {t.addressBook}
+                </Text>
+              </>
+            )}
+          </>
+        }
+        renderAddress={renderAddress}
       />
     </Screen>
   );

@@ -5,16 +5,25 @@ import { useNavigation } from '../../navigation/use-navigation';
 
 type OnPick = (recipients: NonEmpty<Address>) => unknown;
 
-/** Who awaits the picker's result. A route carries only plain values, so the callback waits here. */
+export interface PickOptions {
+  multiple?: boolean;
+  /** With `multiple`: those chosen so far, who start ticked. They need not be in the Address Book. */
+  initial?: Address[];
+  onPick: OnPick;
+}
+
+/** What the picker is asked for. A route carries only plain values, so the callback waits here. */
 export class PickRequest {
+  initial: Address[] = [];
   onPick: OnPick | undefined;
 }
 
 /** Gives a function that opens the recipient picker. Going back calls nothing. */
-export function useRecipientPicker(): (request: { multiple?: boolean; onPick: OnPick }) => void {
+export function useRecipientPicker(): (options: PickOptions) => void {
   const { navigate } = useNavigation();
   const request = useStore(PickRequest);
-  return ({ multiple = false, onPick }) => {
+  return ({ multiple = false, initial = [], onPick }) => {
+    request.initial = initial;
     request.onPick = onPick;
     navigate('RecipientPicker', { multiple });
   };

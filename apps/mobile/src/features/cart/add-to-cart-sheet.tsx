@@ -89,7 +89,9 @@ export function AddToCartSheet({ product, onClose }: AddToCartSheetProps): React
           icon={UserPlus}
           title={t.recipients}
           subtitle={common.list(recipients.map(({ name }) => name)) || t.recipientsLater}
-          onPress={() => pickRecipients({ multiple: true, onPick: setRecipients })}
+          onPress={() =>
+            pickRecipients({ multiple: true, initial: recipients, onPick: setRecipients })
+          }
         />
       </Column>
     </Sheet>

@@ -14,7 +14,7 @@ import { FormField } from '../../ui/form-field';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { contactOf } from '../addresses/contact-of';
-import { useRecipientPicker } from '../addresses/use-recipient-picker';
+import { type PickOptions, useRecipientPicker } from '../addresses/use-recipient-picker';
 import { CartStore } from './cart-store';
 import type { LineEntry } from './cart-view';
 import { EditSheet } from './edit-sheet';
@@ -41,12 +41,15 @@ export function LineSheet({ line, onClose }: { line: LineEntry; onClose: () => v
   });
 
   const save = handleSubmit(({ note }) => change.run({ lineId: line.id, skuId, note }));
-  const readdress = handleSubmit(({ note }) =>
-    pickRecipients({
-      multiple: true,
-      onPick: (picked) => change.run({ lineId: line.id, skuId, note, addressIds: idsOf(picked) }),
-    }),
-  );
+
+  function readdress(choice: Omit<PickOptions, 'onPick'>): Promise<unknown> {
+    return handleSubmit(({ note }) =>
+      pickRecipients({
+        ...choice,
+        onPick: (picked) => change.run({ lineId: line.id, skuId, note, addressIds: idsOf(picked) }),
+      }),
+    )();
+  }
 
   return (
     <EditSheet
@@ -64,7 +67,18 @@ export function LineSheet({ line, onClose }: { line: LineEntry; onClose: () => v
             {formatAddress(address)}
           </Text>
           <Row wrap>
-            <Button small variant="soft" label={t.changeRecipient} onPress={readdress} />
+            <Button
+              small
+              variant="soft"
+              label={t.changeRecipient}
+              onPress={() => readdress({ multiple: false })}
+            />
+            <Button
+              small
+              variant="soft"
+              label={t.split}
+              onPress={() => readdress({ multiple: true, initial: [address] })}
+            />
             <Button
               small
               variant="soft"
