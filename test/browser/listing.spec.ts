@@ -198,8 +198,15 @@ test('an editor left open during sales does not bring stock back', async ({ worl
   await expect(card).toContainText('Stock 5');
 
   await tap(card, /连衣裙/);
-  await field(page, 'Add to 尺码').fill('L');
-  await page.keyboard.press('Enter');
+  await test.step('Save takes a size from a field that keeps the focus, as on a phone', async () => {
+    const save = page.getByRole('button', { name: 'Save', exact: true });
+    await field(page, 'Add to 尺码').fill('L'.repeat(100));
+    await save.dispatchEvent('click');
+    await expect(field(page, 'Add to 尺码')).toHaveAttribute('aria-invalid', 'true');
+    await field(page, 'Add to 尺码').fill('L');
+    await save.dispatchEvent('click');
+    await expect(field(page, 'Stock, 红色 / L')).toBeFocused();
+  });
   await tap(page, 'Remove M');
   await expect(stock).toHaveCount(0);
   await tap(page, 'Undo');

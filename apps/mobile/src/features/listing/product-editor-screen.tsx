@@ -89,7 +89,7 @@ function ProductEditor({
         <VideoUpload uploads={editor.video} />
       </Card>
       <DetailsCard form={form} />
-      <VariantsCard form={form} saved={savedSkus(product)} />
+      <VariantsCard form={form} adders={editor.adders} saved={savedSkus(product)} />
       <View ref={prices}>
         <PricesCard form={form} product={product} reveal={reveal} submitCount={submitCount} />
       </View>

@@ -10,6 +10,7 @@ import type { UploadTarget } from '../../media/send-file';
 import type { UploadList } from '../../media/upload-list';
 import { useUploads } from '../../media/use-uploads';
 import { DraftStore } from '../draft-store';
+import type { Adders } from './add-field';
 import { contentOf, draftLike, draftOf, withDraft } from './draft';
 import { type ProductForm, productRules } from './product-form';
 import { editorStrings } from './strings';
@@ -18,6 +19,7 @@ export interface Editor {
   form: ProductForm;
   images: UploadList;
   video: UploadList;
+  adders: Adders;
   /** Shows a product as the server has it, and forgets the draft. */
   resetTo: (product: MerchantProduct) => void;
 }
@@ -36,6 +38,7 @@ export function useEditor(product: MerchantProduct, model?: MerchantProduct): Ed
     return { saved, preset, images, video, values };
   });
   const saved = useRef(opened.saved);
+  const [adders] = useState<Adders>(() => new Set());
 
   const form = useForm({ resolver: zodResolver(productRules), defaultValues: opened.values });
   const requestGrant: UploadTarget['requestGrant'] = (file) =>
@@ -65,5 +68,5 @@ export function useEditor(product: MerchantProduct, model?: MerchantProduct): Ed
     store.set(productId, undefined);
   }
 
-  return { form, images, video, resetTo };
+  return { form, images, video, adders, resetTo };
 }

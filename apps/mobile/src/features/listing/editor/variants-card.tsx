@@ -14,17 +14,18 @@ import { IconButton } from '../../../ui/icon-button';
 import { Column, Row } from '../../../ui/layout';
 import { useToast } from '../../../ui/overlays';
 import { Text } from '../../../ui/text';
-import { AddField } from './add-field';
+import { type Adders, AddField } from './add-field';
 import { type ProductForm, regrid, type SkuValues, splitValues } from './product-form';
 import { editorStrings } from './strings';
 
 interface VariantsCardProps {
   form: ProductForm;
+  adders: Adders;
   saved: SkuValues[];
 }
 
 /** The sides of the grid: options such as colour and size, and the values of each. */
-export function VariantsCard({ form, saved }: VariantsCardProps): ReactNode {
+export function VariantsCard({ form, adders, saved }: VariantsCardProps): ReactNode {
   const t = useStrings(editorStrings);
   const toast = useToast();
   const options = useWatch({ control: form.control, name: 'options' });
@@ -43,7 +44,9 @@ export function VariantsCard({ form, saved }: VariantsCardProps): ReactNode {
   }
 
   function withValues({ name }: VariantOption, values: string[]): VariantOption[] {
-    return options.map((option) => (option.name === name ? { name, values } : option));
+    return form
+      .getValues('options')
+      .map((option) => (option.name === name ? { name, values } : option));
   }
 
   function addValues(option: VariantOption, typed: string): string | undefined {
@@ -57,7 +60,7 @@ export function VariantsCard({ form, saved }: VariantsCardProps): ReactNode {
   function addOption(name: string): string | undefined {
     if (name.length > MAX_OPTION_LENGTH) return t.valueTooLong;
     if (options.some((option) => option.name === name)) return t.optionTaken;
-    form.setValue('options', [...options, { name, values: [] }]);
+    form.setValue('options', [...form.getValues('options'), { name, values: [] }]);
     setIsNaming(false);
   }
 
@@ -72,6 +75,7 @@ export function VariantsCard({ form, saved }: VariantsCardProps): ReactNode {
         <OptionValues
           key={option.name}
           option={option}
+          adders={adders}
           onAdd={(typed) => addValues(option, typed)}
           onRemove={() =>
             remove(
@@ -90,6 +94,7 @@ export function VariantsCard({ form, saved }: VariantsCardProps): ReactNode {
           autoFocus
           label={t.optionName}
           placeholder={t.optionPlaceholder}
+          adders={adders}
           onAdd={addOption}
         />
       )}
@@ -109,12 +114,19 @@ export function VariantsCard({ form, saved }: VariantsCardProps): ReactNode {
 
 interface OptionValuesProps {
   option: VariantOption;
+  adders: Adders;
   onAdd: (typed: string) => string | undefined;
   onRemove: () => void;
   onRemoveValue: (value: string) => void;
 }
 
-function OptionValues({ option, onAdd, onRemove, onRemoveValue }: OptionValuesProps): ReactNode {
+function OptionValues({
+  option,
+  adders,
+  onAdd,
+  onRemove,
+  onRemoveValue,
+}: OptionValuesProps): ReactNode {
   const t = useStrings(editorStrings);
   const { name, values } = option;
   return (
@@ -128,6 +140,7 @@ function OptionValues({ option, onAdd, onRemove, onRemoveValue }: OptionValuesPr
           hideLabel
           label={t.addValues(name)}
           placeholder={t.valuesPlaceholder}
+          adders={adders}
           onAdd={onAdd}
         />
         <Chips label={name}>
