@@ -4,6 +4,7 @@ import { loopClip } from '../../dev/live/clip';
 import { StandInEncoder } from '../../dev/live/stand-in-encoder';
 import { listProduct } from '../actors/listing';
 import { newStream, ownSession, watch } from '../actors/live';
+import { fixedMarkup, select } from '../actors/selection';
 import { test } from './support/fixtures';
 import { expectAccessible, shot } from './support/inspect';
 import { field, openTab, tap } from './support/steps';
@@ -44,7 +45,9 @@ test('acceptance 12: when the merchant ends the stream, the room says so and cha
 }) => {
   const merchant = await world.newMerchant('四季青 · 小满女装');
   await listProduct(merchant, { title: DRESS });
-  await listProduct(merchant, { title: COAT, price: 9900 });
+  const coat = await listProduct(merchant, { title: COAT, price: 9900 });
+  const reseller = await world.newReseller();
+  await select(reseller, [coat], { markup: fixedMarkup(3000) });
 
   const host = await open(merchant);
   await openTab(host, 'Go Live');
@@ -71,7 +74,7 @@ test('acceptance 12: when the merchant ends the stream, the room says so and cha
   await expectAccessible(host);
   await tap(host, 'Start');
 
-  const viewer = await open(await world.newReseller());
+  const viewer = await open(reseller);
   await openTab(viewer, 'Live');
   await expect(viewer.getByText('四季青 · 小满女装')).toBeVisible();
   await shot(viewer, 'live-list');
@@ -86,11 +89,11 @@ test('acceptance 12: when the merchant ends the stream, the room says so and cha
   await shot(host, 'live-on-air');
   await shot(viewer, 'live-room');
 
-  await test.step('a product pinned on air opens Product', async () => {
+  await test.step('a product pinned on air shows her own margin, and opens Product', async () => {
     await tap(host, /^Pinned products/);
     await tap(host, `Show first: ${COAT}`);
     await tap(host, 'Close');
-    await tap(viewer, new RegExp(COAT));
+    await tap(viewer, new RegExp(`${COAT}.*Earn ¥30`));
     await expect(viewer.getByRole('heading', { name: COAT })).toBeVisible();
     await tap(viewer, 'Back');
   });

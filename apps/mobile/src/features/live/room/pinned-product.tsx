@@ -1,6 +1,7 @@
 import type { ProductCard } from '@huoyuan/contract/endpoints/catalogue';
-import { margin, percentMarkup } from '@huoyuan/domain/markup';
+import { margin } from '@huoyuan/domain/markup';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { usePorts } from '../../../data/ports';
 import { commonStrings } from '../../../i18n/common-strings';
@@ -13,6 +14,7 @@ import { Earn, Price } from '../../../ui/price';
 import { Text } from '../../../ui/text';
 import { Touchable } from '../../../ui/touchable';
 import { useAccount } from '../../account/use-account';
+import { useMarkup } from '../../selection/use-markup';
 import { roomStrings } from './strings';
 
 interface PinnedProductProps {
@@ -35,8 +37,7 @@ export function PinnedProducts({
 export function PinnedProduct({ product, onOpen }: PinnedProductProps): ReactNode {
   const common = useStrings(commonStrings);
   const { backend } = usePorts();
-  const { role, defaultMarkupBp } = useAccount();
-  const isReseller = role === 'reseller';
+  const isReseller = useAccount().role === 'reseller';
 
   return (
     <Touchable disabled={!isReseller} onPress={() => onOpen(product.id)}>
@@ -47,9 +48,7 @@ export function PinnedProduct({ product, onOpen }: PinnedProductProps): ReactNod
           <Row wrap>
             <Price amount={product.price} from={product.pricesDiffer} />
             {product.soldOut && <Badge label={common.soldOut} />}
-            {!product.soldOut && isReseller && (
-              <Earn amount={margin(product.price, percentMarkup(defaultMarkupBp))} />
-            )}
+            {!product.soldOut && isReseller && <Margin product={product} />}
           </Row>
         </Column>
         {isReseller && <Icon icon={ChevronRight} size={18} color="muted" />}
@@ -57,3 +56,8 @@ export function PinnedProduct({ product, onOpen }: PinnedProductProps): ReactNod
     </Touchable>
   );
 }
+
+/** Apart from the row, because it loads the selection, which a merchant does not have. */
+const Margin = observer(function Margin({ product }: { product: ProductCard }): ReactNode {
+  return <Earn amount={margin(product.price, useMarkup(product.id))} />;
+});
