@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
-import { gridOf, mixedPictures, readGrid } from '../actors/forwarding';
+import { forwardOf, gridOf, mixedPictures, readGrid } from '../actors/forwarding';
 import { editProduct, listProduct } from '../actors/listing';
 import { copyProduct, select, selectedProduct, selectionOf } from '../actors/selection';
 import { test } from './support/fixtures';
@@ -96,7 +96,7 @@ test('acceptance 7: Merged shares one 3×3 image, and the history records it', a
 });
 
 test('what stands in the way of a forward is explained', async ({ world, open, consoleErrors }) => {
-  const { reseller, merchant } = await selectedProduct(world, { title: 'Dress' });
+  const { reseller, merchant, product } = await selectedProduct(world, { title: 'Dress' });
   await listProduct(merchant, { title: 'Teapot', forwardAllowed: false });
   const page = await open(reseller);
   await expect(button(page, 'Forward Teapot')).toBeDisabled();
@@ -141,6 +141,24 @@ test('what stands in the way of a forward is explained', async ({ world, open, c
   });
 
   expect((await reseller.call('listForwards', {})).items).toEqual([]);
+
+  await test.step('old shipping terms in the history, which leaves her unsent caption alone', async () => {
+    await field(page, 'Caption').fill('Not sent yet');
+    await tap(page, 'Back');
+    const posted = { caption: 'Dress\n¥70.80 Free shipping', resalePrice: 7080 };
+    await reseller.call('recordForward', { ...forwardOf(product), ...posted });
+    await editProduct(merchant, product.id, { freeShipExcludedRegions: ['650000'] });
+    await openTab(page, 'Selection');
+    await openTab(page, 'History');
+    await tap(page, 'Forward again: Dress');
+    await expect(page.getByText('are “¥59 Free shipping, except remote regions”')).toBeVisible();
+    await tap(page, 'Reset');
+    await tap(page, 'Back');
+
+    await openTab(page, 'Home');
+    await tap(page, 'Forward Dress');
+    await expect(field(page, 'Caption')).toHaveValue('Not sent yet');
+  });
 });
 
 test('forty products go out, at one tap each, also through Photos, past a skip and a restart', async ({

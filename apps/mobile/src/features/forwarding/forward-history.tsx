@@ -44,8 +44,10 @@ function RecordCard({ record }: { record: ForwardRecord }): ReactNode {
 
   function forwardAgain(): void {
     store.setMode(mode);
-    store.setDraft(product.id, { text: caption, price: record.resalePrice });
-    navigate('Forward', { productId: product.id, atOnce: true });
+    navigate('Forward', {
+      productId: product.id,
+      again: { text: caption, price: record.resalePrice },
+    });
   }
 
   return (

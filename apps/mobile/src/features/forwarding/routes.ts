@@ -1,5 +1,7 @@
+import type { WrittenCaption } from '@huoyuan/domain/caption';
+
 export interface ForwardingRoutes {
-  /** `atOnce` sends it without a further tap, unless something needs her look first. */
-  Forward: { productId: string; atOnce?: boolean };
+  /** `again` sends an earlier caption without a further tap, unless something needs her look. */
+  Forward: { productId: string; again?: WrittenCaption };
   ForwardQueue: undefined;
 }

@@ -1,4 +1,5 @@
 import { type ForwardItem, FORWARD_MODES } from '@huoyuan/contract/endpoints/forwarding';
+import type { WrittenCaption } from '@huoyuan/domain/caption';
 import { resalePrice } from '@huoyuan/domain/markup';
 import { canForward } from '@huoyuan/domain/selection';
 import Ban from 'lucide-react-native/icons/ban';
@@ -31,7 +32,8 @@ interface ComposerProps {
   /** Where the item came from. Nothing is sent while that may be out of date. */
   goods: Goods;
   onward: Onward;
-  atOnce?: boolean;
+  /** The caption of an earlier post, which goes out by itself unless something needs her look. */
+  again?: WrittenCaption;
   /** In a queue: the product after this one, whether this one is sent, and the header's buttons. */
   next?: ForwardItem;
   isSent?: boolean;
@@ -43,7 +45,7 @@ export const Composer = observer(function Composer({
   item,
   goods,
   onward,
-  atOnce = false,
+  again,
   next,
   isSent = false,
   action,
@@ -54,7 +56,7 @@ export const Composer = observer(function Composer({
   const { product, markup } = item;
   const block = useForwardBlock(product, item.onSale);
   const images = useImages(mode, item.images, next?.images);
-  const caption = useCaption(item);
+  const caption = useCaption(item, again);
 
   if (block && !canForward(item)) {
     const leave = { label: onward.label, onPress: onward.go };
@@ -100,7 +102,7 @@ export const Composer = observer(function Composer({
         }}
         files={images.value ?? []}
         disabled={block !== null || goods.fetching || goods.problem !== undefined}
-        atOnce={atOnce && !product.soldOut && !caption.warning}
+        atOnce={caption.isAsSent && !product.soldOut && !caption.warning}
         onward={{ ...onward, go: finish }}
       />
     </>

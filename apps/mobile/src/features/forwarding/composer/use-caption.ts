@@ -1,18 +1,22 @@
 import type { ForwardItem } from '@huoyuan/contract/endpoints/forwarding';
 import { storefrontItemSchema } from '@huoyuan/contract/endpoints/storefront';
 import { cents } from '@huoyuan/contract/fields';
-import { mayNameOldPrice, repriceCaption } from '@huoyuan/domain/caption';
+import { mayNameOldPrice, repriceCaption, type WrittenCaption } from '@huoyuan/domain/caption';
 import { resalePrice } from '@huoyuan/domain/markup';
 import { formatYuan } from '@huoyuan/domain/money';
-import type { z } from 'zod';
+import { useState } from 'react';
 import { useStore } from '../../../data/store';
 import { useStrings } from '../../../i18n/strings';
+import { useLeaveGuard } from '../../../navigation/use-navigation';
 import { ForwardStore } from '../forward-store';
 import { forwardingStrings } from '../strings';
+import { mayStateOtherTerms, termsLine } from './terms-line';
 
 export interface Caption {
   text: string;
   isEdited: boolean;
+  /** It is an earlier post's, and she has not touched it. */
+  isAsSent: boolean;
   warning: string | undefined;
   edit: (text: string) => void;
   reset: () => void;
@@ -23,30 +27,43 @@ const captionFacts = storefrontItemSchema
   .pick({ title: true, pricesDiffer: true, freeShipping: true })
   .extend({ price: cents });
 
-function captionOf(
-  facts: z.output<typeof captionFacts>,
-  t: (typeof forwardingStrings)['en'],
-): string {
-  const amount = formatYuan(facts.price);
-  const shipping = facts.freeShipping ? t.freeShipping : t.mostlyFreeShipping;
-  return `${facts.title}\n${facts.pricesDiffer ? t.from(amount) : amount} ${shipping}`;
-}
-
-/** A product's caption at her present price, for an `observer` component. */
-export function useCaption({ product, markup, customTitle }: ForwardItem): Caption {
+/**
+ * A product's caption at her present price, for an `observer` component. One that is sent `again`
+ * lives only on this screen, so that the product's unsent draft stays as it is.
+ */
+export function useCaption(
+  { product, markup, customTitle }: ForwardItem,
+  again?: WrittenCaption,
+): Caption {
   const t = useStrings(forwardingStrings);
   const store = useStore(ForwardStore);
   const price = resalePrice(product.price, markup);
-  const title = customTitle ?? product.title;
-  const prefilled = captionOf(captionFacts.parse({ ...product, title, price }), t);
+  const facts = captionFacts.parse({ ...product, title: customTitle ?? product.title, price });
+  const terms = termsLine(facts, t);
+  const prefilled = `${facts.title}\n${terms}`;
 
-  const draft = store.draftOf(product.id);
-  const text = draft ? repriceCaption(draft, price) : prefilled;
+  const [repeated, setRepeated] = useState(again ?? null);
+  const written = again ? repeated : store.draftOf(product.id);
+  const text = written ? repriceCaption(written, price) : prefilled;
+  const isAsSent = repeated === again;
+  useLeaveGuard(repeated !== null && !isAsSent);
+
+  function write(caption: WrittenCaption | null): void {
+    if (again) setRepeated(caption);
+    else store.setDraft(product.id, caption);
+  }
+
+  function warning(): string | undefined {
+    if (isAsSent && mayStateOtherTerms(text, facts)) return t.checkTerms(terms);
+    if (written && mayNameOldPrice(written, price)) return t.checkPrice(formatYuan(price));
+  }
+
   return {
     text,
     isEdited: text !== prefilled,
-    warning: draft && mayNameOldPrice(draft, price) ? t.checkPrice(formatYuan(price)) : undefined,
-    edit: (typed) => store.setDraft(product.id, { text: typed, price }),
-    reset: () => store.setDraft(product.id, null),
+    isAsSent,
+    warning: warning(),
+    edit: (typed) => write({ text: typed, price }),
+    reset: () => write(null),
   };
 }
