@@ -1,10 +1,26 @@
 import hash from '@emotion/hash';
 import { type Call, type Input, isUndecided, type Result } from '@huoyuan/contract/calls';
 import type { EndpointName } from '@huoyuan/contract/endpoints';
+import { MINUTE } from '@huoyuan/domain/time';
 import { z } from 'zod';
 import type { UserStorage } from './user-storage';
 
-const intentSchema = z.object({ digest: z.string(), key: z.string() });
+const intentSchema = z.object({
+  digest: z.string(),
+  key: z.string(),
+  sentAt: z.number().default(0),
+});
+
+/**
+ * Commands whose input means "as things are now", and for how long after a try the same input is
+ * still the same wish. It is no time at all where a second run does no harm.
+ */
+const lifetimes: Partial<Record<EndpointName, number>> = {
+  acceptOrders: 0,
+  createProduct: 0,
+  addTrackingEvents: 10 * MINUTE,
+  addExchangeTracking: 10 * MINUTE,
+};
 
 /**
  * Calls that undo or use up the work of commands. Success ends those commands' open intents: after
@@ -22,6 +38,7 @@ const reverses: Partial<Record<EndpointName, EndpointName[]>> = {
   closeStorefront: ['openStorefront'],
   publishProduct: ['unpublishProduct'],
   unpublishProduct: ['publishProduct'],
+  deleteDraft: ['saveProduct'],
   withdrawReturn: ['requestReturn'],
   endLiveSession: ['createLiveSession'],
   blockViewer: ['unblockViewer'],
@@ -37,7 +54,8 @@ type SendCommand = <Name extends EndpointName>(
 /**
  * Sends commands under idempotency keys that belong to the user's intent. A key is stored before
  * its command leaves and kept until there is a definite answer, so the same command goes out under
- * the same key after a second tap, a failure or a restart.
+ * the same key after a second tap, a failure or a restart. Only `lifetimes` and `reverses` end it
+ * sooner.
  */
 export function createCommandSender(
   call: Call,
@@ -48,8 +66,11 @@ export function createCommandSender(
     const digest = digestOf(input);
     const slot = slotsOf(name) + (subject ?? digest);
     const open = storage.read(slot, intentSchema);
-    const key = open?.digest === digest ? open.key : randomId();
-    await storage.write(slot, { digest, key });
+    const sentAt = Date.now();
+    const isRetry =
+      open?.digest === digest && Math.abs(sentAt - open.sentAt) < (lifetimes[name] ?? Infinity);
+    const key = isRetry ? open.key : randomId();
+    await storage.write(slot, { digest, key, sentAt });
 
     const result = await call(name, input, { key });
 

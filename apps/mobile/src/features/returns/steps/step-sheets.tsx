@@ -103,6 +103,7 @@ export function ParcelSheet({ request, onClose }: StepSheetProps): ReactNode {
       : { name: 'sendReturn' as const, title: t.sendBack, current: request.returnParcel };
   const send = useAction(name, {
     inline: true,
+    subject: request.id,
     refusals: { returnMoved: useReturnMoved(), sharedNumber },
     onDone: onClose,
   });
