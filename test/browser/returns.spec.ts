@@ -79,7 +79,7 @@ test('a reseller and a merchant take an exchange, a rejection and a refund to th
     await tap(page, 'Save number');
   });
 
-  await test.step('he receives them, prints the label and sends the exchange', async () => {
+  await test.step('he receives them, prints the label, exports and sends the exchange', async () => {
     await openTab(shop, 'Awaited');
     await tap(shop, /SF1423456789012/);
     await expect(shop.getByLabel('Photo 1').locator('img')).toHaveJSProperty('naturalWidth', 64);
@@ -88,6 +88,14 @@ test('a reseller and a merchant take an exchange, a rejection and a refund to th
     await expect(shop.getByRole('dialog', { name: 'Share' })).toContainText('.pdf');
     await tap(shop, 'Done');
     await shot(shop, 'return-received');
+    await tap(shop, 'Back');
+    await openTab(shop, 'To send');
+    await tap(shop, 'Bulk ship');
+    await tap(shop, 'Export exchanges to send');
+    await expect(shop.getByRole('dialog', { name: 'Share' })).toContainText('.xlsx');
+    await tap(shop, 'Done');
+    await tap(shop, 'Back');
+    await tap(shop.getByRole('tabpanel', { name: 'To send' }), /for 红色 \/ L/);
     await tap(shop, 'Send exchange');
     await field(shop, 'Tracking number').fill('YT7512345678901');
     await tap(shop, 'Save number');

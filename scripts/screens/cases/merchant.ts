@@ -56,6 +56,7 @@ export const merchantCases = {
   'MerchantOrder.event': from(shippedOrder, button(t.events.addEvent)),
   PickList: from(orders, button(t.shipping.pickList)),
   BulkShip: bulkShip,
+  'BulkShip.exchanges': from(returns, tab(t.returns.stages.toSend), button(t.bulk.title)),
   'BulkShip.pasted': pasted,
   'BulkShip.preview': from(pasted, heading(t.bulk.previewTitle)),
 

@@ -29,7 +29,7 @@ export function ReturnsInboxScreen(): ReactNode {
         counts.toSend > 0 && (
           <Row>
             <PrintAllTools />
-            <BulkShipButton />
+            <BulkShipButton parcels="exchanges" />
           </Row>
         )
       }

@@ -10,21 +10,26 @@ import { Row } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { TextField } from '../../../ui/text-field';
+import { useExchangePrintout } from '../../returns/steps/use-return-actions';
 import { usePickSheet } from '../../sheets/use-pick-sheet';
+import type { BulkParcels } from '../routes';
 import { usePrintout } from '../use-order-actions';
 import { bulkStrings } from './strings';
 import { type Preview, usePreview } from './use-preview';
 
 interface SourceStepProps {
+  parcels: BulkParcels;
   pasted: string;
   onPaste: (text: string) => void;
   onPreview: (preview: Preview) => void;
 }
 
-export function SourceStep({ pasted, onPaste, onPreview }: SourceStepProps): ReactNode {
+export function SourceStep({ parcels, pasted, onPaste, onPreview }: SourceStepProps): ReactNode {
   const t = useStrings(bulkStrings);
   const pickSheet = usePickSheet();
-  const sheet = usePrintout('exportOrders');
+  const orders = usePrintout('exportOrders');
+  const exchanges = useExchangePrintout('exportExchanges');
+  const sheet = { orders, exchanges }[parcels];
   const preview = usePreview(onPreview);
   const [fileError, setFileError] = useState<string>();
   const error = fileError ?? preview.error;
@@ -63,14 +68,14 @@ export function SourceStep({ pasted, onPaste, onPreview }: SourceStepProps): Rea
         </>
       }
     >
-      <Card title={t.exportTitle}>
+      <Card title={t.export[parcels].title}>
         <Text variant="caption" color="muted">
-          {t.exportHint}
+          {t.export[parcels].hint}
         </Text>
         <Button
           variant="soft"
           icon={FileDown}
-          label={t.exportOrders}
+          label={t.export[parcels].label}
           busy={sheet.busy}
           onPress={() => sheet.run({})}
         />

@@ -3,10 +3,18 @@ import { defineStrings, plural } from '../../../i18n/strings';
 export const bulkStrings = defineStrings({
   en: {
     title: 'Bulk ship',
-    exportTitle: '1. Export for your carrier',
-    exportHint:
-      'Each row names the reseller as sender. New orders are accepted as they are exported, so their addresses stay fixed.',
-    exportOrders: 'Export orders to ship',
+    export: {
+      orders: {
+        title: '1. Export for your carrier',
+        hint: 'Each row names the reseller as sender. New orders are accepted as they are exported, so their addresses stay fixed.',
+        label: 'Export orders to ship',
+      },
+      exchanges: {
+        title: '1. Export for your carrier',
+        hint: 'Each row names the reseller as sender. The order number of an exchange ends in R1, R2 and so on.',
+        label: 'Export exchanges to send',
+      },
+    },
     importTitle: '2. Bring back the tracking numbers',
     importHint:
       'Choose an xlsx or CSV file with order and tracking numbers. You check it before anything ships.',
@@ -45,9 +53,18 @@ export const bulkStrings = defineStrings({
   },
   zh: {
     title: '批量发货',
-    exportTitle: '1. 导出订单给快递',
-    exportHint: '每行的寄件人都是分销商。导出时会自动接单，此后收货地址不再变动。',
-    exportOrders: '导出待发货订单',
+    export: {
+      orders: {
+        title: '1. 导出订单给快递',
+        hint: '每行的寄件人都是分销商。导出时会自动接单，此后收货地址不再变动。',
+        label: '导出待发货订单',
+      },
+      exchanges: {
+        title: '1. 导出换货单给快递',
+        hint: '每行的寄件人都是分销商。换货单的订单号以 R1、R2 等结尾。',
+        label: '导出待发换货单',
+      },
+    },
     importTitle: '2. 导入快递单号',
     importHint: '选择含订单号和快递单号的 xlsx 或 CSV 文件，核对后才会发货。',
     chooseFile: '选择文件',

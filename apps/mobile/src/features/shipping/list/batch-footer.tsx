@@ -96,7 +96,7 @@ function MainButton({ picks }: Pick<BatchFooterProps, 'picks'>): ReactNode {
   if (orders.some(({ actions }) => actions.track === 'allowed')) {
     return <TrackOrdersButton orderIds={orderIds} onAdded={picks.close} />;
   }
-  return <BulkShipButton />;
+  return <BulkShipButton parcels="orders" />;
 }
 
 const styles = StyleSheet.create({
