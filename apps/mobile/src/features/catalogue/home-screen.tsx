@@ -2,10 +2,9 @@ import { SECTIONS } from '@huoyuan/contract/endpoints/catalogue';
 import type { Section } from '@huoyuan/domain/sections';
 import { type ReactNode, useState } from 'react';
 import { useStrings } from '../../i18n/strings';
-import { FocusContext, useIsFocused } from '../../navigation/focus';
+import { TopTabs } from '../../navigation/top-tabs';
 import { useNavigation } from '../../navigation/use-navigation';
 import { SearchButton } from '../../ui/search-field';
-import { TopTabs } from '../../ui/top-tabs';
 import { ResumeBanner } from '../forwarding/queue/resume-banner';
 import { HeaderButtons } from '../inbox/header-buttons';
 import { BrowsingScreen } from './browsing-screen';
@@ -15,7 +14,6 @@ import { catalogueStrings } from './strings';
 export function HomeScreen(): ReactNode {
   const t = useStrings(catalogueStrings);
   const { navigate } = useNavigation();
-  const focused = useIsFocused();
   const [shown, setShown] = useState<Section>('new');
 
   return (
@@ -28,11 +26,7 @@ export function HomeScreen(): ReactNode {
         tabs={SECTIONS.map((key) => ({ key, label: t.sections[key] }))}
         value={shown}
         onChange={setShown}
-        renderTab={(section) => (
-          <FocusContext value={focused && section === shown}>
-            <Feed section={section} />
-          </FocusContext>
-        )}
+        renderTab={(section) => <Feed section={section} />}
       />
     </BrowsingScreen>
   );

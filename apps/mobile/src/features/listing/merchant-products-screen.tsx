@@ -6,13 +6,13 @@ import { type ReactNode, useState } from 'react';
 import { PagedList } from '../../data/paged-list';
 import { usePagedList } from '../../data/use-paged-list';
 import { useStrings } from '../../i18n/strings';
+import { TopTabs } from '../../navigation/top-tabs';
 import { useNavigation } from '../../navigation/use-navigation';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
-import { TopTabs } from '../../ui/top-tabs';
 import { useDebounced } from '../../ui/use-debounced';
 import { HeaderButtons } from '../inbox/header-buttons';
 import { NewProductButton } from './new-product-button';
@@ -64,19 +64,19 @@ export function MerchantProductsScreen(): ReactNode {
         tabs={tabs.map((key) => ({ key, label: t.tabs[key] }))}
         value={tab}
         onChange={setTab}
-        renderTab={(key) => <Products tab={key} search={search} shown={key === tab} />}
+        renderTab={(key) => <Products tab={key} search={search} />}
       />
     </Screen>
   );
 }
 
-function Products({ tab, search, shown }: { tab: Tab; search: string; shown: boolean }): ReactNode {
+function Products({ tab, search }: { tab: Tab; search: string }): ReactNode {
   const t = useStrings(listingStrings);
   const status = tab === 'all' ? undefined : tab;
   const list = usePagedList(
     'listMerchantProducts',
     { status, search },
-    { enabled: shown, refreshOn: ['ordersChanged'] },
+    { refreshOn: ['ordersChanged'] },
   );
   return (
     <PagedList

@@ -8,11 +8,11 @@ import { StaleBanner } from '../../data/stale-banner';
 import { useStore } from '../../data/store';
 import { usePicks } from '../../data/use-picks';
 import { useStrings } from '../../i18n/strings';
-import { FocusContext, useIsFocused } from '../../navigation/focus';
+import { useIsFocused } from '../../navigation/focus';
+import { TopTabs } from '../../navigation/top-tabs';
 import { useNavigation } from '../../navigation/use-navigation';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
-import { TopTabs } from '../../ui/top-tabs';
 import { ForwardHistory } from '../forwarding/forward-history';
 import { ResumeBanner } from '../forwarding/queue/resume-banner';
 import { storefrontStrings } from '../storefront/strings';
@@ -28,7 +28,6 @@ export const SelectionScreen = observer(function SelectionScreen(): ReactNode {
   const t = useStrings(selectionStrings);
   const storefront = useStrings(storefrontStrings).title;
   const { navigate } = useNavigation();
-  const focused = useIsFocused();
   const selection = useFreshSelection();
   const picks = usePicks<ProductCard>();
   const [tab, setTab] = useState<(typeof TABS)[number]>('products');
@@ -68,9 +67,7 @@ export const SelectionScreen = observer(function SelectionScreen(): ReactNode {
         onChange={setTab}
         renderTab={(key) =>
           key === 'history' ? (
-            <FocusContext value={focused && tab === key}>
-              <ForwardHistory />
-            </FocusContext>
+            <ForwardHistory />
           ) : (
             <Loaded resource={{ data: items, problem, refresh }} refusals={{}}>
               {(all) => (

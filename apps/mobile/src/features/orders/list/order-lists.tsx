@@ -15,16 +15,12 @@ import { OrderCard } from './order-card';
 
 export type OrdersTab = 'all' | BuyerStage;
 
-export function TabOrders({ tab, shown }: { tab: OrdersTab; shown: boolean }): ReactNode {
+export function TabOrders({ tab }: { tab: OrdersTab }): ReactNode {
   const t = useStrings(ordersStrings);
   const { pasteOrders } = useStrings(cartStrings);
   const { navigate } = useNavigation();
   const stage = tab === 'all' ? undefined : tab;
-  const list = usePagedList(
-    'listOrders',
-    { stage },
-    { enabled: shown, refreshOn: ['ordersChanged'] },
-  );
+  const list = usePagedList('listOrders', { stage }, { refreshOn: ['ordersChanged'] });
   const empty = stage ? (
     <EmptyState icon={Package} title={t.noneHere} hint={t.noneHereHints[stage]} />
   ) : (

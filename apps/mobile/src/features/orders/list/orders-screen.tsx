@@ -3,10 +3,10 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactNode, useState } from 'react';
 import { useResource } from '../../../data/use-resource';
 import { useStrings } from '../../../i18n/strings';
+import { TopTabs } from '../../../navigation/top-tabs';
 import { useNavigation } from '../../../navigation/use-navigation';
 import { IconButton } from '../../../ui/icon-button';
 import { Screen } from '../../../ui/screen';
-import { TopTabs } from '../../../ui/top-tabs';
 import { useDebounced } from '../../../ui/use-debounced';
 import { HeaderButtons } from '../../inbox/header-buttons';
 import { reportsStrings } from '../../reports/strings';
@@ -42,7 +42,7 @@ export function OrdersScreen(): ReactNode {
           tabs={TABS.map((key) => ({ key, label: t.tabs[key], badge: counts[key] }))}
           value={tab}
           onChange={setTab}
-          renderTab={(key) => <TabOrders tab={key} shown={key === tab} />}
+          renderTab={(key) => <TabOrders tab={key} />}
         />
       )}
     </Screen>

@@ -4,10 +4,10 @@ import { type ReactNode, useState } from 'react';
 import { PagedList } from '../../../data/paged-list';
 import { usePagedList } from '../../../data/use-paged-list';
 import { useStrings } from '../../../i18n/strings';
+import { TopTabs } from '../../../navigation/top-tabs';
 import { EmptyState } from '../../../ui/empty-state';
 import { Row } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen';
-import { TopTabs } from '../../../ui/top-tabs';
 import { HeaderButtons } from '../../inbox/header-buttons';
 import { BulkShipButton } from '../../shipping/bulk/bulk-ship-button';
 import { PrintAllTools } from '../steps/print-buttons';
@@ -38,19 +38,15 @@ export function ReturnsInboxScreen(): ReactNode {
         tabs={RETURN_STAGES.map((key) => ({ key, label: t.stages[key], badge: counts[key] }))}
         value={stage}
         onChange={setStage}
-        renderTab={(key) => <StageReturns stage={key} shown={key === stage} />}
+        renderTab={(key) => <StageReturns stage={key} />}
       />
     </Screen>
   );
 }
 
-function StageReturns({ stage, shown }: { stage: ReturnStage; shown: boolean }): ReactNode {
+function StageReturns({ stage }: { stage: ReturnStage }): ReactNode {
   const t = useStrings(returnsStrings);
-  const list = usePagedList(
-    'listReturns',
-    { stage },
-    { enabled: shown, refreshOn: ['ordersChanged'] },
-  );
+  const list = usePagedList('listReturns', { stage }, { refreshOn: ['ordersChanged'] });
   return (
     <PagedList
       list={list}

@@ -4,9 +4,9 @@ import { type ReactNode, useState } from 'react';
 import { usePicks } from '../../../data/use-picks';
 import { useResource } from '../../../data/use-resource';
 import { useStrings } from '../../../i18n/strings';
+import { TopTabs } from '../../../navigation/top-tabs';
 import { Row } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen';
-import { TopTabs } from '../../../ui/top-tabs';
 import { useDebounced } from '../../../ui/use-debounced';
 import { HeaderButtons } from '../../inbox/header-buttons';
 import { NewProductButton } from '../../listing/new-product-button';
@@ -59,7 +59,7 @@ export function MerchantOrdersScreen({
       footer={footer()}
     >
       {keyword ? (
-        <FoundOrders shown keyword={keyword} picks={picks} />
+        <FoundOrders keyword={keyword} picks={picks} />
       ) : (
         <TopTabs
           tabs={SHIPPING_STAGES.map((key) => ({ key, label: t.stages[key] }))}
@@ -71,7 +71,6 @@ export function MerchantOrdersScreen({
           renderTab={(key) => (
             <StageOrders
               stage={key}
-              shown={key === stage}
               empty={isNewShop ? t.newShop : t.empty[key]}
               picks={picks}
               header={key === 'toShip' && toShip > 0 ? <SummaryBar {...summary} /> : null}

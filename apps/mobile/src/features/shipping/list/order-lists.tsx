@@ -6,6 +6,7 @@ import { PagedList } from '../../../data/paged-list';
 import type { AnyProblem } from '../../../data/problem-text';
 import { type Paged, usePagedList } from '../../../data/use-paged-list';
 import type { Picks } from '../../../data/use-picks';
+import { useIsFocused } from '../../../navigation/focus';
 import { EmptyState } from '../../../ui/empty-state';
 import { NoOrdersFound } from '../../orders/parts/order-search';
 import { ShipSheet } from '../ship-sheet';
@@ -13,8 +14,6 @@ import { MerchantOrderCard } from './merchant-order-card';
 
 interface ListProps {
   picks: Picks<MerchantOrder>;
-  /** False for a tab that is off screen. */
-  shown: boolean;
   header?: ReactElement | null;
 }
 
@@ -27,7 +26,7 @@ export function StageOrders({ stage, empty, ...props }: StageOrdersProps): React
   const list = usePagedList(
     'listMerchantOrders',
     { stage },
-    { enabled: props.shown, refreshOn: ['ordersChanged'], isActedOn: props.picks.has },
+    { refreshOn: ['ordersChanged'], isActedOn: props.picks.has },
   );
   return <OrderList {...props} list={list} empty={<EmptyState icon={Package} {...empty} />} />;
 }
@@ -46,13 +45,14 @@ interface OrderListProps extends ListProps {
   empty: ReactElement;
 }
 
-function OrderList({ list, empty, header, picks, shown }: OrderListProps): ReactNode {
+function OrderList({ list, empty, header, picks }: OrderListProps): ReactNode {
   // Held here and not in the card, which the list may hand to another order while the sheet is open.
   const [shipping, setShipping] = useState<MerchantOrder>();
+  const focused = useIsFocused();
   const { follow } = picks;
   useEffect(() => {
-    if (shown && list.items) follow(list.items);
-  }, [shown, list.items, follow]);
+    if (focused && list.items) follow(list.items);
+  }, [focused, list.items, follow]);
 
   return (
     <>

@@ -1,13 +1,14 @@
 import { type ComponentRef, type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TabView } from 'react-native-tab-view';
-import { CountBadge } from './badge';
-import { Tab, type TabListProps } from './tab';
-import { Text } from './text';
-import { colors, space, TOUCH } from './theme';
+import { CountBadge } from '../ui/badge';
+import { Tab, type TabListProps } from '../ui/tab';
+import { Text } from '../ui/text';
+import { colors, space, TOUCH } from '../ui/theme';
+import { FocusContext, useIsFocused } from './focus';
 
 interface TopTabsProps<Key> extends TabListProps<Key> {
-  /** A tab's page is rendered when it is first shown, and then kept. */
+  /** A tab's page is rendered when it is first shown, and then kept. Only the one in view fetches. */
   renderTab: (key: Key) => ReactNode;
 }
 
@@ -15,6 +16,7 @@ interface TopTabsProps<Key> extends TabListProps<Key> {
 export function TopTabs<Key extends string>({ renderTab, ...strip }: TopTabsProps<Key>): ReactNode {
   const { tabs, value, onChange } = strip;
   const { width } = useWindowDimensions();
+  const focused = useIsFocused();
   return (
     <TabView
       lazy
@@ -30,7 +32,7 @@ export function TopTabs<Key extends string>({ renderTab, ...strip }: TopTabsProp
           {...{ inert: route.key !== value }}
           style={styles.page}
         >
-          {renderTab(route.key)}
+          <FocusContext value={focused && route.key === value}>{renderTab(route.key)}</FocusContext>
         </View>
       )}
     />
