@@ -95,6 +95,10 @@ test('she saves a block of addresses, then finds, corrects and removes one', asy
   await tap(page, 'Save');
   await expect(button(page, /^顾客1234/)).toContainText(/Mine\s*上海市 静安区 文三路1号/);
 
+  await tap(page, /^顾客1234/);
+  await expect(button(page, 'District: 静安区')).toBeVisible();
+  await tap(page, 'Back');
+
   await tap(page, 'Remove 顾客1234');
   await expect(page.getByText('Nobody matches')).toBeVisible();
   await tap(page, 'Undo');

@@ -1,6 +1,6 @@
 import type { Address } from '@huoyuan/contract/address';
 import { type ReactNode, useState } from 'react';
-import { PendingScreen } from '../../data/pending-screen';
+import { FreshlyLoaded } from '../../data/freshly-loaded';
 import { useAction } from '../../data/use-action';
 import { useResource } from '../../data/use-resource';
 import { commonStrings } from '../../i18n/common-strings';
@@ -18,10 +18,11 @@ import { useAddressForm } from './use-address-form';
 
 export function EditAddressScreen({ addressId }: AddressesRoutes['EditAddress']): ReactNode {
   const t = useStrings(addressStrings);
-  const saved = useResource('getAddress', { addressId });
-  // Keyed by content, so that a cached reply from before the last edit never stays in the fields.
-  if (saved.data) return <Editor key={JSON.stringify(saved.data)} saved={saved.data} />;
-  return <PendingScreen title={t.editAddress} resource={saved} />;
+  return (
+    <FreshlyLoaded title={t.editAddress} resource={useResource('getAddress', { addressId })}>
+      {(saved) => <Editor saved={saved} />}
+    </FreshlyLoaded>
+  );
 }
 
 function Editor({ saved }: { saved: Address }): ReactNode {

@@ -1,7 +1,7 @@
 import type { Order } from '@huoyuan/contract/endpoints/orders';
 import { formatYuan } from '@huoyuan/domain/money';
 import type { ReactNode } from 'react';
-import { PendingScreen } from '../../data/pending-screen';
+import { FreshlyLoaded } from '../../data/freshly-loaded';
 import { useAction } from '../../data/use-action';
 import { useResource } from '../../data/use-resource';
 import { commonStrings } from '../../i18n/common-strings';
@@ -20,9 +20,11 @@ import { ordersStrings } from './strings';
 
 export function CorrectAddressScreen({ orderId }: OrdersRoutes['CorrectAddress']): ReactNode {
   const t = useStrings(ordersStrings);
-  const order = useResource('getOrder', { orderId });
-  if (order.data) return <Correction order={order.data} />;
-  return <PendingScreen title={t.correctAddress} resource={order} />;
+  return (
+    <FreshlyLoaded title={t.correctAddress} resource={useResource('getOrder', { orderId })}>
+      {(order) => <Correction order={order} />}
+    </FreshlyLoaded>
+  );
 }
 
 function Correction({ order: { id: orderId, recipient } }: { order: Order }): ReactNode {

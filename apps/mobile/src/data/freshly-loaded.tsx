@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { PendingScreen, type PendingScreenProps } from '../../data/pending-screen';
+import { PendingScreen, type PendingScreenProps } from './pending-screen';
 
 interface FreshlyLoadedProps<Value> extends PendingScreenProps<Value> {
   /** Draws the whole screen. */
@@ -8,14 +8,13 @@ interface FreshlyLoadedProps<Value> extends PendingScreenProps<Value> {
 
 /** For a form, which is filled only once: it waits for the fetch, even if a reply is remembered. */
 export function FreshlyLoaded<Value>({
-  title,
-  resource,
   children,
+  ...pending
 }: FreshlyLoadedProps<Value>): ReactNode {
-  const { data, fetching } = resource;
+  const { data, fetching, problem } = pending.resource;
   const [isFresh, setIsFresh] = useState(false);
-  if (!isFresh && data && !fetching) setIsFresh(true);
+  if (!isFresh && data && !fetching && !problem) setIsFresh(true);
 
   if (isFresh && data) return children(data);
-  return <PendingScreen title={title} resource={resource} />;
+  return <PendingScreen {...pending} />;
 }
