@@ -8,6 +8,7 @@ import { forwardingStrings } from '../../apps/mobile/src/features/forwarding/str
 import { groupStrings } from '../../apps/mobile/src/features/groups/strings';
 import { inboxStrings } from '../../apps/mobile/src/features/inbox/strings';
 import { editorStrings } from '../../apps/mobile/src/features/listing/editor/strings';
+import { shopStrings } from '../../apps/mobile/src/features/listing/shop/strings';
 import { listingStrings } from '../../apps/mobile/src/features/listing/strings';
 import { goLiveStrings } from '../../apps/mobile/src/features/live/go-live/strings';
 import { roomStrings } from '../../apps/mobile/src/features/live/room/strings';
@@ -82,6 +83,7 @@ export const t = {
   selection: paired(selectionStrings),
   shell: paired(shellStrings),
   shipping: paired(shippingStrings),
+  shop: paired(shopStrings),
   signIn: paired(signInStrings),
   storefront: paired(storefrontStrings),
 };

@@ -38,7 +38,7 @@ const ownRoom = from(goLive, button(t.goLive.openRoom));
 
 const inbox = from(orders, row(t.inbox.inbox));
 const settings = from(orders, button(t.account.settings));
-const statement = from(settings, button(t.account.statement));
+const statement = from(settings, button(t.reports.statement));
 
 export const merchantCases = {
   MerchantOrders: alsoEmpty(orders),
@@ -68,7 +68,7 @@ export const merchantCases = {
   'ProductEditor.new': onlyEmpty(from(products, button(t.listing.newProduct))),
   'ProductEditor.group': from(editor, row(t.editor.groupBuy)),
   'ProductEditor.regions': from(editor, row(t.editor.excludedRegions)),
-  ShopSettings: alsoEmpty(from(settings, button(t.account.shopSettings))),
+  ShopSettings: alsoEmpty(from(settings, button(t.shop.title))),
 
   ReturnsInbox: alsoEmpty(returns),
   'ReturnsInbox.awaited': alsoEmpty(from(returns, tab(t.returns.stages.toReceive))),

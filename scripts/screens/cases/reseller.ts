@@ -16,7 +16,7 @@ const results = from(search, type(t.catalogue.search, '新款'));
 const product = from(home, row(NAMED.coat));
 const forward = from(product, button(t.forwarding.forward));
 const addToCart = from(product, button(t.cart.addToCart));
-const paste = from(product, row(t.catalogue.pasteOrders));
+const paste = from(product, row(t.paste.title));
 const review = from(paste, type(t.paste.messages, MESSAGES), button(t.address.recognise));
 const mall = from(home, row(t.catalogue.groupMallHint));
 const openGroups = from(mall, tab(t.groups.tabs.open));
@@ -47,7 +47,7 @@ const returnedOrder = from(returns, row(NAMED.approved));
 const logistics = from(shippedOrder, button(t.logistics.shareLogistics));
 
 const settings = from(home, button(t.account.settings));
-const book = from(settings, button(t.account.addressBook));
+const book = from(settings, button(t.address.addressBook));
 const addAddress = from(book, button(t.address.addAddress));
 const editAddress = from(book, row(NAMED.inCart));
 
@@ -69,7 +69,7 @@ export const resellerCases = {
   'PasteOrders.review': review,
   'PasteOrders.recipient': from(review, row(name)),
   'PasteOrders.goods': from(review, row('× 9999')),
-  'PasteOrders.product': alsoEmpty(from(cart, button(t.cart.pasteOrders), row(t.paste.anyProduct))),
+  'PasteOrders.product': alsoEmpty(from(cart, button(t.paste.title), row(t.paste.anyProduct))),
 
   GroupMall: alsoEmpty(mall),
   'GroupMall.open': alsoEmpty(openGroups),

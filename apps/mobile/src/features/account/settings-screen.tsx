@@ -14,7 +14,10 @@ import { ListRow } from '../../ui/list-row';
 import { useConfirm } from '../../ui/overlays';
 import { Screen } from '../../ui/screen';
 import { Segmented } from '../../ui/segmented';
+import { addressStrings } from '../addresses/strings';
+import { shopStrings } from '../listing/shop/strings';
 import { PrivacyRows } from '../privacy/privacy-rows';
+import { reportsStrings } from '../reports/strings';
 import { languageNames, useChooseLanguage } from './language-setting';
 import { ProfileCard } from './profile-card';
 import type { AccountRoutes } from './routes';
@@ -67,13 +70,15 @@ export function SettingsScreen(): ReactNode {
 
 function ResellerRows(): ReactNode {
   const t = useStrings(accountStrings);
+  const { addressBook } = useStrings(addressStrings);
+  const { earnings } = useStrings(reportsStrings);
   const { senderName, senderPhone, defaultMarkupBp } = useAccount();
   const { navigate } = useNavigation();
   return (
     <>
       <Card rows>
-        <ListRow icon={BookUser} title={t.addressBook} onPress={() => navigate('AddressBook')} />
-        <ListRow icon={Wallet} title={t.earnings} onPress={() => navigate('Earnings')} />
+        <ListRow icon={BookUser} title={addressBook} onPress={() => navigate('AddressBook')} />
+        <ListRow icon={Wallet} title={earnings} onPress={() => navigate('Earnings')} />
       </Card>
       <Card rows>
         <FieldRow field="senderName" value={senderName} />
@@ -85,12 +90,13 @@ function ResellerRows(): ReactNode {
 }
 
 function MerchantRows(): ReactNode {
-  const t = useStrings(accountStrings);
+  const shopSettings = useStrings(shopStrings).title;
+  const { statement } = useStrings(reportsStrings);
   const { navigate } = useNavigation();
   return (
     <Card rows>
-      <ListRow icon={Store} title={t.shopSettings} onPress={() => navigate('ShopSettings')} />
-      <ListRow icon={ReceiptText} title={t.statement} onPress={() => navigate('Statement')} />
+      <ListRow icon={Store} title={shopSettings} onPress={() => navigate('ShopSettings')} />
+      <ListRow icon={ReceiptText} title={statement} onPress={() => navigate('Statement')} />
     </Card>
   );
 }

@@ -79,10 +79,6 @@ export const accountStrings = defineStrings({
     roleAlreadyChosen: 'This account already has a role.',
 
     settings: 'Settings',
-    addressBook: 'Address Book',
-    earnings: 'Earnings',
-    shopSettings: 'Shop settings',
-    statement: 'Statement',
     senderName: 'Sender name',
     senderPhone: 'Sender phone',
     senderHint: 'Your customers see it on the parcel, in place of the supplier’s',
@@ -124,10 +120,6 @@ export const accountStrings = defineStrings({
     roleAlreadyChosen: '该账号已选择过身份。',
 
     settings: '设置',
-    addressBook: '地址簿',
-    earnings: '我的收益',
-    shopSettings: '店铺设置',
-    statement: '对账单',
     senderName: '寄件人姓名',
     senderPhone: '寄件人电话',
     senderHint: '印在快递单上，顾客看不到供货商',

@@ -14,6 +14,7 @@ import { Screen } from '../../ui/screen';
 import { Skeleton } from '../../ui/skeleton';
 import { space } from '../../ui/theme';
 import { UnpaidBanner } from '../checkout/unpaid-checkouts';
+import { pasteStrings } from '../paste-orders/strings';
 import { CartFooter } from './cart-footer';
 import { CartList, type CartListRef } from './cart-list';
 import { CartStore } from './cart-store';
@@ -21,6 +22,7 @@ import { cartStrings } from './strings';
 
 export const CartScreen = observer(function CartScreen(): ReactNode {
   const t = useStrings(cartStrings);
+  const pasteOrders = useStrings(pasteStrings).title;
   const { navigate } = useNavigation();
   const { isLoaded, count, toFix, problem, refresh } = useStore(CartStore);
   const focused = useIsFocused();
@@ -45,7 +47,7 @@ export const CartScreen = observer(function CartScreen(): ReactNode {
         <Button
           variant="text"
           icon={ClipboardPaste}
-          label={t.pasteOrders}
+          label={pasteOrders}
           onPress={() => navigate('PasteOrders', {})}
         />
       }

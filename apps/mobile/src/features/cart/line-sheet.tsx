@@ -14,6 +14,7 @@ import { FormField } from '../../ui/form-field';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { contactOf } from '../addresses/contact-of';
+import { addressStrings } from '../addresses/strings';
 import { type PickOptions, useRecipientPicker } from '../addresses/use-recipient-picker';
 import { CartStore } from './cart-store';
 import type { LineEntry } from './cart-view';
@@ -26,6 +27,7 @@ const noteForm = z.object({ note: buyerNote });
 /** Changes one recipient's line: who gets it, its variant and its note. */
 export function LineSheet({ line, onClose }: { line: LineEntry; onClose: () => void }): ReactNode {
   const t = useStrings(cartStrings);
+  const { editAddress } = useStrings(addressStrings);
   const { navigate } = useNavigation();
   const pickRecipients = useRecipientPicker();
   const { address } = line;
@@ -82,7 +84,7 @@ export function LineSheet({ line, onClose }: { line: LineEntry; onClose: () => v
             <Button
               small
               variant="soft"
-              label={t.editAddress}
+              label={editAddress}
               onPress={() => navigate('EditAddress', { addressId: address.id })}
             />
           </Row>

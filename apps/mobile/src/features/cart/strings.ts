@@ -6,7 +6,6 @@ import { defineStrings, plural } from '../../i18n/strings';
 export const cartStrings = defineStrings({
   en: {
     cart: 'Cart',
-    pasteOrders: 'Paste orders',
     empty: 'Your cart is empty',
     emptyHint: "Add goods, or paste your customers' messages to order for all of them at once.",
     browse: 'Browse goods',
@@ -30,7 +29,6 @@ export const cartStrings = defineStrings({
     chooseRecipient: 'Choose recipient',
     changeRecipient: 'Reassign',
     split: 'Split',
-    editAddress: 'Edit address',
     quantityEach: 'Quantity for each',
     quantityFor: (name: string) => `Quantity for ${name}`,
     note: 'Note to the supplier',
@@ -52,7 +50,6 @@ export const cartStrings = defineStrings({
   },
   zh: {
     cart: '购物车',
-    pasteOrders: '粘贴下单',
     empty: '购物车还是空的',
     emptyHint: '去挑些货，或粘贴顾客的聊天消息，一次给所有人下单。',
     browse: '去逛逛',
@@ -75,7 +72,6 @@ export const cartStrings = defineStrings({
     chooseRecipient: '选择收件人',
     changeRecipient: '更换收件人',
     split: '拆给多人',
-    editAddress: '编辑地址',
     quantityEach: '每人数量',
     quantityFor: (name) => `${name}的数量`,
     note: '给供货商的备注',

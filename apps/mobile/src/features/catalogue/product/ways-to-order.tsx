@@ -10,11 +10,15 @@ import { useNavigation } from '../../../navigation/use-navigation';
 import { Card } from '../../../ui/card';
 import { Divider } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
+import { groupStrings } from '../../groups/strings';
+import { pasteStrings } from '../../paste-orders/strings';
 import { catalogueStrings } from '../strings';
 
 export function WaysToOrder({ product }: { product: Product }): ReactNode {
   const t = useStrings(catalogueStrings);
   const common = useStrings(commonStrings);
+  const pasteOrders = useStrings(pasteStrings).title;
+  const startGroup = useStrings(groupStrings).start;
   const { navigate } = useNavigation();
   const online = useOnline();
   const { id: productId, skus } = product;
@@ -32,7 +36,7 @@ export function WaysToOrder({ product }: { product: Product }): ReactNode {
     <Card rows>
       <ListRow
         icon={ClipboardPaste}
-        title={t.pasteOrders}
+        title={pasteOrders}
         subtitle={product.soldOut ? common.soldOut : t.pasteOrdersHint}
         disabled={product.soldOut}
         onPress={() => navigate('PasteOrders', { productId })}
@@ -40,7 +44,7 @@ export function WaysToOrder({ product }: { product: Product }): ReactNode {
       <Divider />
       <ListRow
         icon={Users}
-        title={t.startGroup}
+        title={startGroup}
         subtitle={groupNote()}
         disabled={!bestOffer || !online}
         onPress={() => navigate('StartGroup', { productId })}

@@ -7,7 +7,7 @@ import { usePagedList } from '../../../data/use-paged-list';
 import { useStrings } from '../../../i18n/strings';
 import { useNavigation } from '../../../navigation/use-navigation';
 import { EmptyState } from '../../../ui/empty-state';
-import { cartStrings } from '../../cart/strings';
+import { pasteStrings } from '../../paste-orders/strings';
 import { NoOrdersFound } from '../parts/order-search';
 import { ordersStrings } from '../strings';
 import { CheckoutHeading } from './checkout-heading';
@@ -17,7 +17,7 @@ export type OrdersTab = 'all' | BuyerStage;
 
 export function TabOrders({ tab }: { tab: OrdersTab }): ReactNode {
   const t = useStrings(ordersStrings);
-  const { pasteOrders } = useStrings(cartStrings);
+  const pasteOrders = useStrings(pasteStrings).title;
   const { navigate } = useNavigation();
   const stage = tab === 'all' ? undefined : tab;
   const list = usePagedList('listOrders', { stage }, { refreshOn: ['ordersChanged'] });
