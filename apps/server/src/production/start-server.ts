@@ -1,5 +1,3 @@
-import type { FastifyInstance } from 'fastify';
-import type { Logger } from 'pino';
 import { buildServer } from '../build-server';
 import { jobs } from '../features';
 import type { Job } from '../kernel/jobs';
@@ -9,6 +7,7 @@ import { receiveStreams } from '../live/receive-streams';
 import type { Deployment } from './deployment';
 import { blame } from './environment';
 import type { Metrics } from './metrics';
+import { recordRequests } from './record-requests';
 import { buildStatusServer } from './status-server';
 
 /** Opens the three ports and starts the scheduler. Returns the function that stops them all. */
@@ -38,17 +37,6 @@ export async function startServer(
     await status.close();
     await closeServices(services);
   };
-}
-
-/** Records the route's pattern and never the URL, whose path can hold a token. */
-function recordRequests(app: FastifyInstance, log: Logger, metrics: Metrics): void {
-  app.addHook('onResponse', ({ method, routeOptions, userId }, reply, done) => {
-    const route = routeOptions.url ?? 'unknown';
-    const { statusCode: status, elapsedTime } = reply;
-    log.info({ method, route, status, ms: Math.round(elapsedTime), userId }, 'answered');
-    metrics.countRequest(route, status, elapsedTime);
-    done();
-  });
 }
 
 function countRuns(metrics: Metrics): Record<string, Job> {
