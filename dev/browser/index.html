@@ -17,6 +17,12 @@
         display: flex;
         overflow: hidden;
       }
+      /* A phone knows its Chinese font. Unless it is named, Chromium asks the system for each character. */
+      body [dir='auto'] {
+        font-family:
+          -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Arial, 'PingFang SC',
+          'Microsoft YaHei', 'Noto Sans CJK SC', sans-serif;
+      }
     </style>
   </head>
   <body>
