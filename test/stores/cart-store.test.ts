@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { idsOf } from '@huoyuan/domain/collections';
 import { autorun } from 'mobx';
 import { describe, expect, test } from 'vitest';
@@ -21,7 +22,11 @@ async function openCart() {
 describe('changes', () => {
   test('a quantity shows at once, and a run of taps is one call', async () => {
     const { server, backend, cart, lineId } = await openCart();
-    const taps = [2, 3, 4].map((qty) => cart.setQuantity({ lineId, qty }));
+    const taps = [];
+    for (const qty of [2, 3, 4]) {
+      await nextTurn();
+      taps.push(cart.setQuantity({ lineId, qty }));
+    }
     expect(cart).toMatchObject({ isSaving: true, view: { total: 4 * 5900 } });
 
     await Promise.all(taps);

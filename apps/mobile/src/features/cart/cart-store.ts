@@ -10,6 +10,9 @@ import { type CartRow, type CartView, viewOf } from './cart-view';
 
 const queryKey: QueryKey = ['getCart', 'resource', {}];
 
+/** Taps this close together are one run. */
+const TAP_GAP_MS = 250;
+
 export type CartResult = Result<'addCartLines'>;
 
 /** A new quantity for some lines, which the server has yet to accept. Zero removes them. */
@@ -104,12 +107,15 @@ export class CartStore {
       this.scope.api('changeCartVariant', change, { changes: [], subject: change.lineIds[0] }),
     );
 
-  /** Of a run of taps that wait their turn, only the last is sent. */
-  setQuantity = ({ lineId, qty }: { lineId: string; qty: number }): Promise<CartResult> =>
-    this.edit({ lineIds: new Set([lineId]), qty }, async () => {
+  /** Of a run of taps, only the last is sent, as each answer has the whole cart stored again. */
+  setQuantity = ({ lineId, qty }: { lineId: string; qty: number }): Promise<CartResult> => {
+    const lull = new Promise<void>((resolve) => setTimeout(resolve, TAP_GAP_MS));
+    return this.edit({ lineIds: new Set([lineId]), qty }, async () => {
+      await lull;
       const isOutdated = this.edits.filter(({ lineIds }) => lineIds.has(lineId)).length > 1;
       return isOutdated ? { ok: true, value: {} } : this.sendChange({ lineId, qty });
     });
+  };
 
   remove = (lineIds: string[]): Promise<CartResult> =>
     this.edit({ lineIds: new Set(lineIds), qty: 0 }, () =>
