@@ -171,6 +171,7 @@ test('she searches, filters, and finds the search again', async ({ world, open }
 test('acceptance 11: offline, Home shows the cached feed under a banner, and Checkout is disabled', async ({
   world,
   open,
+  consoleErrors,
 }) => {
   const { reseller, product, line } = await newSale(world);
   await reseller.call('addCartLines', { lines: [line] });
@@ -179,12 +180,17 @@ test('acceptance 11: offline, Home shows the cached feed under a banner, and Che
   await card(page, product.title).click();
   await expect(button(page, 'Forward')).toBeEnabled();
 
+  // Offline, a picture that has left the phone's cache fails too.
+  consoleErrors.allow(/ERR_FAILED at .*\/media\//);
+  await page.route('**/media/**', (route) => route.abort());
   await setAirplaneMode(page, true);
   await page.reload();
 
   const banner = page.getByRole('status').filter({ hasText: /offline/i });
   await expect(banner).toBeVisible();
   await expect(card(page, product.title)).toBeVisible();
+  const picture = card(page, product.title).locator('img');
+  await expect(picture).toHaveCount(0);
   await shot(page, 'home-offline');
   await card(page, product.title).click();
   await expect(page.getByText('100 in stock')).toBeVisible();
@@ -199,6 +205,7 @@ test('acceptance 11: offline, Home shows the cached feed under a banner, and Che
   await expect(page.getByText('Checkout needs a connection')).toBeVisible();
   await expect(button(page, 'Checkout')).toBeDisabled();
 
+  await page.unroute('**/media/**');
   await setAirplaneMode(page, false);
   await expect(button(page, 'Checkout')).toBeEnabled();
   await expect(banner).toHaveCount(0);
@@ -206,4 +213,5 @@ test('acceptance 11: offline, Home shows the cached feed under a banner, and Che
   await expect(page.getByText('Nobody is live right now')).toBeVisible();
   await openTab(page, 'Home');
   await expect(button(page, `Forward ${product.title}`)).toBeEnabled();
+  await expect(picture).not.toHaveJSProperty('naturalWidth', 0);
 });

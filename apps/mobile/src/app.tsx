@@ -10,6 +10,7 @@ import { ConsentGate } from './features/privacy/consent-gate';
 import { IncomingLinks } from './navigation/links';
 import { ErrorBoundary } from './shell/error-boundary';
 import { SessionGate } from './shell/session-gate';
+import { ReconnectionsContext } from './ui/picture';
 
 /** The whole app. An entry point makes the ports once and hands them in. */
 export function App({ ports }: { ports: Ports }): ReactNode {
@@ -33,6 +34,7 @@ export function App({ ports }: { ports: Ports }): ReactNode {
 function ConnectedApp({ ports }: { ports: Ports }): ReactNode {
   const [session] = useState(() => new SessionStore(ports));
   const [links] = useState(() => new IncomingLinks());
+  const [reconnections, setReconnections] = useState(0);
 
   useEffect(() => void session.restore().then(() => session.catchUp()), [session]);
   useEffect(() => links.listenTo(ports.links), [links, ports]);
@@ -41,13 +43,17 @@ function ConnectedApp({ ports }: { ports: Ports }): ReactNode {
     onlineManager.setOnline(ports.network.isOnline());
     return ports.network.subscribe((online) => {
       onlineManager.setOnline(online);
-      if (online) void session.catchUp();
+      if (!online) return;
+      setReconnections((count) => count + 1);
+      void session.catchUp();
     });
   }, [ports, session]);
 
   return (
     <SessionContext value={session}>
-      <SessionGate links={links} />
+      <ReconnectionsContext value={reconnections}>
+        <SessionGate links={links} />
+      </ReconnectionsContext>
     </SessionContext>
   );
 }

@@ -1,8 +1,11 @@
 import ImageIcon from 'lucide-react-native/icons/image';
-import { type ReactNode, useState } from 'react';
+import { createContext, type ReactNode, use, useState } from 'react';
 import { Image, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon } from './icon';
 import { colors, radius as radii } from './theme';
+
+/** How often the phone has come back online. A picture that failed is tried again each time. */
+export const ReconnectionsContext = createContext(0);
 
 interface PictureProps {
   uri: string | null | undefined;
@@ -24,8 +27,9 @@ export function Picture({
   fit = 'cover',
   style,
 }: PictureProps): ReactNode {
-  // The address is kept, not a flag, because a list reuses this view for other pictures.
-  const [failedUri, setFailedUri] = useState<string>();
+  // The attempt is kept, not a flag, because a list reuses this view for other pictures.
+  const attempt = `${use(ReconnectionsContext)} ${uri}`;
+  const [failedAttempt, setFailedAttempt] = useState<string>();
   const shape = size === undefined ? styles.fluid : { width: size, height: size };
   const meaning = label
     ? ({ accessible: true, role: 'img', 'aria-label': label } as const)
@@ -33,11 +37,11 @@ export function Picture({
 
   return (
     <View {...meaning} style={[styles.frame, shape, radius > 0 && { borderRadius: radius }, style]}>
-      {uri && uri !== failedUri ? (
+      {uri && attempt !== failedAttempt ? (
         <Image
           source={{ uri }}
           resizeMode={fit}
-          onError={() => setFailedUri(uri)}
+          onError={() => setFailedAttempt(attempt)}
           style={styles.image}
         />
       ) : (
