@@ -9,7 +9,7 @@ import {
 import { type EndpointName, endpointNames, endpoints } from '@huoyuan/contract/endpoints';
 import { describeApi } from '@huoyuan/contract/openapi';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import type { ZodError } from 'zod';
+import { compile, type ZodError } from 'zod';
 import type { Authenticate } from '../accounts/authenticate';
 import { hasFile, streamReply } from '../files/file-reply';
 import type { Caller, Handlers } from '../kernel/handler';
@@ -40,17 +40,28 @@ export function serveApi(app: FastifyInstance, api: Api): void {
 
   for (const name of endpointNames) {
     const { maxBodyBytes = MAX_BODY_BYTES, refusals }: Endpoint = endpoints[name];
+    let endpoint: Endpoint | undefined;
     app.post(`/api/${name}`, { bodyLimit: maxBodyBytes }, async (request, reply) => {
-      const outcome = await answer(api, name, request);
+      endpoint ??= withCompiledSchemas(endpoints[name]);
+      const outcome = await answer(api, name, endpoint, request);
       if (outcome instanceof Readable) reply.type('application/json; charset=utf-8');
       return isRefusal(outcome) ? sendRefusal(reply, outcome, refusals) : outcome;
     });
   }
 }
 
-async function answer(api: Api, name: EndpointName, request: FastifyRequest): Promise<unknown> {
+/** Done at an endpoint's first call, since compiling them all would slow the start. */
+function withCompiledSchemas(endpoint: Endpoint): Endpoint {
+  return { ...endpoint, input: compile(endpoint.input), output: compile(endpoint.output) };
+}
+
+async function answer(
+  api: Api,
+  name: EndpointName,
+  endpoint: Endpoint,
+  request: FastifyRequest,
+): Promise<unknown> {
   const { services } = api;
-  const endpoint: Endpoint = endpoints[name];
 
   const caller = await admit(api.authenticate, endpoint.access, request);
   if (isRefusal(caller)) return caller;
