@@ -59,3 +59,14 @@ test('a run that stalls leaves its other refunds to the run that took them over'
   await world.runJobs('sendRefunds');
   expect([sentMeanwhile, sent.length]).toEqual([6, 7]);
 });
+
+test('refunds that the provider puts off are each tried once, and the run ends', async () => {
+  await oweRefunds(6);
+  const sent = watchRefunds(async (call) => {
+    world.clock.advance(20 * SECOND);
+    world.cashier.postponesRefunds = call < 20;
+  });
+
+  await world.runJobs('sendRefunds');
+  expect(sent).toHaveLength(6);
+});

@@ -22,11 +22,12 @@ export const sendRefunds: Job = {
   async run(services) {
     const { payments } = services;
     if (!payments) return;
-    let unsent: Refund[] = [];
-    do {
-      const due = await claimDueRefunds(services);
-      unsent = await sendRound(services, payments, [...due, ...unsent]);
-    } while (unsent.length > 0);
+    let unsent = await sendRound(services, payments, await claimDueRefunds(services, 'all'));
+    while (unsent.length > 0) {
+      // Retries wait for the next run, or those that the provider puts off would keep this one going.
+      const owedSince = await claimDueRefunds(services, 'untried');
+      unsent = await sendRound(services, payments, [...owedSince, ...unsent]);
+    }
   },
 };
 
@@ -50,13 +51,14 @@ async function sendRound(
 }
 
 /** Sets the next try before this one is made, so that a crash or a "later" needs no further step. */
-function claimDueRefunds({ db, clock }: Services): Promise<Refund[]> {
+function claimDueRefunds({ db, clock }: Services, which: 'all' | 'untried'): Promise<Refund[]> {
   const now = clock.now();
   const due = db
     .selectFrom('refunds')
     .select('id')
     .where('confirmedAt', 'is', null)
     .where('nextTryAt', '<=', now)
+    .$if(which === 'untried', (refunds) => refunds.where('tries', '=', 0))
     .forNoKeyUpdate()
     .skipLocked();
   return db
