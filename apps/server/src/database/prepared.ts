@@ -54,7 +54,8 @@ type Lists<Rows> = { [Name in keyof Rows]: Rows[Name][] };
 
 /**
  * Several lists in one statement, and so from one moment. Each travels as one JSON value, which is
- * quicker to read than rows. Times in it are text. A list may read an earlier one by its name.
+ * quicker to read than rows. Times in it are text. A list may read an earlier one by its name,
+ * so none may be named like a table.
  */
 export function prepareLists<Shape, Args, Rows extends object>(
   build: Build<Shape, Args, { [Name in keyof Rows]: Expression<Rows[Name]> }>,
