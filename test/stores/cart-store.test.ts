@@ -52,6 +52,7 @@ describe('changes', () => {
 
     for (const change of [
       () => cart.setQuantity({ lineId, qty: 5 }),
+      () => [2, 3, 4].map((qty) => cart.setQuantity({ lineId, qty })).at(-1),
       () => cart.remove([lineId]),
       () => cart.add([line]),
       () => cart.changeLine({ lineId, note: '周末送' }),

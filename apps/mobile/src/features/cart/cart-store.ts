@@ -113,7 +113,7 @@ export class CartStore {
     return this.edit({ lineIds: new Set([lineId]), qty }, async () => {
       await lull;
       const isOutdated = this.edits.filter(({ lineIds }) => lineIds.has(lineId)).length > 1;
-      return isOutdated ? { ok: true, value: {} } : this.sendChange({ lineId, qty });
+      return isOutdated ? undefined : this.sendChange({ lineId, qty });
     });
   };
 
@@ -130,14 +130,17 @@ export class CartStore {
     return this.scope.api('changeCartLine', change, { changes: [], subject: change.lineId });
   }
 
-  /** For a change whose outcome is known beforehand, so that a long cart is not fetched again. */
-  private edit(edit: Edit, send: () => Promise<CartResult>): Promise<CartResult> {
+  /**
+   * For a change whose outcome is known beforehand, so that a long cart is not fetched again.
+   * `send` gives nothing where it leaves the matter to a later edit.
+   */
+  private edit(edit: Edit, send: () => Promise<CartResult | undefined>): Promise<CartResult> {
     const { queries } = this.scope;
     this.setEdits([...this.edits, edit]);
     return this.inTurn(async () => {
       const result = await send();
       runInAction(() => {
-        if (result.ok && this.saved) {
+        if (result?.ok && this.saved) {
           queries.setQueryData(queryKey, {
             ...this.saved,
             lines: applyEdit(this.saved.lines, edit),
@@ -145,6 +148,7 @@ export class CartStore {
         }
         this.setEdits(this.edits.filter((other) => other !== edit));
       });
+      if (!result) return { ok: true, value: {} };
       // A load that is under way may have read the cart before this change.
       if (!result.ok || this.query.result.isFetching) refreshQueries(queries, ['getCart']);
       return result;
