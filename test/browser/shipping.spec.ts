@@ -66,8 +66,19 @@ test('a merchant accepts, ships, corrects, tracks and cancels orders', async ({ 
   await test.step('a tap outside the sheet asks before it drops the number', async () => {
     await page.mouse.click(10, 10);
     await tap(page, 'Keep editing');
+  });
+
+  await test.step('that question goes with the sheet when a slow save succeeds', async () => {
+    await page.route('**/api/addTracking', async (route) => {
+      await page.getByText('Discard your changes?').waitFor();
+      await route.continue();
+    });
     await tap(dialog, 'Mark as shipped');
+    await page.mouse.click(10, 10);
+    await expect(dialog).toBeHidden();
     await expect(card('古丽')).toBeHidden();
+    await expect(page.getByText('Discard your changes?')).toBeHidden();
+    await page.unroute('**/api/addTracking');
     await expect(page.getByText('1 selected')).toBeVisible();
   });
 

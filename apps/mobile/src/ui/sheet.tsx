@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../i18n/strings';
+import { ConfirmDialog } from './confirm-dialog';
 import { IconButton } from './icon-button';
 import { ModalLayer } from './modal-layer';
-import { OverlayOutlet, useConfirm } from './overlays';
+import { OverlayOutlet } from './overlays';
 import { kitStrings } from './strings';
 import { Text } from './text';
 import { colors, radius, space } from './theme';
@@ -36,13 +37,20 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const t = useStrings(kitStrings);
   const insets = useSafeAreaInsets();
-  const confirm = useConfirm();
+  // The question is the sheet's own, so that it goes too when a slow save closes the sheet.
+  const [isAsking, setIsAsking] = useState(false);
+  if (isAsking && !visible) setIsAsking(false);
   if (!visible) return null;
 
-  async function askToClose(): Promise<void> {
-    if (!unsaved || (await confirm(t.discard))) onClose();
+  function close(): void {
+    if (unsaved) setIsAsking(true);
+    else onClose();
   }
-  const close = (): void => void askToClose();
+
+  function takeAnswer(discard: boolean): void {
+    setIsAsking(false);
+    if (discard) onClose();
+  }
 
   return (
     <ModalLayer label={title} onRequestClose={close}>
@@ -69,6 +77,7 @@ export function Sheet({
         </View>
       </KeyboardAvoidingView>
       <OverlayOutlet />
+      {isAsking && <ConfirmDialog {...t.discard} onAnswer={takeAnswer} />}
     </ModalLayer>
   );
 }
