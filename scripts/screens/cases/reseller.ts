@@ -33,6 +33,7 @@ const picking = from(selection, button(t.selection.pickSeveral), checkbox(t.sele
 const queue = from(picking, button(t.forwarding.forwardCount(4)));
 
 const cart = from(home, tab(t.shell.tabs.Cart));
+const cartLine = from(cart, row(NAMED.inCart));
 
 const orders = from(home, tab(t.shell.tabs.Orders));
 const unpaid = from(orders, tab(t.orders.tabs.unpaid));
@@ -95,7 +96,7 @@ export const resellerCases = {
   Storefront: alsoEmpty(from(selection, button(t.storefront.title))),
 
   Cart: { ...alsoEmpty(cart), loadsAtStart: true },
-  'Cart.line': from(cart, row(NAMED.inCart)),
+  'Cart.line': cartLine,
   'Cart.unpaid': from(cart, button(t.checkout.payNow)),
   Checkout: from(cart, button(t.cart.checkout)),
   Pay: from(unpaid, button(t.orders.pay)),
@@ -137,4 +138,5 @@ export const resellerCases = {
   EditAddress: editAddress,
   'EditAddress.region': from(editAddress, row(t.address.fields.city)),
   RecipientPicker: from(addToCart, row(t.cart.recipients)),
+  'RecipientPicker.split': from(cartLine, button(t.cart.split)),
 };
