@@ -1,26 +1,16 @@
 import hash from '@emotion/hash';
 import { type Call, type Input, isUndecided, type Result } from '@huoyuan/contract/calls';
 import type { EndpointName } from '@huoyuan/contract/endpoints';
-import { MINUTE } from '@huoyuan/domain/time';
 import { z } from 'zod';
 import type { UserStorage } from './user-storage';
 
-const intentSchema = z.object({
-  digest: z.string(),
-  key: z.string(),
-  sentAt: z.number().default(0),
-});
+const intentSchema = z.object({ digest: z.string(), key: z.string() });
 
 /**
- * Commands whose input means "as things are now", and for how long after a try the same input is
- * still the same wish. It is no time at all where a second run does no harm.
+ * Commands whose input means "as things are now", so that each tap is another intent. A second run
+ * does no harm, whereas an old key would answer with what an earlier day's tap did.
  */
-const lifetimes: Partial<Record<EndpointName, number>> = {
-  acceptOrders: 0,
-  createProduct: 0,
-  addTrackingEvents: 10 * MINUTE,
-  addExchangeTracking: 10 * MINUTE,
-};
+const newAtEachTap: EndpointName[] = ['acceptOrders', 'createProduct'];
 
 /**
  * Calls that undo or use up the work of commands. Success ends those commands' open intents: after
@@ -54,8 +44,7 @@ type SendCommand = <Name extends EndpointName>(
 /**
  * Sends commands under idempotency keys that belong to the user's intent. A key is stored before
  * its command leaves and kept until there is a definite answer, so the same command goes out under
- * the same key after a second tap, a failure or a restart. Only `lifetimes` and `reverses` end it
- * sooner.
+ * the same key after a second tap, a failure or a restart.
  */
 export function createCommandSender(
   call: Call,
@@ -66,11 +55,9 @@ export function createCommandSender(
     const digest = digestOf(input);
     const slot = slotsOf(name) + (subject ?? digest);
     const open = storage.read(slot, intentSchema);
-    const sentAt = Date.now();
-    const isRetry =
-      open?.digest === digest && Math.abs(sentAt - open.sentAt) < (lifetimes[name] ?? Infinity);
+    const isRetry = open?.digest === digest && !newAtEachTap.includes(name);
     const key = isRetry ? open.key : randomId();
-    await storage.write(slot, { digest, key, sentAt });
+    await storage.write(slot, { digest, key });
 
     const result = await call(name, input, { key });
 
