@@ -3,7 +3,7 @@ import { idsOf, unique } from '@huoyuan/domain/collections';
 import type { Db, Tx } from '../database/database';
 import { lockOrdersToMove, type MovableOrder } from '../order-state/lock-orders';
 import type { OrderQuery } from '../order-state/order-rows';
-import { ordersAt, ordersOf } from './merchant-orders';
+import { ordersAt } from './merchant-orders';
 
 /** What a batch that names no orders stands for. */
 export function dueFirst(db: Db, merchantId: string): OrderQuery {
