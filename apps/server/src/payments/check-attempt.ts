@@ -36,14 +36,14 @@ const selectOpenAttempt = prepare((db, slot: Slot<{ userId: string; checkoutId: 
     .where('state', '=', sql.lit('open')),
 );
 
-/** Checks the open attempt of this buyer's checkout. Null where there is none. */
+/** Checks the open attempt of this buyer's checkout, if it has one. */
 export async function checkOpenAttempt(
   services: Services,
   userId: string,
   checkoutId: string,
-): Promise<Answer | null> {
+): Promise<void> {
   const [attempt] = await selectOpenAttempt(services.db, { userId, checkoutId });
-  return attempt ? checkAttempt(services, attempt) : null;
+  if (attempt) await checkAttempt(services, attempt);
 }
 
 async function lookUp(payments: PaymentProvider, attempt: Attempt): Promise<PaymentOutcome> {
