@@ -4,6 +4,7 @@ import { fastify, type FastifyInstance } from 'fastify';
 import { createAuthenticate } from './accounts/authenticate';
 import { features, handlers } from './features';
 import { closeConnectionsOnClose } from './http/close-connections';
+import { finishWorkOnClose } from './http/finish-work';
 import { answerErrors } from './http/refusals';
 import { serveApi } from './http/serve-api';
 import { serveUnknownPages } from './http/serve-page';
@@ -25,6 +26,7 @@ export async function buildServer(services: Services): Promise<FastifyInstance> 
   const authenticate = createAuthenticate(services);
 
   closeConnectionsOnClose(app);
+  finishWorkOnClose(app);
   answerErrors(app, services.report);
   await app.register(websocket, { options: { maxPayload: MAX_MESSAGE_BYTES } });
   serveApi(app, { services, handlers, authenticate });

@@ -38,18 +38,12 @@ export function serveApi(app: FastifyInstance, api: Api): void {
     return reply.type('application/json').send(document);
   });
 
-  // Closing waits for open connections by itself, but not for a call whose caller has hung up.
-  const running = new Set<Promise<unknown>>();
-  app.addHook('onClose', async () => void (await Promise.allSettled(running)));
-
   for (const name of endpointNames) {
     const { maxBodyBytes = MAX_BODY_BYTES, refusals }: Endpoint = endpoints[name];
     let endpoint: Endpoint | undefined;
     app.post(`/api/${name}`, { bodyLimit: maxBodyBytes }, async (request, reply) => {
       endpoint ??= withCompiledSchemas(endpoints[name]);
-      const answering = answer(api, name, endpoint, request);
-      running.add(answering);
-      const outcome = await answering.finally(() => running.delete(answering));
+      const outcome = await answer(api, name, endpoint, request);
       if (outcome instanceof Readable) reply.type('application/json; charset=utf-8');
       return isRefusal(outcome) ? sendRefusal(reply, outcome, refusals) : outcome;
     });

@@ -30,7 +30,7 @@ export function serveSocket(
   /** Closes the socket unless its token is good. */
   async function check(socket: WebSocket, token: string): Promise<Caller | null> {
     try {
-      const caller = await authenticate(token);
+      const caller = await app.finishBeforeClose(authenticate(token));
       if (!isRefusal(caller)) return caller;
       socket.close(CLOSE_SIGNED_OUT);
     } catch (error) {

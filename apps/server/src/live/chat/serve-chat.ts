@@ -33,7 +33,6 @@ interface Seat {
 /** Serves the socket of every stream's room. */
 export function serveChat(app: FastifyInstance, services: Services): void {
   const rooms = new Map<string, Room>();
-  const running = new Set<Promise<void>>();
 
   function takeSeat(participant: Participant, socket: WebSocket, after?: number): Seat {
     const { sessionId, userId } = participant;
@@ -41,8 +40,8 @@ export function serveChat(app: FastifyInstance, services: Services): void {
     room.join(participant, socket, after);
     if (!rooms.has(sessionId)) {
       rooms.set(sessionId, room);
-      const run = room.run(() => rooms.delete(sessionId)).finally(() => running.delete(run));
-      running.add(run);
+      // Closing the server closes every socket; each room then saves its last likes.
+      void app.finishBeforeClose(room.run(() => rooms.delete(sessionId)));
     }
     // A phone of hers that is still signed in comes back with a new token.
     const leave = (): void => socket.close(CLOSE_SIGNED_OUT);
@@ -88,9 +87,7 @@ export function serveChat(app: FastifyInstance, services: Services): void {
           services.report(error, { source: CHAT_SOCKET_PATH, userId: seat?.participant.userId });
           socket.close(CLOSE_SERVER_ERROR);
         });
+      void app.finishBeforeClose(queue);
     });
   });
-
-  // Closing the server closes every socket; each room then saves its last likes.
-  app.addHook('onClose', async () => void (await Promise.all(running)));
 }
