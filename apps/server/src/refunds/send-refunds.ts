@@ -43,7 +43,7 @@ async function sendRound(
   const unsent: Refund[] = [];
   const byPayment = [...groupBy(claimed, (refund) => refund.attemptId).values()];
   await forEachDue(services, 'sendRefunds', byPayment, async (refunds) => {
-    const [first, ...others] = await renewClaim(services, refunds);
+    const [first, ...others] = await keepClaim(services, refunds);
     unsent.push(...others);
     if (first) await send(services, payments, first);
   });
@@ -69,13 +69,20 @@ function claimDueRefunds({ db, clock }: Services, which: 'all' | 'untried'): Pro
     .execute();
 }
 
-/** Gives those that are still this run's. A run that took over a lapsed claim has raised `tries`. */
-function renewClaim({ db, clock }: Services, refunds: Refund[]): Promise<Refund[]> {
+/**
+ * Renews a claim that is half over, and gives the refunds that are still this run's. A run that took
+ * over a lapsed claim has raised `tries`.
+ */
+async function keepClaim({ db, clock }: Services, refunds: Refund[]): Promise<Refund[]> {
+  const now = clock.now();
+  const neededUntil = after(now, RETRY_PAUSE / 2);
+  if (refunds.every((refund) => refund.nextTryAt > neededUntil)) return refunds;
+
   const ids = idsOf(refunds);
   const tries = refunds.map((refund) => refund.tries);
   return db
     .updateTable('refunds')
-    .set({ nextTryAt: after(clock.now(), RETRY_PAUSE) })
+    .set({ nextTryAt: after(now, RETRY_PAUSE) })
     .where('id', '=', anyOf(ids))
     .where(sql<boolean>`(id, tries) in (select * from unnest(${ids}::uuid[], ${tries}::int[]))`)
     .returningAll()
