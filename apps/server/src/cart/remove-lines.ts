@@ -7,8 +7,7 @@ import { refuse } from '../kernel/refusal';
 
 export const removeCartLines: Handler<'removeCartLines'> = async ({ db, caller }, { lineIds }) => {
   const user = await lockUser(db, caller.userId);
-  const removed = await removeLines(db, user, lineIds);
-  return removed === new Set(lineIds).size ? {} : refuse('notFound');
+  return (await removeLines(db, user, lineIds)) ? {} : refuse('notFound');
 };
 
 const deleteLines = prepare((db, slot: Slot<{ userId: string; lineIds: string[] }>) =>
@@ -19,7 +18,8 @@ const deleteLines = prepare((db, slot: Slot<{ userId: string; lineIds: string[] 
     .returning('id'),
 );
 
-/** Returns how many of the lines were hers to remove. */
-export async function removeLines(db: Tx, user: LockedUser, lineIds: string[]): Promise<number> {
-  return (await deleteLines(db, { userId: user.id, lineIds })).length;
+/** Tells whether all the lines were hers to remove. */
+export async function removeLines(db: Tx, user: LockedUser, lineIds: string[]): Promise<boolean> {
+  const removed = await deleteLines(db, { userId: user.id, lineIds });
+  return removed.length === new Set(lineIds).size;
 }

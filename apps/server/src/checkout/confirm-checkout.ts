@@ -27,11 +27,11 @@ export const confirmCheckout: Handler<'confirmCheckout'> = async (work, input) =
   await placeOrders(work, orders);
 
   // Stock comes last, because other buyers wait for these SKUs from there until the commit.
-  const [removed, shortage] = await Promise.all([
+  const [wereInCart, shortage] = await Promise.all([
     removeLines(db, buyer, input.lineIds),
     reserveStock(work, orders.flatMap(unitsWanted)),
   ]);
-  if (removed < new Set(input.lineIds).size) return refuse('notFound');
+  if (!wereInCart) return refuse('notFound');
   return (
     shortage ?? { checkoutId: purchase.checkoutId, orderIds: idsOf(orders), total: quote.total }
   );
