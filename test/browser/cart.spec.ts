@@ -12,13 +12,29 @@ test('she splits a line, changes a note and a variant, and undoes a removal', as
   world,
   open,
 }) => {
-  const { reseller, skuId } = await newSale(world, {
+  const { reseller } = await newSale(world, {
     skus: [{}, { price: 6500 }],
     freeShipExcludedRegions: ['650000'],
   });
   await addRecipient(reseller, { name: '古丽', ...URUMQI });
-  await reseller.call('addCartLines', { lines: [{ skuId, qty: 4 }] });
   const page = await open(reseller);
+
+  await test.step('she unticks her only recipient, and adds the goods with none', async () => {
+    await page.getByText('法式碎花连衣裙').click();
+    await tap(page, 'Add to Cart');
+    await page.getByRole('radio', { name: 'M', exact: true }).click();
+    await field(page, 'Quantity').fill('4');
+    await tap(page, /^Recipients/);
+    await page.getByRole('checkbox', { name: /李明/ }).click();
+    await tap(page, 'Use 1 recipient');
+    await tap(page, /^Recipients.*李明/);
+    await page.getByRole('checkbox', { name: /李明/, checked: true }).first().click();
+    await shot(page, 'no-recipient-yet');
+    await tap(page, 'No recipient yet');
+    await expect(page.getByText('Optional: you can choose them in the cart')).toBeVisible();
+    await tap(page.getByRole('dialog'), 'Add to Cart');
+    await tap(page, 'Back');
+  });
   await openTab(page, 'Cart');
   await expect(page.getByText('1 thing to fix before checkout')).toBeVisible();
   await expect(checkoutButton(page)).toBeDisabled();

@@ -46,6 +46,7 @@ export function RecipientPickerScreen({ multiple }: AddressesRoutes['RecipientPi
     const [first, ...rest] = new Map(addresses.map((address) => [address.id, address])).values();
     finish();
     if (first) request.onPick?.([first, ...rest]);
+    else request.onNone?.();
   }
 
   function tap(address: Address): void {
@@ -120,7 +121,13 @@ export function RecipientPickerScreen({ multiple }: AddressesRoutes['RecipientPi
       scroll={false}
       action={<Button label={t.typeInstead} variant="text" onPress={() => setEntering(true)} />}
       footer={
-        ticked.length > 0 && <Button label={t.use(ticked.length)} onPress={() => pick(ticked)} />
+        ticked.length > 0 ? (
+          <Button label={t.use(ticked.length)} onPress={() => pick(ticked)} />
+        ) : (
+          request.onNone && (
+            <Button variant="soft" label={t.noRecipientYet} onPress={() => pick([])} />
+          )
+        )
       }
     >
       <BookList

@@ -90,7 +90,12 @@ export function AddToCartSheet({ product, onClose }: AddToCartSheetProps): React
           title={t.recipients}
           subtitle={common.list(recipients.map(({ name }) => name)) || t.recipientsLater}
           onPress={() =>
-            pickRecipients({ multiple: true, initial: recipients, onPick: setRecipients })
+            pickRecipients({
+              multiple: true,
+              initial: recipients,
+              onPick: setRecipients,
+              onNone: () => setRecipients([]),
+            })
           }
         />
       </Column>
