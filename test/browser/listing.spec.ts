@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { operate } from '@huoyuan/server/operator/operate';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, type Route } from '@playwright/test';
 import { buy } from '../../dev/server/shopping';
 import { newSale } from '../actors/checkout';
 import { draftProduct, setUpShop } from '../actors/listing';
@@ -198,14 +198,42 @@ test('an editor left open during sales does not bring stock back', async ({ worl
   await expect(card).toContainText('Stock 5');
 
   await tap(card, /连衣裙/);
-  await test.step('Save takes a size from a field that keeps the focus, as on a phone', async () => {
-    const save = page.getByRole('button', { name: 'Save', exact: true });
-    await field(page, 'Add to 尺码').fill('L'.repeat(100));
+  const size = field(page, 'Add to 尺码');
+  const save = page.getByRole('button', { name: 'Save', exact: true });
+  const checkFields = page.getByText('Check the marked fields');
+  await test.step('a field spoilt while Save waits for a photo is marked until mended', async () => {
+    const held: Route[] = [];
+    await page.route('**/media/upload/*', (route) => held.push(route));
+    await pickFiles(page, 'Add photos', [await photo('red')]);
+    await expect.poll(() => held.length).toBe(1);
+    await tap(page, 'Save');
+    await expect(page.getByRole('button', { name: 'Unpublish' })).toBeDisabled();
+    await field(page, 'Title').fill('');
+    await held[0].fallback();
+    await expect(page.getByRole('button', { name: 'Unpublish' })).toBeEnabled();
+    await expect(field(page, 'Title')).toHaveAttribute('aria-invalid', 'true');
+    await expect(checkFields).toBeVisible();
+    await field(page, 'Title').fill('法式碎花连衣裙');
+    await expect(checkFields).toBeHidden();
+  });
+  await test.step('a size that is not added yet stays in the draft', async () => {
+    await size.fill('L'.repeat(100));
+    await tap(page, 'Back');
+    await tap(card, /连衣裙/);
+    await expect(size).toHaveValue('L'.repeat(100));
+  });
+  await test.step('the banner goes once the refused size is mended', async () => {
     await save.dispatchEvent('click');
-    await expect(field(page, 'Add to 尺码')).toHaveAttribute('aria-invalid', 'true');
-    await field(page, 'Add to 尺码').fill('L');
+    await expect(size).toHaveAttribute('aria-invalid', 'true');
+    await expect(checkFields).toBeVisible();
+    await size.fill('L');
+    await expect(size).toHaveAttribute('aria-invalid', 'false');
+    await expect(checkFields).toBeHidden();
+  });
+  await test.step('Save takes a size from a field that keeps the focus, as on a phone', async () => {
     await save.dispatchEvent('click');
     await expect(field(page, 'Stock, 红色 / L')).toBeFocused();
+    await expect(size).toBeEmpty();
   });
   await tap(page, 'Remove M');
   await expect(stock).toHaveCount(0);

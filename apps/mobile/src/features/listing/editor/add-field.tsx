@@ -1,30 +1,48 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useId } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useStrings } from '../../../i18n/strings';
 import { Button } from '../../../ui/button';
 import { TextField, type TextFieldProps } from '../../../ui/text-field';
+import type { ProductForm } from './product-form';
 import { editorStrings } from './strings';
 
 /** For each field on screen, a function that adds its text and says whether none is left over. */
 export type Adders = Set<() => boolean>;
 
 interface AddFieldProps extends TextFieldProps {
+  form: ProductForm;
+  /** The option that it adds values to, or null where it names a new one. */
+  option: string | null;
   /** Lets a save add the text first. On a phone, a tap on a button leaves the field focused. */
   adders: Adders;
   /** Returns why the text cannot be added, if so. */
   onAdd: (typed: string) => string | undefined;
 }
 
-/** A field that adds its text to a list and empties, also when she simply moves on. */
-export function AddField({ adders, onAdd, ...field }: AddFieldProps): ReactNode {
+/**
+ * A field that adds its text to a list and empties, also when she simply moves on. The form holds
+ * its text and its error, so that the draft and the footer follow them.
+ */
+export function AddField({ form, option, adders, onAdd, ...field }: AddFieldProps): ReactNode {
   const t = useStrings(editorStrings);
-  const [typed, setTyped] = useState('');
-  const [error, setError] = useState<string>();
+  const id = useId();
+  const { control, clearErrors } = form;
+  const { errors } = useFormState({ control });
+  const unadded = useWatch({ control, name: 'unadded' });
+  const typed = unadded.find((entry) => entry.option === option)?.text ?? '';
   const text = typed.trim();
+  const errorName = `root.${id}` as const;
+
+  function setTyped(next: string): void {
+    const others = form.getValues('unadded').filter((entry) => entry.option !== option);
+    form.setValue('unadded', next === '' ? others : [...others, { option, text: next }]);
+    clearErrors(errorName);
+  }
 
   function add(): boolean {
     const refusal = text === '' ? undefined : onAdd(text);
-    setError(refusal);
-    if (!refusal) setTyped('');
+    if (refusal) form.setError(errorName, { message: refusal });
+    else setTyped('');
     return !refusal;
   }
 
@@ -32,12 +50,13 @@ export function AddField({ adders, onAdd, ...field }: AddFieldProps): ReactNode 
     adders.add(add);
     return () => void adders.delete(add);
   });
+  useEffect(() => () => clearErrors(errorName), [clearErrors, errorName]);
 
   return (
     <TextField
       {...field}
       value={typed}
-      error={error}
+      error={errors.root?.[id]?.message}
       autoCorrect={false}
       enterKeyHint="done"
       onChangeText={setTyped}

@@ -36,7 +36,7 @@ export function EditorFooter({
   async function submit(publish: boolean): Promise<void> {
     save.reset();
     const added = [...editor.adders].map((add) => add());
-    if (added.includes(false)) return editor.form.setError('root', { type: 'notAdded' });
+    if (added.includes(false)) return;
     await editor.form.handleSubmit(() => save.run({ publish }))();
     onSubmitted();
   }

@@ -25,6 +25,8 @@ export const productFormShape = z.object({
   dispatchHours: typedNumber,
   forwardAllowed: z.boolean(),
   options: z.array(z.object({ name: z.string(), values: z.array(z.string()) })),
+  /** Text that is typed but not added yet: values for an option or, under null, a new one's name. */
+  unadded: z.array(z.object({ option: z.string().nullable(), text: z.string() })),
   skus: z.array(
     z.object({
       attrs: z.record(z.string(), z.string()),
@@ -78,7 +80,7 @@ export function valuesOf(product: MerchantProduct, usualOptions: string[]): Prod
     options: usualOptions.map((name) => ({ name, values: [] })),
     skus: [blankSku],
   };
-  const grid = { options: optionsOf(product.skus), skus: savedSkus(product) };
+  const grid = { options: optionsOf(product.skus), skus: savedSkus(product), unadded: [] };
   return productFormShape.parse({ ...product, ...grid, ...blanks });
 }
 

@@ -42,7 +42,10 @@ export function useSave(
 
       // Read only now, because she may have typed on while a long upload finished.
       const fields = productRules.safeParse(editor.form.getValues()).data;
-      if (!fields) return { ok: false, problem: fieldsInvalid };
+      if (!fields) {
+        await editor.form.trigger();
+        return { ok: false, problem: fieldsInvalid };
+      }
 
       const input = { ...fields, productId, imageKeys, videoKey: videoKeys[0] ?? null };
       const result = await api('saveProduct', input, { subject: productId });
@@ -54,7 +57,7 @@ export function useSave(
       inline: true,
       refusals: {
         ...refusals,
-        fieldsInvalid: t.checkFields,
+        fieldsInvalid: null,
         uploadsFailed: t.uploadsFailed,
         uploadsMissing: t.uploadsMissing,
         stockChanged: t.stockChanged,

@@ -29,7 +29,9 @@ export function VariantsCard({ form, adders, saved }: VariantsCardProps): ReactN
   const t = useStrings(editorStrings);
   const toast = useToast();
   const options = useWatch({ control: form.control, name: 'options' });
-  const [isNaming, setIsNaming] = useState(false);
+  const [isNaming, setIsNaming] = useState(() =>
+    form.getValues('unadded').some(({ option }) => option === null),
+  );
 
   function show(next: VariantOption[], skus = regrid(next, form.getValues('skus'), saved)): void {
     form.clearErrors('skus');
@@ -74,6 +76,7 @@ export function VariantsCard({ form, adders, saved }: VariantsCardProps): ReactN
       {options.map((option) => (
         <OptionValues
           key={option.name}
+          form={form}
           option={option}
           adders={adders}
           onAdd={(typed) => addValues(option, typed)}
@@ -94,6 +97,8 @@ export function VariantsCard({ form, adders, saved }: VariantsCardProps): ReactN
           autoFocus
           label={t.optionName}
           placeholder={t.optionPlaceholder}
+          form={form}
+          option={null}
           adders={adders}
           onAdd={addOption}
         />
@@ -113,6 +118,7 @@ export function VariantsCard({ form, adders, saved }: VariantsCardProps): ReactN
 }
 
 interface OptionValuesProps {
+  form: ProductForm;
   option: VariantOption;
   adders: Adders;
   onAdd: (typed: string) => string | undefined;
@@ -121,6 +127,7 @@ interface OptionValuesProps {
 }
 
 function OptionValues({
+  form,
   option,
   adders,
   onAdd,
@@ -140,6 +147,8 @@ function OptionValues({
           hideLabel
           label={t.addValues(name)}
           placeholder={t.valuesPlaceholder}
+          form={form}
+          option={name}
           adders={adders}
           onAdd={onAdd}
         />
