@@ -42,7 +42,8 @@ interface Vacancy extends GroupGoods {
   stock: number;
 }
 
-function newcomerVerdict(group: Vacancy): GroupActions['invite'] {
+/** Whether somebody who has no place in the group could take one. */
+export function newcomerVerdict(group: Vacancy): GroupActions['invite'] {
   if (group.state !== 'open') return 'groupClosed';
   if (!isOnGroupSale(group)) return 'notOnSale';
   return group.stock > 0 ? 'allowed' : 'soldOut';

@@ -14,6 +14,11 @@ const world = worldForFile();
 const listedFor = async (actor, scope) =>
   (await actor.call('listGroups', { scope })).items.map((group) => group.id);
 
+async function invitePageOf({ reseller, groupId }) {
+  const { inviteUrl } = await reseller.call('getGroup', { groupId });
+  return (await fetch(inviteUrl, { headers: { 'accept-language': 'en' } })).text();
+}
+
 test('no order exists until the last member pays, and then each gets hers as she agreed to it', async () => {
   const group = await openGroup(world, { freeShipExcludedRegions: ['650000'] });
   const { merchant, reseller, product, groupId, skuId } = group;
@@ -188,8 +193,7 @@ test('no group starts on an offer that changed or ended after its quote', async 
 
 test('the invite page shows the goods, price and places left, and no shop or member', async () => {
   const { merchant, reseller, groupId } = await openGroup(world, { title: '<b>碎花裙</b>' });
-  const { inviteUrl } = await reseller.call('getGroup', { groupId });
-  const page = await (await fetch(inviteUrl, { headers: { 'accept-language': 'en' } })).text();
+  const page = await invitePageOf({ reseller, groupId });
 
   for (const shown of ['&lt;b&gt;碎花裙', '¥49', '2 places left', `huoyuan://group/${groupId}`]) {
     expect(page).toContain(shown);
@@ -197,6 +201,18 @@ test('the invite page shows the goods, price and places left, and no shop or mem
   for (const hidden of [merchant.account.merchant.shopName, reseller.account.displayName, '¥59']) {
     expect(page).not.toContain(hidden);
   }
+});
+
+test.each([
+  ['This group is not taking new members', { price: GROUP_PRICE - 100, groupOffer: null }],
+  ['These goods are sold out', { stock: 0 }],
+])('the invite page says "%s" in place of a Join that would be refused', async (why, everySku) => {
+  const group = await openGroup(world);
+  await editProduct(group.merchant, group.product.id, { everySku });
+  const page = await invitePageOf(group);
+
+  expect(page).toContain(why);
+  for (const hidden of ['huoyuan://', 'places left', '¥48']) expect(page).not.toContain(hidden);
 });
 
 test('nobody is invited to goods that are off sale, whose title may name the supplier', async () => {

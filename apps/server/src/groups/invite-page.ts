@@ -1,6 +1,6 @@
 import { type Invitation, invitationSchema } from '@huoyuan/contract/endpoints/groups';
 import { id } from '@huoyuan/contract/fields';
-import { groupStateAt } from '@huoyuan/domain/group-buy';
+import { groupStateAt, newcomerVerdict } from '@huoyuan/domain/group-buy';
 import type { Language } from '@huoyuan/domain/language';
 import { formatYuan } from '@huoyuan/domain/money';
 import { formatBeijing } from '@huoyuan/domain/time';
@@ -19,6 +19,8 @@ const WORDS = {
     until: (time: string): string => `Until ${time}, Beijing time`,
     succeeded: 'This group is full',
     failed: 'This group has ended',
+    notOnSale: 'This group is not taking new members',
+    soldOut: 'These goods are sold out',
     join: 'Join in the app',
     hint: 'In WeChat, tap ··· and open this page in the browser first.',
   },
@@ -28,6 +30,8 @@ const WORDS = {
     until: (time: string): string => `${time} 截止`,
     succeeded: '这个团已满员',
     failed: '这个团已结束',
+    notOnSale: '这个团暂不接受参团',
+    soldOut: '商品已售罄',
     join: '打开 App 参团',
     hint: '在微信里，请先点右上角 ··· 选择在浏览器中打开。',
   },
@@ -54,9 +58,11 @@ export const invitePage: PageRoute<{ groupId: string }> = {
     // Goods that are off sale can get a title that publishing has never checked.
     if (!group?.isOnSale) return null;
 
+    const state = groupStateAt(group, group.members.length, now);
     const invitation = invitationSchema.parse({
       ...group,
-      state: groupStateAt(group, group.members.length, now),
+      state,
+      join: newcomerVerdict({ ...group, state }),
       imagePath: mediaPath(group.imageKey),
       placesLeft: group.targetSize - group.members.length,
     });
@@ -64,10 +70,16 @@ export const invitePage: PageRoute<{ groupId: string }> = {
   },
 };
 
-function draw(invitation: Invitation, language: Language): PublicPage {
-  const { id, title, variant, imagePath, groupPrice, state, placesLeft, expiresAt } = invitation;
+function headline({ join, state, placesLeft }: Invitation, language: Language): string {
   const t = WORDS[language];
-  const isOpen = state === 'open';
+  if (join === 'groupClosed') return state === 'succeeded' ? t.succeeded : t.failed;
+  return join === 'allowed' ? t.open(placesLeft) : t[join];
+}
+
+function draw(invitation: Invitation, language: Language): PublicPage {
+  const { id, title, variant, imagePath, groupPrice, join, expiresAt } = invitation;
+  const t = WORDS[language];
+  const canJoin = join === 'allowed';
   const deadline = html`<p class="muted">${t.until(formatBeijing(expiresAt, 'MM-DD HH:mm'))}</p>`;
   const wayIn = html`<a class="button" href="huoyuan://group/${id}">${t.join}</a>
     <p class="muted hint">${t.hint}</p>`;
@@ -77,9 +89,9 @@ function draw(invitation: Invitation, language: Language): PublicPage {
       <p>${t.groupPrice} <strong class="price">${formatYuan(groupPrice)}</strong></p>
       <h1>${title}</h1>
       <p class="muted">${variant}</p>
-      <h2>${isOpen ? t.open(placesLeft) : t[state]}</h2>
-      ${isOpen ? deadline : null}
+      <h2>${headline(invitation, language)}</h2>
+      ${canJoin ? deadline : null}
     </section>
-    ${isOpen ? wayIn : null}`;
+    ${canJoin ? wayIn : null}`;
   return { title, body, css: CSS };
 }

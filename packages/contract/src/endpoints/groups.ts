@@ -45,7 +45,11 @@ export type Group = z.output<typeof groupSchema>;
 /** All that the invite page can show. It has no room for a shop, a member or the SKU's own price. */
 export const invitationSchema = groupSchema
   .pick({ id: true, title: true, variant: true, groupPrice: true, state: true, expiresAt: true })
-  .extend({ imagePath: z.string(), placesLeft: z.int() });
+  .extend({
+    imagePath: z.string(),
+    placesLeft: z.int(),
+    join: allowedUnless(GROUP_OBSTACLES.invite),
+  });
 export type Invitation = z.output<typeof invitationSchema>;
 
 const placeQuoteSchema = z.object({
