@@ -3,6 +3,7 @@ import { type ComponentRef, type ReactNode, type Ref, use } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../i18n/strings';
+import { Banner } from './banner';
 import { IconButton } from './icon-button';
 import { ScreenContext } from './screen-context';
 import { kitStrings } from './strings';
@@ -17,6 +18,8 @@ interface ScreenProps {
   action?: ReactNode;
   /** Stays under the thumb, and above the keyboard. */
   footer?: ReactNode;
+  /** Why the footer's action failed, in a red banner above it. */
+  error?: string;
   /** False where the content scrolls by itself, as a list does. It then gets no padding. */
   scroll?: boolean;
   scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
@@ -29,6 +32,7 @@ export function Screen({
   header,
   action,
   footer,
+  error,
   scroll = true,
   scrollRef,
   children,
@@ -37,6 +41,7 @@ export function Screen({
   const { goBack, banner, aboveTabBar } = use(ScreenContext);
   const insets = useSafeAreaInsets();
   const homeBar = aboveTabBar ? 0 : insets.bottom;
+  const hasFooter = Boolean(footer || error);
 
   return (
     <KeyboardAvoidingView
@@ -60,7 +65,7 @@ export function Screen({
         </View>
       </View>
       {banner}
-      <View style={[styles.fill, !footer && { paddingBottom: homeBar }]}>
+      <View style={[styles.fill, !hasFooter && { paddingBottom: homeBar }]}>
         {scroll ? (
           <ScrollView
             ref={scrollRef}
@@ -74,8 +79,11 @@ export function Screen({
           children
         )}
       </View>
-      {footer ? (
-        <View style={[styles.footer, { paddingBottom: Math.max(homeBar, 10) }]}>{footer}</View>
+      {hasFooter ? (
+        <View style={[styles.footer, { paddingBottom: Math.max(homeBar, 10) }]}>
+          {error ? <Banner tone="red" message={error} /> : null}
+          {footer}
+        </View>
       ) : null}
     </KeyboardAvoidingView>
   );

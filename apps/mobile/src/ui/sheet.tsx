@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../i18n/strings';
+import { Banner } from './banner';
 import { ConfirmDialog } from './confirm-dialog';
 import { IconButton } from './icon-button';
 import { ModalLayer } from './modal-layer';
@@ -20,6 +21,8 @@ interface SheetProps {
   /** Leave it out where the sheet is rendered only while open. */
   visible?: boolean;
   footer?: ReactNode;
+  /** Why the footer's action failed, in a red banner above it. */
+  error?: string;
   /** False where the content scrolls by itself. The sheet is then tall, and gives no padding. */
   scroll?: boolean;
   children: ReactNode;
@@ -32,6 +35,7 @@ export function Sheet({
   unsaved = false,
   visible = true,
   footer,
+  error,
   scroll = true,
   children,
 }: SheetProps): ReactNode {
@@ -73,7 +77,12 @@ export function Sheet({
           ) : (
             <View style={styles.tall}>{children}</View>
           )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer || error ? (
+            <View style={styles.footer}>
+              {error ? <Banner tone="red" message={error} /> : null}
+              {footer}
+            </View>
+          ) : null}
         </View>
       </KeyboardAvoidingView>
       <OverlayOutlet />

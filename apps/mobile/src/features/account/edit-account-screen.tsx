@@ -8,7 +8,6 @@ import { useAction } from '../../data/use-action';
 import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { useLeaveGuard } from '../../navigation/use-navigation';
-import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { FormField, FormNumberField } from '../../ui/form-field';
@@ -48,12 +47,8 @@ export function EditAccountScreen({ field }: AccountRoutes['EditAccount']): Reac
   return (
     <Screen
       title={t[field]}
-      footer={
-        <>
-          {save.error && <Banner tone="red" message={save.error} />}
-          <Button label={common.save} busy={save.busy} onPress={submit} />
-        </>
-      }
+      error={save.error}
+      footer={<Button label={common.save} busy={save.busy} onPress={submit} />}
     >
       <Card>
         {field === 'displayName' && <FormField {...shared} hint={t.displayNameHint} />}

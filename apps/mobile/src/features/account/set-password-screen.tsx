@@ -6,7 +6,6 @@ import { useAction } from '../../data/use-action';
 import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { useLeaveGuard } from '../../navigation/use-navigation';
-import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { FormField } from '../../ui/form-field';
@@ -58,12 +57,8 @@ export function SetPasswordScreen(): ReactNode {
   return (
     <Screen
       title={t.password}
-      footer={
-        <>
-          {save.error && <Banner tone="red" message={save.error} />}
-          <Button label={common.save} busy={save.busy} onPress={submit} />
-        </>
-      }
+      error={save.error}
+      footer={<Button label={common.save} busy={save.busy} onPress={submit} />}
     >
       <Card>
         {proof === 'password' && (

@@ -3,7 +3,6 @@ import { useAction } from '../../data/use-action';
 import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { useLeaveGuard, useNavigation } from '../../navigation/use-navigation';
-import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { useToast } from '../../ui/overlays';
@@ -36,16 +35,14 @@ export function AddAddressScreen(): ReactNode {
     <Screen
       title={t.addAddress}
       scroll={false}
+      error={save.error}
       footer={
-        <>
-          {save.error && <Banner tone="red" message={save.error} />}
-          <Button
-            label={several ? t.saveMany(addresses.length) : common.save}
-            disabled={form.unfinished.length > 0}
-            busy={save.busy}
-            onPress={() => save.run({ addresses, isOwn: isOwn && !several })}
-          />
-        </>
+        <Button
+          label={several ? t.saveMany(addresses.length) : common.save}
+          disabled={form.unfinished.length > 0}
+          busy={save.busy}
+          onPress={() => save.run({ addresses, isOwn: isOwn && !several })}
+        />
       }
     >
       <NewRecipients form={form}>

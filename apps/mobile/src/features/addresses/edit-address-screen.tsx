@@ -6,7 +6,6 @@ import { useResource } from '../../data/use-resource';
 import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { useLeaveGuard, useNavigation } from '../../navigation/use-navigation';
-import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Screen } from '../../ui/screen';
@@ -43,16 +42,14 @@ function Editor({ saved }: { saved: Address }): ReactNode {
   return (
     <Screen
       title={t.editAddress}
+      error={update.error}
       footer={
-        <>
-          {update.error && <Banner tone="red" message={update.error} />}
-          <Button
-            label={common.save}
-            disabled={!form.address}
-            busy={update.busy}
-            onPress={() => update.run({ addressId: saved.id, address: form.shown.fields, isOwn })}
-          />
-        </>
+        <Button
+          label={common.save}
+          disabled={!form.address}
+          busy={update.busy}
+          onPress={() => update.run({ addressId: saved.id, address: form.shown.fields, isOwn })}
+        />
       }
     >
       <AddressForm form={form} />

@@ -6,7 +6,6 @@ import { useAction } from '../../data/use-action';
 import { usePersisted } from '../../data/use-persisted';
 import { useStrings } from '../../i18n/strings';
 import { useLeaveGuard, useNavigation } from '../../navigation/use-navigation';
-import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Checkbox, CheckMark } from '../../ui/checkbox';
@@ -92,9 +91,9 @@ export function RecipientPickerScreen({ multiple }: AddressesRoutes['RecipientPi
         title={title}
         scroll={!multiple}
         action={<Button label={t.addressBook} variant="text" onPress={() => setEntering(false)} />}
+        error={save.error}
         footer={
           <>
-            {save.error && <Banner tone="red" message={save.error} />}
             {ticked.length > 0 && (
               <Text variant="caption" color="muted" numberOfLines={1}>
                 {t.alsoTicked(ticked.map(({ name }) => name))}

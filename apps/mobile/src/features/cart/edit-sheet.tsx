@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { useIsFocused } from '../../navigation/focus';
-import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
@@ -45,20 +44,18 @@ export function EditSheet({
       visible={focused}
       unsaved={unsaved}
       onClose={onClose}
+      error={change.error}
       footer={
-        <>
-          {change.error && <Banner tone="red" message={change.error} />}
-          <Row>
-            <Button grow variant="soft" label={common.remove} onPress={remove} />
-            <Button
-              grow
-              label={common.save}
-              disabled={!onSave}
-              busy={change.busy}
-              onPress={() => onSave?.()}
-            />
-          </Row>
-        </>
+        <Row>
+          <Button grow variant="soft" label={common.remove} onPress={remove} />
+          <Button
+            grow
+            label={common.save}
+            disabled={!onSave}
+            busy={change.busy}
+            onPress={() => onSave?.()}
+          />
+        </Row>
       }
     >
       {children}

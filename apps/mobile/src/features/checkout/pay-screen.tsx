@@ -9,7 +9,6 @@ import { useOnline } from '../../data/use-online';
 import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { useNavigation } from '../../navigation/use-navigation';
-import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { useConfirm } from '../../ui/overlays';
@@ -30,10 +29,11 @@ export function PayScreen({
   const t = useStrings(payStrings);
   const payment = usePayment(checkoutId, atOnce);
   const checkout = payment.resource.data;
+  const isUnpaid = checkout?.actions.cancel === 'allowed';
 
   const footer =
     checkout &&
-    (checkout.actions.cancel === 'allowed' ? (
+    (isUnpaid ? (
       <UnpaidButtons checkout={checkout} payment={payment} />
     ) : (
       <NextSteps checkout={checkout} hasNext={hasNext} />
@@ -45,7 +45,7 @@ export function PayScreen({
   );
 
   return (
-    <Screen title={t.title} footer={footer}>
+    <Screen title={t.title} error={isUnpaid ? payment.error : undefined} footer={footer}>
       <Loaded resource={payment.resource} skeleton={skeleton}>
         {(loaded) => (
           <PaymentStatus checkout={loaded} standing={standingOf(loaded, payment.wasSent)} />
@@ -67,26 +67,23 @@ function UnpaidButtons({ checkout, payment }: { checkout: Checkout; payment: Pay
   }
 
   return (
-    <>
-      {payment.error && <Banner tone="red" message={payment.error} />}
-      <Row wrap>
-        <Button
-          grow
-          variant="neutral"
-          label={t.cancel}
-          busy={cancel.busy}
-          disabled={!online}
-          onPress={askToCancel}
-        />
-        <Button
-          grow
-          label={isFirstTry ? t.pay(formatYuan(checkout.total)) : t.retry}
-          busy={payment.starting}
-          disabled={!online || checkout.actions.pay !== 'allowed'}
-          onPress={payment.start}
-        />
-      </Row>
-    </>
+    <Row wrap>
+      <Button
+        grow
+        variant="neutral"
+        label={t.cancel}
+        busy={cancel.busy}
+        disabled={!online}
+        onPress={askToCancel}
+      />
+      <Button
+        grow
+        label={isFirstTry ? t.pay(formatYuan(checkout.total)) : t.retry}
+        busy={payment.starting}
+        disabled={!online || checkout.actions.pay !== 'allowed'}
+        onPress={payment.start}
+      />
+    </Row>
   );
 }
 

@@ -5,7 +5,6 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useAction } from '../../data/use-action';
 import { useStrings } from '../../i18n/strings';
-import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { FormField } from '../../ui/form-field';
 import { Sheet } from '../../ui/sheet';
@@ -46,12 +45,8 @@ export function SenderPhoneSheet({ onSaved, onClose }: SenderPhoneSheetProps): R
       title={senderPhone}
       unsaved={formState.isDirty}
       onClose={onClose}
-      footer={
-        <>
-          {save.error && <Banner tone="red" message={save.error} />}
-          <Button label={t.saveAndGoOn} busy={save.busy} onPress={submit} />
-        </>
-      }
+      error={save.error}
+      footer={<Button label={t.saveAndGoOn} busy={save.busy} onPress={submit} />}
     >
       <FormField
         control={control}

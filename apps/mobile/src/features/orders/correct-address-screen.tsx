@@ -7,9 +7,7 @@ import { useResource } from '../../data/use-resource';
 import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { useLeaveGuard, useNavigation } from '../../navigation/use-navigation';
-import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { Column } from '../../ui/layout';
 import { useToast } from '../../ui/overlays';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -49,18 +47,15 @@ function Correction({ order: { id: orderId, recipient } }: { order: Order }): Re
   });
 
   const footer = (
-    <Column>
-      {correct.error ? <Banner tone="red" message={correct.error} /> : null}
-      <Button
-        label={common.save}
-        disabled={!form.address || !form.dirty}
-        busy={correct.busy}
-        onPress={() => correct.run({ orderId, address: form.shown.fields })}
-      />
-    </Column>
+    <Button
+      label={common.save}
+      disabled={!form.address || !form.dirty}
+      busy={correct.busy}
+      onPress={() => correct.run({ orderId, address: form.shown.fields })}
+    />
   );
   return (
-    <Screen title={t.correctAddress} footer={footer}>
+    <Screen title={t.correctAddress} error={correct.error} footer={footer}>
       <AddressForm form={form} />
       <Text center variant="caption" color="muted">
         {t.correctHint}

@@ -6,7 +6,6 @@ import { useStore } from '../../data/store';
 import { useTask } from '../../data/use-action';
 import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
-import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { useToast } from '../../ui/overlays';
 import { Sheet } from '../../ui/sheet';
@@ -44,12 +43,8 @@ export function MarkupSheet({ productIds, onClose }: MarkupSheetProps): ReactNod
       title={t.markupFor(productIds.length)}
       unsaved={form.formState.isDirty}
       onClose={onClose}
-      footer={
-        <>
-          {save.error && <Banner tone="red" message={save.error} />}
-          <Button label={common.save} busy={save.busy} onPress={submit} />
-        </>
-      }
+      error={save.error}
+      footer={<Button label={common.save} busy={save.busy} onPress={submit} />}
     >
       <MarkupFields form={form} onSubmit={submit} />
     </Sheet>

@@ -7,7 +7,6 @@ import { useStore } from '../../data/store';
 import { useTask } from '../../data/use-action';
 import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
-import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { FormField } from '../../ui/form-field';
 import { Row } from '../../ui/layout';
@@ -53,22 +52,20 @@ export function TermsSheet({ item, isSelected, onClose }: TermsSheetProps): Reac
       title={t.terms}
       unsaved={form.formState.isDirty}
       onClose={onClose}
+      error={save.error}
       footer={
-        <>
-          {save.error && <Banner tone="red" message={save.error} />}
-          <Row>
-            {isSelected && (
-              <Button
-                grow
-                variant="soft"
-                label={common.remove}
-                busy={remove.busy}
-                onPress={() => remove.run([item])}
-              />
-            )}
-            <Button grow label={common.save} busy={save.busy} onPress={submit} />
-          </Row>
-        </>
+        <Row>
+          {isSelected && (
+            <Button
+              grow
+              variant="soft"
+              label={common.remove}
+              busy={remove.busy}
+              onPress={() => remove.run([item])}
+            />
+          )}
+          <Button grow label={common.save} busy={save.busy} onPress={submit} />
+        </Row>
       }
     >
       <MarkupFields form={form} onSubmit={submit} />

@@ -6,7 +6,6 @@ import { useController, useForm } from 'react-hook-form';
 import type { z } from 'zod';
 import { useLanguage } from '../../i18n/language';
 import { useStrings } from '../../i18n/strings';
-import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Chip, Chips } from '../../ui/chip';
 import { FormField } from '../../ui/form-field';
@@ -54,12 +53,8 @@ export function TrackingNumberSheet({
       title={title}
       unsaved={formState.dirtyFields.trackingNo}
       onClose={onClose}
-      footer={
-        <>
-          {error && <Banner tone="red" message={error} />}
-          <Button label={submitLabel} busy={formState.isSubmitting} onPress={submit} />
-        </>
-      }
+      error={error}
+      footer={<Button label={submitLabel} busy={formState.isSubmitting} onPress={submit} />}
     >
       <FormField
         control={control}

@@ -7,7 +7,6 @@ import { useResource } from '../../../data/use-resource';
 import { commonStrings } from '../../../i18n/common-strings';
 import { useStrings } from '../../../i18n/strings';
 import { useLeaveGuard, useNavigation } from '../../../navigation/use-navigation';
-import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Divider } from '../../../ui/layout';
@@ -47,11 +46,9 @@ function ShopSettings({ shop }: { shop: Shop }): ReactNode {
   return (
     <Screen
       title={t.title}
+      error={form.error}
       footer={
-        <>
-          {form.error && <Banner tone="red" message={form.error} />}
-          <Button label={common.save} busy={form.busy} disabled={isHalfTyped} onPress={form.save} />
-        </>
+        <Button label={common.save} busy={form.busy} disabled={isHalfTyped} onPress={form.save} />
       }
     >
       <Card rows>

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import type { AnyProblem } from '../../../data/problem-text';
 import { useResource } from '../../../data/use-resource';
 import { useStrings } from '../../../i18n/strings';
-import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Sheet } from '../../../ui/sheet';
 import { space } from '../../../ui/theme';
@@ -39,16 +38,14 @@ export function ShopSetupSheet({
       title={t.setupTitle}
       visible={needsShopSettings(problem)}
       onClose={onClose}
+      error={form.error}
       footer={
-        <>
-          {form.error && <Banner tone="red" message={form.error} />}
-          <Button
-            label={t.saveAndGoOn}
-            busy={form.busy}
-            disabled={needsAddress && !form.addressForm.address}
-            onPress={form.save}
-          />
-        </>
+        <Button
+          label={t.saveAndGoOn}
+          busy={form.busy}
+          disabled={needsAddress && !form.addressForm.address}
+          onPress={form.save}
+        />
       }
     >
       <View style={styles.cards}>

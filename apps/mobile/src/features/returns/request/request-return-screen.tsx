@@ -7,7 +7,6 @@ import { PendingScreen } from '../../../data/pending-screen';
 import { useResource } from '../../../data/use-resource';
 import { useStrings } from '../../../i18n/strings';
 import { useLeaveGuard } from '../../../navigation/use-navigation';
-import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Screen } from '../../../ui/screen';
@@ -49,16 +48,14 @@ const RequestForm = observer(function RequestForm({
   return (
     <Screen
       title={t.title}
+      error={error}
       footer={
-        <>
-          {error && <Banner tone="red" message={error} />}
-          <Button
-            label={t.submit}
-            disabled={line.verdict !== 'allowed'}
-            busy={form.formState.isSubmitting}
-            onPress={submit}
-          />
-        </>
+        <Button
+          label={t.submit}
+          disabled={line.verdict !== 'allowed'}
+          busy={form.formState.isSubmitting}
+          onPress={submit}
+        />
       }
     >
       <LinesCard form={form} line={line} lines={lines} />

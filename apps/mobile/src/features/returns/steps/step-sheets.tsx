@@ -8,7 +8,6 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useAction } from '../../../data/use-action';
 import { useStrings } from '../../../i18n/strings';
-import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { FormField } from '../../../ui/form-field';
 import { Sheet } from '../../../ui/sheet';
@@ -72,12 +71,8 @@ function ReasonSheet({ request, onClose, call, title, hint, label }: ReasonSheet
       title={title}
       unsaved={formState.isDirty}
       onClose={onClose}
-      footer={
-        <>
-          {step.error && <Banner tone="red" message={step.error} />}
-          <Button label={label} busy={step.busy} onPress={submit} />
-        </>
-      }
+      error={step.error}
+      footer={<Button label={label} busy={step.busy} onPress={submit} />}
     >
       <FormField
         control={control}

@@ -4,7 +4,6 @@ import { groupBy } from '@huoyuan/domain/collections';
 import type { ReactNode } from 'react';
 import { useAction } from '../../../data/use-action';
 import { useStrings } from '../../../i18n/strings';
-import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Checkbox } from '../../../ui/checkbox';
@@ -62,16 +61,14 @@ export function PreviewStep({ preview, onPreview, onShipped }: PreviewStepProps)
       title={t.previewTitle}
       scroll={false}
       action={<Button variant="text" label={t.startOver} onPress={() => onPreview(undefined)} />}
+      error={error}
       footer={
-        <>
-          {error ? <Banner tone="red" message={error} /> : null}
-          <Button
-            label={t.ship(shipments.length)}
-            disabled={shipments.length === 0}
-            busy={ship.busy || again.busy}
-            onPress={() => ship.run({ shipments, replacing })}
-          />
-        </>
+        <Button
+          label={t.ship(shipments.length)}
+          disabled={shipments.length === 0}
+          busy={ship.busy || again.busy}
+          onPress={() => ship.run({ shipments, replacing })}
+        />
       }
     >
       <ShipmentRows

@@ -3,7 +3,6 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStrings } from '../../../i18n/strings';
-import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Row } from '../../../ui/layout';
@@ -49,23 +48,19 @@ export function SourceStep({ parcels, pasted, onPaste, onPreview }: SourceStepPr
   return (
     <Screen
       title={t.title}
+      error={error}
       footer={
-        <>
-          {error ? <Banner tone="red" message={error} /> : null}
-          <Row>
-            <Button
-              grow
-              variant={hasPaste ? 'soft' : 'primary'}
-              icon={hasPaste ? undefined : FileUp}
-              label={t.chooseFile}
-              busy={preview.busy && !hasPaste}
-              onPress={previewFile}
-            />
-            {hasPaste && (
-              <Button grow label={t.preview} busy={preview.busy} onPress={previewPaste} />
-            )}
-          </Row>
-        </>
+        <Row>
+          <Button
+            grow
+            variant={hasPaste ? 'soft' : 'primary'}
+            icon={hasPaste ? undefined : FileUp}
+            label={t.chooseFile}
+            busy={preview.busy && !hasPaste}
+            onPress={previewFile}
+          />
+          {hasPaste && <Button grow label={t.preview} busy={preview.busy} onPress={previewPaste} />}
+        </Row>
       }
     >
       <Card title={t.export[parcels].title}>

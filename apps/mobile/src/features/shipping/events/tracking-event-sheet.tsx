@@ -10,7 +10,6 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useLanguage } from '../../../i18n/language';
 import { useStrings } from '../../../i18n/strings';
-import { Banner } from '../../../ui/banner';
 import { Button } from '../../../ui/button';
 import { Chip, Chips } from '../../../ui/chip';
 import { FormField } from '../../../ui/form-field';
@@ -66,18 +65,14 @@ export function TrackingEventSheet({
       title={t.addEvent}
       unsaved={formState.isDirty}
       onClose={onClose}
+      error={error}
       footer={
-        (error || inferred) && (
-          <>
-            {error && <Banner tone="red" message={error} />}
-            {inferred && (
-              <Button
-                label={t.addAs(TRACKING_PHRASES[inferred][language])}
-                busy={busy}
-                onPress={() => add(inferred)}
-              />
-            )}
-          </>
+        inferred && (
+          <Button
+            label={t.addAs(TRACKING_PHRASES[inferred][language])}
+            busy={busy}
+            onPress={() => add(inferred)}
+          />
         )
       }
     >
