@@ -1,5 +1,5 @@
 import type { ReturnDetail } from '@huoyuan/contract/endpoints/returns';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Loaded } from '../../../data/loaded';
 import { useAction } from '../../../data/use-action';
 import { useResource } from '../../../data/use-resource';
@@ -11,8 +11,7 @@ import { Card } from '../../../ui/card';
 import { Screen } from '../../../ui/screen';
 import { logisticsStrings } from '../../logistics/strings';
 import { CopyableAddress } from '../../orders/parts/copyable-address';
-import { eventStrings } from '../../shipping/events/strings';
-import { TrackingEventSheet } from '../../shipping/events/tracking-event-sheet';
+import { TrackingEventButton } from '../../shipping/events/tracking-event-button';
 import type { ReturnsRoutes } from '../routes';
 import { PrintButtons } from '../steps/print-buttons';
 import { StepButtons } from '../steps/step-buttons';
@@ -67,32 +66,15 @@ function ShareButton(parcel: { orderId: string; parcelId: string }): ReactNode {
 
 function TrackButton({ returnId }: { returnId: string }): ReactNode {
   const { deliverMessage } = useStrings(returnDetailStrings);
-  const { addEvent } = useStrings(eventStrings);
-  const [open, setOpen] = useState(false);
-  const close = (): void => setOpen(false);
   const add = useAction('addExchangeTracking', {
     inline: true,
     refusals: { returnMoved: useReturnMoved(), eventInFuture: null },
-    onDone: close,
   });
-
-  function openSheet(): void {
-    add.reset();
-    setOpen(true);
-  }
-
   return (
-    <>
-      <Button label={addEvent} onPress={openSheet} />
-      {open && (
-        <TrackingEventSheet
-          busy={add.busy}
-          error={add.error}
-          deliverMessage={deliverMessage}
-          onAdd={(event) => add.run({ returnId, ...event })}
-          onClose={close}
-        />
-      )}
-    </>
+    <TrackingEventButton
+      action={add}
+      deliverMessage={deliverMessage}
+      onAdd={(event) => add.run({ returnId, ...event })}
+    />
   );
 }

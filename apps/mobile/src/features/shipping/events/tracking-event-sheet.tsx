@@ -20,13 +20,15 @@ import { Text } from '../../../ui/text';
 import { sharedOrderStrings } from '../../orders/parts/strings';
 import { eventStrings } from './strings';
 
+export type NewEvent = TrackingEventInput & { kind: TrackingKind };
+
 interface TrackingEventSheetProps {
   busy: boolean;
   /** Why the last event was not added. */
   error: string | undefined;
   /** What delivery sets off, where that is not an order's return window. */
   deliverMessage?: string;
-  onAdd: (event: TrackingEventInput & { kind: TrackingKind }) => Promise<unknown>;
+  onAdd: (event: NewEvent) => Promise<unknown>;
   onClose: () => void;
 }
 
