@@ -95,6 +95,44 @@ test('a sheet without a tracking column is refused by name', async () => {
   });
 });
 
+async function readPaste(...lines: string[]) {
+  const merchant = await world.newMerchant();
+  const pasted = lines
+    .map((line, row) => line.replace('ORDER', `H270109ABCDEFGH${row}`))
+    .join('\n');
+  const { rows } = await merchant.call('previewShipments', { source: { pasted } });
+  expect(rows.map(({ orderNumber }) => orderNumber.at(-1))).toEqual(Object.keys(lines));
+  return rows.map(({ carrier, trackingNo }) => trackingNo && `${carrier} ${trackingNo}`);
+}
+
+test('typed rows need not all name a carrier, nor in the same place', async () => {
+  const read = ['yuantong YT7512345678901', 'ems 78123456789013', 'ems 78123456789014'];
+  expect(
+    await readPaste(
+      'ORDER YT7512345678901 ',
+      'ORDER EMS 78123456789013',
+      'EMS 78123456789014 ORDER',
+    ),
+  ).toEqual(read);
+  expect(
+    await readPaste(
+      'ORDER，张三，YT7512345678901',
+      'ORDER，李四，EMS，78123456789013',
+      'ORDER，王五，78123456789014，EMS',
+    ),
+  ).toEqual(read);
+});
+
+test("a row without its number does not borrow another column's", async () => {
+  expect(
+    await readPaste(
+      'ORDER\t急件\tYT7512345678901',
+      'ORDER\tSKU202701090001\t',
+      'ORDER\tSKU202701090002',
+    ),
+  ).toEqual(['yuantong YT7512345678901', '', '']);
+});
+
 test('columns pasted the wrong way round are corrected only when asked', async () => {
   const shop = await shopWithOrders(world, 2);
   const { merchant, orderIds } = shop;

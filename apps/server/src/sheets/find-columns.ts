@@ -19,6 +19,8 @@ export interface Table<Column extends string> {
   /** The places at which each column may stand, the likeliest first. */
   places: Map<Column, number[]>;
   body: GridRow[];
+  /** With no header: how many cells stand beside the columns, in the row that placed them. */
+  otherCells?: number;
 }
 
 /** How many rows of title and instructions may come before the header. */
@@ -76,18 +78,39 @@ export function findTable<Column extends string>(
       return { name, header: cells, places, body: rows.slice(index + 1) };
     }),
   );
-  const { recognise } = layout;
-  if (headed.places.size > 0 || !recognise) return headed;
+  if (headed.places.size > 0) return headed;
 
   return fullest(
     top.map(({ cells }) => {
-      const looks = cells.map(recognise);
-      const places = placeColumns(layout, (column) => placesOf(looks, column));
-      // With no header, nothing says which of two like columns is meant.
-      const certain = new Map([...places].filter(([, found]) => found.length === 1));
-      return { name, header: [], places: certain, body: rows };
+      const places = placeByLook(cells, layout);
+      return { name, header: [], places, body: rows, otherCells: cells.length - places.size };
     }),
   );
+}
+
+function placeByLook<Column extends string>(
+  cells: string[],
+  layout: SheetLayout<Column>,
+): Map<Column, number[]> {
+  const looks = cells.map((cell) => layout.recognise?.(cell));
+  const places = placeColumns(layout, (column) => placesOf(looks, column));
+  // With no header, nothing says which of two like columns is meant.
+  return new Map([...places].filter(([, found]) => found.length === 1));
+}
+
+/**
+ * The places in a typed row that leaves an optional column out, or has its columns in another order.
+ * A row with an empty or missing cell has none: a like cell of another column could be taken for it.
+ */
+export function ownPlaces<Column extends string>(
+  cells: string[],
+  table: Table<Column>,
+  layout: SheetLayout<Column>,
+): Map<Column, number[]> | undefined {
+  if (table.otherCells === undefined || !cells.every(hasValue)) return undefined;
+  const places = placeByLook(cells, layout);
+  const isWhole = layout.required.every((column) => places.has(column));
+  return isWhole && cells.length - places.size === table.otherCells ? places : undefined;
 }
 
 /** The likeliest place that holds anything: people paste a filled column beside the empty one. */

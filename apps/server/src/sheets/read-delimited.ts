@@ -17,7 +17,7 @@ const MAX_LINES = 20 * MAX_SHEET_ROWS;
 /** Undefined where quotes do not pair up under this delimiter. */
 function split(text: string, delimiter: string, lines: number): string[][] | undefined {
   try {
-    return parse(delimiter === ' ' ? text.replace(/\p{Zs}+/gu, ' ').replace(/^ /gm, '') : text, {
+    return parse(delimiter === ' ' ? text.replace(/\p{Zs}+/gu, ' ').replace(/^ | $/gm, '') : text, {
       delimiter,
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,

@@ -7,6 +7,7 @@ import {
   findTable,
   fullest,
   missingColumns,
+  ownPlaces,
   type SheetLayout,
   type Table,
 } from './find-columns';
@@ -90,15 +91,14 @@ function readRows<Column extends string>(
   );
   const read = (column: Column, cell = ''): string =>
     isFormulaError(cell) && !layout.keepsErrors?.includes(column) ? '' : cell;
-  return body.map(({ line, cells }) => ({
-    line,
-    cells: Object.fromEntries(
-      places.map(([column, place]) => [
-        column,
-        place === undefined ? '' : read(column, cells[place]),
-      ]),
-    ) as Record<Column, string>,
-  }));
+  return body.map(({ line, cells }) => {
+    const own = ownPlaces(cells, table, layout);
+    const entries = places.map(([column, usual]) => {
+      const place = own ? own.get(column)?.[0] : usual;
+      return [column, place === undefined ? '' : read(column, cells[place])];
+    });
+    return { line, cells: Object.fromEntries(entries) as Record<Column, string> };
+  });
 }
 
 /**
