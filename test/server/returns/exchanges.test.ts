@@ -29,13 +29,15 @@ test('an exchange holds stock from approval, ships, and refunds and restocks not
 
   await merchant.call('receiveReturn', { returnId });
   expect([await send('YT7599000000001'), await send('YT7599000000002')]).toEqual(['ok', 'ok']);
+  await merchant.call('addExchangeTracking', { returnId, kind: 'problem' });
+  expect((await inboxOf(reseller)).map(({ kind }) => kind)).toContain('exchange_problem');
   await merchant.call('addExchangeTracking', { returnId, text: '快件已签收' });
   expect(await send('YT7599000000003')).toBe('returnMoved');
 
   expect(await reseller.call('getReturn', { returnId })).toMatchObject({
     state: 'exchanged',
     exchangeParcel: { trackingNo: 'YT7599000000002' },
-    events: [{ kind: 'delivered' }],
+    events: [{ kind: 'delivered' }, { kind: 'problem' }],
   });
   expect(await levelsOf(world, otherSkuId)).toEqual({ stock: 99, reserved: 0 });
   expect(await levelsOf(world, skuId)).toEqual({ stock: 97, reserved: 0 });

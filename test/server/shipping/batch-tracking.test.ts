@@ -2,6 +2,7 @@ import { after, DAY, HOUR } from '@huoyuan/domain/time';
 import { expect, test } from 'vitest';
 import { deliver, ship, shopWithOrders } from '../../actors/shipping';
 import { worldForFile } from '../../support/world-for-file';
+import { noticesOf } from './records';
 
 const world = worldForFile();
 
@@ -24,6 +25,15 @@ test('one event goes to each order on its way, once, and the others are passed o
     { state: 'delivered', events: [{ location: '' }] },
     { state: 'paid', events: [] },
   ]);
+});
+
+test('the buyer is told of a delivery problem, and of no other step on the way', async () => {
+  const { merchant, reseller, orderIds } = await shopWithOrders(world, 2);
+  for (const orderId of orderIds) await ship(merchant, orderId);
+
+  await merchant.call('addTrackingEvents', { orderIds, kind: 'in_transit' });
+  await merchant.call('addTrackingEvents', { orderIds, kind: 'problem' });
+  expect(await noticesOf(world, reseller, 'delivery_problem')).toEqual([2]);
 });
 
 test("only the shop's own parcels of the last day, with no event, await collection", async () => {

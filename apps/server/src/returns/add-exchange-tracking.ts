@@ -4,6 +4,7 @@ import { isRefusal } from '../kernel/refusal';
 import { announceChange } from '../order-state/order-effects';
 import { recordTrackingEvent } from '../shipping/tracking-events';
 import { lockPartyReturn } from './party-returns';
+import { tellOthers } from './return-effects';
 
 export const addExchangeTracking: Handler<'addExchangeTracking'> = async (
   work,
@@ -19,6 +20,7 @@ export const addExchangeTracking: Handler<'addExchangeTracking'> = async (
   if (event.kind === 'delivered') {
     await updateRows(work.db, 'returnRequests', [{ id: returnId, exchangeDeliveredAt: work.now }]);
   }
-  announceChange(work, [order]);
+  if (event.kind === 'problem') await tellOthers(work, locked, 'exchange_problem', 'merchant');
+  else announceChange(work, [order]);
   return {};
 };

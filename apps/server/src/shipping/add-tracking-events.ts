@@ -5,7 +5,7 @@ import { isRefusal, type Refusal, refuse } from '../kernel/refusal';
 import type { Work } from '../kernel/work';
 import { deliverOrders } from '../order-state/fulfil-orders';
 import type { MovableOrder } from '../order-state/lock-orders';
-import { announceChange } from '../order-state/order-effects';
+import { announceChange, tellBuyers } from '../order-state/order-effects';
 import { lockBatch } from './batches';
 import { recordTrackingEvent } from './tracking-events';
 
@@ -20,6 +20,7 @@ export async function trackOrders(
   if (isRefusal(event)) return event;
 
   if (event.kind === 'delivered') await deliverOrders(work, orders, 'merchant');
+  if (event.kind === 'problem') await tellBuyers(work, 'delivery_problem', orders);
   announceChange(work, orders);
   return null;
 }
