@@ -37,7 +37,12 @@ function toReceipt(
   const orderIds = (groups.get('ready') ?? []).flatMap(({ orderId, returnId }) =>
     orderId && !returnId ? orderId : [],
   );
-  return { shipped, replaced, orderIds, refused: groups.get('refused') ?? [] };
+  // An order of several products may take several rows, with its number on only one.
+  const unnumbered = [...groupBy(settled, (row) => row.orderNumber).values()]
+    .filter((ofOrder) => ofOrder.every(({ outcome }) => outcome === 'noNumber'))
+    .flat();
+  const leftOver = [...(groups.get('refused') ?? []), ...unnumbered];
+  return { shipped, replaced, orderIds, leftOver };
 }
 
 export function PreviewStep({ preview, onPreview, onShipped }: PreviewStepProps): ReactNode {

@@ -21,10 +21,10 @@ export interface Receipt {
   replaced: number;
   /** The orders that got a number. An exchange's label is on its request. */
   orderIds: string[];
-  refused: ShipmentRow[];
+  leftOver: ShipmentRow[];
 }
 
-export function ReceiptStep({ shipped, replaced, orderIds, refused }: Receipt): ReactNode {
+export function ReceiptStep({ shipped, replaced, orderIds, leftOver }: Receipt): ReactNode {
   const t = useStrings(bulkStrings);
   const common = useStrings(commonStrings);
   const { finish } = useNavigation();
@@ -50,7 +50,7 @@ export function ReceiptStep({ shipped, replaced, orderIds, refused }: Receipt): 
       }
     >
       <ShipmentRows
-        rows={refused}
+        rows={leftOver}
         header={
           <Column gap="md">
             <Card style={styles.result}>
@@ -63,9 +63,9 @@ export function ReceiptStep({ shipped, replaced, orderIds, refused }: Receipt): 
                 </Text>
               )}
             </Card>
-            {refused.length > 0 && (
+            {leftOver.length > 0 && (
               <Text bold color="amber">
-                {t.leftOver(refused.length)}
+                {t.leftOver(leftOver.length)}
               </Text>
             )}
           </Column>
