@@ -8,7 +8,7 @@ import { ship } from '../actors/shipping';
 import type { World } from '../support/world';
 import { test } from './support/fixtures';
 import { expectAccessible, shot } from './support/inspect';
-import { field, openTab, tap } from './support/steps';
+import { field, loseReply, openTab, tap } from './support/steps';
 
 function expectStanding(page: Page, standing: string) {
   return expect(page.getByText(standing, { exact: true })).toBeVisible();
@@ -179,10 +179,7 @@ test('a confirm whose reply was lost leads to its one checkout, also after a res
   consoleErrors.allow(/ERR_CONNECTION_RESET/);
 
   async function confirmUnanswered() {
-    await page.route('**/api/confirmCheckout', async (route) => {
-      await route.fetch();
-      await route.abort('connectionreset');
-    });
+    await page.route('**/api/confirmCheckout', loseReply);
     await confirmCart(page);
     await expect(page.getByText('Cannot reach the server. Try again.')).toBeVisible();
     await page.unrouteAll();

@@ -4,7 +4,7 @@ import { addRecipient } from '../actors/addresses';
 import { groupSale, newMember, openGroup } from '../actors/groups';
 import { test } from './support/fixtures';
 import { expectAccessible, shot } from './support/inspect';
-import { field, openTab, tap } from './support/steps';
+import { field, loseReply, openTab, tap } from './support/steps';
 
 test('acceptance 10: the third member makes a group of three succeed, and its orders exist', async ({
   world,
@@ -64,10 +64,7 @@ test('she starts a group from the mall, invites friends, and is refunded when it
 
   await test.step('her place is found although every reply is lost', async () => {
     consoleErrors.allow(/ERR_CONNECTION_RESET/);
-    await page.route('**/api/startGroupBuy', async (route) => {
-      await route.fetch();
-      await route.abort('connectionreset');
-    });
+    await page.route('**/api/startGroupBuy', loseReply);
     await tap(page, '提交 · ¥49');
     await expect(page.getByText('已为收件人李明占位')).toBeVisible();
     await shot(page, 'unpaid-zh');

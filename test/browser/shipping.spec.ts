@@ -8,7 +8,7 @@ import { fillExport, ship, shopWithOrders } from '../actors/shipping';
 import { readPdf } from '../support/read-pdf';
 import { test } from './support/fixtures';
 import { expectAccessible, shot } from './support/inspect';
-import { field, openTab, tap } from './support/steps';
+import { field, loseReply, openTab, tap } from './support/steps';
 
 /** Saves the file in the share sheet, and closes the sheet. */
 async function takeSharedFile(page) {
@@ -21,7 +21,11 @@ async function takeSharedFile(page) {
   return { base64: await readFile(await download.path(), 'base64') };
 }
 
-test('a merchant accepts, ships, corrects, tracks and cancels orders', async ({ world, open }) => {
+test('a merchant accepts, ships, corrects, tracks and cancels orders', async ({
+  world,
+  open,
+  consoleErrors,
+}) => {
   const { merchant, reseller, skuId } = await shopWithOrders(world, 2);
   world.clock.advance(49 * HOUR);
   const page = await open(merchant);
@@ -82,7 +86,7 @@ test('a merchant accepts, ships, corrects, tracks and cancels orders', async ({ 
     await expect(page.getByText('1 selected')).toBeVisible();
   });
 
-  await test.step('the number is corrected, and events lead to delivery', async () => {
+  await test.step('the number is corrected, and an event is read from the carrier’s text', async () => {
     await field(page, 'Search orders').fill('古丽');
     await card('古丽').getByText('YTO YT7512345678901').click();
     await tap(page, 'Correct number');
@@ -97,6 +101,25 @@ test('a merchant accepts, ships, corrects, tracks and cancels orders', async ({ 
     await expect(page.getByRole('listitem').first()).toContainText('Arrived at sorting center');
     await shot(page, 'merchant-order');
     await expectAccessible(page);
+  });
+
+  await test.step('a step whose reply was lost can be added again after another', async () => {
+    consoleErrors.allow(/ERR_CONNECTION_RESET/);
+    await page.route('**/api/addTrackingEvents', loseReply);
+    await tap(page, 'Add tracking event');
+    await tap(dialog, 'Out for delivery');
+    await expect(dialog.getByText('Cannot reach the server. Try again.')).toBeVisible();
+    await page.unroute('**/api/addTrackingEvents');
+    await tap(dialog, 'Delivery problem');
+    await expect(dialog).toBeHidden();
+    await expect(page.getByRole('listitem').first()).toContainText('Delivery problem');
+    await tap(page, 'Add tracking event');
+    await tap(dialog, 'Out for delivery');
+    await expect(dialog).toBeHidden();
+    await expect(page.getByRole('listitem').first()).toContainText('Out for delivery');
+  });
+
+  await test.step('delivery ends the corrections', async () => {
     await tap(page, 'Add tracking event');
     await tap(dialog, 'Delivered');
     await tap(page, 'Mark as delivered');
@@ -160,7 +183,7 @@ test('shipping 500 orders takes at most 10 taps', async ({ world, open }) => {
 });
 
 test('a pasted import names its bad rows and ships the rest', async ({ world, open }) => {
-  const { merchant, orderIds } = await shopWithOrders(world, 3);
+  const { merchant, orderIds } = await shopWithOrders(world, 4);
   const { items } = await merchant.call('listMerchantOrders', { stage: 'toShip' });
   await ship(merchant, orderIds[2]);
   const page = await open(merchant, { language: 'zh', width: 320, height: 640 });
@@ -174,8 +197,9 @@ test('a pasted import names its bad rows and ships the rest', async ({ world, op
   await expect(page.getByRole('alert')).toContainText('缺少“快递单号”列');
   await shot(page, 'bulk-ship-zh');
 
-  const numbers = ['78123456789012', '4.33123E+14', 'JT1234567890123'];
-  await paste(items.map(({ number }, row) => `${number}\t${numbers[row]}`).join('\n'));
+  const numbers = ['78123456789012', '4.33123E+14', 'JT1234567890123', '', ''];
+  const rows = [...items, items[0]].map(({ number }, row) => `${number}\t${numbers[row]}`);
+  await paste(rows.join('\n'));
   await expect(page.getByText('中通快递 78123456789012')).toBeVisible();
   await expect(page.getByText('单号已被表格软件舍入')).toBeVisible();
   await expect(page.getByText('已用其他单号发货')).toBeVisible();
@@ -185,7 +209,7 @@ test('a pasted import names its bad rows and ships the rest', async ({ world, op
   await page.getByRole('checkbox').click();
   await tap(page, '发货 2 单');
   await expect(page.getByText('已修改 1 个单号')).toBeVisible();
-  await expect(page.getByText('以下 1 行未发货')).toBeVisible();
+  await expect(page.getByText('以下 2 行未发货')).toBeVisible();
   await shot(page, 'bulk-receipt-zh');
-  expect(await merchant.call('getShippingSummary', {})).toMatchObject({ toShip: 1 });
+  expect(await merchant.call('getShippingSummary', {})).toMatchObject({ toShip: 2 });
 });

@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator, Page, Route } from '@playwright/test';
 
 /** Chromium draws a tab that is behind another once a second, and a click waits for two frames. */
 async function clickInFront(target: Locator) {
@@ -30,4 +30,10 @@ export function setSwitch(page: Page, name: 'offline' | 'photosFull', on: boolea
     sessionStorage.setItem('switch:${name}', '${on}');
     dispatchEvent(new Event('storage'));
   `);
+}
+
+/** For `page.route`: the server does what was asked, and the phone never hears so. */
+export async function loseReply(route: Route) {
+  await route.fetch();
+  await route.abort('connectionreset');
 }

@@ -68,6 +68,7 @@ function TrackButton({ returnId }: { returnId: string }): ReactNode {
   const { deliverMessage } = useStrings(returnDetailStrings);
   const add = useAction('addExchangeTracking', {
     inline: true,
+    subject: returnId,
     refusals: { returnMoved: useReturnMoved(), eventInFuture: null },
   });
   return (

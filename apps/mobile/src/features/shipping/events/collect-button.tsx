@@ -9,7 +9,7 @@ import { useTrackOrders } from './use-track-orders';
 export function CollectButton({ orderIds }: { orderIds: string[] }): ReactNode {
   const t = useStrings(eventStrings);
   const confirm = useConfirm();
-  const track = useTrackOrders();
+  const track = useTrackOrders(orderIds);
   const count = orderIds.length;
 
   async function ask(): Promise<void> {

@@ -8,7 +8,7 @@ interface TrackOrdersButtonProps {
 }
 
 export function TrackOrdersButton({ orderIds, onAdded }: TrackOrdersButtonProps): ReactNode {
-  const track = useTrackOrders({ inline: true, onAdded });
+  const track = useTrackOrders(orderIds, { inline: true, onAdded });
   return (
     <TrackingEventButton grow action={track} onAdd={(event) => track.run({ orderIds, ...event })} />
   );

@@ -9,14 +9,15 @@ interface TrackOptions {
   onAdded?: () => void;
 }
 
-export function useTrackOrders({
-  inline,
-  onAdded,
-}: TrackOptions = {}): ActionOf<'addTrackingEvents'> {
+export function useTrackOrders(
+  orderIds: string[],
+  { inline, onAdded }: TrackOptions = {},
+): ActionOf<'addTrackingEvents'> {
   const t = useStrings(eventStrings);
   const toast = useToast();
   return useAction('addTrackingEvents', {
     inline,
+    subject: orderIds[0],
     // The app sends no time, so the server takes its own.
     refusals: { eventInFuture: null },
     onDone({ added }) {
