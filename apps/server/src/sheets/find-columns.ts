@@ -80,10 +80,12 @@ export function findTable<Column extends string>(
   );
   if (headed.places.size > 0) return headed;
 
+  const belowTitle = top.findIndex(({ cells }) => cells.some((cell) => layout.recognise?.(cell)));
+  const body = rows.slice(Math.max(belowTitle, 0));
   return fullest(
     top.map(({ cells }) => {
       const places = placeByLook(cells, layout);
-      return { name, header: [], places, body: rows, otherCells: cells.length - places.size };
+      return { name, header: [], places, body, otherCells: cells.length - places.size };
     }),
   );
 }

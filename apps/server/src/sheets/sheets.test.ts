@@ -52,6 +52,7 @@ describe('text', () => {
       'padded and guarded cells': '订单号, 快递单号\n H1, "\tYT1"\n="H2",\'YT2\u200b',
       'a repeated header': '订单号,快递单号\nH1,YT1\n订单号,快递单号\nH2,YT2',
       'a filled column beside the empty one': '订单号,快递单号,运单号\nH1,,YT1\nH2,,YT2',
+      'a title and no header': '今日发货\nH1 YT1\nH2 YT2',
       'spaces and no header': ' YT1   H1\nYT2\u3000H2',
     }),
   )('reads %s, as a file and as a paste', async (_, text) => {
