@@ -16,6 +16,7 @@ import { useToast } from '../../../ui/overlays';
 import { Text } from '../../../ui/text';
 import { type Adders, AddField } from './add-field';
 import { type ProductForm, regrid, type SkuValues, splitValues } from './product-form';
+import { putBack, removalOf } from './removal';
 import { editorStrings } from './strings';
 
 interface VariantsCardProps {
@@ -39,10 +40,17 @@ export function VariantsCard({ form, adders, saved }: VariantsCardProps): ReactN
     form.setValue('skus', skus);
   }
 
-  function remove(name: string, next: VariantOption[]): void {
-    const skus = form.getValues('skus').map((sku) => ({ ...sku }));
+  function remove(next: VariantOption[], option: VariantOption, value?: string): void {
+    const name = value ?? option.name;
+    const removal = removalOf(form.getValues(), option, value);
     show(next);
-    toast(t.removed(name), { undo: () => show(options, skus) });
+    toast(t.removed(name), {
+      undo() {
+        const grid = putBack(removal, form.getValues(), saved);
+        if (grid) show(grid.options, grid.skus);
+        else toast(t.noRoomFor(name));
+      },
+    });
   }
 
   function withValues({ name }: VariantOption, values: string[]): VariantOption[] {
@@ -82,13 +90,13 @@ export function VariantsCard({ form, adders, saved }: VariantsCardProps): ReactN
           onAdd={(typed) => addValues(option, typed)}
           onRemove={() =>
             remove(
-              option.name,
               options.filter((other) => other !== option),
+              option,
             )
           }
           onRemoveValue={(value) => {
             const others = option.values.filter((other) => other !== value);
-            remove(value, withValues(option, others));
+            remove(withValues(option, others), option, value);
           }}
         />
       ))}
