@@ -1,6 +1,6 @@
 import { DAY } from '@huoyuan/domain/time';
 import { expect } from '@playwright/test';
-import { RETURN_ADDRESS } from '../actors/listing';
+import { editProduct, RETURN_ADDRESS } from '../actors/listing';
 import { plainImage } from '../actors/media';
 import { askReturn, deliveredOrder } from '../actors/returns';
 import { test } from './support/fixtures';
@@ -39,7 +39,7 @@ test('a reseller and a merchant take an exchange, a rejection and a refund to th
   world,
   open,
 }) => {
-  const { merchant, reseller, orderId } = await deliveredOrder(world);
+  const { merchant, reseller, product, orderId, otherSkuId } = await deliveredOrder(world);
   const [shop, page] = await Promise.all([open(merchant), open(reseller)]);
 
   await test.step('she asks to exchange two units, with a reason and a photo', async () => {
@@ -107,7 +107,7 @@ test('a reseller and a merchant take an exchange, a rejection and a refund to th
     await expect(page.getByText(/YT7512345678901[^]*红色 \/ L ×2/)).toBeVisible();
   });
 
-  await test.step('from his order he rejects the last unit, and then refunds it', async () => {
+  await test.step('from his order he rejects the last unit', async () => {
     await tap(shop, /View order/);
     await askReturn(reseller, orderId);
     await tap(shop, /Refund ¥59.*Requested/);
@@ -119,9 +119,16 @@ test('a reseller and a merchant take an exchange, a rejection and a refund to th
 
     await tap(shop, 'Back');
     await expect(shop.getByRole('button', { name: /Refund ¥59.*Rejected/ })).toBeVisible();
-    await askReturn(reseller, orderId);
-    await tap(shop, /Refund ¥59.*Requested/);
+  });
+
+  await test.step('he is asked before an exchange without stock becomes a refund', async () => {
+    await editProduct(merchant, product.id, { everySku: { stock: 0 } });
+    await askReturn(reseller, orderId, { exchangeSkuId: otherSkuId });
+    await tap(shop, /Exchange.*Requested.*Out of stock/);
     await tap(shop, 'Approve');
+    await expect(shop.getByText('Approving makes this a refund of ¥59')).toBeVisible();
+    await shot(shop, 'return-short');
+    await tap(shop, 'Approve as refund');
     await tapAndConfirm(shop, 'Receive and refund');
     await expect(shop.getByRole('listitem').first()).toContainText('Refunded');
   });

@@ -104,12 +104,36 @@ test('of two exchanges for the last unit, one becomes a refund', async () => {
   expect((await inboxOf(reseller)).map(({ kind }) => kind)).toContain('exchange_no_stock');
 });
 
+test('a merchant sees that an exchange is short, and can restock before it is approved', async () => {
+  const sale = await deliveredOrder(world, { skus: [{}, { stock: 1 }] });
+  const { merchant, reseller, product, orderId, otherSkuId: exchangeSkuId } = sale;
+  const returnId = await askReturn(reseller, orderId, { exchangeSkuId, qty: 2 });
+  await askReturn(reseller, orderId);
+  const approve = () => merchant.outcome('approveReturn', { returnId, unlessShort: true });
+
+  expect(await approve()).toBe('exchangeShort');
+  expect((await merchant.call('listReturns', { stage: 'toAnswer' })).items).toMatchObject([
+    { kind: 'exchange', exchangeStock: 1 },
+    { kind: 'refund', exchangeStock: null },
+  ]);
+  expect((await inboxOf(reseller)).map(({ kind }) => kind)).not.toContain('exchange_no_stock');
+
+  await editProduct(merchant, product.id, { everySku: { stock: 2 } });
+  expect(await approve()).toBe('ok');
+  expect(await merchant.call('getReturn', { returnId })).toMatchObject({
+    kind: 'exchange',
+    state: 'approved',
+    exchangeStock: null,
+  });
+});
+
 test('an exchange for a variant that has since been dropped becomes a refund', async () => {
   const { merchant, reseller, product, returnId, otherSkuId } = await exchangeAt(
     world,
     'requested',
   );
   await editProduct(merchant, product.id, { skus: editOf(product).skus.slice(0, 1) });
+  expect((await merchant.call('getReturn', { returnId })).exchangeStock).toBe(0);
 
   await merchant.call('approveReturn', { returnId });
 

@@ -4,6 +4,7 @@ import { updateRows } from '../database/rows';
 import type { Work } from '../kernel/work';
 import { refundOrders } from '../refunds/owe-refunds';
 import { type MovedUnits, reserveStock, settleStock } from '../stock/move-stock';
+import { offeredSkus } from './offered-skus';
 import type { LockedReturn } from './party-returns';
 import { entering, recordSteps, tellOthers } from './return-effects';
 import type { ReturnRow } from './tables';
@@ -21,15 +22,13 @@ export function exchangeUnits({ id, exchangeSkuId, qty }: ReturnRow): MovedUnits
   return exchangeSkuId ? [{ skuId: exchangeSkuId, qty, causeId: id }] : [];
 }
 
-/** A variant that the merchant has dropped keeps its count, and still has no stock. */
 async function reserveExchange(work: Work, request: ReturnRow): Promise<boolean> {
-  const offered = await work.db
-    .selectFrom('skus')
-    .select('id')
-    .where('id', '=', request.exchangeSkuId)
-    .where('archivedAt', 'is', null)
-    .executeTakeFirst();
-  return offered !== undefined && (await reserveStock(work, exchangeUnits(request))) === null;
+  const units = exchangeUnits(request);
+  const offered = await offeredSkus(
+    work.db,
+    units.map(({ skuId }) => skuId),
+  );
+  return offered.length > 0 && (await reserveStock(work, units)) === null;
 }
 
 /** Stock is settled now, so that she knows what she will get before the goods are sent back. */
@@ -57,7 +56,7 @@ export async function moveReturn(
   work: Work,
   locked: LockedReturn,
   { to, by, changes }: Move,
-): Promise<void> {
+): Promise<ReturnRow> {
   const { order, request } = locked;
   if (!canMoveReturn(request.state, to)) {
     throw new Error(`Return ${request.id} cannot move from ${request.state} to ${to}`);
@@ -82,4 +81,5 @@ export async function moveReturn(
   if (holdsStock(request) && !holdsStock(moved)) {
     await settleStock(work, endOfReservation(state, by), exchangeUnits(request));
   }
+  return moved;
 }

@@ -24,7 +24,10 @@ export async function numberParcel(
   const { trackingNo } = given;
   const carrier = carrierOf(given);
   const changes = { [column.carrier]: carrier, [column.number]: trackingNo };
-  if (request.state !== to) return moveReturn(work, locked, { to, by, changes });
+  if (request.state !== to) {
+    await moveReturn(work, locked, { to, by, changes });
+    return;
+  }
 
   if (request[column.carrier] === carrier && request[column.number] === trackingNo) return;
   await updateRows(work.db, 'returnRequests', [{ ...changes, id: request.id }]);

@@ -7,6 +7,7 @@ import type { Tables } from '../database/tables';
 import type { Caller, Reading, Reply } from '../kernel/handler';
 import { thumbnailPath } from '../media/media-paths';
 import type { OrderRow } from '../order-state/order-rows';
+import { offeredSkus } from './offered-skus';
 import { partyOf } from './party-returns';
 import type { ReturnRow } from './tables';
 
@@ -24,6 +25,21 @@ export async function loadSales(db: Db, requests: ReturnRow[]): Promise<(lineId:
   return lookUpById(sales);
 }
 
+/** Loads the stock that each unanswered exchange would draw on. Other requests have null. */
+async function loadExchangeStocks(
+  db: Db,
+  requests: ReturnRow[],
+): Promise<(request: ReturnRow) => number | null> {
+  const wantedBy = ({ state, exchangeSkuId }: ReturnRow): string | null =>
+    state === 'requested' ? exchangeSkuId : null;
+  const skuIds = requests.flatMap((request) => wantedBy(request) ?? []);
+  const skus = skuIds.length > 0 ? await offeredSkus(db, skuIds) : [];
+  return (request) => {
+    const skuId = wantedBy(request);
+    return skuId === null ? null : (skus.find(({ id }) => id === skuId)?.stock ?? 0);
+  };
+}
+
 export function parcelOf(
   carrier: Carrier | null,
   trackingNo: string | null,
@@ -36,7 +52,10 @@ export async function presentReturns(
   requests: ReturnRow[],
 ): Promise<Reply<'listReturns'>['items']> {
   if (requests.length === 0) return [];
-  const saleOf = await loadSales(db, requests);
+  const [saleOf, exchangeStockOf] = await Promise.all([
+    loadSales(db, requests),
+    loadExchangeStocks(db, requests),
+  ]);
   return requests.map((request) => {
     const sale = saleOf(request.lineId);
     return {
@@ -45,6 +64,7 @@ export async function presentReturns(
       recipient: sale.addressSnapshot,
       goods: { ...sale, image: thumbnailPath(sale.imageKey) },
       photoCount: request.photoKeys.length,
+      exchangeStock: exchangeStockOf(request),
       returnParcel: parcelOf(request.returnCarrier, request.returnTrackingNo),
       exchangeParcel: parcelOf(request.exchangeCarrier, request.exchangeTrackingNo),
     };

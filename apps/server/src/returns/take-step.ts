@@ -1,7 +1,7 @@
 import type { ReturnAction } from '@huoyuan/domain/return-actions';
 import type { ReturnMove } from '@huoyuan/domain/returns';
 import type { Caller, Handler, RefusalOf, Reply } from '../kernel/handler';
-import { isRefusal } from '../kernel/refusal';
+import { isRefusal, refuse } from '../kernel/refusal';
 import type { Work } from '../kernel/work';
 import { moveReturn } from './move-return';
 import { lockPartyReturn, partyOf } from './party-returns';
@@ -9,7 +9,7 @@ import { lockPartyReturn, partyOf } from './party-returns';
 type Step = (
   work: Work & { caller: Caller },
   input: { returnId: string; reason?: string },
-) => Promise<Reply<'approveReturn'> | RefusalOf<'approveReturn'>>;
+) => Promise<Reply<'rejectReturn'> | RefusalOf<'rejectReturn'>>;
 
 function step(action: ReturnAction, to: ReturnMove): Step {
   return async (work, { returnId, reason: rejectionReason = null }) => {
@@ -20,7 +20,14 @@ function step(action: ReturnAction, to: ReturnMove): Step {
   };
 }
 
-export const approveReturn: Handler<'approveReturn'> = step('approve', 'approved');
+export const approveReturn: Handler<'approveReturn'> = async (work, { returnId, unlessShort }) => {
+  const locked = await lockPartyReturn(work, returnId, 'approve');
+  if (isRefusal(locked)) return locked;
+  const { kind } = await moveReturn(work, locked, { to: 'approved', by: 'merchant' });
+  // Only the reservation knows for sure, and a refusal rolls the approval back.
+  return unlessShort && kind !== locked.request.kind ? refuse('exchangeShort') : {};
+};
+
 export const rejectReturn: Handler<'rejectReturn'> = step('reject', 'rejected');
 export const withdrawReturn: Handler<'withdrawReturn'> = step('withdraw', 'withdrawn');
 export const receiveReturn: Handler<'receiveReturn'> = step('receive', 'received');

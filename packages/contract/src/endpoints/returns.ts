@@ -58,6 +58,8 @@ const returnSchema = z.object({
   disputeReason: z.string().nullable(),
   photoCount: z.int(),
   exchangeVariant: z.string().nullable(),
+  /** The stock of that variant while the exchange awaits approval, and otherwise null. */
+  exchangeStock: z.int().nullable(),
   returnParcel: parcelSchema.nullable(),
   exchangeParcel: parcelSchema.nullable(),
   createdAt: timestamp,
@@ -209,6 +211,16 @@ export const returnsEndpoints = {
     ...step,
     summary: "Approves a request, and reserves an exchange's stock",
     access: 'merchant',
+    input: byReturnId.extend({
+      unlessShort: z
+        .boolean()
+        .optional()
+        .describe('Refuses an exchange that is short of stock, which otherwise becomes a refund'),
+    }),
+    refusals: {
+      ...step.refusals,
+      exchangeShort: { message: 'There is too little stock for this exchange' },
+    },
   }),
   rejectReturn: command({
     ...step,

@@ -10,6 +10,7 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import type { Tone } from '../../ui/theme';
 import { GoodsRow } from '../orders/parts/goods-row';
+import { shortStockOf } from './exchange-shortage';
 import { returnsStrings } from './strings';
 
 const TONES: Record<ReturnState, Tone> = {
@@ -37,6 +38,7 @@ export function ReturnSummary({ request, brief, children }: ReturnSummaryProps):
   const t = useStrings(returnsStrings);
   const language = useLanguage();
   const { kind, state, exchangeVariant, amount, dueAt } = request;
+  const shortStock = shortStockOf(request);
   const deadlines: Partial<Record<ReturnState, (time: string) => string>> = t.deadlines;
   return (
     <Column>
@@ -55,6 +57,11 @@ export function ReturnSummary({ request, brief, children }: ReturnSummaryProps):
       </GoodsRow>
       {kind === 'exchange' && (
         <Text numberOfLines={brief ? 3 : undefined}>{t.exchangeFor(exchangeVariant ?? '')}</Text>
+      )}
+      {shortStock !== null && (
+        <Text bold color="amber">
+          {t.shortStock(shortStock)}
+        </Text>
       )}
       {children}
       {dueAt !== null && (

@@ -1,9 +1,11 @@
 import type { ReturnRequest } from '@huoyuan/contract/endpoints/returns';
 import { type ReactNode, useState } from 'react';
 import { useAction } from '../../../data/use-action';
+import { useStrings } from '../../../i18n/strings';
 import { Button } from '../../../ui/button';
 import { Row } from '../../../ui/layout';
 import { useConfirm, useToast } from '../../../ui/overlays';
+import { returnsStrings } from '../strings';
 import { type CallStep, nextSteps, type SheetStep, useSteps, WAYS_OUT } from './steps';
 import { useReturnMoved } from './use-return-actions';
 
@@ -53,17 +55,18 @@ function SheetButton({ step, request, look }: StepButtonProps<SheetStep>): React
 }
 
 function CallButton({ step, request, look }: StepButtonProps<CallStep>): ReactNode {
-  const { label, call, question, done } = step;
+  const { label, call, input, question, done } = step;
+  const t = useStrings(returnsStrings);
   const toast = useToast();
   const confirm = useConfirm();
   const action = useAction(call, {
-    refusals: { returnMoved: useReturnMoved() },
+    refusals: { returnMoved: useReturnMoved(), exchangeShort: t.ranShort },
     onDone: () => toast(done),
   });
 
   async function take(): Promise<void> {
-    if (question && !(await confirm({ ...question, confirmLabel: label }))) return;
-    await action.run({ returnId: request.id });
+    if (question && !(await confirm({ confirmLabel: label, ...question }))) return;
+    await action.run({ returnId: request.id, ...input });
   }
 
   return <Button {...look} label={label} busy={action.busy} onPress={take} />;

@@ -4,6 +4,7 @@ import type { ReturnAction } from '@huoyuan/domain/return-actions';
 import type { ComponentType } from 'react';
 import { useStrings } from '../../../i18n/strings';
 import { useAccount } from '../../account/use-account';
+import { shortStockOf } from '../exchange-shortage';
 import { returnsStrings } from '../strings';
 import { DisputeSheet, ParcelSheet, RejectSheet, type StepSheetProps } from './step-sheets';
 
@@ -26,8 +27,10 @@ export interface SheetStep {
 export interface CallStep {
   label: string;
   call: 'approveReturn' | 'receiveReturn' | 'refundReturn' | 'withdrawReturn';
+  /** Sent along with the request's id. */
+  input?: { unlessShort: true };
   /** Asked first, where the step moves money or cannot be undone. */
-  question?: { title: string; message: string };
+  question?: { title: string; message: string; confirmLabel?: string };
   done: string;
 }
 
@@ -44,12 +47,24 @@ export function useSteps(request: ReturnRequest): Record<StepName, SheetStep | C
   const isBuyer = useAccount().role === 'reseller';
   const isRefund = request.kind === 'refund';
   const amount = formatYuan(request.amount);
+  const asRefund = {
+    title: t.shortTitle,
+    message: t.shortMessage(amount),
+    confirmLabel: t.approveAsRefund,
+  };
   return {
     reject: { label: t.reject, sheet: RejectSheet },
     dispute: { label: t.dispute, sheet: DisputeSheet },
     sendBack: { label: t.sendBack, sheet: ParcelSheet },
     sendExchange: { label: t.sendExchange, sheet: ParcelSheet },
-    approve: { label: t.approve, call: 'approveReturn', done: t.states.approved },
+    approve: {
+      label: t.approve,
+      call: 'approveReturn',
+      done: t.states.approved,
+      ...(shortStockOf(request) === null
+        ? { input: { unlessShort: true } }
+        : { question: asRefund }),
+    },
     withdraw: {
       label: t.withdraw,
       call: 'withdrawReturn',
