@@ -3,7 +3,7 @@ import { HOUR } from '@huoyuan/domain/time';
 import { expect, test } from 'vitest';
 import { buy, checkOut } from '../../../dev/server/shopping';
 import { addRecipient } from '../../actors/addresses';
-import { listProduct } from '../../actors/listing';
+import { editProduct, listProduct } from '../../actors/listing';
 import { deliver, newTrackingNo, ship, shopWithOrders } from '../../actors/shipping';
 import { levelsOf } from '../../support/books';
 import { worldForFile } from '../../support/world-for-file';
@@ -108,6 +108,21 @@ test('the pick list sums unshipped orders by SKU and carries their notes', async
     items: [{ qty: 2 }],
     notes: [],
   });
+});
+
+test('the pick list keeps a product together under its newest title', async () => {
+  const { merchant, reseller, recipients, product: dress } = await shopWithOrders(world, 1);
+  const { id: productId, skus } = await listProduct(merchant, { title: '白茶壶', skus: [{}, {}] });
+  const addressId = recipients[0].id;
+  await buy(reseller, [{ skuId: skus[1].id, qty: 1, addressId }]);
+  await editProduct(merchant, productId, { title: '手绘茶壶' });
+  await buy(reseller, [{ skuId: skus[0].id, qty: 2, addressId }]);
+
+  expect((await merchant.call('getPickList', {})).items).toMatchObject([
+    { productId: dress.id },
+    { productId, title: '手绘茶壶', variant: '红色 / M', qty: 2 },
+    { productId, title: '手绘茶壶', variant: '红色 / L', qty: 1 },
+  ]);
 });
 
 test("a merchant's cancel refunds once, writes the units off and touches no sibling order", async () => {

@@ -23,26 +23,31 @@ export const getPickList: Handler<'getPickList'> = async ({ db, caller }, { orde
   if (orderIds && found.length < unique(orderIds).length) return refuse('notFound');
 
   const orders = found.filter(({ state }) => awaitsShipping(state));
-  const linesBySku = groupBy(await loadOrderLines(db, orders), (line) => line.skuId);
-  // Variants follow the merchant's own order, since the alphabet would put L before M and S.
+  const lines = await loadOrderLines(db, orders);
   const skuOf = lookUpById(
     await db
       .selectFrom('skus')
-      .select(['id', 'position'])
-      .where('id', '=', anyOf([...linesBySku.keys()]))
+      .select(['id', 'productId', 'position'])
+      .where('id', '=', anyOf(unique(lines.map(({ skuId }) => skuId))))
       .execute(),
   );
-  const items = [...linesBySku.values()]
-    .map((lines) => ({
-      ...lines[0],
-      image: thumbnailPath(lines[0].imageKey),
-      qty: sumBy(lines, ({ qty }) => qty),
-    }))
-    .sort(
-      (one, other) =>
-        shelfOrder.compare(shelfOf(one), shelfOf(other)) ||
-        skuOf(one.skuId).position - skuOf(other.skuId).position,
-    );
+  // A product that was edited between orders goes by what the newest of them calls it.
+  const newestFirst = lines.toReversed();
+  const items = [...groupBy(newestFirst, ({ skuId }) => skuOf(skuId).productId)]
+    .sort(([, [one]], [, [other]]) => shelfOrder.compare(shelfOf(one), shelfOf(other)))
+    .flatMap(([productId, ofProduct]) => {
+      const [{ title, itemCode, imageKey }] = ofProduct;
+      const product = { productId, title, itemCode, image: thumbnailPath(imageKey) };
+      // Variants follow the merchant's own order, since the alphabet would put L before M and S.
+      return [...groupBy(ofProduct, ({ skuId }) => skuId)]
+        .sort(([one], [other]) => skuOf(one).position - skuOf(other).position)
+        .map(([skuId, ofSku]) => ({
+          skuId,
+          variant: ofSku[0].variant,
+          qty: sumBy(ofSku, ({ qty }) => qty),
+          ...product,
+        }));
+    });
   const notes = orders
     .filter(({ note }) => note !== '')
     .map(({ id, number, note, addressSnapshot }) => ({

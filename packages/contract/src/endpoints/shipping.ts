@@ -129,6 +129,7 @@ export const shippingEndpoints = {
       items: z.array(
         z.object({
           skuId: id,
+          productId: id,
           title: z.string(),
           variant: z.string(),
           itemCode: z.string(),

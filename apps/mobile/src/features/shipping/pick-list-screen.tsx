@@ -36,7 +36,7 @@ export function PickListScreen({ orderIds }: ShippingRoutes['PickList']): ReactN
   const copy = usePlainCopy();
   const pickList = useResource('getPickList', { orderIds });
   const { items = [], notes = [], orderCount = 0 } = pickList.data ?? {};
-  const products = groupBy(items, ({ itemCode, title, image }) => [itemCode, title, image].join());
+  const products = groupBy(items, ({ productId }) => productId);
   const summary = t.pickSummary(
     sumBy(items, ({ qty }) => qty),
     orderCount,
