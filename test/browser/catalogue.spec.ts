@@ -20,6 +20,7 @@ test('she browses the sections and reads a product', async ({ world, open }) => 
   const merchant = await world.newMerchant('小满女装');
   const dress = await listProduct(merchant, {
     title: '碎花连衣裙',
+    suggestedPrice: 6500,
     freeShipExcludedRegions: ['650000'],
     skus: [{ price: 1900, stock: 0 }, { price: 5900, stock: 7 }, { price: 6900 }],
   });
@@ -30,6 +31,8 @@ test('she browses the sections and reads a product', async ({ world, open }) => 
   await listProduct(merchant, {
     title: '陶瓷茶壶',
     section: 'factory',
+    originalPrice: 4500,
+    suggestedPrice: 3900,
     forwardAllowed: false,
     returnsAllowed: false,
     skus: [{ groupOffer: { price: 4900, size: 3, hours: 24 } }],
@@ -45,6 +48,8 @@ test('she browses the sections and reads a product', async ({ world, open }) => 
   await openTab(page, 'Factory');
   await card(page, '陶瓷茶壶').click();
   await expect(page.getByText('No returns or exchanges')).toBeVisible();
+  await expect(page.getByText('you would sell at a loss')).toBeVisible();
+  await expect(page.getByText('¥45')).toHaveCount(0);
   await expect(page.getByText('The supplier does not allow forwarding')).toBeVisible();
   await expect(button(page, 'Forward')).toBeDisabled();
   await expect(button(page, /Start Group Buy.*¥49 each for a group of 3/)).toBeEnabled();
@@ -58,7 +63,8 @@ test('she browses the sections and reads a product', async ({ world, open }) => 
 
   await card(page, '碎花连衣裙').click();
   await expect(page.getByRole('listitem')).toHaveText([/Sold out/, /7 in stock¥59/, /¥69/]);
-  await expect(page.getByText('Suggested retail¥89')).toBeVisible();
+  await expect(page.getByText('Suggested retail¥65')).toBeVisible();
+  await expect(page.getByText('you would sell some variants at a loss')).toBeVisible();
   await expect(page.getByText('Free shipping, except to Xinjiang¥12 per order')).toBeVisible();
   await expect(page.getByText('Dispatched within 48 hours')).toBeVisible();
   await expect(button(page, /Start Group Buy.*offers no group price/)).toBeDisabled();

@@ -128,7 +128,16 @@ test('a new merchant lists a product, through a failed upload and a restart', as
 
   await tap(page, 'Publish');
   await expect(field(page, 'Suggested retail')).toBeFocused();
-  await field(page, 'Suggested retail').fill('69');
+  await test.step('a retail price below that of a variant is pointed out', async () => {
+    const warnings = page.getByText(/^Below your price/);
+    await field(page, 'Suggested retail').fill('40');
+    await expect(warnings).toHaveText([/¥42$/]);
+    await field(page, 'Price, 黑色 / L').fill('420');
+    await expect(warnings).toHaveText([/¥420$/, /¥420$/]);
+    await field(page, 'Price, 黑色 / L').fill('42');
+    await field(page, 'Suggested retail').fill('69');
+    await expect(warnings).toHaveCount(0);
+  });
   await tap(page, 'Publish');
   await expect(page.getByText('Remove the WeChat or QQ id.')).toBeVisible();
   await field(page, 'Title').fill('针织开衫');

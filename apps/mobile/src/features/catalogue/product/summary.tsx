@@ -19,7 +19,7 @@ export const Summary = observer(function Summary({ product }: { product: Product
   const t = useStrings(catalogueStrings);
   const common = useStrings(commonStrings);
   const markup = useMarkup(product.id);
-  const { price, section, itemCode } = product;
+  const { price, suggestedPrice, section, itemCode } = product;
 
   return (
     <Card>
@@ -49,7 +49,7 @@ export const Summary = observer(function Summary({ product }: { product: Product
       </Column>
       <Divider />
       <Row wrap gap="lg">
-        <Figure label={t.suggestedRetail} value={formatYuan(product.suggestedPrice)} />
+        <Figure label={t.suggestedRetail} value={formatYuan(suggestedPrice)} />
         <Figure
           label={t.yourPrice(formatMarkup(markup))}
           value={formatYuan(resalePrice(price, markup))}
@@ -57,6 +57,11 @@ export const Summary = observer(function Summary({ product }: { product: Product
           <Earn amount={margin(price, markup)} />
         </Figure>
       </Row>
+      {product.skus.some((sku) => suggestedPrice < sku.price) && (
+        <Text variant="caption" color="amber">
+          {suggestedPrice < price ? t.suggestedLoses : t.suggestedLosesOnSome}
+        </Text>
+      )}
     </Card>
   );
 });

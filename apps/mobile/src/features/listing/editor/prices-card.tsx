@@ -46,7 +46,7 @@ export function PricesCard({ form, product, ...table }: PricesCardProps): ReactN
       <Row align="flex-start">
         {(['originalPrice', 'suggestedPrice'] as const).map((name) => (
           <Column key={name} grow>
-            <FormNumberField control={control} name={name} unit="yuan" label={t[name]} />
+            <RetailPriceField form={form} name={name} />
           </Column>
         ))}
       </Row>
@@ -83,6 +83,33 @@ export function PricesCard({ form, product, ...table }: PricesCardProps): ReactN
         />
       )}
     </Card>
+  );
+}
+
+interface RetailPriceFieldProps {
+  form: ProductForm;
+  name: 'originalPrice' | 'suggestedPrice';
+}
+
+/** A retail price below what a variant costs is allowed, but is more likely a slip. */
+function RetailPriceField({ form: { control }, name }: RetailPriceFieldProps): ReactNode {
+  const t = useStrings(editorStrings);
+  const higherPrice = useWatch({
+    control,
+    name: [name, 'skus'],
+    compute([retail, skus]) {
+      const highest = Math.max(...skus.map(({ price }) => price || 0));
+      return retail && retail < highest ? highest : null;
+    },
+  });
+  return (
+    <FormNumberField
+      control={control}
+      name={name}
+      unit="yuan"
+      label={t[name]}
+      warning={higherPrice === null ? undefined : t.belowPrice(formatYuan(higherPrice))}
+    />
   );
 }
 

@@ -44,6 +44,7 @@ export const editorStrings = defineStrings({
     prices: 'Prices and stock',
     originalPrice: 'Original price',
     suggestedPrice: 'Suggested retail',
+    belowPrice: (price: string) => `Below your price of ${price}`,
     dealLimit: (limit: string) => `The platform made this a deal, so it may cost up to ${limit}.`,
     brandLimit: (limit: string) =>
       `The platform lists this as a brand, so it must cost at least ${limit}.`,
@@ -122,6 +123,7 @@ export const editorStrings = defineStrings({
     prices: '价格和库存',
     originalPrice: '原价',
     suggestedPrice: '建议零售价',
+    belowPrice: (price) => `低于供货价 ${price}`,
     dealLimit: (limit) => `平台已将其设为特价，供货价不能高于 ${limit}。`,
     brandLimit: (limit) => `平台已将其设为品牌商品，供货价不能低于 ${limit}。`,
     everyVariant: '批量填写',
