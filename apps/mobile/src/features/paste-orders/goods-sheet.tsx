@@ -22,6 +22,7 @@ import { ProductSheet } from './product-sheet';
 import { isCandidate, itemOf, withItem } from './read-goods';
 import { type Shelf, shortTitle } from './shelf';
 import { pasteStrings } from './strings';
+import { withVariant } from './with-variant';
 
 interface GoodsSheetProps {
   row: OrderRow;
@@ -62,6 +63,7 @@ export function GoodsSheet({ row, origin, shelf, onClose }: GoodsSheetProps): Re
           item={item}
           shelf={shelf}
           onChange={(changes) => setEdited(withItem(edited, position, changes))}
+          onVariant={(skuId) => setEdited(withVariant(edited, position, skuId, shelf))}
           onRemove={items.length > 1 ? () => removeItem(item) : undefined}
         />
       ))}
@@ -89,10 +91,11 @@ interface ItemEditorProps {
   item: ItemDraft;
   shelf: Shelf;
   onChange: (changes: Partial<ItemDraft>) => void;
+  onVariant: (skuId: string | null) => void;
   onRemove: (() => void) | undefined;
 }
 
-function ItemEditor({ item, shelf, onChange, onRemove }: ItemEditorProps): ReactNode {
+function ItemEditor({ item, shelf, onChange, onVariant, onRemove }: ItemEditorProps): ReactNode {
   const t = useStrings(pasteStrings);
   const common = useStrings(commonStrings);
   const [choosing, setChoosing] = useState(false);
@@ -117,7 +120,7 @@ function ItemEditor({ item, shelf, onChange, onRemove }: ItemEditorProps): React
           skus={product.skus}
           skuId={item.skuId ?? undefined}
           likely={product.skus.filter((sku) => isCandidate(item, sku))}
-          onChange={(skuId) => onChange({ skuId: skuId ?? null })}
+          onChange={(skuId) => onVariant(skuId ?? null)}
         />
       )}
       <Row justify="space-between">

@@ -16,6 +16,7 @@ import type { ItemDoubt } from './review';
 import { type Shelf, shortTitle } from './shelf';
 import { pasteStrings } from './strings';
 import type { Answer } from './use-review';
+import { withVariant } from './with-variant';
 
 const MOST_PRODUCTS = 4;
 const USUAL_QUANTITIES = [1, 2, 3];
@@ -43,8 +44,10 @@ export function ItemQuestion(props: ItemQuestionProps): ReactNode {
 
   const setProduct = (picked: Orderable): void =>
     onAnswer((rows) => withProduct(rows, picked, (_, at) => at === position));
-  const set = (changes: Partial<ItemDraft>): void =>
-    onAnswer((rows) => rows.map((row) => withItem(row, position, changes)));
+  const setVariant = (skuId: string): void =>
+    onAnswer((rows) => rows.map((row) => withVariant(row, position, skuId, shelf)));
+  const setQuantity = (qty: number): void =>
+    onAnswer((rows) => rows.map((row) => withItem(row, position, { qty })));
 
   function likelyAnswers(): { label: string; onPress: () => void }[] {
     if (!product) {
@@ -56,13 +59,16 @@ export function ItemQuestion(props: ItemQuestionProps): ReactNode {
         .map((each) => ({ label: shortTitle(each), onPress: () => setProduct(each) }));
     }
     if (doubt === 'quantity') {
-      return USUAL_QUANTITIES.map((qty) => ({ label: `× ${qty}`, onPress: () => set({ qty }) }));
+      return USUAL_QUANTITIES.map((qty) => ({
+        label: `× ${qty}`,
+        onPress: () => setQuantity(qty),
+      }));
     }
     const skus = product.skus.filter((sku) => sku.stock > 0 && isCandidate(item, sku));
     if (doubt === 'soldOut' || skus.length > MAX_GOODS_CANDIDATES) return [];
     return skus.map(({ id, variant }) => ({
       label: variant || common.onlyVariant,
-      onPress: () => set({ skuId: id }),
+      onPress: () => setVariant(id),
     }));
   }
 
