@@ -4,7 +4,7 @@ import { addRecipient } from '../actors/addresses';
 import { cartInWords, listDress, listTeapot } from '../actors/order-import';
 import { test } from './support/fixtures';
 import { expectAccessible, shot } from './support/inspect';
-import { field, tap } from './support/steps';
+import { field, openTab, tap } from './support/steps';
 
 const card = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 
@@ -45,7 +45,7 @@ const CHAT = `#接龙 今晚截单
 1. 李明 13800001234 杭州西湖区文三路1号 红色M 2件
 2. 王芳 13700008810 东莞塘厦镇花园街6号 蓝 S x1 周末送
 3. 陈静 13900005521 朝阳区建设街18号2-401 红色L
-4. 赵磊 18600004172 成都武侯区科华路88号 蓝色 两件
+4. 赵磊 18600004172 成都武侯区科华路88号 蓝色 165 两件 放门卫
 5. 孙悦 上海浦东新区张杨路500弄12号 半身裙 红色S`;
 
 test('she settles the doubtful orders of a chat, and the unfinished one stays', async ({
@@ -94,13 +94,29 @@ test('she settles the doubtful orders of a chat, and the unfinished one stays', 
     '李明 红色 / M ×2',
     '陈静 红色 / L ×1',
     '陈静 蓝色 / S ×1',
-    '赵磊 蓝色 / M ×2',
+    '赵磊 蓝色 / M ×2 放门卫',
     '王芳 蓝色 / S ×3 周末送',
   ]);
   expect((await reseller.call('listAddresses', {})).items).toHaveLength(4);
 
   await page.reload();
-  await pasteForTheDress(page);
+  await test.step('another product opens on the paste box, and is no heading for what waits', async () => {
+    await page.getByText('景德镇陶瓷茶壶').first().click();
+    await tap(page, /^Paste orders/);
+    await box.fill('周婷 13600006053');
+    await shot(page, 'paste-waiting');
+    await tap(page, 'Review');
+    await expect(card(page, '孙悦')).toBeVisible();
+    await expect(page.getByText('Any of your goods')).toBeVisible();
+    await tap(page, 'Paste more');
+    await expect(box).toHaveValue('周婷 13600006053');
+  });
+
+  await page.reload();
+  await openTab(page, 'Cart');
+  await expect(page.getByText('1 pasted order waiting')).toBeVisible();
+  await shot(page, 'cart-waiting');
+  await tap(page, 'Review');
   await expect(page.getByText('1 order found · 1 needs a look')).toBeVisible();
   await tap(card(page, '孙悦'), 'Fill in…');
   await shot(page, 'paste-recipient');
@@ -111,6 +127,8 @@ test('she settles the doubtful orders of a chat, and the unfinished one stays', 
   await tap(card(page, '孙悦'), 'A101 法式碎花连衣裙');
   await tap(page, 'Add 1 to cart');
   await expect.poll(() => cartInWords(reseller)).toContain('孙悦 红色 / S ×1');
+  await expect(page.getByRole('button', { name: 'Checkout', exact: true })).toBeVisible();
+  await expect(page.getByText(/pasted orders? waiting/)).toHaveCount(0);
 
   await test.step('a product that she does not have is found once, for all who name it', async () => {
     await tap(page, 'Paste orders');

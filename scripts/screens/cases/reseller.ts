@@ -68,6 +68,7 @@ export const resellerCases = {
   'ForwardQueue.list': from(queue, button(t.forwarding.place(1, 4))),
   PasteOrders: paste,
   'PasteOrders.review': review,
+  'PasteOrders.waiting': from(review, button(t.paste.pasteMore)),
   'PasteOrders.recipient': from(review, row(name)),
   'PasteOrders.goods': from(review, row('× 9999')),
   'PasteOrders.product': alsoEmpty(from(cart, button(t.paste.title), row(t.paste.anyProduct))),
@@ -96,6 +97,7 @@ export const resellerCases = {
   Storefront: alsoEmpty(from(selection, button(t.storefront.title))),
 
   Cart: { ...alsoEmpty(cart), loadsAtStart: true },
+  'Cart.waiting': from(review, button(t.kit.back), button(t.kit.back), tab(t.shell.tabs.Cart)),
   'Cart.line': cartLine,
   'Cart.unpaid': from(cart, button(t.checkout.payNow)),
   Checkout: from(cart, button(t.cart.checkout)),

@@ -15,6 +15,7 @@ import { Skeleton } from '../../ui/skeleton';
 import { space } from '../../ui/theme';
 import { UnpaidBanner } from '../checkout/unpaid-checkouts';
 import { pasteStrings } from '../paste-orders/strings';
+import { WaitingBanner } from '../paste-orders/waiting-banner';
 import { CartFooter } from './cart-footer';
 import { CartList, type CartListRef } from './cart-list';
 import { CartStore } from './cart-store';
@@ -54,6 +55,7 @@ export const CartScreen = observer(function CartScreen(): ReactNode {
       footer={count > 0 && <CartFooter />}
     >
       <UnpaidBanner />
+      <WaitingBanner flush />
       {isLoaded && <StaleBanner problem={problem} onRetry={refresh} />}
       {toFix.length > 0 && (
         <Banner

@@ -13,7 +13,7 @@ import { Button } from '../../ui/button';
 import { useToast } from '../../ui/overlays';
 import { addressStrings } from '../addresses/strings';
 import { ImportCard } from './import-card';
-import { OrderListStore } from './order-list-store';
+import { OrderListStore, type Reading } from './order-list-store';
 import { PasteStep } from './paste-step';
 import { ProductChoice } from './product-choice';
 import { readPastedOrders } from './read-goods';
@@ -21,13 +21,14 @@ import { ReviewStep } from './review-step';
 import type { PasteOrdersRoutes } from './routes';
 import { pasteStrings } from './strings';
 import { useShelf } from './use-shelf';
+import { WaitingBanner } from './waiting-banner';
 
 type Params = PasteOrdersRoutes['PasteOrders'];
 
 /** Text that is not recognised yet: a new paste, or an edit of the text behind the list. */
 const boxSchema = z.object({ text: z.string(), isEdit: z.boolean() });
 
-export function PasteOrdersScreen({ productId }: Params): ReactNode {
+export function PasteOrdersScreen({ productId, showsWaiting }: Params): ReactNode {
   const t = useStrings(pasteStrings);
   const list = useStore(OrderListStore);
   // Rows from an earlier visit may be for a product that is in neither her cart nor her selection.
@@ -37,13 +38,14 @@ export function PasteOrdersScreen({ productId }: Params): ReactNode {
   });
   const context = useResource('getPasteContext', { productIds });
 
-  if (context.data) return <Steps context={context.data} productId={productId} />;
+  if (context.data) return <Steps context={context.data} {...{ productId, showsWaiting }} />;
   return <PendingScreen title={t.title} resource={context} />;
 }
 
 const Steps = observer(function Steps({
   context,
   productId,
+  showsWaiting,
 }: Params & { context: Output<'getPasteContext'> }): ReactNode {
   const t = useStrings(pasteStrings);
   const common = useStrings(commonStrings);
@@ -55,26 +57,34 @@ const Steps = observer(function Steps({
   const [chosenId, setChosenId] = useState(productId);
   const [box, setBox] = usePersisted('paste-orders/box', boxSchema);
   const chosen = products.length === 1 ? products[0] : shelf.product(chosenId);
-  const hasRows = list.rows.length > 0;
+  const { text = '', isEdit = false } = box ?? {};
+  const [isPasting, setPasting] = useState(!showsWaiting && Boolean(productId ?? text));
+  const [leftOver] = useState(list.rows);
 
-  if (hasRows && !box) {
+  if (list.rows.length > 0 && !isPasting && !isEdit) {
+    const isMixed = leftOver.some(({ items }) =>
+      items.some((item) => item.productId !== chosen?.id),
+    );
     return (
       <ReviewStep
         shelf={shelf}
-        chosen={chosen}
+        chosen={isMixed ? undefined : chosen}
         earlier={context.earlier}
-        onPasteMore={() => setBox({ text: '', isEdit: false })}
-        onEditText={() => setBox({ text: list.text, isEdit: true })}
+        onPasteMore={() => setPasting(true)}
+        onEditText={() => setBox({ text: `${list.text}\n\n${text}`.trim(), isEdit: true })}
       />
     );
   }
 
-  const { text = '', isEdit = false } = box ?? {};
+  function showList(): void {
+    setBox(undefined);
+    setPasting(false);
+  }
 
   function read(pasted: string): boolean {
     const reading = readPastedOrders(pasted, products, chosen);
     if (reading.orders.length === 0) return false;
-    if (isEdit ? list.replacePasted(reading) : list.add(reading)) setBox(undefined);
+    if (isEdit ? list.replacePasted(reading) : list.add(reading)) showList();
     else toast(t.listFull);
     return true;
   }
@@ -84,27 +94,31 @@ const Steps = observer(function Steps({
     if (text && text !== list.text) toast(t.textDiscarded, { undo: () => setBox(box) });
   }
 
+  function takeSheet(reading: Reading): void {
+    if (!list.add(reading)) return toast(t.listFull);
+    discardText();
+    setPasting(false);
+  }
+
   return (
     <PasteStep
       paste={{ text, read, setText: (typed) => setBox({ text: typed, isEdit }) }}
       action={
-        (hasRows || text !== '') && (
+        (isEdit || text !== '') && (
           <Button
-            label={hasRows ? common.cancel : words.clear}
+            label={isEdit ? common.cancel : words.clear}
             variant="text"
             onPress={discardText}
           />
         )
       }
-      above={<ProductChoice shelf={shelf} chosen={chosen} onChoose={setChosenId} />}
-      below={
-        !isEdit && (
-          <ImportCard
-            productId={chosen?.id}
-            onRead={(reading) => (list.add(reading) ? discardText() : toast(t.listFull))}
-          />
-        )
+      above={
+        <>
+          {!isEdit && <WaitingBanner onReview={() => setPasting(false)} />}
+          <ProductChoice shelf={shelf} chosen={chosen} onChoose={setChosenId} />
+        </>
       }
+      below={!isEdit && <ImportCard productId={chosen?.id} onRead={takeSheet} />}
     />
   );
 });
