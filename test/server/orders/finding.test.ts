@@ -4,6 +4,7 @@ import { buy, checkOut } from '../../../dev/server/shopping';
 import { addRecipient } from '../../actors/addresses';
 import { listProduct } from '../../actors/listing';
 import { shippedOrder } from '../../actors/orders';
+import { askReturn, deliveredOrder } from '../../actors/returns';
 import { deliver, ship, shopWithOrders } from '../../actors/shipping';
 import { worldForFile } from '../../support/world-for-file';
 
@@ -47,9 +48,10 @@ test('an order is found by customer, phone, product or number, and only by its b
     idsOf((await by.call('searchOrders', { keyword })).items);
 
   const phones = ['8810', '８８１０', '13712348810', '137 1234 8810', '137-1234-8810'];
+  const abroad = ['+8613712348810', '+86 137 1234 8810', '(+86) 137-1234-8810', '008613712348810'];
   const others = ['古丽', '茶壶', 'TEAPOT', 'ch-88', '古丽 茶壶', number.toLowerCase()];
   const endings = ['尾号8810', '尾号 8810', '手机尾号：８８１０', '古丽尾号8810'];
-  for (const keyword of [...phones, ...endings, ...others]) {
+  for (const keyword of [...phones, ...abroad, ...endings, ...others]) {
     expect(await found(keyword), keyword).toEqual([teapot]);
   }
   expect(await found(trackingNo)).toEqual([dress]);
@@ -57,4 +59,15 @@ test('an order is found by customer, phone, product or number, and only by its b
     expect(await found(keyword), keyword).toEqual([]);
   }
   expect(await found(number, await world.newReseller())).toEqual([]);
+});
+
+test('the number of a return finds its order, and only for its buyer', async () => {
+  const { reseller, orderId } = await deliveredOrder(world);
+  const returnId = await askReturn(reseller, orderId);
+  const { number } = await reseller.call('getReturn', { returnId });
+  const found = async (by) =>
+    idsOf((await by.call('searchOrders', { keyword: number.toLowerCase() })).items);
+
+  expect(await found(reseller)).toEqual([orderId]);
+  expect(await found(await world.newReseller())).toEqual([]);
 });

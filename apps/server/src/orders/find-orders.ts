@@ -1,5 +1,6 @@
 import { SEARCHED_ORDERS } from '@huoyuan/contract/endpoints/shipping';
 import { tidyNumber } from '@huoyuan/domain/carriers';
+import { normaliseLogin } from '@huoyuan/domain/login';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import { newestFirst } from '../database/paging';
 import type { OrderQuery, OrderRow } from '../order-state/order-rows';
@@ -38,7 +39,13 @@ function mentions(word: string, { keyword, bySender }: Search): RawBuilder<SqlBo
 export async function findOrders(orders: OrderQuery, search: Search): Promise<OrderRow[]> {
   const typed = search.keyword.replace(ENDING_LEAD_IN, ' ').trim();
   const number = tidyNumber(typed);
-  const withNumber = orders.where((row) => row.or({ number, trackingNo: number }));
+  const withNumber = orders.where((row) => {
+    const returned = row
+      .selectFrom('returnRequests')
+      .select('returnRequests.orderId')
+      .where('returnRequests.number', '=', number);
+    return row.or({ number, trackingNo: number, id: returned });
+  });
   const numbered = await newestOrders(withNumber, search.cursor);
   if (numbered.length > 0) return numbered;
 
@@ -50,9 +57,10 @@ export async function findOrders(orders: OrderQuery, search: Search): Promise<Or
     .executeTakeFirst();
   const recent = tooOld ? orders.where('id', '>', tooOld.id) : orders;
 
-  // A phone is copied from a chat with its gaps and hyphens, or typed in full-width digits.
-  const isPhone = /^(\d{4}|1\d{10})$/.test(number);
-  const keyword = isPhone ? number : typed;
+  // A phone is copied from a chat with its +86, gaps and hyphens, or typed in full-width digits.
+  const phone = normaliseLogin(typed);
+  const isPhone = /^(\d{4}|1\d{10})$/.test(phone);
+  const keyword = isPhone ? phone : typed;
   const words = keyword.split(/\s+/).map((word) => mentions(word, { ...search, keyword }));
   return newestOrders(
     recent.where((row) => row.and(words)),
