@@ -74,8 +74,8 @@ export const addressStrings = defineStrings({
     found: (count: number) => `${plural(count, 'recipient')} found`,
     needLook: (count: number) => `${count} ${count === 1 ? 'needs' : 'need'} a look`,
 
-    chooseRecipient: 'Choose a recipient',
-    chooseRecipients: 'Choose recipients',
+    chooseRecipient: 'Recipient',
+    chooseRecipients: 'Recipients',
     typeInstead: 'Type it',
     chosenSoFar: 'Chosen so far',
     alsoTicked: (names: string[]) => `Also chosen: ${names.join(', ')}`,

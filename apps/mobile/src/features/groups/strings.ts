@@ -30,7 +30,7 @@ export const groupStrings = defineStrings({
       `You hold a place for ${recipient}. It counts once you have paid.`,
     invite: 'Invite',
     inviteWarning: (price: string) =>
-      `Whoever opens this link sees the group price, ${price}. They see no supplier and no member.`,
+      `Whoever opens this link sees the group price, ${price}. In the app, they also see the members, the supplier and the wholesale price.`,
     invitation: (title: string, price: string, url: string) =>
       `${title}: ${price} if we buy together. Join me: ${url}`,
     openFor: (time: string) => `Open for ${time}`,
@@ -78,7 +78,8 @@ export const groupStrings = defineStrings({
     viewRefund: '查看退款',
     unpaid: (recipient) => `已为收件人${recipient}占位，付款后才算参团成功。`,
     invite: '邀请好友',
-    inviteWarning: (price) => `打开链接的人会看到拼团价 ${price}，看不到供货商和团员。`,
+    inviteWarning: (price) =>
+      `打开链接的人会看到拼团价 ${price}；进入 App 后还能看到团员、供货商和供货价。`,
     invitation: (title, price, url) => `${title}，拼团只要 ${price}，快来一起拼：${url}`,
     openFor: (time) => `${time}内成团`,
     chooseRecipient: '选择收件人',

@@ -4,7 +4,7 @@ export const goLiveStrings = defineStrings({
   en: {
     goLive: 'Go Live',
     title: 'Title',
-    titleExample: 'Spring dresses, straight from the factory',
+    titleExample: 'New spring dresses',
     saveTitle: 'Save title',
     getKey: 'Get stream key',
     howItWorks: 'You stream from OBS or another encoder. Nobody can watch until you tap Start.',
