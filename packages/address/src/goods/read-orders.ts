@@ -13,6 +13,8 @@ import { namesOtherGoods } from './other-goods';
 import type { IndexedProduct, ProductIndex } from './product-index';
 import { findCrossTalk, type CrossTalk } from './cross-talk';
 import { findTerms, type Term } from './terms';
+import { withUnlistedSize } from './unlisted-size';
+import { MOST_BARE_COUNT } from './vocabulary';
 import { sortIntoWishes } from './wishes';
 
 interface PastedOrder {
@@ -32,9 +34,6 @@ interface PastedOrders {
   /** The paste is longer than `MAX_PASTE_LENGTH`, and nothing of it was read. */
   tooLong: boolean;
 }
-
-/** Above this, digits alone are as likely a price or a body weight as a count. */
-const MOST_BARE_COUNT = 10;
 
 /** Remarks are the note, and so is whatever follows the goods on their line. */
 function noteTokens(read: readonly ReadToken[]): Token[] {
@@ -84,7 +83,8 @@ function readOrder(
   position: number,
   { text, index, unnamed, crossTalk }: Context,
 ): PastedOrder {
-  const read = leftover.map((token) => readToken(token, text.folded, index));
+  const asWritten = leftover.map((token) => readToken(token, text.folded, index));
+  const read = withUnlistedSize(asWritten, unnamed);
   const terms = read.flatMap((each) => each.terms);
   const isCounted = terms.some(({ kind }) => kind === 'quantity');
   const numbers = terms.filter((term) => term.kind === 'number');

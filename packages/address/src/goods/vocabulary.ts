@@ -55,3 +55,6 @@ export function dimensionOf(key: string, value: string): string {
   if (/色|colou?r/.test(key) || IS_COLOUR.test(value)) return 'colour';
   return /尺|码|size/.test(key) || IS_SIZE.test(value) ? 'size' : key;
 }
+
+/** Above this, digits alone are as likely a price or a body weight as a count. */
+export const MOST_BARE_COUNT = 10;

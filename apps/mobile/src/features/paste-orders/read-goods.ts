@@ -1,5 +1,6 @@
 import type { ProductIndex } from '@huoyuan/address/goods/product-index';
 import { readGoodsCells } from '@huoyuan/address/goods/read-goods-cells';
+import { readOrders } from '@huoyuan/address/goods/read-orders';
 import { recognisedDraft } from '@huoyuan/contract/address-draft';
 import {
   indexOrderables,
@@ -10,10 +11,9 @@ import {
 import { unique } from '@huoyuan/domain/collections';
 import { compareStructural } from 'mobx';
 import type { OrderRow, Reading } from './order-list-store';
-import { readWithUnlistedSizes } from './unlisted-sizes';
 
 function itemsIn(message: string, index: ProductIndex): ItemDraft[] {
-  return readWithUnlistedSizes(message, index).orders[0]?.items.map(itemDraft) ?? [];
+  return readOrders(message, index).orders[0]?.items.map(itemDraft) ?? [];
 }
 
 /** The items of a message that names a product besides the chosen one, each with that question. */
@@ -37,7 +37,7 @@ function orderReader(products: Orderable[], chosen?: Orderable): (text: string) 
   const index = narrowed ? indexOrderables([narrowed]) : all;
 
   return (text) => {
-    const { orders, unread } = readWithUnlistedSizes(text, index);
+    const { orders, unread } = readOrders(text, index);
     const drafts = orders.map(({ recipient, items, note, namesOtherGoods }) => {
       const disputed = narrowed && itemsInDispute(recipient.source, all, narrowed.id);
       const read = items.map(itemDraft);
@@ -109,7 +109,7 @@ function readAgain(
     const items = readGoodsCells({ variant: variant || goods, quantity }, index);
     return { items: items.map(itemDraft), note };
   }
-  const [again] = readWithUnlistedSizes(recipient.source, index).orders;
+  const [again] = readOrders(recipient.source, index).orders;
   // With no product to match them, the words of a variant were taken for a note.
   const wasRead = note !== '' && recipient.source.includes(note);
   return { items: again?.items.map(itemDraft) ?? [], note: again && wasRead ? again.note : note };

@@ -1,0 +1,37 @@
+import type { ReadToken } from './clauses';
+import type { IndexedProduct } from './product-index';
+import type { Term } from './terms';
+import { MOST_BARE_COUNT } from './vocabulary';
+import { sortIntoWishes } from './wishes';
+
+/** How far from a listed size a number is still a size: 47 beside 43, or 160 beside 150. */
+const NEAR_SHARE = 0.1;
+
+function hasSizeNear({ skus }: IndexedProduct, number: number): boolean {
+  return skus
+    .flatMap(({ choices }) => choices)
+    .flatMap(({ dimension, stem }) => (dimension === 'size' ? Number(stem) : []))
+    .some((size) => Math.abs(number - size) <= size * NEAR_SHARE);
+}
+
+/** Of shoes that end at 43, reads 蓝色 44 as 蓝色 44码: a size to ask about, and no count or note. */
+export function withUnlistedSize(
+  read: ReadToken[],
+  unnamed: readonly IndexedProduct[],
+): ReadToken[] {
+  const terms = read.flatMap((each) => each.terms);
+  const numbers = terms.filter((term) => term.kind === 'number');
+  const [number, rival] = numbers.filter(({ count }) => count > MOST_BARE_COUNT);
+  if (!number || rival) return read;
+
+  const size: Term = { ...number, kind: 'choice', dimension: 'size', stem: String(number.count) };
+  const asSize = (term: Term): Term => (term === number ? size : term);
+  const wishes = sortIntoWishes(terms.map(asSize));
+  // Beside another size it would make a second item, so it may be a count after all.
+  if (wishes.length > sortIntoWishes(terms.filter((term) => term !== number)).length) return read;
+
+  const wish = wishes.find(({ choices }) => choices.includes(size));
+  const [product, other] = wish?.products ?? unnamed;
+  if (!wish || !product || other || !hasSizeNear(product, number.count)) return read;
+  return read.map((each) => ({ ...each, terms: each.terms.map(asSize) }));
+}
