@@ -85,7 +85,8 @@ export const catalogueStrings = defineStrings({
     endsIn: (time) => `距结束 ${time}`,
     discount: (percentOff) => `${(100 - percentOff) / 10}折`,
 
-    freeShipping: (everywhere, roomy) => (everywhere && roomy ? '全国包邮' : '包邮'),
+    freeShipping: (everywhere, roomy) =>
+      (everywhere && roomy ? '全国包邮' : '包邮') + (everywhere ? '' : '*'),
     sevenDay: '7天退换',
     hours: (hours) => `${hours}h发`,
 
