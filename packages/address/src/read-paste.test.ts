@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { allRegions, DISTRICT } from './data/region-table';
+import { allProvinces, childrenOf } from './data/region-table';
 import { indexProducts } from './goods/product-index';
 import { readOrders } from './goods/read-orders';
 import { recognise } from './recognise';
@@ -111,9 +111,10 @@ test('a region with nothing missing passes the check for saving', () => {
 });
 
 test('people from any district are read back, in any order of fields', () => {
-  const districts = allRegions().filter(
-    ({ level, standing }) => level === DISTRICT && standing === 'official',
-  );
+  const districts = allProvinces()
+    .flatMap(childrenOf)
+    .flatMap(childrenOf)
+    .filter(({ standing }) => standing === 'official');
   const person = fc
     .record({
       name: fc.constantFrom('张三', '刘思雨', '欧阳娜', '黄山', '陈小姐'),

@@ -1,16 +1,17 @@
 import {
-  allRegions,
+  allProvinces,
+  childrenOf,
   CITY,
   currentChildren,
   deepestImplied,
   DISTRICT,
   isTown,
+  nodeByCode,
   PROVINCE,
   type RegionNode,
 } from './data/region-table';
 import { findChains, SURE } from './places/chains';
 import { normalise } from './text/normalise';
-import { once } from './text/once';
 
 export interface Region {
   /** Six digits, such as '330100'. */
@@ -50,36 +51,29 @@ export const REMOTE_PROVINCE_CODES: readonly string[] = [
   '820000',
 ];
 
-const provinceNodes = once(() => allRegions().filter(({ level }) => level === PROVINCE));
-
-// Reversed, so that a directly governed county, which is also its own district, is found as a city.
-const nodesByCode = once(
-  () => new Map([...allRegions()].reverse().map((node) => [String(node.code), node])),
-);
-
 function toRegion({ code, name, shortName, romanised }: RegionNode): Region {
   return { code: String(code), name, shortName, romanised };
 }
 
-function childrenOf(code: string, level: number): Region[] {
-  const node = nodesByCode().get(code);
+function listChildren(code: string, level: number): Region[] {
+  const node = nodeByCode(code);
   return node?.level === level ? currentChildren(node).map(toRegion) : [];
 }
 
-export const listProvinces = (): Region[] => provinceNodes().map(toRegion);
+export const listProvinces = (): Region[] => allProvinces().map(toRegion);
 
-export const listCities = (provinceCode: string): Region[] => childrenOf(provinceCode, PROVINCE);
+export const listCities = (provinceCode: string): Region[] => listChildren(provinceCode, PROVINCE);
 
 /** A city without districts, such as 东莞, lists its towns; choosing one is optional. */
-export const listDistricts = (cityCode: string): Region[] => childrenOf(cityCode, CITY);
+export const listDistricts = (cityCode: string): Region[] => listChildren(cityCode, CITY);
 
 export function regionByCode(code: string): Region | null {
-  const node = nodesByCode().get(code);
+  const node = nodeByCode(code);
   return node ? toRegion(node) : null;
 }
 
 function childNamed(parent: RegionNode, name: string): RegionNode | undefined {
-  return parent.children.find((child) => child.name === (name || parent.name));
+  return childrenOf(parent).find((child) => child.name === (name || parent.name));
 }
 
 /**
@@ -87,11 +81,11 @@ function childNamed(parent: RegionNode, name: string): RegionNode | undefined {
  * null. A municipality may leave its city empty, and a city without districts its district.
  */
 export function checkRegion(names: RegionNames): CheckedRegion | null {
-  const province = provinceNodes().find(({ name }) => name === names.province);
+  const province = allProvinces().find(({ name }) => name === names.province);
   const city = province && childNamed(province, names.city);
   if (!province || !city) return null;
   const district = childNamed(city, names.district);
-  if (!district && (names.district !== '' || !city.children.every(isTown))) return null;
+  if (!district && (names.district !== '' || !childrenOf(city).every(isTown))) return null;
   return {
     province: province.name,
     city: city.name,

@@ -1,4 +1,4 @@
-import { once } from '../text/once';
+import { once, remembered } from '../text/once';
 import { REGION_ROWS } from './regions.generated';
 
 /**
@@ -18,59 +18,88 @@ export interface RegionNode {
   name: string;
   shortName: string;
   romanised: string;
-  /** The pinyin of a name that English spells otherwise: Huhehaote, for Hohhot. */
-  otherSpellings: readonly string[];
   standing: Standing;
   formerNames: readonly string[];
   nicknames: readonly string[];
   /** Its province, city and district, as far down as itself. */
   path: readonly RegionNode[];
-  children: readonly RegionNode[];
+  /** Its place in the table, where each region comes before its children. */
+  row: number;
 }
 
-/** As the generator writes it: cells that are empty or `official` are left off the end. */
-export type RegionRow = [
-  level: number,
-  code: number,
+/** The cells of a row, between `|`s. `official` is left empty, and empty cells are left off the end. */
+export type RegionCells = [
+  level: string,
+  code: string,
   name: string,
-  shortLength: number,
+  shortLength: string,
   romanised: string,
-  standing?: Standing,
-  formerNames?: string[],
-  nicknames?: string[],
-  otherSpellings?: string[],
+  standing?: Standing | '',
+  formerNames?: string,
+  nicknames?: string,
 ];
 
-/** Shared, since much of the first use goes on collecting garbage. */
-const NONE: readonly never[] = [];
+const rows = once(() => REGION_ROWS.split('\n'));
 
-/** Every region, each before its children. Parsed on first use, to keep it out of the app's start. */
-export const allRegions = once((): readonly RegionNode[] => {
-  const latest: RegionNode[] = [];
-  const siblings: RegionNode[][] = [];
-  // Cells are read by index: destructuring 4,000 rows in cold code costs several milliseconds.
-  return (JSON.parse(REGION_ROWS) as RegionRow[]).map((row) => {
-    const node: RegionNode = {
-      level: row[0],
-      code: row[1],
-      name: row[2],
-      shortName: row[2].slice(0, row[3]),
-      romanised: row[4],
-      otherSpellings: row[8] ?? NONE,
-      standing: row[5] ?? 'official',
-      formerNames: row[6] ?? NONE,
-      nicknames: row[7] ?? NONE,
-      path: NONE,
-      children: NONE,
-    };
-    const parent = latest[node.level - 1];
-    siblings[node.level]?.push(node);
-    if (node.level < DISTRICT) node.children = siblings[node.level + 1] = [];
-    node.path = parent ? parent.path.concat(node) : [node];
-    latest[node.level] = node;
-    return node;
-  });
+const levelAt = (row: number): number => Number(rows()[row]?.charAt(0));
+
+const namesIn = (cell: string | undefined): string[] => (cell ? cell.split(',') : []);
+
+function parentOf({ row, level }: RegionNode): RegionNode {
+  let above = row - 1;
+  while (levelAt(above) >= level) above--;
+  return regionAt(above);
+}
+
+/** A row is parsed on first use: a paste names a few regions, and the table has thousands. */
+export const regionAt = remembered((row: number): RegionNode => {
+  const cells = rows()[row]?.split('|') as RegionCells;
+  const [level, code, name, shortLength, romanised, standing, formerNames, nicknames] = cells;
+  const region: RegionNode = {
+    level: Number(level),
+    code: Number(code),
+    name,
+    shortName: name.slice(0, Number(shortLength)),
+    romanised,
+    standing: standing || 'official',
+    formerNames: namesIn(formerNames),
+    nicknames: namesIn(nicknames),
+    path: [],
+    row,
+  };
+  region.path = region.level === PROVINCE ? [region] : parentOf(region).path.concat(region);
+  return region;
 });
+
+/** The regions of one level, from a row until the region that holds them ends. */
+function siblingsFrom(first: number, level: number): readonly RegionNode[] {
+  const siblings: RegionNode[] = [];
+  for (let row = first; levelAt(row) >= level; row++) {
+    if (levelAt(row) === level) siblings.push(regionAt(row));
+  }
+  return siblings;
+}
+
+export const allProvinces = once(() => siblingsFrom(0, PROVINCE));
+
+export const childrenOf = remembered(({ row, level }: RegionNode) =>
+  siblingsFrom(row + 1, level + 1),
+);
+
+/** A directly governed county is also its own district. Its first row is kept, which is the city. */
+const rowsByCode = once(() => {
+  const firstRows = new Map<string, number>();
+  rows().forEach((cells, row) => {
+    const code = cells.slice(2, cells.indexOf('|', 2));
+    if (!firstRows.has(code)) firstRows.set(code, row);
+  });
+  return firstRows;
+});
+
+export function nodeByCode(code: string): RegionNode | undefined {
+  const row = rowsByCode().get(code);
+  return row === undefined ? undefined : regionAt(row);
+}
 
 export const isTown = ({ standing }: RegionNode): boolean =>
   standing === 'town' || standing === 'local-town';
@@ -84,9 +113,9 @@ export const contains = (outer: RegionNode, inner: RegionNode): boolean =>
 
 /** A municipality is its own city, and a directly governed county its own district. */
 export function deepestImplied(region: RegionNode): RegionNode {
-  const [first] = region.children;
+  const [first] = childrenOf(region);
   return first?.name === region.name ? first : region;
 }
 
 export const currentChildren = (region: RegionNode): RegionNode[] =>
-  region.children.filter((child) => child.standing !== 'retired');
+  childrenOf(region).filter((child) => child.standing !== 'retired');

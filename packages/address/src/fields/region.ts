@@ -1,4 +1,5 @@
 import {
+  childrenOf,
   CITY,
   currentChildren,
   deepestImplied,
@@ -50,7 +51,7 @@ export function readRegion(
   const [only, ...others] = readings;
   if (!only) return { names, needsDistrict: true, candidates: hints.map(namesOf) };
   if (others.length > 0) return { names, needsDistrict: true, candidates: all };
-  if (only.children.every(isTown)) return { names, needsDistrict: false, candidates: [] };
+  if (childrenOf(only).every(isTown)) return { names, needsDistrict: false, candidates: [] };
   const candidates = currentChildren(only)
     .map((child) => ({ child, likeness: resemblance(child, detail) }))
     .sort((a, b) => b.likeness - a.likeness)

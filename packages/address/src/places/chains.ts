@@ -1,4 +1,5 @@
 import {
+  childrenOf,
   CITY,
   contains,
   deepestImplied,
@@ -107,7 +108,8 @@ const count = ({ weights }: Attempt): number => weights.filter((weight) => weigh
 /** Alone, 西安 is the city and not 西安区; but 朝阳 is as likely Beijing's district as the city. */
 function renown({ level, path }: RegionNode): number {
   if (level === PROVINCE) return 0.2;
-  return level === CITY || path[PROVINCE]?.children.length === 1 ? 0.1 : 0;
+  const province = path[PROVINCE];
+  return level === CITY || (province && childrenOf(province).length === 1) ? 0.1 : 0;
 }
 
 function weigh(attempt: Attempt): number {

@@ -1,36 +1,8 @@
-import { allRegions, DISTRICT, isTown, type RegionNode } from '../data/region-table';
-import { addTo } from '../text/multimap';
-import { once, remembered } from '../text/once';
+import { regionsUnder } from '../data/name-index';
+import { DISTRICT, isTown, type RegionNode } from '../data/region-table';
 import { anyOf, HAN, matchAt } from '../text/patterns';
 import { REST_OF_ESTATE, REST_OF_SHOP, UNKNOWN_WORD } from '../words/estates';
 import type { Mention } from './mention';
-
-/** Every name of every region, in parallel lists: they cost far less to build than a map. */
-const allNames = once(() => {
-  const [names, initials, regions]: [string[], number[], RegionNode[]] = [[], [], []];
-  const add = (name: string, region: RegionNode): void => {
-    names.push(name);
-    initials.push(name.charCodeAt(0));
-    regions.push(region);
-  };
-  allRegions().forEach((region) => {
-    add(region.name, region);
-    if (region.formerNames.length + region.nicknames.length === 0) return;
-    for (const name of [...region.formerNames, ...region.nicknames]) add(name, region);
-  });
-  return { names, initials, regions };
-});
-
-/** Regions by the second character of their names, indexed a first character at a time. */
-const indexFor = remembered((initial: number) => {
-  const { names, initials, regions } = allNames();
-  const index = new Map<string, RegionNode[]>();
-  for (let at = initials.indexOf(initial); at >= 0; at = initials.indexOf(initial, at + 1)) {
-    const [second, region] = [names[at]?.charAt(1), regions[at]];
-    if (second && region && index.get(second)?.at(-1) !== region) addTo(index, second, region);
-  }
-  return index;
-});
 
 const PEOPLES = `(?:(?:(?![省市区县州])[${HAN}]){0,12}?自治|[${HAN}]{1,3}族)?`;
 /** The ranks that people give to a province, a city and a district. 市场 is a market, and 市桥 is in 番禺. */
@@ -95,6 +67,6 @@ function mentionsOf(region: RegionNode, text: string, start: number): Mention[] 
 
 /** Every region whose Chinese name, in any of its forms, starts at this position. */
 export function chineseMentionsAt(text: string, start: number): Mention[] {
-  const regions = indexFor(text.charCodeAt(start)).get(text.charAt(start + 1)) ?? [];
+  const regions = regionsUnder(text.slice(start, start + 2));
   return regions.flatMap((region) => mentionsOf(region, text, start));
 }

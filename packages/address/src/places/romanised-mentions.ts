@@ -1,40 +1,9 @@
-import { allRegions, CITY, DISTRICT, PROVINCE, type RegionNode } from '../data/region-table';
-import { addTo } from '../text/multimap';
-import { once, remembered } from '../text/once';
+import { regionsUnder } from '../data/name-index';
+import { CITY, DISTRICT, PROVINCE, type RegionNode } from '../data/region-table';
 import { anyOf, matchAt } from '../text/patterns';
 import type { Mention } from './mention';
 
 const MOST_WORDS = 4;
-const SEPARATORS = /[' ]/g;
-
-/** The same for a capital and a small letter. */
-const initialOf = (spelling: string): number => spelling.charCodeAt(0) % 32;
-
-const byInitial = once(() => {
-  const regions: RegionNode[][] = [];
-  allRegions().forEach((region) => {
-    (regions[initialOf(region.romanised)] ??= []).push(region);
-    if (region.otherSpellings.length === 0) return;
-    for (const spelling of region.otherSpellings)
-      (regions[initialOf(spelling)] ??= []).push(region);
-  });
-  return regions;
-});
-
-/** Regions by their letters alone, indexed an initial at a time. People type ü as u, v or yu. */
-const indexFor = remembered((initial: number) => {
-  const regions = new Map<string, RegionNode[]>();
-  const add = (spelling: string, region: RegionNode): void => {
-    const key = spelling.toLowerCase().replace(SEPARATORS, '');
-    if (!key.includes('ü')) addTo(regions, key, region);
-    else for (const typed of ['u', 'v', 'yu']) addTo(regions, key.replace('ü', typed), region);
-  };
-  new Set(byInitial()[initial]).forEach((region) => {
-    add(region.romanised, region);
-    region.otherSpellings.forEach((spelling) => add(spelling, region));
-  });
-  return regions;
-});
 
 const AUTONOMOUS = '(?:[a-z]{2,9} ){0,3}?autonomous ';
 const rank = (words: string): RegExp => new RegExp(`[ -]?(?:${words})(?![a-z'])`, 'y');
@@ -66,7 +35,7 @@ const NAMESAKE = new RegExp(
 );
 
 function mentionsOf(key: string, text: string, start: number, end: number): Mention[] {
-  return (indexFor(initialOf(key)).get(key) ?? []).flatMap((region) => {
+  return regionsUnder(key).flatMap((region) => {
     const isSplit = text.slice(start, end).includes(' ') && !region.romanised.includes(' ');
     const found: Mention[] = [];
     for (const [pattern, fits] of RANKS) {
