@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { observable, reaction, runInAction } from 'mobx';
 import type { Ports } from '../../apps/mobile/src/data/ports';
 import { SessionStore } from '../../apps/mobile/src/features/account/session-store';
 import type { StoragePort } from '../../apps/mobile/src/ports/storage';
@@ -22,6 +23,7 @@ export class MemoryPhone {
   readonly backend: MemoryBackend;
   session: SessionStore;
   private readonly ports: Ports;
+  private readonly isInFront = observable.box(true);
 
   constructor(backend = new MemoryBackend()) {
     this.backend = backend;
@@ -31,6 +33,11 @@ export class MemoryPhone {
       secureStorage: storageOver(this.keychain),
       files: { clear: async () => this.keptFiles.clear() },
       network: { isOnline: () => true, subscribe: () => () => {} },
+      foreground: {
+        isActive: () => this.isInFront.get(),
+        subscribe: (listener: (active: boolean) => void) =>
+          reaction(() => this.isInFront.get(), listener),
+      },
       monitoring: { start() {}, setUser() {}, report: (error: unknown) => Promise.reject(error) },
       randomId: randomUUID,
     } as unknown as Ports;
@@ -47,6 +54,10 @@ export class MemoryPhone {
   async signIn(login = '13800001234') {
     await this.backend.call('requestCode', { login });
     await this.session.signIn({ login, code: this.backend.auth.codes.get(login)! });
+  }
+
+  leaveApp() {
+    runInAction(() => this.isInFront.set(false));
   }
 
   /** Stops the app and starts it again. Only what was stored is left. */

@@ -40,7 +40,7 @@ export async function openUserScope(
   const push = openPush(ports, token, onSignedOut);
   push.subscribe(refresherOnPush(queries));
   const cleanUps = [
-    keepOfflineReplies(queries, storage),
+    keepOfflineReplies(queries, storage, ports.foreground),
     () => push.close(),
     () => queries.clear(),
   ];
