@@ -10,7 +10,8 @@ const PEOPLES =
 const AUTONOMOUS = new RegExp(`^(.{2,}?)族?(?:(?:${PEOPLES})族?)*(?:自治[区州县旗]|(?<=族)区)$`);
 const ORDINARY =
   /^(.{2,}?)(?:特别行政区|行政委员会|街道办事处|街道|[地新林矿特]区|[省市区县旗盟镇])$/;
-const ZONE = /开发区|园区|示范区|管理区|实验区|名胜区|高新区|管委会/;
+/** 绿园区 and 下花园区 are districts: a park names its trade. */
+const ZONE = /开发区|(?:工业|产业|化工)园区|示范区|管理区|实验区|名胜区|高新区|管委会/;
 
 /** The name without its rank and peoples: 恩施土家族苗族自治州 is 恩施, but 赵县 stays whole. */
 export function shortNameOf(name: string): string {

@@ -347,3 +347,10 @@ describe('cells', () => {
     expect(recogniseCells({}).missing).toHaveLength(6);
   });
 });
+
+test.each([
+  ['吉林 长春 绿园 皓月大路1号', '绿园区'],
+  ['Henan Shangqiu Liangyuan District 8 Minzhu Road', '梁园区'],
+])('%s is in a district, though its name ends like an industrial park’s', (address, district) => {
+  expect(only(`李明 13800001234 ${address}`)).toMatchObject({ district });
+});
