@@ -129,8 +129,13 @@ test("a row without its number does not borrow another column's", async () => {
       'ORDER\t急件\tYT7512345678901',
       'ORDER\tSKU202701090001\t',
       'ORDER\tSKU202701090002',
+      'ORDER\t0571-88886666\t缺货',
     ),
-  ).toEqual(['yuantong YT7512345678901', '', '']);
+  ).toEqual(['yuantong YT7512345678901', '', '', 'other 缺货']);
+});
+
+test('a mistyped first row is listed, and not passed over as a title', async () => {
+  expect(await readPaste('H2700 YT751', 'ORDER YT7512345678901')).toHaveLength(2);
 });
 
 test('columns pasted the wrong way round are corrected only when asked', async () => {

@@ -19,8 +19,8 @@ export interface Table<Column extends string> {
   /** The places at which each column may stand, the likeliest first. */
   places: Map<Column, number[]>;
   body: GridRow[];
-  /** With no header: how many cells stand beside the columns, in the row that placed them. */
-  otherCells?: number;
+  /** With no header: where the cells of no known column stand, in the row that placed the columns. */
+  otherPlaces?: number[];
 }
 
 /** How many rows of title and instructions may come before the header. */
@@ -80,14 +80,23 @@ export function findTable<Column extends string>(
   );
   if (headed.places.size > 0) return headed;
 
-  const belowTitle = top.findIndex(({ cells }) => cells.some((cell) => layout.recognise?.(cell)));
+  const belowTitle = top.findIndex(({ cells }) => !isTitle(cells, layout));
   const body = rows.slice(Math.max(belowTitle, 0));
   return fullest(
     top.map(({ cells }) => {
       const places = placeByLook(cells, layout);
-      return { name, header: [], places, body, otherCells: cells.length - places.size };
+      return { name, header: [], places, body, otherPlaces: placesBeside(places, cells) };
     }),
   );
+}
+
+function isTitle(cells: string[], { recognise }: Pick<SheetLayout<string>, 'recognise'>): boolean {
+  return cells.filter(hasValue).length === 1 && !cells.some((cell) => recognise?.(cell));
+}
+
+function placesBeside(places: Map<string, number[]>, cells: string[]): number[] {
+  const taken = [...places.values()].flat();
+  return [...cells.keys()].filter((place) => !taken.includes(place));
 }
 
 function placeByLook<Column extends string>(
@@ -102,17 +111,18 @@ function placeByLook<Column extends string>(
 
 /**
  * The places in a typed row that leaves an optional column out, or has its columns in another order.
- * A row with an empty or missing cell has none: a like cell of another column could be taken for it.
+ * Its other cells must stand as usual and none be empty, or a phone could be taken for a missing number.
  */
 export function ownPlaces<Column extends string>(
   cells: string[],
   table: Table<Column>,
   layout: SheetLayout<Column>,
 ): Map<Column, number[]> | undefined {
-  if (table.otherCells === undefined || !cells.every(hasValue)) return undefined;
+  if (!table.otherPlaces || !cells.every(hasValue)) return undefined;
   const places = placeByLook(cells, layout);
   const isWhole = layout.required.every((column) => places.has(column));
-  return isWhole && cells.length - places.size === table.otherCells ? places : undefined;
+  const isAligned = placesBeside(places, cells).join() === table.otherPlaces.join();
+  return isWhole && isAligned ? places : undefined;
 }
 
 /** The likeliest place that holds anything: people paste a filled column beside the empty one. */
