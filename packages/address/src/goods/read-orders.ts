@@ -84,7 +84,7 @@ function readOrder(
   { text, index, unnamed, crossTalk }: Context,
 ): PastedOrder {
   const asWritten = leftover.map((token) => readToken(token, text.folded, index));
-  const read = withUnlistedSize(asWritten, unnamed);
+  const read = withUnlistedSize(asWritten, text.folded, unnamed);
   const terms = read.flatMap((each) => each.terms);
   const isCounted = terms.some(({ kind }) => kind === 'quantity');
   const numbers = terms.filter((term) => term.kind === 'number');

@@ -7,22 +7,37 @@ import { sortIntoWishes } from './wishes';
 /** How far from a listed size a number is still a size: 47 beside 43, or 160 beside 150. */
 const NEAR_SHARE = 0.1;
 
-function hasSizeNear({ skus }: IndexedProduct, number: number): boolean {
-  return skus
+/** Any other word says what the number is instead: 要 20, 身高 125, 取件码 45. */
+const BEFORE_SIZE = /^[\s,、/]*(?:(?:尺码|码数)[\s:]*)?$/;
+
+function hasSizesNear({ skus }: IndexedProduct, number: number): boolean {
+  const sizes = skus
     .flatMap(({ choices }) => choices)
-    .flatMap(({ dimension, stem }) => (dimension === 'size' ? Number(stem) : []))
-    .some((size) => Math.abs(number - size) <= size * NEAR_SHARE);
+    .flatMap(({ dimension, stem }) => (dimension === 'size' ? Number(stem) : []));
+  return (
+    new Set(sizes).size > 1 && sizes.some((size) => Math.abs(number - size) <= size * NEAR_SHARE)
+  );
+}
+
+function followsGoods(number: Term, read: ReadToken[], folded: string): boolean {
+  const placed = read.flatMap(({ token, terms }) =>
+    terms.map((term) => ({ term, start: token.start + term.start, end: token.start + term.end })),
+  );
+  const at = placed.findIndex(({ term }) => term === number);
+  const before = placed[at - 1];
+  return before !== undefined && BEFORE_SIZE.test(folded.slice(before.end, placed[at]?.start));
 }
 
 /** Of shoes that end at 43, reads 蓝色 44 as 蓝色 44码: a size to ask about, and no count or note. */
 export function withUnlistedSize(
   read: ReadToken[],
+  folded: string,
   unnamed: readonly IndexedProduct[],
 ): ReadToken[] {
   const terms = read.flatMap((each) => each.terms);
   const numbers = terms.filter((term) => term.kind === 'number');
   const [number, rival] = numbers.filter(({ count }) => count > MOST_BARE_COUNT);
-  if (!number || rival) return read;
+  if (!number || rival || !followsGoods(number, read, folded)) return read;
 
   const size: Term = { ...number, kind: 'choice', dimension: 'size', stem: String(number.count) };
   const asSize = (term: Term): Term => (term === number ? size : term);
@@ -32,6 +47,6 @@ export function withUnlistedSize(
 
   const wish = wishes.find(({ choices }) => choices.includes(size));
   const [product, other] = wish?.products ?? unnamed;
-  if (!wish || !product || other || !hasSizeNear(product, number.count)) return read;
+  if (!wish || !product || other || !hasSizesNear(product, number.count)) return read;
   return read.map((each) => ({ ...each, terms: each.terms.map(asSize) }));
 }

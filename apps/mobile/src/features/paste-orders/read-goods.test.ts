@@ -78,12 +78,21 @@ test.each([
   expect(row?.recipient.source.endsWith(wish)).toBe(true);
 });
 
-test.each(['跑步鞋 蓝色 20', '跑步鞋 42 44', '跑步鞋 蓝色 42 44', '连衣裙 红色 44'])(
-  'in %s, the number may be the quantity, so she is asked',
-  (wish) => {
-    expect(rowsOf([dress, shoes], wish)).toMatchObject([{ items: [{ qty: null }] }]);
-  },
-);
+test.each([
+  '跑步鞋 蓝色 20',
+  '跑步鞋 42 44',
+  '跑步鞋 蓝色 42 44',
+  '连衣裙 红色 44',
+  '跑步鞋 蓝色 共 40',
+  '陶瓷盘 20',
+])('in %s, the number may be the quantity, so she is asked', (wish) => {
+  const plates = product('plates', '手绘陶瓷盘', [{ 尺寸: '22' }]);
+  expect(rowsOf([dress, shoes, plates], wish)).toMatchObject([{ items: [{ qty: null }] }]);
+});
+
+test('a number that a word explains stays in the note, however near the sizes', () => {
+  expect(rowsOf([shoes], '蓝色 取件码 45')).toMatchObject([{ note: '取件码 45' }]);
+});
 
 test('a size that is not listed leaves the doubt that the list’s title raises', () => {
   const chat = '接龙 每人两双\n1. 刘芳 13900001472 成都市武侯区科华路44号 蓝色 44';
