@@ -108,6 +108,9 @@ test('she settles the doubtful orders of a chat, and the unfinished one stays', 
     await tap(page, 'Review');
     await expect(card(page, '孙悦')).toBeVisible();
     await expect(page.getByText('Any of your goods')).toBeVisible();
+    await tap(page, 'Edit text');
+    await expect(box).toHaveValue(/孙悦[^周]*$/);
+    await tap(page, 'Cancel');
     await tap(page, 'Paste more');
     await expect(box).toHaveValue('周婷 13600006053');
   });
@@ -144,6 +147,22 @@ test('she settles the doubtful orders of a chat, and the unfinished one stays', 
     await expect
       .poll(async () => (await cartInWords(reseller)).slice(-2))
       .toEqual(['周婷 景德镇陶瓷茶壶 ×2', '邓琳 景德镇陶瓷茶壶 ×1 生日礼物别放价格单']);
+  });
+
+  await test.step('a message that is mended from another product is no order for that one', async () => {
+    await page.reload();
+    await pasteForTheDress(page);
+    await box.fill('何静 1380000123 杭州西湖区文三路9号 红色M 2件');
+    await tap(page, 'Recognise');
+    await tap(page, 'Back');
+    await tap(page, 'Back');
+    await page.getByText('景德镇陶瓷茶壶').first().click();
+    for (const label of [/^Paste orders/, 'Review', 'Edit text']) await tap(page, label);
+    await box.fill('何静 13800001239 杭州西湖区文三路9号 红色M 2件');
+    await tap(page, 'Recognise');
+    await tap(card(page, '何静'), 'A101 法式碎花连衣裙');
+    await tap(page, 'Add 1 to cart');
+    await expect.poll(() => cartInWords(reseller)).toContain('何静 红色 / M ×2');
   });
 });
 

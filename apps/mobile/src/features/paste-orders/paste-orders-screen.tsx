@@ -26,7 +26,12 @@ import { WaitingBanner } from './waiting-banner';
 type Params = PasteOrdersRoutes['PasteOrders'];
 
 /** Text that is not recognised yet: a new paste, or an edit of the text behind the list. */
-const boxSchema = z.object({ text: z.string(), isEdit: z.boolean() });
+const boxSchema = z.object({
+  text: z.string(),
+  isEdit: z.boolean(),
+  /** The new paste that an edit has interrupted. */
+  setAside: z.string().optional(),
+});
 
 export function PasteOrdersScreen({ productId, showsWaiting }: Params): ReactNode {
   const t = useStrings(pasteStrings);
@@ -54,12 +59,19 @@ const Steps = observer(function Steps({
   const list = useStore(OrderListStore);
   const shelf = useShelf(context.products);
   const { products } = shelf;
-  const [chosenId, setChosenId] = useState(productId);
   const [box, setBox] = usePersisted('paste-orders/box', boxSchema);
+  const { text = '', isEdit = false, setAside } = box ?? {};
+  const [chosenId, setChosenId] = useState(isEdit ? undefined : productId);
   const chosen = products.length === 1 ? products[0] : shelf.product(chosenId);
-  const { text = '', isEdit = false } = box ?? {};
-  const [isPasting, setPasting] = useState(!showsWaiting && Boolean(productId ?? text));
+  const [isPasting, setPasting] = useState(!showsWaiting && !isEdit && Boolean(productId ?? text));
   const [leftOver] = useState(list.rows);
+
+  function editText(): void {
+    const items = list.pasted.flatMap((row) => row.items);
+    // Otherwise a mended message would be read as an order for the chosen product.
+    if (items.some((item) => item.productId && item.productId !== chosenId)) setChosenId(undefined);
+    setBox({ text: list.text, isEdit: true, setAside: text });
+  }
 
   if (list.rows.length > 0 && !isPasting && !isEdit) {
     const isMixed = leftOver.some(({ items }) =>
@@ -71,13 +83,17 @@ const Steps = observer(function Steps({
         chosen={isMixed ? undefined : chosen}
         earlier={context.earlier}
         onPasteMore={() => setPasting(true)}
-        onEditText={() => setBox({ text: `${list.text}\n\n${text}`.trim(), isEdit: true })}
+        onEditText={editText}
       />
     );
   }
 
+  function emptyBox(): void {
+    setBox(setAside ? { text: setAside, isEdit: false } : undefined);
+  }
+
   function showList(): void {
-    setBox(undefined);
+    emptyBox();
     setPasting(false);
   }
 
@@ -90,7 +106,7 @@ const Steps = observer(function Steps({
   }
 
   function discardText(): void {
-    setBox(undefined);
+    emptyBox();
     if (text && text !== list.text) toast(t.textDiscarded, { undo: () => setBox(box) });
   }
 
@@ -102,7 +118,7 @@ const Steps = observer(function Steps({
 
   return (
     <PasteStep
-      paste={{ text, read, setText: (typed) => setBox({ text: typed, isEdit }) }}
+      paste={{ text, read, setText: (typed) => setBox({ text: typed, isEdit, setAside }) }}
       action={
         (isEdit || text !== '') && (
           <Button
