@@ -19,6 +19,11 @@ interface AddFieldProps extends TextFieldProps {
   onAdd: (typed: string) => string | undefined;
 }
 
+export function setUnadded(form: ProductForm, option: string | null, text: string): void {
+  const others = form.getValues('unadded').filter((entry) => entry.option !== option);
+  form.setValue('unadded', text === '' ? others : [...others, { option, text }]);
+}
+
 /**
  * A field that adds its text to a list and empties, also when she simply moves on. The form holds
  * its text and its error, so that the draft and the footer follow them.
@@ -34,8 +39,7 @@ export function AddField({ form, option, adders, onAdd, ...field }: AddFieldProp
   const errorName = `root.${id}` as const;
 
   function setTyped(next: string): void {
-    const others = form.getValues('unadded').filter((entry) => entry.option !== option);
-    form.setValue('unadded', next === '' ? others : [...others, { option, text: next }]);
+    setUnadded(form, option, next);
     clearErrors(errorName);
   }
 

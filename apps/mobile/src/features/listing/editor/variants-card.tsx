@@ -14,7 +14,7 @@ import { IconButton } from '../../../ui/icon-button';
 import { Column, Row } from '../../../ui/layout';
 import { useToast } from '../../../ui/overlays';
 import { Text } from '../../../ui/text';
-import { type Adders, AddField } from './add-field';
+import { type Adders, AddField, setUnadded } from './add-field';
 import { type ProductForm, regrid, type SkuValues, splitValues } from './product-form';
 import { putBack, removalOf } from './removal';
 import { editorStrings } from './strings';
@@ -44,6 +44,7 @@ export function VariantsCard({ form, adders, saved }: VariantsCardProps): ReactN
     const name = value ?? option.name;
     const removal = removalOf(form.getValues(), option, value);
     show(next);
+    if (value === undefined) setUnadded(form, option.name, '');
     toast(t.removed(name), {
       undo() {
         const grid = putBack(removal, form.getValues(), saved);
