@@ -81,12 +81,12 @@ test('a query that is dropped and used again has its waiting edit', async () => 
 });
 
 test('a waiting edit does not outlive a sign-out', async () => {
-  const { phone, rename } = await keepAccount();
+  const { phone, rename, writtenAfter } = await keepAccount();
   rename('甲');
   await phone.session.signOut();
   rename('乙');
   phone.leaveApp();
-  await vi.advanceTimersByTimeAsync(LONG_PAUSE_MS);
 
+  expect(await writtenAfter(LONG_PAUSE_MS)).toEqual([]);
   expect([...phone.disk.keys()]).toEqual([]);
 });

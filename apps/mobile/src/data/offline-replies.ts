@@ -100,7 +100,7 @@ export function keepOfflineReplies(
   return () => {
     stopFollowingCache();
     stopFollowingForeground();
-    keepEdited();
+    clearTimeout(lull);
   };
 }
 
