@@ -59,10 +59,10 @@ export function AddToCartSheet({ product, onClose }: AddToCartSheetProps): React
       title={t.addToCart}
       visible={focused}
       onClose={onClose}
+      error={add.error}
       footer={
         <>
           {isShort && <Banner message={t.onlyLeft(sku.stock)} />}
-          {add.error && <Banner tone="red" message={add.error} />}
           <Button
             label={t.addToCart}
             disabled={!sku || isShort}
