@@ -199,8 +199,10 @@ test('forty products go out, at one tap each, also through Photos, past a skip a
   await tap(page, 'Resume');
   for (let place = 4; place <= 40; place++) {
     await expect(button(page, `${place} of 40`)).toBeVisible();
+    if (place === 30) await world.services.db.updateTable('skus').set({ price: 9000 }).execute();
     await share();
   }
+  expect(await clipboardOf(page)).toBe('Dress\n¥108 Free shipping');
 
   await expect(page.getByText('39 sent, 1 skipped')).toBeVisible();
   await tap(page, /Skipped/);
