@@ -18,7 +18,6 @@ test('acceptance 10: the third member makes a group of three succeed, and its or
   await shot(starter, 'group-zh');
 
   const friend = await world.newReseller('果果妈');
-  await addRecipient(friend);
   const page = await open(null, { link });
   await field(page, 'Phone or e-mail').fill(friend.account.login);
   await tap(page, 'Send code');
@@ -29,7 +28,11 @@ test('acceptance 10: the third member makes a group of three succeed, and its or
   await expectAccessible(page);
   await shot(page, 'group-en');
   await tap(page, 'Join');
-  await page.getByText('李明').click();
+  await page.evaluate(() => navigator.clipboard.writeText('王果 13800005678 杭州西湖区文三路1号'));
+  await tap(page, 'Recognise');
+  await page.getByRole('switch', { name: /^My own address/ }).click();
+  await shot(page, 'own-address-en');
+  await tap(page, 'Save and use');
   await expect(page.getByText('Group price')).toBeVisible();
   await expectAccessible(page);
   await shot(page, 'join-en');
@@ -43,6 +46,9 @@ test('acceptance 10: the third member makes a group of three succeed, and its or
   expect(orders).toMatchObject(
     Array(3).fill({ state: 'paid', merchantId: merchant.account.merchant.id }),
   );
+  expect(orders.filter((order) => order.toOwnAddress)).toMatchObject([
+    { userId: friend.account.id },
+  ]);
 });
 
 test('she starts a group from the mall, invites friends, and is refunded when it does not fill', async ({

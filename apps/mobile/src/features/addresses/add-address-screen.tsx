@@ -4,11 +4,10 @@ import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { useLeaveGuard, useNavigation } from '../../navigation/use-navigation';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
 import { useToast } from '../../ui/overlays';
 import { Screen } from '../../ui/screen';
-import { Switch } from '../../ui/switch';
 import { NewRecipients } from './new-recipients';
+import { OwnCard } from './own-card';
 import { addressStrings } from './strings';
 import { useAddressForm } from './use-address-form';
 
@@ -46,9 +45,7 @@ export function AddAddressScreen(): ReactNode {
       }
     >
       <NewRecipients form={form}>
-        <Card>
-          <Switch label={t.own} hint={t.ownHint} value={isOwn} onChange={setOwn} />
-        </Card>
+        <OwnCard isOwn={isOwn} onChange={setOwn} />
       </NewRecipients>
     </Screen>
   );

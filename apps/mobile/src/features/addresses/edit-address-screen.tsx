@@ -7,10 +7,9 @@ import { commonStrings } from '../../i18n/common-strings';
 import { useStrings } from '../../i18n/strings';
 import { useLeaveGuard, useNavigation } from '../../navigation/use-navigation';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
 import { Screen } from '../../ui/screen';
-import { Switch } from '../../ui/switch';
 import { AddressForm } from './address-form';
+import { OwnCard } from './own-card';
 import type { AddressesRoutes } from './routes';
 import { addressStrings } from './strings';
 import { useAddressForm } from './use-address-form';
@@ -53,9 +52,7 @@ function Editor({ saved }: { saved: Address }): ReactNode {
       }
     >
       <AddressForm form={form} />
-      <Card>
-        <Switch label={t.own} hint={t.ownHint} value={isOwn} onChange={setOwn} />
-      </Card>
+      <OwnCard isOwn={isOwn} onChange={setOwn} />
     </Screen>
   );
 }

@@ -17,6 +17,7 @@ import { AddressForm } from './address-form';
 import { AddressSummary } from './address-summary';
 import { BookList } from './book-list';
 import { NewRecipients } from './new-recipients';
+import { OwnCard } from './own-card';
 import { PasteBox } from './paste-box';
 import type { AddressesRoutes } from './routes';
 import { addressStrings } from './strings';
@@ -35,6 +36,7 @@ export function RecipientPickerScreen({ multiple }: AddressesRoutes['RecipientPi
   const [initial] = useState(request.initial);
   const [ticked, setTicked] = useState(initial);
   const [inBook = true, setInBook] = usePersisted('addresses/in-book', flag);
+  const [isOwn, setOwn] = useState(false);
   useLeaveGuard(form.dirty);
 
   const isTicked = ({ id }: Address): boolean => ticked.some((other) => other.id === id);
@@ -86,6 +88,7 @@ export function RecipientPickerScreen({ multiple }: AddressesRoutes['RecipientPi
   if (entering) {
     const addresses = (multiple ? form.drafts : [form.shown]).map(({ fields }) => fields);
     const count = ticked.length + addresses.length;
+    const ownCard = <OwnCard isOwn={isOwn} onChange={setOwn} />;
     return (
       <Screen
         title={title}
@@ -104,12 +107,21 @@ export function RecipientPickerScreen({ multiple }: AddressesRoutes['RecipientPi
               label={inBook ? t.saveAndUse(count) : t.use(count)}
               disabled={multiple ? form.unfinished.length > 0 : !form.address}
               busy={save.busy}
-              onPress={() => save.run({ addresses, inBook })}
+              onPress={() =>
+                save.run({ addresses, inBook, isOwn: isOwn && addresses.length === 1 })
+              }
             />
           </>
         }
       >
-        {multiple ? <NewRecipients form={form} /> : <AddressForm form={form} />}
+        {multiple ? (
+          <NewRecipients form={form}>{ownCard}</NewRecipients>
+        ) : (
+          <>
+            <AddressForm form={form} />
+            {ownCard}
+          </>
+        )}
       </Screen>
     );
   }
