@@ -83,6 +83,10 @@ export function matchWish(wish: Wish, unnamed: readonly IndexedProduct[]): Goods
   };
 }
 
+/** Asks whether the variant that was matched is the one meant. */
+export const withVariantInDoubt = (item: GoodsItem): GoodsItem =>
+  item.skuId ? { ...item, skuId: null, skuCandidates: [item.skuId] } : item;
+
 /** Whether the product comes in choices of this kind at all. */
 export const offers = (product: IndexedProduct, choice: Choice): boolean =>
   skusWith(product, choice) !== null;

@@ -32,7 +32,7 @@ export interface ProductIndex {
   titlePairs: Map<string, IndexedProduct[]>;
 }
 
-const fold = (text: string): string => normalise(text).folded.trim();
+export const fold = (text: string): string => normalise(text).folded.trim();
 
 /** People call any 连衣裙 a 裙子. */
 const withPlainNames = (title: string): string =>

@@ -1,7 +1,7 @@
-import { normalise } from '../text/normalise';
-import { type GoodsItem, matchWish } from './match-wish';
-import type { ProductIndex } from './product-index';
-import { findTerms, type Term } from './terms';
+import { type GoodsItem, matchWish, withVariantInDoubt } from './match-wish';
+import { fold, type IndexedProduct, type ProductIndex } from './product-index';
+import { findTerms } from './terms';
+import { extendsCode, mayMeanOtherVariant, type ReadCell } from './unmatched';
 import { COUNT, parseCount, UNIT } from './vocabulary';
 import { sortIntoWishes } from './wishes';
 
@@ -15,15 +15,16 @@ interface GoodsCells {
 
 const QUANTITY = new RegExp(`^[x×*]? ?(${COUNT})(?:\\.0+)? ?${UNIT}?$`);
 
-const fold = (cell = ''): string => normalise(cell).folded.trim();
-
-function quantityIn(cell: string): number | null {
+export function quantityIn(cell: string): number | null {
   return parseCount(QUANTITY.exec(cell)?.[1] ?? '0') || null;
 }
 
 /** A cell names a product by its code, or when most of it is from the title: 牛仔裤 is not 牛仔外套. */
-function isNamed(terms: readonly Term[], cell: string): boolean {
-  if (terms.some((term) => term.kind === 'product' && term.by === 'code')) return true;
+function isNamed(goods: ReadCell, product: IndexedProduct): boolean {
+  const { words: cell, terms } = goods;
+  if (terms.some((term) => term.kind === 'product' && term.by === 'code')) {
+    return !extendsCode(goods, product);
+  }
   const letters = (text: string): number => text.replace(/[ -/:-@[-`]/g, '').length;
   // The digits of an unknown code (A101) say nothing about this product.
   const known = terms
@@ -32,12 +33,24 @@ function isNamed(terms: readonly Term[], cell: string): boolean {
   return known >= 0.75 * letters(cell);
 }
 
-/** What a row orders: at least one item. */
-export function readGoodsCells(cells: GoodsCells, index: ProductIndex): GoodsItem[] {
-  const [goods, variant, quantity] = [fold(cells.goods), fold(cells.variant), fold(cells.quantity)];
-  const goodsTerms = findTerms(goods, index);
-  const variantTerms = findTerms(variant, index).filter(({ kind }) => kind !== 'product' || !goods);
-  const terms = [...goodsTerms, ...variantTerms].filter(({ kind }) => kind !== 'number');
+function readCell(cell: string | undefined, index: ProductIndex): ReadCell {
+  const words = fold(cell ?? '');
+  return { words, terms: findTerms(words, index) };
+}
+
+/**
+ * What a row orders: at least one item.
+ * @param isConfirmed She has said that the goods are the index's one product, whatever they are called.
+ */
+export function readGoodsCells(
+  cells: GoodsCells,
+  index: ProductIndex,
+  { isConfirmed = false }: { isConfirmed?: boolean } = {},
+): GoodsItem[] {
+  const [goods, variant] = [readCell(cells.goods, index), readCell(cells.variant, index)];
+  const quantity = fold(cells.quantity ?? '');
+  const variantTerms = variant.terms.filter(({ kind }) => kind !== 'product' || !goods.words);
+  const terms = [...goods.terms, ...variantTerms].filter(({ kind }) => kind !== 'number');
   const wishes = sortIntoWishes(terms);
 
   if (quantity) {
@@ -49,20 +62,19 @@ export function readGoodsCells(cells: GoodsCells, index: ProductIndex): GoodsIte
     }
   }
 
-  const isKnownVariant = !variant || variantTerms.some(({ kind }) => kind === 'choice');
+  const isKnownVariant = !variant.words || variantTerms.some(({ kind }) => kind === 'choice');
   return wishes.map((wish) => {
     const item = matchWish(wish, index.products);
-    const skuCandidates = item.skuId ? [item.skuId] : item.skuCandidates;
-    if (item.productId && !isNamed(goodsTerms, goods)) {
-      return {
-        ...item,
-        productId: null,
-        skuId: null,
-        productCandidates: [item.productId],
-        skuCandidates,
-      };
+    const [product] = wish.products ?? index.products;
+    if (!item.productId || !product) return item;
+    if (!isConfirmed && !isNamed(goods, product)) {
+      return { ...withVariantInDoubt(item), productId: null, productCandidates: [item.productId] };
     }
-    const hasChoices = (wish.products ?? index.products)[0]?.skus[0]?.choices.length;
-    return isKnownVariant || !hasChoices ? item : { ...item, skuId: null, skuCandidates };
+    const { skuId } = item;
+    if (!skuId || !product.skus[0]?.choices.length) return item;
+    const isSure =
+      isKnownVariant &&
+      !mayMeanOtherVariant(goods, variant, { product, skuId, written: wish.choices });
+    return isSure ? item : withVariantInDoubt(item);
   });
 }

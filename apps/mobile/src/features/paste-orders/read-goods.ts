@@ -106,7 +106,8 @@ function readAgain(
 ): Pick<OrderRow, 'items' | 'note'> {
   if (sheet) {
     const { goods, variant, quantity } = sheet.cells;
-    const items = readGoodsCells({ variant: variant || goods, quantity }, index);
+    const cells = variant ? { variant, quantity } : { goods, quantity };
+    const items = readGoodsCells(cells, index, { isConfirmed: true });
     return { items: items.map(itemDraft), note };
   }
   const [again] = readOrders(recipient.source, index).orders;
