@@ -8,12 +8,13 @@ import { GAPS, type Token } from '../tokens/token';
 import { isChatter } from '../words/talk';
 import { namesProduct, readToken, type ReadToken } from './clauses';
 import { countsContents, doubtsCounts, doubtsVariant, mayHideCount, wavers } from './doubts';
-import { type GoodsItem, matchWish, offers } from './match-wish';
+import { type GoodsItem, matchWish, offers, withVariantInDoubt } from './match-wish';
 import { namesOtherGoods } from './other-goods';
 import type { IndexedProduct, ProductIndex } from './product-index';
 import { findCrossTalk, type CrossTalk } from './cross-talk';
 import { findTerms, type Term } from './terms';
-import { withUnlistedSize } from './unlisted-size';
+import { hasStrayMeasure, withUnlistedSize } from './unlisted-size';
+import { isNamedInFull } from './unmatched';
 import { MOST_BARE_COUNT } from './vocabulary';
 import { sortIntoWishes } from './wishes';
 
@@ -121,7 +122,14 @@ function readOrder(
   const note = noteTokens(read);
   const rest = read.filter(({ token, isSpent }) => !isSpent && !note.includes(token));
 
-  let items = wishes.map((wish) => matchWish(wish, unnamed));
+  const hasMeasure = hasStrayMeasure(read, isCounted);
+  let items = wishes.map((wish) => {
+    const item = matchWish(wish, unnamed);
+    const [product] = wish.products ?? unnamed;
+    if (!hasMeasure || !product || !item.skuId) return item;
+    const isSure = isNamedInFull({ product, skuId: item.skuId, written: wish.choices });
+    return isSure ? item : withVariantInDoubt(item);
+  });
   if (items.length > 1 && wavers(read, isEachCounted)) items = [asOneQuestion(items)];
   else if (unoffered.length === 0 && doubtsVariant(read)) items = asQuestionPerProduct(items);
   return {

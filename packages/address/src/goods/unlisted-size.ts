@@ -10,6 +10,8 @@ const NEAR_SHARE = 0.1;
 /** Any other word says what the number is instead: 要 20, 身高 125, 取件码 45. */
 const BEFORE_SIZE = /^[\s,、/]*(?:(?:尺码|码数)[\s:]*)?$/;
 
+const MEASURE = /^(?:\d{2,3}|[\d.]{1,5}(?:ml|毫升|升|cm|厘米))$/;
+
 function hasSizesNear({ skus }: IndexedProduct, number: number): boolean {
   const sizes = skus
     .flatMap(({ choices }) => choices)
@@ -26,6 +28,20 @@ function followsGoods(number: Term, read: ReadToken[], folded: string): boolean 
   const at = placed.findIndex(({ term }) => term === number);
   const before = placed[at - 1];
   return before !== undefined && BEFORE_SIZE.test(folded.slice(before.end, placed[at]?.start));
+}
+
+/**
+ * Whether a number that nothing explains stands where a size would: 白色 500ml, 白色 140 1件.
+ * @param isCounted Without a count, a number among the goods is asked about as one.
+ */
+export function hasStrayMeasure(read: readonly ReadToken[], isCounted: boolean): boolean {
+  return read.some(({ words, terms, isSpent }, at) => {
+    if (isSpent) return false;
+    if (MEASURE.test(words)) return read[at - 1]?.token.kind === 'goods';
+    const followsChoice = (term: Term, place: number): boolean =>
+      term.kind === 'number' && term.count > MOST_BARE_COUNT && terms[place - 1]?.kind === 'choice';
+    return isCounted && terms.some(followsChoice);
+  });
 }
 
 /** Of shoes that end at 43, reads 蓝色 44 as 蓝色 44码: a size to ask about, and no count or note. */
