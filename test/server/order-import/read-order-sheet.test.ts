@@ -2,6 +2,7 @@ import { formatAddress } from '@huoyuan/domain/postal-address';
 import { readSheet } from 'read-excel-file/node';
 import { beforeAll, describe, expect, test } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
+import { listProduct } from '../../actors/listing';
 import { listDress, listTeapot } from '../../actors/order-import';
 import { worldForFile } from '../../support/world-for-file';
 
@@ -145,5 +146,109 @@ test.each([
 ])('names the missing column %s', async (header, lines) => {
   expect(await reseller.attempt('readOrderSheet', { source: csv(...lines) })).toMatchObject({
     problem: { code: 'sheetLacksColumns', details: { columns: [{ header }] } },
+  });
+});
+
+const WHO = '收件人,手机,收货地址';
+
+test('asks when the title is of other goods than the code, also from a product', async () => {
+  const source = csv(`${WHO},货号,商品名称,规格`, `${LI},D7,法式碎花连衣裙,红色 M`);
+  for (const productId of [undefined, teapot.id]) {
+    expect((await read(source, productId)).orders).toMatchObject([
+      { items: [{ productId: null, candidates: [teapot.id, dress.id] }], note: '' },
+    ]);
+  }
+});
+
+describe('other headers', () => {
+  test.each(['下单数量', '商品总数', '总数量', '购买件数', '宝贝总数量', '份数'])(
+    '%s is the quantity',
+    async (header) => {
+      const { orders } = await read(csv(`${WHO},货号,${header}`, `${LI},D7,3`));
+      expect(orders.flatMap(goodsOf)).toEqual(['D7||3']);
+    },
+  );
+
+  test('商品标题 is not taken for the chosen product', async () => {
+    const { orders } = await read(csv(`${WHO},商品标题`, `${LI},保温杯`), teapot.id);
+    expect(orders.flatMap(goodsOf)).toEqual(['?|?|1']);
+  });
+
+  test.each([
+    ['quantity', 'Amount', '3', 'D7||3'],
+    ['quantity', '要几个', '两个', 'D7||2'],
+    ['quantity', '', '3', 'D7||3'],
+    ['product', '团购商品', '蜂蜜', '?|?|1'],
+    ['product', '买了啥', '碎花连衣裙', '?|?|1'],
+  ])('asks whether the %s is under %j', async (name, header, cell, goods) => {
+    const input = { source: csv(`${WHO},${header}`, `${LI},${cell}`), productId: teapot.id };
+    const columns = [{ name, candidates: [{ place: 3, header, samples: [cell] }] }];
+    expect(await reseller.attempt('readOrderSheet', input)).toMatchObject({
+      problem: { code: 'sheetLacksColumns', details: { columns } },
+    });
+    const answer = async (place) => {
+      const reply = await reseller.call('readOrderSheet', { ...input, columns: { [name]: place } });
+      return reply.orders.flatMap(goodsOf);
+    };
+    expect([await answer(3), await answer(null)]).toEqual([[goods], ['D7||1']]);
+  });
+
+  test('asks nothing about columns that are plainly something else', async () => {
+    const header = `序号,${WHO},跟团号,商品单价,实付,邮编,微信昵称,下单时间`;
+    const { orders } = await read(csv(header, `1,${LI},12,59,59,310000,小鱼,1月8日`), teapot.id);
+    expect(orders.map(inWords)).toEqual([[LI_READ, 'D7||1', '']]);
+  });
+
+  test("reads a column that is headed by a product's option", async () => {
+    const skus = ['白色', '黑色'].map((colour) => ({ attrs: { 颜色: colour, 容量: '350ml' } }));
+    const cup = await listProduct(await world.newMerchant(), { title: '保温杯', skus });
+    const source = csv(`${WHO},颜色,容量`, `${LI},白色,350ml`, `${LI},白色,500ml`);
+    const { orders } = await read(source, cup.id);
+    expect(orders.map(({ items }) => items[0].skuId)).toEqual([cup.skus[0].id, null]);
+  });
+
+  test("offers a seller's remarks to her, and keeps them out of the note", async () => {
+    const { orders } = await read(csv(`${WHO},货号,卖家备注,团长备注`, `${LI},D7,赚20,周末送`));
+    expect(orders).toMatchObject([{ note: '', recipient: { leftover: '赚20 周末送' } }]);
+  });
+});
+
+describe("an order's status", () => {
+  const readStatus = (header, cell) => read(csv(`${WHO},货号,${header}`, `${LI},D7,${cell}`));
+
+  test.each([
+    ['订单状态', '已退款'],
+    ['订单状态', '已取消'],
+    ['订单状态', '交易关闭'],
+    ['订单状态', '等待买家付款'],
+    ['支付状态', '未支付'],
+    ['售后状态', '退款中'],
+    ['是否付款', '否'],
+    ['退款数量', '2'],
+    ['Status', 'Unpaid'],
+  ])('%s %s holds the row out', async (header, cell) => {
+    expect(await readStatus(header, cell)).toEqual({
+      orders: [],
+      unread: expect.stringContaining(`${cell} (1): 李明`),
+    });
+  });
+
+  test.each([
+    ['订单状态', '买家已付款，等待卖家发货'],
+    ['发货状态', '未发货'],
+    ['退款状态', '没有申请退款'],
+    ['退款状态', '退款关闭'],
+    ['售后状态', '无售后或售后取消'],
+    ['是否取消', '未取消'],
+    ['退款数量', '0'],
+  ])('%s %s lets it through', async (header, cell) => {
+    expect((await readStatus(header, cell)).orders.flatMap(goodsOf)).toEqual(['D7||1']);
+  });
+
+  test('holds for the rows under its merged cell', async () => {
+    const { orders, unread } = await read(
+      csv(`${WHO},货号,订单状态`, `${LI},A101,已退款`, ',,,A101,', `${LI},D7,`),
+    );
+    expect([orders.flatMap(goodsOf), unread]).toEqual([['D7||1'], '已退款 (2): 李明']);
   });
 });

@@ -1,5 +1,5 @@
+import type { GoodsReader } from '@huoyuan/address/goods/code-and-title';
 import type { ProductIndex } from '@huoyuan/address/goods/product-index';
-import { readGoodsCells } from '@huoyuan/address/goods/read-goods-cells';
 import type { Recipient } from '@huoyuan/address/recipient';
 import { recognise } from '@huoyuan/address/recognise';
 import { recogniseCells } from '@huoyuan/address/recognise-cells';
@@ -9,6 +9,13 @@ import { unique } from '@huoyuan/domain/collections';
 import { isTotal } from '../sheets/cells';
 import type { SheetRow } from '../sheets/read-sheet';
 import type { OrderCells } from './order-columns';
+
+export interface Products {
+  all: ProductIndex;
+  /** The one that she started from, or else all. */
+  meant: ProductIndex;
+  readGoods: GoodsReader;
+}
 
 const WORD = /[\p{L}\p{N}]/u;
 
@@ -48,14 +55,10 @@ function readRecipient(cells: OrderCells): Recipient {
   return { ...recipient, phone: recipient.phone || phone };
 }
 
-/** The item code decides, unless it is a code of her own that no product bears. */
-function readItems(cells: OrderCells, variant: string, products: ProductIndex): ItemDraft[] {
-  const { itemCode, title } = cells;
+function readItems(cells: OrderCells, variant: string, { readGoods }: Products): ItemDraft[] {
+  const { itemCode, product: title } = cells;
   const quantity = cells.quantity.replace(THOUSANDS_COMMA, '');
-  const readAs = (goods: string): ItemDraft[] =>
-    readGoodsCells({ goods, variant, quantity }, products).map(itemDraft);
-  const items = readAs(itemCode || title);
-  return itemCode && title && items.some((item) => !item.productId) ? readAs(title) : items;
+  return readGoods({ itemCode, title, variant, quantity }).map(itemDraft);
 }
 
 function hasNoVariants({ productId }: ItemDraft, { products }: ProductIndex): boolean {
@@ -64,15 +67,15 @@ function hasNoVariants({ productId }: ItemDraft, { products }: ProductIndex): bo
 
 export function readOrderRow(
   { line, cells }: SheetRow<keyof OrderCells>,
-  products: ProductIndex,
+  products: Products,
   above: DraftFields | null,
 ): OrderDraft {
-  const goods = joinCells([cells.itemCode, cells.title]);
+  const goods = joinCells([cells.itemCode, cells.product]);
   const variant = joinCells([cells.variant, cells.colour, cells.size]);
   const source = joinCells(Object.values(cells));
   const items = readItems(cells, variant, products);
   // A colour asked of a product that has none is for the merchant to read.
-  const wish = variant && items.every((item) => hasNoVariants(item, products)) ? variant : '';
+  const wish = variant && items.every((item) => hasNoVariants(item, products.meant)) ? variant : '';
   return {
     recipient: { ...recognisedDraft(readRecipient(cells)), source },
     items,

@@ -1,46 +1,49 @@
-import { setImmediate } from 'node:timers/promises';
-import type { DraftFields } from '@huoyuan/contract/address-draft';
-import { indexOrderables, type OrderDraft } from '@huoyuan/contract/order-draft';
+import { goodsReader } from '@huoyuan/address/goods/code-and-title';
+import { indexOrderables } from '@huoyuan/contract/order-draft';
+import type { Db } from '../database/database';
 import type { Handler } from '../kernel/handler';
 import { isRefusal, refuse } from '../kernel/refusal';
-import { readSheet } from '../sheets/read-sheet';
+import { describeColumn } from '../sheets/find-columns';
+import { readWholeSheet } from '../sheets/read-sheet';
 import { loadHerProductIds, loadOrderables } from './load-orderables';
 import { orderLayout } from './order-columns';
-import { isOrder, joinCells, namesNobody, readOrderRow } from './read-order-row';
+import { heldLines } from './order-status';
+import type { Products } from './read-order-row';
+import { readOrderRows } from './read-order-rows';
+import { columnsToAsk, withPlacedColumns } from './unknown-columns';
 
-/** Other requests get their turn after this many rows. */
-const ROWS_PER_TURN = 100;
+async function loadProducts(db: Db, userId: string, chosenId?: string): Promise<Products> {
+  const hers = await loadHerProductIds(db, userId);
+  const orderables = await loadOrderables(db, userId, chosenId ? [chosenId, ...hers] : hers);
+  const all = indexOrderables(orderables);
+  const chosen = orderables.filter(({ id }) => id === chosenId);
+  const meant = chosenId ? indexOrderables(chosen) : all;
+  return { all, meant, readGoods: goodsReader(meant, all) };
+}
 
 export const readOrderSheet: Handler<'readOrderSheet'> = async (
   { db, caller: { userId } },
-  { source, productId },
+  { source, productId, columns: answers = {} },
 ) => {
-  const rows = await readSheet(source, orderLayout);
-  if (isRefusal(rows)) return rows;
-  const productIds = productId ? [productId] : await loadHerProductIds(db, userId);
-  const products = indexOrderables(await loadOrderables(db, userId, productIds));
+  const read = await readWholeSheet(source, orderLayout);
+  if (isRefusal(read)) return read;
+  const products = await loadProducts(db, userId, productId);
+  const sheet = withPlacedColumns(read, answers, products.meant);
+  const asked = columnsToAsk(sheet, answers, products.all).map(({ name, candidates }) => ({
+    candidates,
+    ...describeColumn(name, orderLayout),
+  }));
+  if (asked.length > 0) return refuse('sheetLacksColumns', { columns: asked });
 
-  const orders: OrderDraft[] = [];
-  const unread: string[] = [];
-  let above: DraftFields | null = null;
-  for (const row of rows) {
-    if (!isOrder(row.cells)) {
-      unread.push(joinCells(Object.values(row.cells)));
-      continue;
-    }
-    const order = readOrderRow(row, products, above);
-    if (!namesNobody(row.cells)) above = order.recipient.fields;
-    orders.push(order);
-    if (orders.length % ROWS_PER_TURN === 0) await setImmediate();
-  }
-  if (orders.length === 0) return refuse('sheetEmpty');
+  const { orders, held, unread } = await readOrderRows(sheet, products);
+  if (orders.length + held.length === 0) return refuse('sheetEmpty');
 
   // These two may be part of the address cell, so only now is it known whether they are missing.
   const columns = (['name', 'phone'] as const)
-    .filter((name) => !rows.some(({ cells }) => cells[name]))
+    .filter((name) => !sheet.rows.some(({ cells }) => cells[name]))
     .filter((name) => !orders.some(({ recipient }) => recipient.fields[name]))
-    .map((name) => ({ name, header: orderLayout.headers[name][0] ?? name }));
-  if (columns.length > 0) return refuse('sheetLacksColumns', { columns });
+    .map((name) => describeColumn(name, orderLayout));
+  if (orders.length > 0 && columns.length > 0) return refuse('sheetLacksColumns', { columns });
 
-  return { orders, unread: unread.filter(Boolean).join('\n') };
+  return { orders, unread: [...heldLines(held), ...unread].join('\n') };
 };

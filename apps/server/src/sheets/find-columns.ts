@@ -57,6 +57,14 @@ export function missingColumns<Column extends string>(
   return layout.required.filter((column) => !table.places.has(column));
 }
 
+/** A column as a refusal names it. */
+export function describeColumn<Column extends string>(
+  name: Column,
+  layout: SheetLayout<Column>,
+): { name: string; header: string } {
+  return { name, header: layout.headers[name][0] ?? name };
+}
+
 /** The first of the tables that have the most columns. */
 export function fullest<Column extends string>(tables: Table<Column>[]): Table<Column> {
   const none: Table<Column> = { name: '', header: [], places: new Map(), body: [] };

@@ -1,9 +1,10 @@
 import { MAX_SHEET_BYTES, MAX_SHEET_ROWS, type SheetSource } from '@huoyuan/contract/sheets';
-import { refuse } from '../kernel/refusal';
-import { type Grid, isFormulaError } from './cells';
+import { isRefusal, refuse } from '../kernel/refusal';
+import { type Grid, hasValue, isFormulaError } from './cells';
 import {
   choosePlace,
   columnsOf,
+  describeColumn,
   findTable,
   fullest,
   missingColumns,
@@ -21,12 +22,29 @@ export interface SheetRow<Column extends string> {
   cells: Record<Column, string>;
 }
 
+/** A column that holds something, and was read as none of the layout's. */
+export interface OtherColumn {
+  /** From 0, at the left. */
+  place: number;
+  header: string;
+  /** One for each row. */
+  cells: string[];
+}
+
+export interface WholeSheet<Column extends string> {
+  rows: SheetRow<Column>[];
+  others: OtherColumn[];
+}
+
 const ZIP_SIGNATURE = '504b0304';
 /** The container of .xls, and of any workbook with a password. */
 const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
 
 /** Excel's "CSV UTF-8", its plain CSV on Chinese Windows (GBK), and its "Unicode text". */
 const ENCODINGS = ['utf-8', 'gb18030', 'utf-16'];
+
+/** Unknown columns are looked for this far, so that one very long row cannot multiply the cells. */
+const WIDEST_SHEET = 256;
 
 const INSTRUCTIONS = /说明|示例|样例|须知|instruction|example|sample|readme/i;
 
@@ -59,10 +77,9 @@ function chooseTable<Column extends string>(
 
   const complete = tables.filter((table) => missingColumns(table, layout).length === 0);
   if (complete.length === 0) {
-    const columns = missingColumns(fullest(tables), layout).map((name) => ({
-      name,
-      header: layout.headers[name][0] ?? name,
-    }));
+    const columns = missingColumns(fullest(tables), layout).map((name) =>
+      describeColumn(name, layout),
+    );
     throw new SheetError(refuse('sheetLacksColumns', { columns }));
   }
 
@@ -77,10 +94,10 @@ function chooseTable<Column extends string>(
   return table;
 }
 
-function readRows<Column extends string>(
+function readTable<Column extends string>(
   table: Table<Column>,
   layout: SheetLayout<Column>,
-): SheetRow<Column>[] {
+): WholeSheet<Column> {
   // Two exports pasted one under the other bring the header again.
   const header = table.header.join();
   const body = table.body.filter(({ cells }) => cells.join() !== header);
@@ -91,7 +108,7 @@ function readRows<Column extends string>(
   );
   const read = (column: Column, cell = ''): string =>
     isFormulaError(cell) && !layout.keepsErrors?.includes(column) ? '' : cell;
-  return body.map(({ line, cells }) => {
+  const rows = body.map(({ line, cells }) => {
     const own = ownPlaces(cells, table, layout);
     const entries = places.map(([column, usual]) => {
       const place = own ? own.get(column)?.[0] : usual;
@@ -99,6 +116,17 @@ function readRows<Column extends string>(
     });
     return { line, cells: Object.fromEntries(entries) as Record<Column, string> };
   });
+
+  const width = body.reduce((most, { cells }) => Math.max(most, cells.length), 0);
+  const others = [...Array(Math.min(width, WIDEST_SHEET)).keys()]
+    .filter((place) => !places.some(([, taken]) => taken === place))
+    .filter((place) => body.some(({ cells }) => hasValue(cells[place])))
+    .map((place) => ({
+      place,
+      header: table.header[place] ?? '',
+      cells: body.map(({ cells }) => cells[place] ?? ''),
+    }));
+  return { rows, others };
 }
 
 /**
@@ -109,9 +137,18 @@ export async function readSheet<Column extends string>(
   source: SheetSource,
   layout: SheetLayout<Column>,
 ): Promise<SheetRow<Column>[] | SheetRefusal> {
+  const sheet = await readWholeSheet(source, layout);
+  return isRefusal(sheet) ? sheet : sheet.rows;
+}
+
+/** As `readSheet`, with the columns that the layout does not know. */
+export async function readWholeSheet<Column extends string>(
+  source: SheetSource,
+  layout: SheetLayout<Column>,
+): Promise<WholeSheet<Column> | SheetRefusal> {
   try {
     const grids = await readGrids(source, layout);
-    return readRows(chooseTable(grids, layout), layout);
+    return readTable(chooseTable(grids, layout), layout);
   } catch (error) {
     if (error instanceof SheetError) return error.refusal;
     throw error;

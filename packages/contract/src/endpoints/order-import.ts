@@ -28,6 +28,26 @@ const checkedOrder = z.object({
 });
 export type CheckedOrder = z.input<typeof checkedOrder>;
 
+/** The columns that she is asked to point out, where no header that is known names them. */
+export const ASKED_COLUMNS = ['product', 'quantity'] as const;
+export type AskedColumn = (typeof ASKED_COLUMNS)[number];
+
+/** A column's position, from 0 at the left. */
+const place = z.int().min(0);
+
+/** Null says that the sheet has no such column. */
+const columnAnswers = z.object({ product: place.nullish(), quantity: place.nullish() });
+export type ColumnAnswers = z.output<typeof columnAnswers>;
+
+const columnCandidate = z.object({ place, header: z.string(), samples: z.array(z.string()) });
+export type ColumnCandidate = z.output<typeof columnCandidate>;
+
+const { sheetLacksColumns } = sheetRefusals;
+const lackingColumn = sheetLacksColumns.details.shape.columns.element.extend({
+  /** The unread columns that could be it. Answer in the input's `columns`. */
+  candidates: z.array(columnCandidate).optional(),
+});
+
 export const orderImportEndpoints = {
   getPasteContext: query({
     summary: 'What orders are read against: her products, and her recent lines for finding repeats',
@@ -41,13 +61,23 @@ export const orderImportEndpoints = {
     summary: 'Read orders from a spreadsheet, for her to check; nothing is saved',
     access: 'reseller',
     /** Without a product, rows are matched against her cart and her selection. */
-    input: z.object({ source: sheetSource, productId: id.optional() }),
+    input: z.object({
+      source: sheetSource,
+      productId: id.optional(),
+      columns: columnAnswers.optional(),
+    }),
     output: z.object({
       orders: z.array(orderDraftSchema),
-      /** The rows that are no order, such as a total, a line each. */
+      /** The rows that are no order, such as a total, and who is left out as refunded or unpaid. */
       unread: z.string(),
     }),
-    refusals: sheetRefusals,
+    refusals: {
+      ...sheetRefusals,
+      sheetLacksColumns: {
+        ...sheetLacksColumns,
+        details: z.object({ columns: z.array(lackingColumn) }),
+      },
+    },
     ...sheetTransport,
   }),
 
