@@ -196,3 +196,30 @@ test('she imports 5,000 rows, and one answer settles all that ask the same', asy
   await expect(page.getByRole('tab', { name: /^Cart/, selected: true })).toBeVisible();
   expect((await reseller.call('getCart', {})).lines).toHaveLength(5000);
 });
+
+test('she says once which columns hold the goods and the quantity', async ({ open, world }) => {
+  const [merchant, reseller] = await Promise.all([world.newMerchant(), world.newReseller()]);
+  await listDress(merchant);
+  const header = '收件人,手机,收货地址,买了啥,规格,要几件,订单状态,卖家备注';
+  const paid = '李明,13800001234,杭州市西湖区文三路1号,碎花连衣裙,红色M,3,已支付,老客少收5元';
+  const refunded = '王芳,13700008810,杭州市西湖区文三路2号,碎花连衣裙,红色S,2,已退款,';
+  const page = await open(reseller);
+  await pasteForTheDress(page);
+
+  await importSheet(
+    page,
+    'a.csv',
+    Buffer.from('地址,状态\n王芳 13700008810 杭州市文三路2号,已取消'),
+  );
+  await expect(page.getByText(/No row is left to order.\s已取消/)).toBeVisible();
+
+  await importSheet(page, 'b.csv', Buffer.from([header, paid, refunded].join('\n')));
+  await tap(page, /^买了啥/);
+  await expect(page.getByText('Which column is the quantity?')).toBeVisible();
+  await expectAccessible(page);
+  await tap(page, /^要几件/);
+  await expect(page.getByText('已退款 (1): 王芳')).toBeVisible();
+  await expect(page.getByText('Add to note: 老客少收5元')).toBeVisible();
+  await tap(page, 'Add 1 to cart');
+  await expect.poll(() => cartInWords(reseller)).toEqual(['李明 红色 / M ×3']);
+});

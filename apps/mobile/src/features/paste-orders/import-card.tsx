@@ -1,3 +1,5 @@
+import type { Input } from '@huoyuan/contract/calls';
+import { ASKED_COLUMNS } from '@huoyuan/contract/endpoints/order-import';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { type ReactNode, useState } from 'react';
@@ -13,6 +15,7 @@ import { colors } from '../../ui/theme';
 import { sheetRefusalStrings } from '../sheets/strings';
 import { usePickSheet } from '../sheets/use-pick-sheet';
 import { useShareFile } from '../sheets/use-share-file';
+import { ColumnSheet } from './column-sheet';
 import type { Reading } from './order-list-store';
 import { pasteStrings } from './strings';
 
@@ -25,16 +28,25 @@ export function ImportCard({ productId, onRead }: ImportCardProps): ReactNode {
   const t = useStrings(pasteStrings);
   const language = useLanguage();
   const pickSheet = usePickSheet();
-  const [pickError, setPickError] = useState<string>();
+  const [fileError, setFileError] = useState<string>();
+  const [refused, setRefused] = useState<Input<'readOrderSheet'>>();
   const refusals = useStrings(sheetRefusalStrings);
-  const read = useAction('readOrderSheet', { refusals, inline: true, onDone: onRead });
+  const read = useAction('readOrderSheet', {
+    refusals,
+    inline: true,
+    onDone: (reading) =>
+      reading.orders.length > 0 ? onRead(reading) : setFileError(t.nothingToOrder(reading.unread)),
+    onProblem: (_, input) => setRefused(input),
+  });
   const template = useAction('getOrderTemplate', { onDone: useShareFile() });
-  const error = pickError ?? read.error;
+  const [lacking] = read.problem?.code === 'sheetLacksColumns' ? read.problem.details.columns : [];
+  const asked = ASKED_COLUMNS.find((name) => name === lacking?.name);
+  const error = fileError ?? (asked ? undefined : read.error);
   const spinner = <ActivityIndicator aria-hidden color={colors.muted} />;
 
   async function importSheet(): Promise<void> {
     const picked = await pickSheet();
-    setPickError(picked.error);
+    setFileError(picked.error);
     if (picked.source) await read.run({ source: picked.source, productId });
   }
 
@@ -58,6 +70,16 @@ export function ImportCard({ productId, onRead }: ImportCardProps): ReactNode {
           onPress={() => template.run({ language })}
         />
       </Card>
+      {asked && refused && (
+        <ColumnSheet
+          name={asked}
+          candidates={lacking?.candidates ?? []}
+          onAnswer={(place) =>
+            read.run({ ...refused, columns: { ...refused.columns, [asked]: place } })
+          }
+          onClose={read.reset}
+        />
+      )}
     </>
   );
 }

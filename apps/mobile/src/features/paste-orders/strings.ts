@@ -25,6 +25,14 @@ export const pasteStrings = defineStrings({
     readingSheet: 'Reading the spreadsheet…',
     template: 'Get the template',
     sheetRow: (line: number) => `Spreadsheet row ${line}`,
+    whichColumn: {
+      product: 'Which column is the product?',
+      quantity: 'Which column is the quantity?',
+    },
+    columnAt: (position: number) => `Column ${position}`,
+    noColumn: 'None of these',
+    withoutColumn: { product: 'The sheet does not name the goods', quantity: 'One of each' },
+    nothingToOrder: (reasons: string) => `No row is left to order.\n${reasons}`,
 
     anyProduct: 'Any of your goods',
     anyProductHint: 'Forwarded, selected or in your cart',
@@ -89,6 +97,11 @@ export const pasteStrings = defineStrings({
     readingSheet: '正在读取表格…',
     template: '获取模板',
     sheetRow: (line) => `表格第 ${line} 行`,
+    whichColumn: { product: '哪一列是商品？', quantity: '哪一列是数量？' },
+    columnAt: (position) => `第 ${position} 列`,
+    noColumn: '都不是',
+    withoutColumn: { product: '表格里没有写商品', quantity: '每单按 1 件' },
+    nothingToOrder: (reasons) => `表格里没有可以下单的行。\n${reasons}`,
 
     anyProduct: '我的全部商品',
     anyProductHint: '转发过的、选品和购物车里的',
