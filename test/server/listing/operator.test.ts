@@ -6,6 +6,7 @@ import { after, beijingDay, DAY } from '@huoyuan/domain/time';
 import { operate } from '@huoyuan/server/operator/operate';
 import { expect, test } from 'vitest';
 import { flagDemoDeals } from '../../../dev/demo/listing/deals';
+import { checkOut, pay } from '../../../dev/server/shopping';
 import { ship, shopWithOrders } from '../../actors/shipping';
 import { draftProduct, listProduct } from '../../actors/listing';
 import { levelsOf } from '../../support/books';
@@ -65,6 +66,24 @@ test('a product that is taken down stays off sale until the operator restores it
   expect(await merchant.outcome('publishProduct', { productId })).toBe('takenDown');
   await run('restore-product', productId);
   expect(await merchant.outcome('publishProduct', { productId })).toBe('ok');
+});
+
+test('a take-down counts the open orders that hold the product, and they go ahead', async () => {
+  const shop = await shopWithOrders(world, 3);
+  const { merchant, reseller, orderIds } = shop;
+  await ship(merchant, orderIds[0]);
+  await merchant.call('acceptOrders', { orderIds: [orderIds[1]] });
+  const oneOf = ({ id }) => ({ skuId: id, qty: 1, addressId: shop.recipients[0].id });
+  const other = await listProduct(merchant);
+  await checkOut(reseller, [oneOf(other.skus[0])]);
+  const mixed = await checkOut(reseller, [...shop.product.skus, other.skus[0]].map(oneOf));
+
+  expect((await run('take-down', shop.product.id)).split('\t').slice(2)).toEqual([
+    'taken down',
+    'groups ended: 0; orders that go ahead: 2 unshipped, 1 unpaid',
+  ]);
+  await pay(reseller, mixed.checkoutId);
+  expect(await run('take-down', shop.product.id)).toContain('3 unshipped, 0 unpaid');
 });
 
 test('suspending a shop takes it off sale and refunds its unshipped orders', async () => {

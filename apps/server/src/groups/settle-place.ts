@@ -1,12 +1,14 @@
 import { groupStateAt } from '@huoyuan/domain/group-buy';
 import { addNotices } from '../inbox/add-notices';
 import type { Work } from '../kernel/work';
+import { expireIfTakenDown } from './expire-groups';
 import { announcePlaces, loadPlaces, markGivenUp, releaseUnits } from './places';
 import { settleGroup } from './settle-group';
 import type { GroupRow } from './tables';
 
 /** Makes a member of whoever has paid this checkout. */
-export async function seatMember(work: Work, group: GroupRow, checkoutId: string): Promise<void> {
+export async function seatMember(work: Work, locked: GroupRow, checkoutId: string): Promise<void> {
+  const group = await expireIfTakenDown(work, locked);
   const members = (await loadPlaces(work.db, group)).filter((place) => place.state === 'paid');
   if (groupStateAt(group, members.length + 1, work.now) === 'open') {
     const notices = members.map(({ userId }) => ({ userId, subjectId: group.id }));

@@ -1,6 +1,9 @@
 import { id } from '@huoyuan/contract/fields';
+import { type OrderState, TO_SHIP_STATES } from '@huoyuan/domain/order-states';
 import { comingDealDays } from '@huoyuan/domain/sections';
+import { sql } from 'kysely';
 import { z } from 'zod';
+import { expireProductGroups } from '../groups/expire-groups';
 import type { Work } from '../kernel/work';
 import { takeOffSale } from '../listing/publish-product';
 import { lockProduct, type StoredProduct } from '../listing/stored-product';
@@ -37,14 +40,39 @@ export async function changeProduct(
   return line(...productCells(changed, now));
 }
 
+async function countOrders(
+  { db }: Work,
+  product: StoredProduct,
+  states: readonly OrderState[],
+): Promise<number> {
+  const literals = states.map((state) => sql.lit(state));
+  const { count } = await db
+    .selectFrom('orders')
+    .innerJoin('orderLines', 'orderLines.orderId', 'orders.id')
+    .select(({ fn }) => fn.count<number>('orders.id').distinct().as('count'))
+    .where('merchantId', '=', product.merchantId)
+    .where('state', 'in', literals)
+    .where('productId', '=', product.id)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
 export const takeDown = defineCommand({
   usage: 'PRODUCT',
-  summary: 'Take a product off sale, and keep its merchant from publishing it',
+  summary:
+    'Take a product off sale, refund its open groups, and keep its merchant from publishing it',
   args: z.tuple([id]),
   async run(work, [productId]) {
+    // Groups are locked before products.
+    const groups = await expireProductGroups(work, productId);
     const product = await lockNamedProduct(work, productId);
     await takeOffSale(work, [productId]);
-    return changeProduct(work, product, { takenDownAt: product.takenDownAt ?? work.now });
+    const takenDownAt = product.takenDownAt ?? work.now;
+    const changed = await changeProduct(work, product, { takenDownAt });
+    const unpaid = await countOrders(work, product, ['pending_payment']);
+    const unshipped = await countOrders(work, product, TO_SHIP_STATES);
+    const orders = `${unshipped} unshipped, ${unpaid} unpaid`;
+    return `${changed}\tgroups ended: ${groups}; orders that go ahead: ${orders}`;
   },
 });
 
