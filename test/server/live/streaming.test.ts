@@ -3,6 +3,7 @@ import { MINUTE, SECOND } from '@huoyuan/domain/time';
 import { videoFolder } from '@huoyuan/server/live/playback';
 import { MESSAGE } from '@huoyuan/server/live/rtmp/messages';
 import { describe, expect, test } from 'vitest';
+import { loopClip } from '../../../dev/live/clip';
 import { scheduleStream } from '../../../dev/live/hosting';
 import { StandInEncoder } from '../../../dev/live/stand-in-encoder';
 import { listProduct } from '../../actors/listing';
@@ -123,6 +124,23 @@ test('a dropped encoder resumes in the same playlist, after a break', async () =
   await until(viewer.status).toMatchObject({ hasVideo: true });
   expect(await playlistOf(stream.sessionId)).toContain(
     '1.ts\n#EXT-X-DISCONTINUITY\n#EXTINF:1.000,\n2.ts\n',
+  );
+});
+
+test('an encoder that comes back without sound leaves no segment with sound listed', async () => {
+  const stream = await newStream(world);
+  await (await publish(stream, 2)).drop();
+  await until(() => encoderOf(stream.host)).toMatchObject({ state: 'absent' });
+
+  const encoder = await StandInEncoder.connect(stream);
+  for (const message of loopClip()) {
+    if (message.timestamp > SECOND + 100) break;
+    if (message.type === MESSAGE.video) encoder.send(message);
+  }
+  await until(() => encoderOf(stream.host)).toMatchObject({ state: 'streaming' });
+
+  expect(await playlistOf(stream.sessionId)).toContain(
+    'MEDIA-SEQUENCE:2\n#EXT-X-DISCONTINUITY-SEQUENCE:0\n#EXT-X-DISCONTINUITY\n#EXTINF:1.000,\n2.ts\n',
   );
 });
 

@@ -22,7 +22,9 @@ export async function writeSegment(
   const last = stored.at(-1);
   const number = last ? last.number + 1 : 0;
   const run = last ? last.run + Number(!segment.continues) : 0;
-  const kept = [...stored, { number, run, durationMs: segment.durationMs }].slice(-KEPT_SEGMENTS);
+  const isSilent = segment.audio ? undefined : true;
+  const added: StoredSegment = { number, run, isSilent, durationMs: segment.durationMs };
+  const kept = [...stored, added].slice(-KEPT_SEGMENTS);
 
   await writeFile(join(folder, segmentFile(number)), await muxSegment(segment));
   // Renaming is atomic, so no player reads half a playlist.
