@@ -107,6 +107,12 @@ test('suspending a shop takes it off sale and refunds its unshipped orders', asy
   expect(await merchant.outcome('publishProduct', { productId })).toBe('ok');
 });
 
+test('namesakes are told apart by their logins', async () => {
+  const namesakes = await Promise.all([world.newReseller('张同名'), world.newReseller('张同名')]);
+  const expected = namesakes.map(({ account }) => `${account.id}\t张同名\t\t${account.login}`);
+  expect((await run('users', '张同名')).split('\n').sort()).toEqual(expected.sort());
+});
+
 test('the command line shuts a user out of a running server at once, with her shop', async () => {
   const merchant = await world.newMerchant();
   const phone = await listenAs(merchant);

@@ -136,5 +136,5 @@ test("the operator exports every shop's sums, and overwrites no file", async () 
     [merchant.account.merchant.shopName, 248],
     ['合计', 278],
   ]);
-  await expect(run(from, to)).rejects.toThrow('already exists');
+  await expect(run(from, to)).rejects.toThrow(`${path} already exists. Choose another name`);
 });

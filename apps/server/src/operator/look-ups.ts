@@ -50,7 +50,7 @@ export const listUsers = defineCommand({
     const users = await db
       .selectFrom('users')
       .leftJoin('merchants', 'merchants.userId', 'users.id')
-      .select(['users.id', 'displayName', 'users.suspendedAt', 'shopName'])
+      .select(['users.id', 'displayName', 'users.suspendedAt', 'shopName', 'authId'])
       .select('merchants.suspendedAt as shopSuspendedAt')
       .where(holdsAll(wanted, ['displayName', 'shopName', 'authId']))
       .orderBy('users.id', 'desc')
@@ -59,8 +59,8 @@ export const listUsers = defineCommand({
     const named = (name: string, suspendedAt: Date | null): string =>
       suspendedAt ? `${name} (suspended)` : name;
     return print(
-      users.map(({ id, displayName, suspendedAt, shopName, shopSuspendedAt }) =>
-        line(id, named(displayName, suspendedAt), named(shopName ?? '', shopSuspendedAt)),
+      users.map(({ id, displayName, suspendedAt, shopName, shopSuspendedAt, authId }) =>
+        line(id, named(displayName, suspendedAt), named(shopName ?? '', shopSuspendedAt), authId),
       ),
     );
   },

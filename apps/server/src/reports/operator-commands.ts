@@ -31,9 +31,13 @@ export const exportStatements = defineCommand({
       rows,
     });
     // Shops may have been paid by the file that is there, so none is overwritten.
-    await writeFile(path, file.content, { flag: 'wx' }).catch(({ message }: Error) => {
+    await writeFile(path, file.content, { flag: 'wx' }).catch((error: NodeJS.ErrnoException) => {
       file.content.destroy();
-      throw new OperatorError(`Cannot write the file (${message})`);
+      throw new OperatorError(
+        error.code === 'EEXIST'
+          ? `${resolve(path)} already exists. Choose another name`
+          : `Cannot write the file (${error.message})`,
+      );
     });
     return [
       `Wrote ${resolve(path)}`,
