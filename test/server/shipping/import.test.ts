@@ -121,6 +121,17 @@ test('typed rows need not all name a carrier, nor in the same place', async () =
       'ORDER，王五，78123456789014，EMS',
     ),
   ).toEqual(read);
+  expect(
+    await readPaste('ORDER YT7512345678901 2027-01-09', 'ORDER EMS 78123456789013 2027-01-09'),
+  ).toEqual(read.slice(0, 2));
+});
+
+test("a remark that names a carrier is not taken for the row's own", async () => {
+  const read = await readPaste(
+    'ORDER 急件 中通 78123456789013',
+    'ORDER 不要发顺丰 安能物流 30012345678901',
+  );
+  expect(read[1]).toBe('other 30012345678901');
 });
 
 test("a row without its number does not borrow another column's", async () => {

@@ -93,7 +93,7 @@ export function findTable<Column extends string>(
   return fullest(
     top.map(({ cells }) => {
       const places = placeByLook(cells, layout);
-      return { name, header: [], places, body, otherPlaces: placesBeside(places, cells) };
+      return { name, header: [], places, body, otherPlaces: placesBeside(places, cells, layout) };
     }),
   );
 }
@@ -102,9 +102,18 @@ function isTitle(cells: string[], { recognise }: Pick<SheetLayout<string>, 'reco
   return cells.filter(hasValue).length === 1 && !cells.some((cell) => recognise?.(cell));
 }
 
-function placesBeside(places: Map<string, number[]>, cells: string[]): number[] {
+/** Where the cells of no known column would stand without the optional columns. */
+function placesBeside<Column extends string>(
+  places: Map<Column, number[]>,
+  cells: string[],
+  { required }: SheetLayout<Column>,
+): number[] {
   const taken = [...places.values()].flat();
-  return [...cells.keys()].filter((place) => !taken.includes(place));
+  const needed = required.flatMap((column) => places.get(column) ?? []);
+  const kept = [...cells.keys()].filter(
+    (place) => needed.includes(place) || !taken.includes(place),
+  );
+  return kept.flatMap((place, index) => (needed.includes(place) ? [] : index));
 }
 
 function placeByLook<Column extends string>(
@@ -129,8 +138,11 @@ export function ownPlaces<Column extends string>(
   if (!table.otherPlaces || !cells.every(hasValue)) return undefined;
   const places = placeByLook(cells, layout);
   const isWhole = layout.required.every((column) => places.has(column));
-  const isAligned = placesBeside(places, cells).join() === table.otherPlaces.join();
-  return isWhole && isAligned ? places : undefined;
+  const isAligned = placesBeside(places, cells, layout).join() === table.otherPlaces.join();
+  const isAsUsual =
+    places.size === table.places.size &&
+    layout.required.every((column) => places.get(column)?.[0] === table.places.get(column)?.[0]);
+  return isWhole && isAligned && !isAsUsual ? places : undefined;
 }
 
 /** The likeliest place that holds anything: people paste a filled column beside the empty one. */

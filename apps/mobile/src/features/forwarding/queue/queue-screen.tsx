@@ -41,14 +41,8 @@ function Queue({ queue }: { queue: ForwardQueue }): ReactNode {
   const goods = useResource('prepareForward', { productIds });
   if (!goods.data) return <Unloaded goods={goods} />;
 
-  /** A long queue takes a while, so each product's price is checked when its turn comes. */
-  function move(change: (now: ForwardQueue) => ForwardQueue): void {
-    void goods.refresh();
-    store.updateQueue(change);
-  }
-
   function goTo(currentId: string): void {
-    move((now) => ({ ...now, currentId }));
+    store.setQueue({ ...queue, currentId });
     setListing(false);
   }
 
@@ -73,7 +67,8 @@ function Queue({ queue }: { queue: ForwardQueue }): ReactNode {
 
   const nextId = nextIn(queue);
   // She may skip while its images are being saved. Their end must not pass over the next one too.
-  const goOn = (): void => move((now) => (now.currentId === item.product.id ? moveOn(now) : now));
+  const goOn = (): void =>
+    store.updateQueue((now) => (now.currentId === item.product.id ? moveOn(now) : now));
   return (
     <>
       <Composer
