@@ -56,6 +56,7 @@ test.each([
   ['D7', '法式碎花连衣裙', '红色 M', 'D7,A101?'],
   ['A102', '法式碎花连衣裙', 'M', 'A102,A101?'],
   ['D7', '高腰牛仔裤', '', 'D7?'],
+  ['', '景德镇陶瓷茶壶，茶杯', '', 'D7?'],
   ['D7-2', '', '', 'D7?'],
   ['D7-2', '陶瓷茶壶', '', 'D7?'],
   ['D7A', '', '', 'D7?'],
@@ -84,6 +85,10 @@ test.each([
   ['X-9', '陶瓷茶壶', '', '茶壶'],
 ])('settles %s %s %s', (code, title, variant, sku) => {
   expect(read(code, title, variant)).toBe(sku);
+});
+
+test('a cell that runs on and on is asked about', () => {
+  expect(read(`B2 ${'灰色 '.repeat(1000)}`, '', '')).not.toContain('灰色/均码');
 });
 
 test.each([

@@ -15,6 +15,9 @@ interface GoodsCells {
 
 const QUANTITY = new RegExp(`^[x×*]? ?(${COUNT})(?:\\.0+)? ?${UNIT}?$`);
 
+/** Cells that say more than this are no plain order, so they are asked about and not checked. */
+const MOST_CHECKED = { characters: 400, items: 12 };
+
 export function quantityIn(cell: string): number | null {
   return parseCount(QUANTITY.exec(cell)?.[1] ?? '0') || null;
 }
@@ -25,6 +28,8 @@ function isNamed(goods: ReadCell, product: IndexedProduct): boolean {
   if (terms.some((term) => term.kind === 'product' && term.by === 'code')) {
     return !extendsCode(goods, product);
   }
+  // A list of titles may end in other goods: 陶瓷茶壶,茶杯.
+  if (/[,;、+] ?\p{L}/u.test(cell.slice(terms.at(-1)?.end))) return false;
   const letters = (text: string): number => text.replace(/[ -/:-@[-`]/g, '').length;
   // The digits of an unknown code (A101) say nothing about this product.
   const known = terms
@@ -63,16 +68,20 @@ export function readGoodsCells(
   }
 
   const isKnownVariant = !variant.words || variantTerms.some(({ kind }) => kind === 'choice');
+  const isChecked =
+    goods.words.length + variant.words.length <= MOST_CHECKED.characters &&
+    wishes.length <= MOST_CHECKED.items;
   return wishes.map((wish) => {
     const item = matchWish(wish, index.products);
     const [product] = wish.products ?? index.products;
     if (!item.productId || !product) return item;
-    if (!isConfirmed && !isNamed(goods, product)) {
+    if (!isConfirmed && !(isChecked && isNamed(goods, product))) {
       return { ...withVariantInDoubt(item), productId: null, productCandidates: [item.productId] };
     }
     const { skuId } = item;
     if (!skuId || !product.skus[0]?.choices.length) return item;
     const isSure =
+      isChecked &&
       isKnownVariant &&
       !mayMeanOtherVariant(goods, variant, { product, skuId, written: wish.choices });
     return isSure ? item : withVariantInDoubt(item);

@@ -14,12 +14,12 @@ const MATCHED = '¤';
 const LONGER_CODE =
   /[a-z\d][-_]?§|§[-¤_./#+(]*[a-z\d]|§[-¤_]*[-_]\p{L}|§[ -]+(?:[a-z\d]{1,2}|.[号码色款])$/u;
 const FILLER =
-  /\p{L}{1,12} ?:|颜色(?:分类)?|尺[码寸]|码数|规格|容量|口味|款式|型号|默认|现货|预售|colou?r|size|(?<=¤) ?(?:[色码号款装床的和]|cm)|(?<!\p{L})无(?!\p{L})/gu;
+  /\p{L}{1,12} ?:|颜色(?:分类)?|尺[码寸]|码数|规格|容量|口味|款式|型号|默认|现货|预售|包邮|净重|标准码|colou?r|size|(?<=¤) ?(?:[色码号款装床的和]|cm)|(?<!\p{L})无(?!\p{L})/gu;
 /** Explains a variant that is named in full: M (偏小), M 165/88A, M 建议100-120斤. */
 const GUIDE = /[([][^)\]]*[)\]]|\d{3}\/\d{2,3}[a-c]?|(?:建议|适合|推荐)?\d+[-~]\d+ ?(?:斤|kg|cm)/g;
 const ONE_SIZE = /\b(?:f|free(?: ?size)?|one ?size)\b/;
 const WORD = /[\p{L}\p{N}]/u;
-const NUMBER_AFTER_GOODS = /[§¤]\P{L}*?(?<!\d)(?!20[2-9]\d)\d/u;
+const NUMBER_AFTER_GOODS = /[§¤][^\p{L}§¤]*?(?<!\d)(?!20[2-9]\d)\d/u;
 
 function fits(term: Term, product: IndexedProduct): boolean {
   if (term.kind === 'product') return term.products.includes(product);
