@@ -5,8 +5,9 @@ import {
   nextIn,
   placeIn,
 } from '@huoyuan/domain/forward-queue';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { observer } from 'mobx-react-lite';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useStore } from '../../../data/store';
 import { useResource } from '../../../data/use-resource';
 import { commonStrings } from '../../../i18n/common-strings';
@@ -39,6 +40,16 @@ function Queue({ queue }: { queue: ForwardQueue }): ReactNode {
   const [opensWeChat, setOpensWeChat] = useState(false);
   const productIds = queue.entries.map(({ productId }) => productId);
   const goods = useResource('prepareForward', { productIds });
+  // A long queue takes a while, so each product's price is checked again when its turn comes.
+  const current = useResource(
+    'prepareForward',
+    { productIds: productIds.filter((id) => id === queue.currentId) },
+    { enabled: queue.currentId !== null },
+  );
+  const place = placeIn(queue);
+  const [listed, checked] = [goods.data?.items[place], current.data?.items[0]];
+  // Images that have not changed stay the same objects, so that the preview does not blink.
+  const item = useMemo(() => replaceEqualDeep(listed, checked ?? listed), [listed, checked]);
   if (!goods.data) return <Unloaded goods={goods} />;
 
   function goTo(currentId: string): void {
@@ -52,8 +63,6 @@ function Queue({ queue }: { queue: ForwardQueue }): ReactNode {
   }
 
   const { items } = goods.data;
-  const place = placeIn(queue);
-  const item = items[place];
   const list = <QueueList queue={queue} items={items} onPick={goTo} />;
   if (!item) {
     const outcome = t.outcome(countMarked(queue, 'sent'), countMarked(queue, 'skipped'));
@@ -74,7 +83,7 @@ function Queue({ queue }: { queue: ForwardQueue }): ReactNode {
       <Composer
         key={item.product.id}
         item={item}
-        goods={goods}
+        goods={current}
         onward={{
           label: t.next,
           go: goOn,
