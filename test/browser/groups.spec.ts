@@ -1,6 +1,5 @@
 import { HOUR } from '@huoyuan/domain/time';
 import { expect } from '@playwright/test';
-import { addRecipient } from '../actors/addresses';
 import { groupSale, newMember, openGroup } from '../actors/groups';
 import { test } from './support/fixtures';
 import { expectAccessible, shot } from './support/inspect';

@@ -56,6 +56,11 @@ export function RecipientPickerScreen({ multiple }: AddressesRoutes['RecipientPi
     else setTicked([...ticked, address]);
   }
 
+  function showBook(): void {
+    setEntering(false);
+    setOwn(false);
+  }
+
   function read(text: string): boolean {
     const found = form.read(text);
     setEntering(found);
@@ -93,7 +98,7 @@ export function RecipientPickerScreen({ multiple }: AddressesRoutes['RecipientPi
       <Screen
         title={title}
         scroll={!multiple}
-        action={<Button label={t.addressBook} variant="text" onPress={() => setEntering(false)} />}
+        action={<Button label={t.addressBook} variant="text" onPress={showBook} />}
         error={save.error}
         footer={
           <>
