@@ -41,6 +41,8 @@ export const orderDraftSchema = z.object({
       cells: z.object({ goods: z.string(), variant: z.string(), quantity: z.string() }),
       /** For a row that names nobody, as under a merged cell: the last recipient above it. */
       above: addressDraftSchema.shape.fields.nullable(),
+      /** Its own words, where the sheet calls the order refunded, cancelled, unpaid or shipped. */
+      status: z.string().optional(),
     })
     .nullable(),
 });

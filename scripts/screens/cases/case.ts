@@ -73,3 +73,23 @@ export function tab(label: Label): Step {
 export function type(label: Label, text: string): Step {
   return (page, language) => field(page, say(label, language)).fill(text);
 }
+
+/** Taps a row that asks for a file, and gives it a CSV of these lines. */
+export function chooseCsv(label: Label, lines: string[]): Step {
+  return async (page, language) => {
+    const [chooser] = await Promise.all([
+      page.waitForEvent('filechooser'),
+      row(label)(page, language),
+    ]);
+    await chooser.setFiles({
+      name: 'a.csv',
+      mimeType: 'text/csv',
+      buffer: Buffer.from(lines.join('\n')),
+    });
+  };
+}
+
+/** Ends a case whose last tap must be answered, since only the last step meets a failing server. */
+export function shown(label: Label): Step {
+  return (page, language) => page.getByText(say(label, language)).first().waitFor();
+}

@@ -1,6 +1,18 @@
 import { longestAddress, NAMED } from '../longest';
 import { t } from '../words';
-import { alsoEmpty, button, checkbox, from, radio, row, startAt, tab, type } from './case';
+import {
+  alsoEmpty,
+  button,
+  checkbox,
+  chooseCsv,
+  from,
+  radio,
+  row,
+  shown,
+  startAt,
+  tab,
+  type,
+} from './case';
 
 const { name, phone, province, city, district, detail } = longestAddress('迪丽热巴');
 const ONE_MESSAGE = `收件人：${name} 电话：${phone} 地址：${province}${city}${district}${detail}`;
@@ -9,6 +21,12 @@ const MESSAGES = [
   '2. 陈露 13900009021 朝阳区建设街18号2-401 红色L',
   '3. 李明 13900009022 杭州市西湖区文三路1号',
 ].join('\n');
+
+const sheetHeaded = (quantity: string): string[] => [
+  `地址,${quantity},订单状态`,
+  `${ONE_MESSAGE},9999,未发货，买家已申请退款`,
+  '李明 13900009022 杭州市西湖区文三路1号,2,等待买家付款',
+];
 
 const home = startAt('reseller');
 const search = from(home, button(t.catalogue.search));
@@ -69,6 +87,16 @@ export const resellerCases = {
   PasteOrders: paste,
   'PasteOrders.review': review,
   'PasteOrders.waiting': from(review, button(t.paste.pasteMore)),
+  'PasteOrders.column': from(
+    paste,
+    chooseCsv(t.paste.importSheet, sheetHeaded('宝贝总数量')),
+    shown(t.paste.noColumn),
+  ),
+  'PasteOrders.status': from(
+    paste,
+    chooseCsv(t.paste.importSheet, sheetHeaded('数量')),
+    shown(t.paste.orderAnyway),
+  ),
   'PasteOrders.recipient': from(review, row(name)),
   'PasteOrders.goods': from(review, row('× 9999')),
   'PasteOrders.product': alsoEmpty(from(cart, button(t.paste.title), row(t.paste.anyProduct))),

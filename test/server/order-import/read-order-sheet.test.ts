@@ -161,13 +161,10 @@ test('asks when the title is of other goods than the code, also from a product',
 });
 
 describe('other headers', () => {
-  test.each(['下单数量', '商品总数', '总数量', '购买件数', '宝贝总数量', '份数'])(
-    '%s is the quantity',
-    async (header) => {
-      const { orders } = await read(csv(`${WHO},货号,${header}`, `${LI},D7,3`));
-      expect(orders.flatMap(goodsOf)).toEqual(['D7||3']);
-    },
-  );
+  test.each(['下单数量', '购买件数', '商品件数', '份数'])('%s is the quantity', async (header) => {
+    const { orders } = await read(csv(`${WHO},货号,${header}`, `${LI},D7,3`));
+    expect(orders.flatMap(goodsOf)).toEqual(['D7||3']);
+  });
 
   test('商品标题 is not taken for the chosen product', async () => {
     const { orders } = await read(csv(`${WHO},商品标题`, `${LI},保温杯`), teapot.id);
@@ -177,6 +174,8 @@ describe('other headers', () => {
   test.each([
     ['quantity', 'Amount', '3', 'D7||3'],
     ['quantity', '要几个', '两个', 'D7||2'],
+    ['quantity', '宝贝总数量', '3', 'D7||3'],
+    ['product', '特价商品', '碎花连衣裙', '?|?|1'],
     ['quantity', '', '3', 'D7||3'],
     ['product', '团购商品', '蜂蜜', '?|?|1'],
     ['product', '买了啥', '碎花连衣裙', '?|?|1'],
@@ -207,6 +206,13 @@ describe('other headers', () => {
     expect(orders.map(({ items }) => items[0].skuId)).toEqual([cup.skus[0].id, null]);
   });
 
+  test("leaves such a column alone where the row's other cells name that option", async () => {
+    const skus = ['5kg', '10kg'].map((weight) => ({ attrs: { 重量: weight } }));
+    const rice = await listProduct(await world.newMerchant(), { title: '五常大米', skus });
+    const { orders } = await read(csv(`${WHO},规格,数量,重量`, `${LI},5kg,2,10kg`), rice.id);
+    expect(orders).toMatchObject([{ items: [{ skuId: rice.skus[0].id, qty: 2 }] }]);
+  });
+
   test("offers a seller's remarks to her, and keeps them out of the note", async () => {
     const { orders } = await read(csv(`${WHO},货号,卖家备注,团长备注`, `${LI},D7,赚20,周末送`));
     expect(orders).toMatchObject([{ note: '', recipient: { leftover: '赚20 周末送' } }]);
@@ -214,7 +220,9 @@ describe('other headers', () => {
 });
 
 describe("an order's status", () => {
-  const readStatus = (header, cell) => read(csv(`${WHO},货号,${header}`, `${LI},D7,${cell}`));
+  const statusesOf = async (...lines) =>
+    (await read(csv(...lines))).orders.map(({ sheet }) => sheet.status);
+  const readStatus = (header, cell) => statusesOf(`${WHO},货号,${header}`, `${LI},D7,${cell}`);
 
   test.each([
     ['订单状态', '已退款'],
@@ -226,11 +234,15 @@ describe("an order's status", () => {
     ['是否付款', '否'],
     ['退款数量', '2'],
     ['Status', 'Unpaid'],
-  ])('%s %s holds the row out', async (header, cell) => {
-    expect(await readStatus(header, cell)).toEqual({
-      orders: [],
-      unread: expect.stringContaining(`${cell} (1): 李明`),
-    });
+    ['订单状态', '未发货，退款中'],
+    ['订单状态', '交易关闭（全额退款）'],
+    ['订单状态', '已发货'],
+    ['退款状态', '已完成'],
+    ['退款金额', '59.00'],
+    ['收款情况', '未收款'],
+    ['结果', '已退款'],
+  ])('%s %s is put to her', async (header, cell) => {
+    expect(await readStatus(header, cell)).toEqual([`${header} ${cell}`]);
   });
 
   test.each([
@@ -241,14 +253,18 @@ describe("an order's status", () => {
     ['售后状态', '无售后或售后取消'],
     ['是否取消', '未取消'],
     ['退款数量', '0'],
+    ['退款金额', ''],
+    ['订单状态', '已支付（未退款）'],
+    ['售后', '七天无理由退货'],
+    ['是否货到付款', '否'],
+    ['可退款数量', '2'],
   ])('%s %s lets it through', async (header, cell) => {
-    expect((await readStatus(header, cell)).orders.flatMap(goodsOf)).toEqual(['D7||1']);
+    expect(await readStatus(header, cell)).toEqual([undefined]);
   });
 
   test('holds for the rows under its merged cell', async () => {
-    const { orders, unread } = await read(
-      csv(`${WHO},货号,订单状态`, `${LI},A101,已退款`, ',,,A101,', `${LI},D7,`),
-    );
-    expect([orders.flatMap(goodsOf), unread]).toEqual([['D7||1'], '已退款 (2): 李明']);
+    expect(
+      await statusesOf(`${WHO},货号,状态`, `${LI},A101,已退款`, ',,,A101,', `${LI},D7,`),
+    ).toEqual(['状态 已退款', '状态 已退款', undefined]);
   });
 });

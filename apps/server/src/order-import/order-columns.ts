@@ -32,9 +32,10 @@ const headers = {
   variant: ['规格', '规格名称', '商品规格', '颜色尺码', '款式', 'Variant'],
   colour: ['颜色', '颜色分类', 'Colour', 'Color'],
   size: ['尺码', '尺寸', '码数', '鞋码', 'Size'],
+  // 商品总数 and the like are asked about, as they may count a whole order on each of its rows.
   quantity: [
     ...['数量', '商品数量', '购买数量', '订购数量', '物品数量', '下单数量', '宝贝数量', '购买件数'],
-    ...['件数', '份数', 'Quantity', 'Qty', '商品总数', '商品总数量', '宝贝总数量', '总数量'],
+    ...['商品件数', '件数', '份数', '个数', 'Quantity', 'Qty'],
   ],
   note: ['备注', '订单备注', 'Note', 'Notes', 'Remark', 'Remarks'],
   customerNote: ['团员备注', '买家留言', '买家备注', '留言'],

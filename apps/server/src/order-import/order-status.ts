@@ -1,48 +1,41 @@
-// A shop's export also lists the orders that are refunded, cancelled or unpaid, which nobody should be sent.
-import { groupBy, unique } from '@huoyuan/domain/collections';
+// A shop's export also lists orders that are refunded, cancelled, unpaid or shipped already.
 import type { OtherColumn } from '../sheets/read-sheet';
 
-export interface HeldRow {
-  status: string;
-  name: string;
-}
+/** 退款状态, 是否退单, 已退数量: whatever stands under these is a refund, unless it denies one. */
+const OF_REFUND =
+  /^(?:是否|订单)?(?:已?退[款货单]?|售后)(?:状态|情况|金额|商品数量?|数量|件数)?$|^refund/i;
+const NO_REFUND =
+  /^[-—/¥￥0.]*$|[无否不可]|未(?![发收]货)|没有|正常|关闭|取消|撤销|拒绝|驳回|失败|\b(?:no?|not|none|false|closed|rejected)\b/i;
 
-const OF_STATUS = /状态|退[款货]|售后|取消|付款|支付|status|refund|cancel|paid|payment/i;
-const OF_REFUND = /退[款货]|售后|refund/i;
+const OF_STATUS = /状态|情况|取消|[付收]款|支付|status|cancel|paid|payment/i;
 const STOPPED =
-  /退[款货单]|已退|(?<!未)(?:取消|关闭)|作废|[失无]效|[未待](?:买家)?支?付|refund|cancel|closed|void|unpaid|not paid|(?:awaiting|pending) payment/i;
-/** A refund that was never asked for, or came to nothing. */
-const NO_REFUND = /^[无未不]|没有|关闭|取消|撤销|拒绝|驳回|失败|\b(?:no|not|closed|rejected)\b/i;
-/** Where the header asks and the cell only answers: 是否付款 否, 退款数量 2. */
+  /退[款货单]|已退|取消|关闭|作废|[失无]效|失败|[未待](?:买家)?(?:支?付|收款)|已(?:发货|[签收][收货]|完成)|交易成功|refund|cancel|closed|void|unpaid|not paid|(?:awaiting|pending) payment|^(?:shipped|delivered)/i;
+/** A refund or a cancellation that was never asked for, or came to nothing. */
+const DENIED =
+  /(?:[无未不可]|没有)(?:申请)?(?:退[款货]|取消|关闭)|(?:退[款货]|售后)已?(?:关闭|取消|撤销|拒绝|失败)|\bnot? (?:refund|cancel)/gi;
+
+/** Where the header asks and the cell only answers. */
 const STOPPING_ANSWERS: readonly [RegExp, RegExp][] = [
-  [/付款|支付|paid|payment/i, /^(?:否|未|no?|false|pending)$/i],
-  [/退[款货]|取消|refund|cancel/i, /^(?:是|成功|y|yes|true)$/i],
-  [/退[款货]?(?:商品)?[数件]/, /^[1-9]/],
+  [/^(?:是否)?已?(?:[付收]款|支付)$|^paid$/i, /^(?:否|未.*|no?|false|pending)$/i],
+  [/^(?:是否)?已?取消$|^cancell?ed$/i, /^(?:是|已.*|y|yes|true)$/i],
 ];
 
-export const isStatus = ({ header }: OtherColumn): boolean => OF_STATUS.test(header);
+/** These say so under any header. */
+const PLAINLY_STOPPED = /^(?:已退款|已取消|未付款)$/;
 
-function stops(header: string, cell: string): boolean {
-  if (/已退|退款成功/.test(cell)) return true;
-  return STOPPED.test(cell) && !(OF_REFUND.test(header + cell) && NO_REFUND.test(cell));
+function stopsUnder(header: string): (cell: string) => boolean {
+  const [, answer] = STOPPING_ANSWERS.find(([asks]) => asks.test(header)) ?? [];
+  if (answer) return (cell) => answer.test(cell);
+  if (OF_REFUND.test(header)) return (cell) => !NO_REFUND.test(cell);
+  if (OF_STATUS.test(header)) return (cell) => STOPPED.test(cell.replace(DENIED, ''));
+  return (cell) => PLAINLY_STOPPED.test(cell);
 }
 
-/** The sheet's own words for why a row is not to be ordered, if it is not. */
-export function stoppingStatus(statuses: OtherColumn[], at: number): string | undefined {
-  for (const { header, cells } of statuses) {
-    const cell = cells[at] ?? '';
-    if (stops(header, cell)) return cell;
-    if (STOPPING_ANSWERS.some(([asks, answer]) => asks.test(header) && answer.test(cell))) {
-      return `${header} ${cell}`;
-    }
-  }
-  return undefined;
-}
-
-/** A line for each status. It gives only names, so that Edit text cannot read it back as orders. */
-export function heldLines(held: HeldRow[]): string[] {
-  return [...groupBy(held, ({ status }) => status)].map(
-    ([status, rows]) =>
-      `${status} (${rows.length}): ${unique(rows.map(({ name }) => name)).join('、')}`,
-  );
+/** Gives a function that tells, in the sheet's own words, why a row may not be for ordering. */
+export function statusReader(others: OtherColumn[]): (at: number) => string | undefined {
+  const columns = others.map((column) => ({ ...column, stops: stopsUnder(column.header) }));
+  return (at) => {
+    const found = columns.find(({ cells, stops }) => stops(cells[at] ?? ''));
+    return found && `${found.header} ${found.cells[at]}`.trim();
+  };
 }

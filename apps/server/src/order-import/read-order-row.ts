@@ -3,7 +3,7 @@ import type { ProductIndex } from '@huoyuan/address/goods/product-index';
 import type { Recipient } from '@huoyuan/address/recipient';
 import { recognise } from '@huoyuan/address/recognise';
 import { recogniseCells } from '@huoyuan/address/recognise-cells';
-import { type DraftFields, recognisedDraft } from '@huoyuan/contract/address-draft';
+import { recognisedDraft } from '@huoyuan/contract/address-draft';
 import { itemDraft, type ItemDraft, type OrderDraft } from '@huoyuan/contract/order-draft';
 import { unique } from '@huoyuan/domain/collections';
 import { isTotal } from '../sheets/cells';
@@ -65,10 +65,11 @@ function hasNoVariants({ productId }: ItemDraft, { products }: ProductIndex): bo
   return products.find(({ id }) => id === productId)?.skus[0]?.choices.length === 0;
 }
 
+/** @param above For a row that names nobody, as under merged cells: the last order that does. */
 export function readOrderRow(
-  { line, cells }: SheetRow<keyof OrderCells>,
+  { line, cells, status }: SheetRow<keyof OrderCells> & { status: string | undefined },
   products: Products,
-  above: DraftFields | null,
+  above: OrderDraft | undefined,
 ): OrderDraft {
   const goods = joinCells([cells.itemCode, cells.product]);
   const variant = joinCells([cells.variant, cells.colour, cells.size]);
@@ -83,7 +84,8 @@ export function readOrderRow(
     sheet: {
       line,
       cells: { goods, variant, quantity: cells.quantity },
-      above: namesNobody(cells) ? above : null,
+      above: above?.recipient.fields ?? null,
+      status: status ?? above?.sheet?.status,
     },
   };
 }

@@ -7,10 +7,9 @@ import { describeColumn } from '../sheets/find-columns';
 import { readWholeSheet } from '../sheets/read-sheet';
 import { loadHerProductIds, loadOrderables } from './load-orderables';
 import { orderLayout } from './order-columns';
-import { heldLines } from './order-status';
 import type { Products } from './read-order-row';
 import { readOrderRows } from './read-order-rows';
-import { columnsToAsk, withPlacedColumns } from './unknown-columns';
+import { columnsToAsk, withAnsweredColumns } from './unknown-columns';
 
 async function loadProducts(db: Db, userId: string, chosenId?: string): Promise<Products> {
   const hers = await loadHerProductIds(db, userId);
@@ -28,22 +27,22 @@ export const readOrderSheet: Handler<'readOrderSheet'> = async (
   const read = await readWholeSheet(source, orderLayout);
   if (isRefusal(read)) return read;
   const products = await loadProducts(db, userId, productId);
-  const sheet = withPlacedColumns(read, answers, products.meant);
+  const sheet = withAnsweredColumns(read, answers);
   const asked = columnsToAsk(sheet, answers, products.all).map(({ name, candidates }) => ({
     candidates,
     ...describeColumn(name, orderLayout),
   }));
   if (asked.length > 0) return refuse('sheetLacksColumns', { columns: asked });
 
-  const { orders, held, unread } = await readOrderRows(sheet, products);
-  if (orders.length + held.length === 0) return refuse('sheetEmpty');
+  const { orders, unread } = await readOrderRows(sheet, products);
+  if (orders.length === 0) return refuse('sheetEmpty');
 
   // These two may be part of the address cell, so only now is it known whether they are missing.
   const columns = (['name', 'phone'] as const)
     .filter((name) => !sheet.rows.some(({ cells }) => cells[name]))
     .filter((name) => !orders.some(({ recipient }) => recipient.fields[name]))
     .map((name) => describeColumn(name, orderLayout));
-  if (orders.length > 0 && columns.length > 0) return refuse('sheetLacksColumns', { columns });
+  if (columns.length > 0) return refuse('sheetLacksColumns', { columns });
 
-  return { orders, unread: [...heldLines(held), ...unread].join('\n') };
+  return { orders, unread };
 };

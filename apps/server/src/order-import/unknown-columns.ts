@@ -13,13 +13,12 @@ import {
 import { unique } from '@huoyuan/domain/collections';
 import type { OtherColumn, WholeSheet } from '../sheets/read-sheet';
 import type { OrderCells } from './order-columns';
-import { joinCells } from './read-order-row';
 
 type OrderSheet = WholeSheet<keyof OrderCells>;
 
 /** Headers that say plainly that their column is something else. */
 const NEITHER =
-  /[序单团账帐行楼房]号|价|额|费|[付退货收]款|[实应已][付收]|佣金|利润|成本|优惠|折扣|积分|库存|邮编|邮政|重量|体重|身高|年龄|日期|时间|状态|备注|留言|昵称|姓名|电话|手机|地址|店铺|快递|物流|图片|^#$|\b(?:price|cost|fee|zip|postcode|weight|date|time|status|note|remark|phone|address)\b/i;
+  /[序单团账帐行楼房]号|价|额|费|[付退货收]款|[实应已][付收]|佣金|利润|成本|优惠|折扣|积分|库存|邮编|邮政|重量|体重|身高|年龄|日期|时间|状态|备注|留言|昵称|微信名|来源|楼栋|定金|姓名|电话|手机|地址|店铺|快递|物流|图片|^#$|\b(?:price|cost|fee|zip|postcode|weight|date|time|status|note|remark|phone|address)\b/i;
 const IDENTIFIER = /[号码]$|(?<![a-z])(?:id|no)\.?$/i;
 const OF_QUANTITY = /数|qty|quantit|count|pcs|units/i;
 const OF_GOODS = /[商产货物]品|宝贝|品名|标题|[货款型]号|编码|sku|item|product|goods|title/i;
@@ -35,16 +34,19 @@ const numbersRows = ({ place, cells }: OtherColumn): boolean =>
 
 function couldBe(name: AskedColumn, column: OtherColumn, products: ProductIndex): boolean {
   const { header } = column;
+  const values = valuesOf(column).slice(0, CELLS_TRIED).map(fold);
+  const namesGoods = values.some(
+    (cell) => isMerchandise(cell) || findTerms(cell, products).some(namesProduct),
+  );
+  // 特价商品 and 商品及数量 are no price and no count.
+  if (namesGoods && OF_GOODS.test(header)) return name === 'product';
   if (NEITHER.test(header)) return name === 'quantity' && /(?<![退存].?)[数件]量/.test(header);
   if (OF_QUANTITY.test(header)) return name === 'quantity';
-  const values = valuesOf(column).slice(0, CELLS_TRIED).map(fold);
   if (name === 'quantity') {
     const isCounts = 2 * values.filter(quantityIn).length >= values.length;
     return isCounts && !IDENTIFIER.test(header) && !numbersRows(column);
   }
-  const namesGoods = (cell: string): boolean =>
-    isMerchandise(cell) || findTerms(cell, products).some(namesProduct);
-  return OF_GOODS.test(header) || values.some(namesGoods);
+  return namesGoods || OF_GOODS.test(header);
 }
 
 /** The columns that the sheet seems to lack, each with the unread ones that could be it. */
@@ -53,13 +55,12 @@ export function columnsToAsk(
   answers: ColumnAnswers,
   products: ProductIndex,
 ): { name: AskedColumn; candidates: ColumnCandidate[] }[] {
-  const free = others.filter(({ place }) => !Object.values(answers).includes(place));
   const isRead = (name: AskedColumn): boolean =>
     rows.some(({ cells }) => cells[name] || (name === 'product' && cells.itemCode));
   return ASKED_COLUMNS.filter((name) => answers[name] === undefined && !isRead(name))
     .map((name) => ({
       name,
-      candidates: free
+      candidates: others
         .filter((column) => couldBe(name, column, products))
         .map((column) => ({
           place: column.place,
@@ -70,28 +71,23 @@ export function columnsToAsk(
     .filter(({ candidates }) => candidates.length > 0);
 }
 
-/** Reads the columns that she has pointed out, and those headed by a product's option, such as 容量. */
-export function withPlacedColumns(
-  sheet: OrderSheet,
+/** Reads the columns that she has pointed out. */
+export function withAnsweredColumns(
+  { rows, others }: OrderSheet,
   answers: ColumnAnswers,
-  products: ProductIndex,
 ): OrderSheet {
-  const options = new Set([...products.choices.values()].map(({ dimension }) => dimension));
-  const placed = sheet.others.flatMap((column) => {
-    const name = ASKED_COLUMNS.find((each) => answers[each] === column.place);
-    return name || options.has(fold(column.header)) ? { name, column } : [];
-  });
-  if (placed.length === 0) return sheet;
-
-  const rows = sheet.rows.map((row, at) => {
-    const cells = { ...row.cells };
-    for (const { name, column } of placed) {
-      const cell = column.cells[at] ?? '';
-      if (name) cells[name] = cell;
-      else if (!cells.variant.includes(cell)) cells.variant = joinCells([cells.variant, cell]);
-    }
-    return { line: row.line, cells };
-  });
-  const others = sheet.others.filter((other) => !placed.some(({ column }) => column === other));
-  return { rows, others };
+  const [product, quantity] = [answers.product, answers.quantity].map(
+    (answer) => others.find(({ place }) => place === answer)?.cells,
+  );
+  return {
+    rows: rows.map(({ line, cells }, at) => ({
+      line,
+      cells: {
+        ...cells,
+        product: product?.[at] ?? cells.product,
+        quantity: quantity?.[at] ?? cells.quantity,
+      },
+    })),
+    others: others.filter(({ cells }) => cells !== product && cells !== quantity),
+  };
 }

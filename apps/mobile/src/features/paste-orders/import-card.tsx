@@ -34,8 +34,7 @@ export function ImportCard({ productId, onRead }: ImportCardProps): ReactNode {
   const read = useAction('readOrderSheet', {
     refusals,
     inline: true,
-    onDone: (reading) =>
-      reading.orders.length > 0 ? onRead(reading) : setFileError(t.nothingToOrder(reading.unread)),
+    onDone: onRead,
     onProblem: (_, input) => setRefused(input),
   });
   const template = useAction('getOrderTemplate', { onDone: useShareFile() });

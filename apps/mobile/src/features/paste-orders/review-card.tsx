@@ -13,6 +13,7 @@ import { DraftCard } from '../addresses/draft-card';
 import { Question } from '../addresses/question';
 import { withFields } from '../addresses/suggestions';
 import { ItemQuestion } from './item-question';
+import type { OrderRow } from './order-list-store';
 import { OrderedGoods } from './ordered-goods';
 import type { Repeat, Review } from './review';
 import type { Shelf } from './shelf';
@@ -26,6 +27,10 @@ interface ReviewCardProps {
   chosen: Orderable | undefined;
   corrections: Corrections;
   onOpen: (part: 'recipient' | 'goods') => void;
+}
+
+function withoutStatus(rows: OrderRow[]): OrderRow[] {
+  return rows.map((row) => ({ ...row, sheet: row.sheet && { ...row.sheet, status: undefined } }));
 }
 
 export function ReviewCard({
@@ -54,8 +59,20 @@ export function ReviewCard({
     return t.repeatOrdered(formatDateTime(earlier.orderedAt, language));
   }
 
+  const removeChip = <Chip label={common.remove} onPress={() => corrections.remove([row])} />;
   const questions = (
     <>
+      {sheet?.status && (
+        <Question text={t.sheetSays(sheet.status)}>
+          <Chips>
+            {removeChip}
+            <Chip
+              label={t.orderAnyway}
+              onPress={() => corrections.answer(review, 'status', withoutStatus)}
+            />
+          </Chips>
+        </Question>
+      )}
       {items.map((item, position) => {
         const doubt = itemDoubts[position];
         return (
@@ -80,7 +97,7 @@ export function ReviewCard({
       {repeat && (
         <Question text={describe(repeat)}>
           <Chips>
-            <Chip label={common.remove} onPress={() => corrections.remove([row])} />
+            {removeChip}
             <Chip
               label={t.orderAgain}
               onPress={() => corrections.put([{ ...row, isMeantAgain: true }])}

@@ -32,6 +32,7 @@ export function ReviewHeader(props: ReviewHeaderProps): ReactNode {
   const [choosing, setChoosing] = useState(false);
   const rows = reviews.map(({ row }) => row);
   const repeats = reviews.filter(({ repeat }) => repeat).map(({ row }) => row);
+  const stopped = rows.filter(({ sheet }) => sheet?.status);
   const withoutProduct = rows.filter(({ items }) => items.some(lacksProduct));
   const doubtful = reviews.filter(({ order }) => !order).length;
 
@@ -52,6 +53,12 @@ export function ReviewHeader(props: ReviewHeaderProps): ReactNode {
         </Row>
         <NotUsed parts={[unread]} />
       </Card>
+      {stopped.length > 1 && (
+        <Banner
+          message={t.stopped(stopped.length)}
+          action={{ label: t.removeStopped, onPress: () => corrections.remove(stopped) }}
+        />
+      )}
       {repeats.length > 1 && (
         <Banner
           message={t.repeats(repeats.length)}

@@ -43,7 +43,10 @@ function reviewAlone(row: OrderRow, shelf: Shelf): { review: Review; lineKeys: s
   const itemDoubts = row.items.map((item) => doubtOf(item, shelf));
   const isNoteTooLong = !buyerNote.safeParse(note).success;
   const isClear =
-    faultsOf(recipient.fields).length === 0 && !itemDoubts.some(Boolean) && !isNoteTooLong;
+    faultsOf(recipient.fields).length === 0 &&
+    !itemDoubts.some(Boolean) &&
+    !isNoteTooLong &&
+    !row.sheet?.status;
   const items = row.items.flatMap(({ skuId, qty }) => (skuId && qty ? { skuId, qty } : []));
   const order = isClear ? { address: recipient.fields, items, note } : null;
   return {
@@ -89,14 +92,18 @@ export function doubtfulFirst(reviews: Review[], answered: ReadonlySet<number>):
   return [0, 1, 2].flatMap((wanted) => reviews.filter((review) => rank(review) === wanted));
 }
 
+/** What a question is about: the item at a position, or the status that a spreadsheet gives. */
+export type Topic = number | 'status';
+
 /** The other spreadsheet rows that raise the same question in the same words. */
-export function askingTheSame(reviews: Review[], asked: Review, position: number): OrderRow[] {
+export function askingTheSame(reviews: Review[], asked: Review, topic: Topic): OrderRow[] {
   function question({ row: { sheet, items }, itemDoubts }: Review): string | undefined {
-    const doubt = itemDoubts[position];
     if (!sheet) return undefined;
+    if (topic === 'status') return sheet.status;
+    const doubt = itemDoubts[topic];
     if (doubt === 'product') return `product/${sheet.cells.goods}`;
     if (doubt !== 'variant') return undefined;
-    return `${items[position]?.productId}/${sheet.cells.variant || sheet.cells.goods}`;
+    return `${items[topic]?.productId}/${sheet.cells.variant || sheet.cells.goods}`;
   }
   const same = question(asked);
   if (!same) return [];

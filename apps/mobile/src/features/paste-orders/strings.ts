@@ -32,7 +32,6 @@ export const pasteStrings = defineStrings({
     columnAt: (position: number) => `Column ${position}`,
     noColumn: 'None of these',
     withoutColumn: { product: 'The sheet does not name the goods', quantity: 'One of each' },
-    nothingToOrder: (reasons: string) => `No row is left to order.\n${reasons}`,
 
     anyProduct: 'Any of your goods',
     anyProductHint: 'Forwarded, selected or in your cart',
@@ -69,6 +68,10 @@ export const pasteStrings = defineStrings({
     orderAgain: 'Order again',
     repeats: (count: number) => `${count} orders repeat earlier ones`,
     removeRepeats: 'Remove them',
+    sheetSays: (status: string) => `The spreadsheet says: ${status}`,
+    orderAnyway: 'Order anyway',
+    stopped: (count: number) => `${count} orders look refunded, cancelled, unpaid or shipped`,
+    removeStopped: 'Remove them',
 
     goods: 'Goods',
     addItem: 'Add another variant',
@@ -101,7 +104,6 @@ export const pasteStrings = defineStrings({
     columnAt: (position) => `第 ${position} 列`,
     noColumn: '都不是',
     withoutColumn: { product: '表格里没有写商品', quantity: '每单按 1 件' },
-    nothingToOrder: (reasons) => `表格里没有可以下单的行。\n${reasons}`,
 
     anyProduct: '我的全部商品',
     anyProductHint: '转发过的、选品和购物车里的',
@@ -138,6 +140,10 @@ export const pasteStrings = defineStrings({
     orderAgain: '再下一单',
     repeats: (count) => `${count} 单与之前的重复`,
     removeRepeats: '删除重复',
+    sheetSays: (status) => `表格里写着：${status}`,
+    orderAnyway: '仍然下单',
+    stopped: (count) => `${count} 单可能已退款、已取消、未付款或已发货`,
+    removeStopped: '删除这些',
 
     goods: '商品',
     addItem: '再加一个规格',

@@ -4,7 +4,7 @@ import { useStore } from '../../data/store';
 import { useStrings } from '../../i18n/strings';
 import { useToast } from '../../ui/overlays';
 import { OrderListStore, type OrderRow } from './order-list-store';
-import { askingTheSame, createReviewer, doubtfulFirst, type Review } from './review';
+import { askingTheSame, createReviewer, doubtfulFirst, type Review, type Topic } from './review';
 import type { Shelf } from './shelf';
 import { pasteStrings } from './strings';
 
@@ -17,8 +17,8 @@ export interface Corrections {
   change: (rows: OrderRow[], answer: Answer) => void;
   /** With Undo. */
   remove: (rows: OrderRow[]) => void;
-  /** Answers a question about one item, and offers that answer to the rows that ask the same. */
-  answer: (asked: Review, position: number, answer: Answer) => void;
+  /** Answers a question, and offers that answer to the rows that ask the same. */
+  answer: (asked: Review, topic: Topic, answer: Answer) => void;
 }
 
 /** The list as she sees it, and her ways of correcting it. Call it from an observer. */
@@ -52,8 +52,8 @@ export function useReview(
       list.remove(removed);
       toast(t.removed(removed.length), { undo: () => list.put(removed) });
     },
-    answer(asked, position, answer) {
-      const alike = askingTheSame(reviews, asked, position);
+    answer(asked, topic, answer) {
+      const alike = askingTheSame(reviews, asked, topic);
       change([asked.row], answer);
       if (alike.length === 0) return;
       const onPress = (): void => change(alike, answer);
