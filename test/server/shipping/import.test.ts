@@ -141,8 +141,9 @@ test("a row without its number does not borrow another column's", async () => {
       'ORDER\tSKU202701090001\t',
       'ORDER\tSKU202701090002',
       'ORDER\t0571-88886666\t缺货',
+      'ORDER\t急件\t2027-01-09',
     ),
-  ).toEqual(['yuantong YT7512345678901', '', '', 'other 缺货']);
+  ).toEqual(['yuantong YT7512345678901', '', '', 'other 缺货', '']);
 });
 
 test('a mistyped first row is listed, and not passed over as a title', async () => {

@@ -10,8 +10,11 @@ import { trackingSheet } from './tracking-sheet';
 /** Longer than any real number, so that cutting a cell to it never makes the cell valid. */
 const MAX_CELL_SHOWN = 2 * MAX_TRACKING_LENGTH;
 
+/** Without its hyphens, a date would pass for a short number. */
+const DATE = /^20\d\d[-/.]\d\d?[-/.]\d\d?$/;
+
 function numberIn(cell: string): string {
-  return tidyNumber(cell).slice(0, MAX_CELL_SHOWN);
+  return DATE.test(cell) ? '' : tidyNumber(cell).slice(0, MAX_CELL_SHOWN);
 }
 
 export const previewShipments: Handler<'previewShipments'> = async (
