@@ -161,7 +161,7 @@ test('asks when the title is of other goods than the code, also from a product',
 });
 
 describe('other headers', () => {
-  test.each(['下单数量', '购买件数', '商品件数', '份数'])('%s is the quantity', async (header) => {
+  test.each(['下单数量', '购买件数', '份数'])('%s is the quantity', async (header) => {
     const { orders } = await read(csv(`${WHO},货号,${header}`, `${LI},D7,3`));
     expect(orders.flatMap(goodsOf)).toEqual(['D7||3']);
   });
@@ -176,6 +176,7 @@ describe('other headers', () => {
     ['quantity', '要几个', '两个', 'D7||2'],
     ['quantity', '宝贝总数量', '3', 'D7||3'],
     ['product', '特价商品', '碎花连衣裙', '?|?|1'],
+    ['quantity', '产品数量', '3件', 'D7||3'],
     ['quantity', '', '3', 'D7||3'],
     ['product', '团购商品', '蜂蜜', '?|?|1'],
     ['product', '买了啥', '碎花连衣裙', '?|?|1'],
@@ -206,7 +207,7 @@ describe('other headers', () => {
     expect(orders.map(({ items }) => items[0].skuId)).toEqual([cup.skus[0].id, null]);
   });
 
-  test("leaves such a column alone where the row's other cells name that option", async () => {
+  test("leaves alone a weight, which may be the parcel's", async () => {
     const skus = ['5kg', '10kg'].map((weight) => ({ attrs: { 重量: weight } }));
     const rice = await listProduct(await world.newMerchant(), { title: '五常大米', skus });
     const { orders } = await read(csv(`${WHO},规格,数量,重量`, `${LI},5kg,2,10kg`), rice.id);

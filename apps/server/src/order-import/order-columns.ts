@@ -34,8 +34,8 @@ const headers = {
   size: ['尺码', '尺寸', '码数', '鞋码', 'Size'],
   // 商品总数 and the like are asked about, as they may count a whole order on each of its rows.
   quantity: [
-    ...['数量', '商品数量', '购买数量', '订购数量', '物品数量', '下单数量', '宝贝数量', '购买件数'],
-    ...['商品件数', '件数', '份数', '个数', 'Quantity', 'Qty'],
+    ...['数量', '商品数量', '购买数量', '订购数量', '物品数量', '件数', 'Quantity', 'Qty'],
+    ...['下单数量', '宝贝数量', '购买件数', '份数'],
   ],
   note: ['备注', '订单备注', 'Note', 'Notes', 'Remark', 'Remarks'],
   customerNote: ['团员备注', '买家留言', '买家备注', '留言'],

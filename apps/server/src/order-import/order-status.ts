@@ -9,19 +9,22 @@ const NO_REFUND =
 
 const OF_STATUS = /状态|情况|取消|[付收]款|支付|status|cancel|paid|payment/i;
 const STOPPED =
-  /退[款货单]|已退|取消|关闭|作废|[失无]效|失败|[未待](?:买家)?(?:支?付|收款)|已(?:发货|[签收][收货]|完成)|交易成功|refund|cancel|closed|void|unpaid|not paid|(?:awaiting|pending) payment|^(?:shipped|delivered)/i;
+  /退[款货单]|已退|取消|撤销|不要了|关闭|作废|[失无]效|失败|[未没待](?:买家)?(?:支?付|收款)|已(?:发货|[签收][收货]|完成)|交易成功|refund|cancel|closed|void|unpaid|not paid|(?:awaiting|pending) payment|^(?:shipped|delivered)/i;
 /** A refund or a cancellation that was never asked for, or came to nothing. */
 const DENIED =
   /(?:[无未不可]|没有)(?:申请)?(?:退[款货]|取消|关闭)|(?:退[款货]|售后)已?(?:关闭|取消|撤销|拒绝|失败)|\bnot? (?:refund|cancel)/gi;
 
 /** Where the header asks and the cell only answers. */
 const STOPPING_ANSWERS: readonly [RegExp, RegExp][] = [
-  [/^(?:是否)?已?(?:[付收]款|支付)$|^paid$/i, /^(?:否|未.*|no?|false|pending)$/i],
+  [/^(?:是否)?已?(?:[付收]款|支付)$|^paid$/i, /^(?:否|[未没].*|×|no?|false|pending)$/i],
   [/^(?:是否)?已?取消$|^cancell?ed$/i, /^(?:是|已.*|y|yes|true)$/i],
 ];
 
 /** These say so under any header. */
 const PLAINLY_STOPPED = /^(?:已退款|已取消|未付款)$/;
+
+/** Of a header and of a cell, which every row that they concern repeats. */
+const MAX_SHOWN = 40;
 
 function stopsUnder(header: string): (cell: string) => boolean {
   const [, answer] = STOPPING_ANSWERS.find(([asks]) => asks.test(header)) ?? [];
@@ -36,6 +39,10 @@ export function statusReader(others: OtherColumn[]): (at: number) => string | un
   const columns = others.map((column) => ({ ...column, stops: stopsUnder(column.header) }));
   return (at) => {
     const found = columns.find(({ cells, stops }) => stops(cells[at] ?? ''));
-    return found && `${found.header} ${found.cells[at]}`.trim();
+    if (!found) return undefined;
+    return [found.header, found.cells[at] ?? '']
+      .map((text) => text.slice(0, MAX_SHOWN))
+      .join(' ')
+      .trim();
   };
 }

@@ -1,7 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import type { OrderDraft } from '@huoyuan/contract/order-draft';
 import type { WholeSheet } from '../sheets/read-sheet';
-import { optionReader } from './option-columns';
 import type { OrderCells } from './order-columns';
 import { statusReader } from './order-status';
 import { isOrder, joinCells, namesNobody, type Products, readOrderRow } from './read-order-row';
@@ -18,7 +17,6 @@ export async function readOrderRows(
   products: Products,
 ): Promise<{ orders: OrderDraft[]; unread: string }> {
   const statusOf = statusReader(others);
-  const withOptions = optionReader(others, products);
   const remarks = others.filter(({ header }) => OF_REMARK.test(header));
   const orders: OrderDraft[] = [];
   const unread: string[] = [];
@@ -29,7 +27,7 @@ export async function readOrderRows(
       unread.push(joinCells(Object.values(cells)));
       continue;
     }
-    const row = { line, cells: withOptions(cells, at), status: statusOf(at) };
+    const row = { line, cells, status: statusOf(at) };
     const order = readOrderRow(row, products, namesNobody(cells) ? named : undefined);
     if (!namesNobody(cells)) named = order;
     const remarked = remarks.map((column) => column.cells[at] ?? '');

@@ -9,7 +9,7 @@ import { loadHerProductIds, loadOrderables } from './load-orderables';
 import { orderLayout } from './order-columns';
 import type { Products } from './read-order-row';
 import { readOrderRows } from './read-order-rows';
-import { columnsToAsk, withAnsweredColumns } from './unknown-columns';
+import { columnsToAsk, withAnsweredColumns, withOptionColumns } from './unknown-columns';
 
 async function loadProducts(db: Db, userId: string, chosenId?: string): Promise<Products> {
   const hers = await loadHerProductIds(db, userId);
@@ -27,7 +27,7 @@ export const readOrderSheet: Handler<'readOrderSheet'> = async (
   const read = await readWholeSheet(source, orderLayout);
   if (isRefusal(read)) return read;
   const products = await loadProducts(db, userId, productId);
-  const sheet = withAnsweredColumns(read, answers);
+  const sheet = withOptionColumns(withAnsweredColumns(read, answers), products.meant);
   const asked = columnsToAsk(sheet, answers, products.all).map(({ name, candidates }) => ({
     candidates,
     ...describeColumn(name, orderLayout),

@@ -13,6 +13,7 @@ import {
 import { unique } from '@huoyuan/domain/collections';
 import type { OtherColumn, WholeSheet } from '../sheets/read-sheet';
 import type { OrderCells } from './order-columns';
+import { joinCells } from './read-order-row';
 
 type OrderSheet = WholeSheet<keyof OrderCells>;
 
@@ -21,6 +22,7 @@ const NEITHER =
   /[序单团账帐行楼房]号|价|额|费|[付退货收]款|[实应已][付收]|佣金|利润|成本|优惠|折扣|积分|库存|邮编|邮政|重量|体重|身高|年龄|日期|时间|状态|备注|留言|昵称|微信名|来源|楼栋|定金|姓名|电话|手机|地址|店铺|快递|物流|图片|^#$|\b(?:price|cost|fee|zip|postcode|weight|date|time|status|note|remark|phone|address)\b/i;
 const IDENTIFIER = /[号码]$|(?<![a-z])(?:id|no)\.?$/i;
 const OF_QUANTITY = /数|qty|quantit|count|pcs|units/i;
+const OF_WEIGHT = /重|斤|weight/i;
 const OF_GOODS = /[商产货物]品|宝贝|品名|标题|[货款型]号|编码|sku|item|product|goods|title/i;
 
 /** How many of a column's different cells are looked at, and how many she is shown. */
@@ -35,11 +37,11 @@ const numbersRows = ({ place, cells }: OtherColumn): boolean =>
 function couldBe(name: AskedColumn, column: OtherColumn, products: ProductIndex): boolean {
   const { header } = column;
   const values = valuesOf(column).slice(0, CELLS_TRIED).map(fold);
-  const namesGoods = values.some(
-    (cell) => isMerchandise(cell) || findTerms(cell, products).some(namesProduct),
-  );
-  // 特价商品 and 商品及数量 are no price and no count.
-  if (namesGoods && OF_GOODS.test(header)) return name === 'product';
+  const namesGoods = values
+    .filter((cell) => !quantityIn(cell))
+    .some((cell) => isMerchandise(cell) || findTerms(cell, products).some(namesProduct));
+  // 特价商品 and 商品及数量 hold the goods, whatever else they mention.
+  if (name === 'product' && namesGoods && OF_GOODS.test(header)) return true;
   if (NEITHER.test(header)) return name === 'quantity' && /(?<![退存].?)[数件]量/.test(header);
   if (OF_QUANTITY.test(header)) return name === 'quantity';
   if (name === 'quantity') {
@@ -89,5 +91,24 @@ export function withAnsweredColumns(
       },
     })),
     others: others.filter(({ cells }) => cells !== product && cells !== quantity),
+  };
+}
+
+/** Adds to the variant the columns headed by a product's option, such as 容量. A weight may be the parcel's. */
+export function withOptionColumns(
+  { rows, others }: OrderSheet,
+  products: ProductIndex,
+): OrderSheet {
+  const options = new Set([...products.choices.values()].map(({ dimension }) => dimension));
+  const columns = others.filter(
+    ({ header }) => options.has(fold(header)) && !OF_WEIGHT.test(header),
+  );
+  return {
+    rows: rows.map(({ line, cells }, at) => {
+      const values = columns.map((column) => column.cells[at] ?? '');
+      const added = values.filter((value) => !cells.variant.includes(value));
+      return { line, cells: { ...cells, variant: joinCells([cells.variant, ...added]) } };
+    }),
+    others: others.filter((column) => !columns.includes(column)),
   };
 }

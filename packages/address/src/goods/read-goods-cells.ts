@@ -1,7 +1,7 @@
 import { type GoodsItem, matchWish, withVariantInDoubt } from './match-wish';
 import { fold, type IndexedProduct, type ProductIndex } from './product-index';
 import { findTerms } from './terms';
-import { extendsCode, mayMeanOtherVariant, type ReadCell } from './unmatched';
+import { extendsCode, listsOtherGoods, mayMeanOtherVariant, type ReadCell } from './unmatched';
 import { COUNT, parseCount, UNIT } from './vocabulary';
 import { sortIntoWishes } from './wishes';
 
@@ -28,8 +28,7 @@ function isNamed(goods: ReadCell, product: IndexedProduct): boolean {
   if (terms.some((term) => term.kind === 'product' && term.by === 'code')) {
     return !extendsCode(goods, product);
   }
-  // A list of titles may end in other goods: 陶瓷茶壶,茶杯.
-  if (/[,;、+] ?\p{L}/u.test(cell.slice(terms.at(-1)?.end))) return false;
+  if (listsOtherGoods(goods)) return false;
   const letters = (text: string): number => text.replace(/[ -/:-@[-`]/g, '').length;
   // The digits of an unknown code (A101) say nothing about this product.
   const known = terms

@@ -45,6 +45,15 @@ function saysMore(rest: string, { skus }: IndexedProduct): boolean {
 export const extendsCode = (goods: ReadCell, product: IndexedProduct): boolean =>
   LONGER_CODE.test(masked(goods, (term) => fits(term, product)));
 
+/** Whether some part of a list is neither a title, nor a variant, nor a bare count: 陶瓷茶壶,茶杯x2. */
+export function listsOtherGoods({ words, terms }: ReadCell): boolean {
+  const marked = terms.reduceRight((text, { kind, start, end }) => {
+    const mark = kind === 'product' || kind === 'choice' ? MATCHED : '';
+    return text.slice(0, start) + mark + text.slice(end);
+  }, words);
+  return marked.split(/[,;、+]/).some((part) => /\p{L}/u.test(part) && !part.includes(MATCHED));
+}
+
 interface Match {
   product: IndexedProduct;
   skuId: string;

@@ -125,3 +125,13 @@ test('choosing the size keeps a colour that no variant can say', () => {
   const rows = rowsOf([boots], '登山靴 黑色 50');
   expect(rows.map((row) => withVariant(row, 0, '43', shelf).note)).toEqual(['黑色']);
 });
+
+test("choosing a spreadsheet row's product keeps a count that stood in its goods cell", () => {
+  const [pasted] = rowsOf([], '');
+  const cells = { goods: '橙子x3', variant: '9斤', quantity: '' };
+  const items = [{ productId: null, skuId: null, qty: 3, candidates: [] }];
+  const row = { ...pasted, items, sheet: { line: 2, cells, above: null } };
+  expect(withProduct([row], oranges, () => true)).toMatchObject([
+    { items: [{ skuId: '9斤', qty: 3 }] },
+  ]);
+});

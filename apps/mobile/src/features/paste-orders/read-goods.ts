@@ -101,12 +101,14 @@ export function itemOf({ id, skus }: Orderable, qty: number | null): ItemDraft {
 }
 
 function readAgain(
-  { sheet, recipient, note }: OrderRow,
+  { sheet, recipient, note, items: [first, second] }: OrderRow,
   index: ProductIndex,
 ): Pick<OrderRow, 'items' | 'note'> {
   if (sheet) {
     const { goods, variant, quantity } = sheet.cells;
-    const cells = variant ? { variant, quantity } : { goods, quantity };
+    // The count may stand in the goods cell, which is not read again beside a variant.
+    const counted = first?.qty && first.qty > 1 && !second ? String(first.qty) : '';
+    const cells = variant ? { variant, quantity: quantity || counted } : { goods, quantity };
     const items = readGoodsCells(cells, index, { isConfirmed: true });
     return { items: items.map(itemDraft), note };
   }
