@@ -102,6 +102,7 @@ describe('changes', () => {
   test('the cart is there after a start without a connection, and gone after sign-out', async () => {
     const { phone, backend, cart, lineId } = await openCart();
     await cart.setQuantity({ lineId, qty: 3 });
+    phone.leaveApp();
     backend.connection = 'down';
     await phone.restart();
     expect(storeOf(phone.scope, CartStore).view).toMatchObject({ total: 3 * 5900 });
