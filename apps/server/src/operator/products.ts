@@ -1,8 +1,8 @@
 import { id } from '@huoyuan/contract/fields';
 import { type OrderState, TO_SHIP_STATES } from '@huoyuan/domain/order-states';
 import { comingDealDays } from '@huoyuan/domain/sections';
-import { sql } from 'kysely';
 import { z } from 'zod';
+import { literals } from '../database/rows';
 import { expireProductGroups } from '../groups/expire-groups';
 import type { Work } from '../kernel/work';
 import { takeOffSale } from '../listing/publish-product';
@@ -45,13 +45,12 @@ async function countOrders(
   product: StoredProduct,
   states: readonly OrderState[],
 ): Promise<number> {
-  const literals = states.map((state) => sql.lit(state));
   const { count } = await db
     .selectFrom('orders')
     .innerJoin('orderLines', 'orderLines.orderId', 'orders.id')
     .select(({ fn }) => fn.count<number>('orders.id').distinct().as('count'))
     .where('merchantId', '=', product.merchantId)
-    .where('state', 'in', literals)
+    .where('state', 'in', literals(states))
     .where('productId', '=', product.id)
     .executeTakeFirstOrThrow();
   return count;
