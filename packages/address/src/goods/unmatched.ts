@@ -27,11 +27,17 @@ function fits(term: Term, product: IndexedProduct): boolean {
   return offers(product, term) || term.stem === '均';
 }
 
+function replaceTerms({ words, terms }: ReadCell, markOf: (term: Term) => string): string {
+  return terms.reduceRight(
+    (text, term) => text.slice(0, term.start) + markOf(term) + text.slice(term.end),
+    words,
+  );
+}
+
 function masked({ words, terms }: ReadCell, isMatched: (term: Term) => boolean): string {
-  return terms.filter(isMatched).reduceRight((text, term) => {
-    const mark = term.kind === 'product' && term.by === 'code' ? CODE : MATCHED;
-    return text.slice(0, term.start) + mark + text.slice(term.end);
-  }, words);
+  return replaceTerms({ words, terms: terms.filter(isMatched) }, (term) =>
+    term.kind === 'product' && term.by === 'code' ? CODE : MATCHED,
+  );
 }
 
 function saysMore(rest: string, { skus }: IndexedProduct): boolean {
@@ -46,11 +52,10 @@ export const extendsCode = (goods: ReadCell, product: IndexedProduct): boolean =
   LONGER_CODE.test(masked(goods, (term) => fits(term, product)));
 
 /** Whether some part of a list is neither a title, nor a variant, nor a bare count: 陶瓷茶壶,茶杯x2. */
-export function listsOtherGoods({ words, terms }: ReadCell): boolean {
-  const marked = terms.reduceRight((text, { kind, start, end }) => {
-    const mark = kind === 'product' || kind === 'choice' ? MATCHED : '';
-    return text.slice(0, start) + mark + text.slice(end);
-  }, words);
+export function listsOtherGoods(goods: ReadCell): boolean {
+  const marked = replaceTerms(goods, ({ kind }) =>
+    kind === 'product' || kind === 'choice' ? MATCHED : '',
+  );
   return marked.split(/[,;、+]/).some((part) => /\p{L}/u.test(part) && !part.includes(MATCHED));
 }
 
