@@ -34,22 +34,29 @@ const valuesOf = ({ cells }: OtherColumn): string[] => unique(cells).filter(Bool
 const numbersRows = ({ place, cells }: OtherColumn): boolean =>
   place === 0 && cells.every((cell, at) => Number(cell) === at + 1);
 
-function couldBe(name: AskedColumn, column: OtherColumn, products: ProductIndex): boolean {
+const triedValuesOf = (column: OtherColumn): string[] =>
+  valuesOf(column).slice(0, CELLS_TRIED).map(fold);
+
+function couldBeProduct(column: OtherColumn, products: ProductIndex): boolean {
   const { header } = column;
-  const values = valuesOf(column).slice(0, CELLS_TRIED).map(fold);
-  const namesGoods = values
+  const namesGoods = triedValuesOf(column)
     .filter((cell) => !quantityIn(cell))
     .some((cell) => isMerchandise(cell) || findTerms(cell, products).some(namesProduct));
   // 特价商品 and 商品及数量 hold the goods, whatever else they mention.
-  if (name === 'product' && namesGoods && OF_GOODS.test(header)) return true;
-  if (NEITHER.test(header)) return name === 'quantity' && /(?<![退存].?)[数件]量/.test(header);
-  if (OF_QUANTITY.test(header)) return name === 'quantity';
-  if (name === 'quantity') {
-    const isCounts = 2 * values.filter(quantityIn).length >= values.length;
-    return isCounts && !IDENTIFIER.test(header) && !numbersRows(column);
-  }
+  if (NEITHER.test(header) || OF_QUANTITY.test(header)) return namesGoods && OF_GOODS.test(header);
   return namesGoods || OF_GOODS.test(header);
 }
+
+function couldBeQuantity(column: OtherColumn): boolean {
+  const { header } = column;
+  if (NEITHER.test(header)) return /(?<![退存].?)[数件]量/.test(header);
+  if (OF_QUANTITY.test(header)) return true;
+  const values = triedValuesOf(column);
+  const isCounts = 2 * values.filter(quantityIn).length >= values.length;
+  return isCounts && !IDENTIFIER.test(header) && !numbersRows(column);
+}
+
+const couldBe = { product: couldBeProduct, quantity: couldBeQuantity };
 
 /** The columns that the sheet seems to lack, each with the unread ones that could be it. */
 export function columnsToAsk(
@@ -63,7 +70,7 @@ export function columnsToAsk(
     .map((name) => ({
       name,
       candidates: others
-        .filter((column) => couldBe(name, column, products))
+        .filter((column) => couldBe[name](column, products))
         .map((column) => ({
           place: column.place,
           header: column.header,
