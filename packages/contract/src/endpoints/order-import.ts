@@ -68,7 +68,7 @@ export const orderImportEndpoints = {
     }),
     output: z.object({
       orders: z.array(orderDraftSchema),
-      /** The rows that are no order, such as a total, and who is left out as refunded or unpaid. */
+      /** The rows that are no order, such as a total, a line each. */
       unread: z.string(),
     }),
     refusals: {
